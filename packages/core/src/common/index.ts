@@ -1,0 +1,4 @@
+export * from './fields';
+export * from './http';
+export * from './language';
+export * from './limits';

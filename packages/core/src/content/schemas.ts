@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { idSchema, instantSchema, nameSchema, rowFields } from '../common';
+
+export const conditionSchema = z.object({
+    id: idSchema,
+    name: nameSchema,
+    nameZh: nameSchema,
+});
+export type Condition = z.infer<typeof conditionSchema>;
+
+export const medicineSchema = conditionSchema.extend({
+    sponsorProduct: z.boolean(),
+    /** Ids of the conditions that it is prescribed for. */
+    conditionTags: z.array(idSchema),
+});
+export type Medicine = z.infer<typeof medicineSchema>;
+
+/** Its id is the article's, so two devices mean the same bookmark. */
+export const bookmarkSchema = z.object({
+    ...rowFields,
+    articleId: idSchema,
+    createdAt: instantSchema,
+});
+export type Bookmark = z.infer<typeof bookmarkSchema>;
+
+/** The operator's settings, from `GET /config`. */
+export const operatorConfigSchema = z.object({
+    hotlineNumber: z.string(),
+    messagingUrl: z.string().nullable(),
+    privacyPolicyUrl: z.string().nullable(),
+    privacyPolicyVersion: z.string(),
+    /** The values above are labelled samples that reach nobody. */
+    sample: z.boolean(),
+});
+export type OperatorConfig = z.infer<typeof operatorConfigSchema>;

@@ -1,0 +1,100 @@
+import type { z } from 'zod';
+import { bookmarkSchema } from '../content/schemas';
+import { exerciseLogSchema, mealLogSchema } from '../diary/schemas';
+import {
+    doseEventSchema,
+    planRevisionSchema,
+    supplySchema,
+} from '../doses/schemas';
+import type { Scope } from '../sharing/scopes';
+import { visitSchema } from '../visits/schemas';
+import { vitalReadingSchema, vitalTargetSchema } from '../vitals/schemas';
+
+export interface TableDefinition {
+    schema: z.ZodObject;
+    /** The scope that lets a viewer read it; null is never shared. */
+    scope: Scope | null;
+    /** The instant that `from` and `to` filter on. */
+    timeField: string | null;
+    /** Grows daily, so a device stores and loads it by month. */
+    monthly: boolean;
+    /** Its time field records something that has already happened. */
+    pastOnly?: boolean;
+    /** Rows are added, and never changed or deleted. */
+    immutable?: boolean;
+}
+
+/** Every synced table. Routes, sync, export and deletion all follow it. */
+export const TABLES = {
+    'plan-revisions': {
+        schema: planRevisionSchema,
+        scope: 'meds',
+        timeField: null,
+        monthly: false,
+        immutable: true,
+    },
+    'dose-events': {
+        schema: doseEventSchema,
+        scope: 'meds',
+        timeField: 'scheduledAt',
+        monthly: true,
+    },
+    supplies: {
+        schema: supplySchema,
+        scope: 'meds',
+        timeField: null,
+        monthly: false,
+    },
+    visits: {
+        schema: visitSchema,
+        scope: 'visits',
+        timeField: 'at',
+        monthly: false,
+    },
+    vitals: {
+        schema: vitalReadingSchema,
+        scope: 'vitals',
+        timeField: 'takenAt',
+        monthly: true,
+        pastOnly: true,
+    },
+    'vital-targets': {
+        schema: vitalTargetSchema,
+        scope: 'vitals',
+        timeField: null,
+        monthly: false,
+    },
+    'meal-logs': {
+        schema: mealLogSchema,
+        scope: 'dietExercise',
+        timeField: 'at',
+        monthly: true,
+        pastOnly: true,
+    },
+    'exercise-logs': {
+        schema: exerciseLogSchema,
+        scope: 'dietExercise',
+        timeField: 'at',
+        monthly: true,
+        pastOnly: true,
+    },
+    bookmarks: {
+        schema: bookmarkSchema,
+        scope: null,
+        timeField: null,
+        monthly: false,
+    },
+} as const satisfies Record<string, TableDefinition>;
+
+export type TableName = keyof typeof TABLES;
+export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
+
+export type Row<Table extends TableName> = z.output<
+    (typeof TABLES)[Table]['schema']
+>;
+
+/** A row as a screen hands it over: defaults and the stamp are added later. */
+export type RowDraft<Table extends TableName> = Omit<
+    z.input<(typeof TABLES)[Table]['schema']>,
+    'updatedAt'
+>;

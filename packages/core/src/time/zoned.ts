@@ -1,0 +1,103 @@
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { shiftDate } from './calendar';
+import { DAY, MINUTE } from './durations';
+
+export const TAIPEI = 'Asia/Taipei';
+
+export interface WallClock {
+    /** `YYYY-MM-DD` */
+    date: string;
+    /** `HH:mm` */
+    time: string;
+}
+
+/** The half-open span [from, to). */
+export interface InstantRange {
+    from: Date;
+    to: Date;
+}
+
+const knownZones = new Set<string>();
+
+export function isTimeZone(name: string): boolean {
+    if (knownZones.has(name)) return true;
+    if (!/^[A-Z][\w+/-]{1,63}$/.test(name)) return false;
+    try {
+        new Intl.DateTimeFormat('en', { timeZone: name }).format(0);
+    } catch {
+        return false;
+    }
+    // Bounded, because Intl accepts a name in any mix of cases.
+    if (knownZones.size < 1000) knownZones.add(name);
+    return true;
+}
+
+function lookUpOffset(ms: number, timeZone: string): number {
+    const hhmm = Number(formatInTimeZone(ms, timeZone, 'xx'));
+    return (Math.trunc(hhmm / 100) * 60 + (hhmm % 100)) * MINUTE;
+}
+
+// Intl is slow, so it is asked once for each zone and week. No zone changes
+// its clocks and changes them back within one week.
+const SPAN = 7 * DAY;
+const spanOffsets = new Map<string, number>();
+
+function offsetAtSpanStart(span: number, timeZone: string): number {
+    const key = `${timeZone} ${span}`;
+    let offset = spanOffsets.get(key);
+    if (offset === undefined) {
+        if (spanOffsets.size > 50_000) spanOffsets.clear();
+        offset = lookUpOffset(span * SPAN, timeZone);
+        spanOffsets.set(key, offset);
+    }
+    return offset;
+}
+
+/** Milliseconds by which the zone's clocks are ahead of UTC at that instant. */
+export function zoneOffset(ms: number, timeZone: string): number {
+    const span = Math.floor(ms / SPAN);
+    const offset = offsetAtSpanStart(span, timeZone);
+    return offset === offsetAtSpanStart(span + 1, timeZone)
+        ? offset
+        : lookUpOffset(ms, timeZone);
+}
+
+export function toWallClock(at: Date | string, timeZone: string): WallClock {
+    const ms = typeof at === 'string' ? Date.parse(at) : at.getTime();
+    const local = new Date(ms + zoneOffset(ms, timeZone)).toISOString();
+    return { date: local.slice(0, 10), time: local.slice(11, 16) };
+}
+
+/**
+ * A time that daylight saving skips moves forward; one that it repeats means
+ * its first occurrence.
+ */
+export function fromWallClock(
+    { date, time }: WallClock,
+    timeZone: string,
+): Date {
+    const local = Date.parse(`${date}T${time}:00Z`);
+    const before = zoneOffset(local - DAY, timeZone);
+    const after = zoneOffset(local + DAY, timeZone);
+    const onlyAfterFits =
+        before !== after &&
+        zoneOffset(local - before, timeZone) !== before &&
+        zoneOffset(local - after, timeZone) === after;
+    return new Date(local - (onlyAfterFits ? after : before));
+}
+
+export function startOfDate(date: string, timeZone: string): Date {
+    return fromWallClock({ date, time: '00:00' }, timeZone);
+}
+
+/** The instants of the dates `first` to `last`, both included. */
+export function rangeOfDates(
+    first: string,
+    last: string,
+    timeZone: string,
+): InstantRange {
+    return {
+        from: startOfDate(first, timeZone),
+        to: startOfDate(shiftDate(last, 1), timeZone),
+    };
+}
