@@ -1,0 +1,18 @@
+/** A call that failed. `reason` is the server's, or `unreachable`. */
+export class ApiError extends Error {
+    /** 0 when no answer came. */
+    readonly status: number;
+    readonly reason: string;
+
+    constructor(status: number, reason: string, message = reason) {
+        super(message);
+        this.name = 'ApiError';
+        this.status = status;
+        this.reason = reason;
+    }
+
+    /** The same call may well succeed later. */
+    get isTemporary(): boolean {
+        return this.status === 0 || this.status === 429 || this.status >= 500;
+    }
+}
