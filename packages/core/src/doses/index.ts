@@ -1,1 +1,16 @@
+export * from './adherence';
+export * from './editSafety';
+export { doseIdFor } from './ids';
+export * from './listDoses';
+export * from './marking';
+export * from './planState';
+export {
+    assemblePlans,
+    changedFields,
+    firstRevision,
+    revisePlan,
+    type PlanChanges,
+} from './revisions';
 export * from './schemas';
+export * from './supply';
+export { planAt } from './timeline';

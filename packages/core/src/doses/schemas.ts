@@ -9,11 +9,12 @@ import {
     timeOfDaySchema,
     timeZoneSchema,
 } from '../common';
+import { doseIdFor } from './ids';
 
 export const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7];
 
 /** What a revision can change. A revision must not gain defaults. */
-const planFieldsSchema = z.object({
+export const planFieldsSchema = z.object({
     medicineId: idSchema.nullable(),
     /** Copied from the catalogue, so the name outlives a withdrawal. */
     medicineName: z.object({ name: nameSchema, nameZh: nameSchema }).nullable(),
@@ -84,15 +85,26 @@ export const medPlanSchema = planFieldsSchema
 export type MedPlan = z.infer<typeof medPlanSchema>;
 
 /** A dose that a person recorded. Pending and missed are never stored. */
-export const doseEventSchema = z.object({
-    ...rowFields,
-    planId: idSchema,
-    scheduledAt: instantSchema,
-    status: z.enum(['taken', 'skipped']),
-    actedAt: instantSchema,
-    doseText: shape.doseText.nullable().default(null),
-    asNeeded: z.boolean().default(false),
-});
+export const doseEventSchema = z
+    .object({
+        ...rowFields,
+        planId: idSchema,
+        scheduledAt: instantSchema,
+        status: z.enum(['taken', 'skipped']),
+        actedAt: instantSchema,
+        doseText: shape.doseText.nullable().default(null),
+        asNeeded: z.boolean().default(false),
+    })
+    .refine(
+        (dose) =>
+            dose.asNeeded ||
+            dose.id === doseIdFor(dose.planId, dose.scheduledAt),
+        {
+            path: ['id'],
+            error: 'wrong_dose_id',
+            when: ({ issues }) => issues.length === 0,
+        },
+    );
 export type DoseEvent = z.infer<typeof doseEventSchema>;
 
 /** A plan's counted supply. Its id is the plan's. */

@@ -1,0 +1,28 @@
+import type { Dose } from './listDoses';
+import { awaitsWord, type LastSync } from './marking';
+
+export interface Adherence {
+    taken: number;
+    skipped: number;
+    missed: number;
+    /** Null while nothing has been due. */
+    percent: number | null;
+}
+
+/** Pending and as-needed doses stay out, as do those a viewer awaits word of. */
+export function adherenceOf(
+    doses: readonly Dose[],
+    lastSyncAt?: LastSync,
+): Adherence {
+    const counts = { taken: 0, skipped: 0, missed: 0, pending: 0 };
+    for (const dose of doses)
+        if (!dose.asNeeded && !awaitsWord(dose, lastSyncAt))
+            counts[dose.status] += 1;
+    const { taken, skipped, missed } = counts;
+    const due = taken + skipped + missed;
+    // Rounding must not hide a dose that was not taken behind "100 %".
+    const most = taken < due ? 99 : 100;
+    const percent =
+        due > 0 ? Math.min(most, Math.round((100 * taken) / due)) : null;
+    return { taken, skipped, missed, percent };
+}

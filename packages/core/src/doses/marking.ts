@@ -1,0 +1,112 @@
+import { DAY, HOUR, shiftDate, startOfDate, toWallClock } from '../time';
+import {
+    isRecorded,
+    MISSED_AFTER,
+    type Dose,
+    type DoseMark,
+    type RecordedDose,
+} from './listDoses';
+import type { DoseEvent, MedPlan } from './schemas';
+import { planAt } from './timeline';
+
+export const CORRECTABLE_DAYS = 7;
+const EARLY_BEFORE = 2 * HOUR;
+
+export type DoseRow = Omit<DoseEvent, 'updatedAt'>;
+
+/** The row that records a dose. It keeps the dose text of that moment. */
+export function recordDose(
+    dose: Dose,
+    status: DoseMark,
+    actedAt: Date,
+): DoseRow {
+    const { id, planId, scheduledAt, doseText, asNeeded } = dose;
+    const mark = { status, actedAt: actedAt.toISOString() };
+    return { id, planId, scheduledAt, doseText, asNeeded, ...mark };
+}
+
+/** The row for a dose taken outside any schedule. `id` is a random one. */
+export function recordAsNeeded(plan: MedPlan, id: string, at: Date): DoseRow {
+    return {
+        id,
+        planId: plan.id,
+        scheduledAt: at.toISOString(),
+        doseText: planAt(plan, at).doseText,
+        asNeeded: true,
+        status: 'taken',
+        actedAt: at.toISOString(),
+    };
+}
+
+/** When each of the plan's taken doses was really taken, in no order. */
+export function takenTimes(
+    planId: string,
+    recorded: readonly RecordedDose[],
+): number[] {
+    return recorded
+        .filter((row) => row.planId === planId && row.status === 'taken')
+        .map((row) => Date.parse(row.actedAt ?? row.scheduledAt));
+}
+
+export function lastTakenAt(
+    planId: string,
+    recorded: readonly RecordedDose[],
+): Date | null {
+    const times = takenTimes(planId, recorded);
+    return times.length > 0
+        ? new Date(times.reduce((a, b) => Math.max(a, b)))
+        : null;
+}
+
+/** Marking it now would be more than two hours early, so the app asks first. */
+export function isTooEarly(dose: Dose, now: Date): boolean {
+    return Date.parse(dose.scheduledAt) - now.getTime() > EARLY_BEFORE;
+}
+
+/** Doses of today and of the seven dates before it can still be changed. */
+export function canCorrect(dose: Dose, now: Date, timeZone: string): boolean {
+    const first = shiftDate(toWallClock(now, timeZone).date, -CORRECTABLE_DAYS);
+    return new Date(dose.scheduledAt) >= startOfDate(first, timeZone);
+}
+
+/** Why "I took it at …" cannot be right, or null if it can. */
+export function checkTakenAt(
+    dose: Dose,
+    takenAt: Date,
+    now: Date,
+): 'future_time' | 'far_from_dose' | null {
+    if (takenAt > now) return 'future_time';
+    const distance = Math.abs(takenAt.getTime() - Date.parse(dose.scheduledAt));
+    return distance > DAY ? 'far_from_dose' : null;
+}
+
+/**
+ * For a viewer, when the patient last synced (null if never). Leave it out
+ * for one's own records.
+ */
+export type LastSync = string | null | undefined;
+
+/** The patient may have recorded it on a phone that has not synced since. */
+export function awaitsWord(dose: Dose, lastSyncAt: LastSync): boolean {
+    if (lastSyncAt === undefined || isRecorded(dose)) return false;
+    return (
+        lastSyncAt === null ||
+        Date.parse(lastSyncAt) < Date.parse(dose.scheduledAt) + MISSED_AFTER
+    );
+}
+
+export type DoseState = DoseMark | 'upcoming' | 'overdue' | 'missed' | 'noWord';
+
+/** What a screen says of a dose. */
+export function doseState(
+    dose: Dose,
+    now: Date,
+    lastSyncAt?: LastSync,
+): DoseState {
+    if (dose.status === 'taken' || dose.status === 'skipped')
+        return dose.status;
+    const late = now.getTime() - Date.parse(dose.scheduledAt);
+    if (late < 0) return 'upcoming';
+    if (awaitsWord(dose, lastSyncAt)) return 'noWord';
+    return late < MISSED_AFTER ? 'overdue' : 'missed';
+}
