@@ -85,7 +85,8 @@ export function listDoses(
     );
 }
 
-const STRIDE = 8 * DAY;
+const SHORT_STRIDE = 8 * DAY;
+const LONG_STRIDE = 128 * DAY;
 
 /** Unrecorded doses from `from` on, computed only as far as they are read. */
 export function* openDoses(
@@ -97,12 +98,17 @@ export function* openDoses(
     const ahead = recorded.filter(
         ({ scheduledAt }) => Date.parse(scheduledAt) >= from.getTime(),
     );
-    for (let start = from.getTime(); start < end; start += STRIDE)
-        yield* listDoses(plans, ahead, {
-            from: new Date(start),
-            to: new Date(Math.min(end, start + STRIDE)),
-            now,
-        }).filter((dose) => !isRecorded(dose));
+    let [start, stride] = [from.getTime(), SHORT_STRIDE];
+    while (start < end) {
+        const to = Math.min(end, start + stride);
+        const range = { from: new Date(start), to: new Date(to), now };
+        const doses = listDoses(plans, ahead, range);
+        yield* doses.filter((dose) => !isRecorded(dose));
+        start = to;
+        // Empty stretches are crossed in growing steps.
+        stride =
+            doses.length > 0 ? SHORT_STRIDE : Math.min(LONG_STRIDE, 2 * stride);
+    }
 }
 
 /** The next `count` unrecorded doses, from `now` on. */

@@ -1,1 +1,4 @@
-export {};
+export { openBetween, testReminder } from './candidates';
+export * from './planReminders';
+export * from './reminder';
+export * from './travel';

@@ -1,0 +1,168 @@
+import { LIMITS } from '../common';
+import {
+    groupByInstant,
+    isRecorded,
+    listDoses,
+    openDoses,
+    REFILL_WARNING,
+    supplyStatus,
+    type Dose,
+    type DoseGroup,
+    type MedPlan,
+    type RecordedDose,
+    type Supply,
+} from '../doses';
+import { DAY, fromWallClock, MINUTE, toWallClock } from '../time';
+import { visitReminderAt, type Visit } from '../visits';
+import {
+    FOLLOW_UP_AFTER,
+    type Reminder,
+    type ReminderKind,
+    type Snooze,
+} from './reminder';
+
+export interface DoseSource {
+    plans: readonly MedPlan[];
+    recorded: readonly RecordedDose[];
+    now: Date;
+}
+
+const RESERVE = 28 * DAY;
+const RENEW_AFTER = 5 * MINUTE;
+const REFILL_TIME = '10:00';
+
+export function byTime(a: Reminder, b: Reminder): number {
+    return Date.parse(a.at) - Date.parse(b.at) || (a.id < b.id ? -1 : 1);
+}
+
+function aboutDoses(
+    kind: ReminderKind,
+    group: DoseGroup,
+    at: string,
+): Reminder {
+    const { at: dueAt, doses } = group;
+    const doseIds = doses.map(({ id }) => id);
+    return { id: `${kind}:${dueAt}`, at, kind, doseIds, doses, dueAt };
+}
+
+function notice(
+    kind: ReminderKind,
+    at: Date,
+    dueAt: string,
+    subjectId?: string,
+): Reminder {
+    const id = subjectId ? `${kind}:${subjectId}` : kind;
+    const about = { doseIds: [], doses: [], dueAt, subjectId };
+    return { id, at: at.toISOString(), kind, ...about };
+}
+
+/** The unrecorded doses from `first` to `last`, both included. */
+export function openBetween(
+    { plans, recorded, now }: DoseSource,
+    first: number,
+    last: number,
+): Dose[] {
+    const range = { from: new Date(first), to: new Date(last + 1), now };
+    return listDoses(plans, recorded, range).filter(
+        (dose) => !isRecorded(dose),
+    );
+}
+
+/**
+ * One reminder for each instant of the next 28 days, `most` at most, and the
+ * first instant that they leave out.
+ */
+export function doseReminders(
+    { plans, recorded, now }: DoseSource,
+    most: number,
+): { reminders: Reminder[]; beyond: string | undefined } {
+    const from = new Date(now.getTime() + 1);
+    const horizon = new Date(now.getTime() + RESERVE).toISOString();
+    const span = { from, now, days: LIMITS.rangeDays };
+    const doses: Dose[] = [];
+    let instants = 0;
+    let beyond: string | undefined;
+    for (const dose of openDoses(plans, recorded, span)) {
+        if (dose.scheduledAt !== doses[doses.length - 1]?.scheduledAt)
+            instants += 1;
+        if (instants > most || dose.scheduledAt > horizon) {
+            beyond = dose.scheduledAt;
+            break;
+        }
+        doses.push(dose);
+    }
+    const reminders = groupByInstant(doses).map((group) =>
+        aboutDoses('dose', group, group.at),
+    );
+    return { reminders, beyond };
+}
+
+export function snoozeReminders(
+    source: DoseSource,
+    snoozes: readonly Snooze[],
+): Reminder[] {
+    return snoozes.flatMap(({ at, dueAt, doseIds }) => {
+        const due = Date.parse(dueAt);
+        const doses = openBetween(source, due, due).filter(({ id }) =>
+            doseIds.includes(id),
+        );
+        return groupByInstant(doses).map((group) =>
+            aboutDoses('snooze', group, at),
+        );
+    });
+}
+
+/** For the doses of `rung`, and for those that fell due a moment ago. */
+export function followUpReminders(
+    source: DoseSource,
+    rung: readonly Reminder[],
+): Reminder[] {
+    const now = source.now.getTime();
+    return groupByInstant([
+        ...openBetween(source, now - FOLLOW_UP_AFTER, now),
+        ...rung.flatMap(({ doses }) => doses),
+    ]).map((group) => {
+        const at = new Date(Date.parse(group.at) + FOLLOW_UP_AFTER);
+        return aboutDoses('followUp', group, at.toISOString());
+    });
+}
+
+export function visitReminders(visits: readonly Visit[]): Reminder[] {
+    return visits
+        .filter(({ status }) => status !== 'attended')
+        .map((visit) =>
+            notice('visit', visitReminderAt(visit), visit.at, visit.id),
+        );
+}
+
+/** A week before the supply runs out, at an hour when pharmacies are open. */
+export function refillReminders(
+    { plans, recorded, now }: DoseSource,
+    supplies: readonly Supply[],
+): Reminder[] {
+    return plans.flatMap((plan) => {
+        const supply = supplies.find(({ id }) => id === plan.id);
+        const runsOutAt =
+            supply && supplyStatus(plan, supply, recorded, now).runsOutAt;
+        if (!runsOutAt) return [];
+        const weekBefore = new Date(Date.parse(runsOutAt) - REFILL_WARNING);
+        const { date } = toWallClock(weekBefore, plan.timeZone);
+        const at = fromWallClock({ date, time: REFILL_TIME }, plan.timeZone);
+        return [notice('refill', at, runsOutAt, plan.id)];
+    });
+}
+
+/**
+ * After the last dose reminder and before the first dose that has none. If
+ * that dose is far off it comes a day ahead, when opening the app will help.
+ */
+export function renewReminder(lastRung: number, firstSilent: string): Reminder {
+    const silent = Date.parse(firstSilent);
+    const soon = lastRung + Math.min(RENEW_AFTER, (silent - lastRung) / 2);
+    const at = Math.ceil(Math.max(soon, silent - DAY));
+    return notice('renew', new Date(at), firstSilent);
+}
+
+export function testReminder(at: Date): Reminder {
+    return notice('test', at, at.toISOString());
+}
