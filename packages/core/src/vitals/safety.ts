@@ -1,0 +1,94 @@
+import {
+    measuresOf,
+    VITALS,
+    type Side,
+    type VitalField,
+    type VitalType,
+    type VitalValues,
+} from './definitions';
+import { readNumber } from './parse';
+import { checkNumber, convertVital } from './values';
+
+/** The side on which a reading calls for action now, if any. */
+export function dangerOf(
+    reading: { type: VitalType } & VitalValues,
+): Side | null {
+    for (const [field, { danger }] of measuresOf(reading.type)) {
+        const value = reading[field] ?? NaN;
+        if (value <= (danger?.low ?? -Infinity)) return 'low';
+        if (value >= (danger?.high ?? Infinity)) return 'high';
+    }
+    return null;
+}
+
+/** `typed` in `unit` would be `value` in the vital's own unit. */
+export interface Conversion {
+    typed: number;
+    unit: string;
+    value: number;
+}
+
+function conversion(
+    type: VitalType,
+    typed: number,
+    unit: string | undefined,
+): Conversion | null {
+    if (!unit) return null;
+    const value = convertVital(type, typed, unit);
+    return checkNumber(type, 'v1', value) ? null : { typed, unit, value };
+}
+
+function mistakableUnit(type: VitalType, value: number): string | undefined {
+    return VITALS[type].otherUnits?.find(
+        (other) => value <= (other.mistakableUpTo ?? -Infinity),
+    )?.unit;
+}
+
+export interface RefusalAdvice {
+    /** What the person may have meant. It is offered, never applied. */
+    offer: Conversion | null;
+    /** If the meter really shows this, care is needed now. */
+    urgent: boolean;
+}
+
+/** What to say beside the cause, about text that the form refused. */
+export function adviseOnRefusal(
+    type: VitalType,
+    field: VitalField,
+    typed: string,
+): RefusalAdvice {
+    const { value, otherUnit } = readNumber(type, typed);
+    const { [field]: measure, urgentBeyond } = VITALS[type];
+    if (value === null || !measure) return { offer: null, urgent: false };
+
+    const unit = otherUnit?.unit ?? mistakableUnit(type, value);
+    const offer = conversion(type, value, unit);
+    // A meter in mg/dL shows no decimals, so 5.5 cannot be its reading.
+    const meant =
+        unit && (otherUnit || !Number.isInteger(value))
+            ? convertVital(type, value, unit)
+            : value;
+    const urgent = urgentBeyond.some((side) =>
+        side === 'low' ? meant < measure.min : meant > measure.max,
+    );
+    return { offer, urgent };
+}
+
+export type Slip =
+    | ({ kind: 'unit' } & Conversion)
+    | { kind: 'jump'; typed: number; last: number };
+
+/** Why an allowed value should be questioned before it is saved, if at all. */
+export function findSlip(
+    type: VitalType,
+    typed: number,
+    last: number | undefined,
+): Slip | null {
+    const converted = conversion(type, typed, mistakableUnit(type, typed));
+    if (converted) return { kind: 'unit', ...converted };
+
+    const { slipRatio } = VITALS[type];
+    if (!slipRatio || last === undefined) return null;
+    const jump = Number((Math.abs(typed - last) / last).toFixed(9));
+    return jump >= slipRatio ? { kind: 'jump', typed, last } : null;
+}
