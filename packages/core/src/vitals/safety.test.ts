@@ -1,0 +1,59 @@
+import { expect, test } from 'vitest';
+import { adviseOnRefusal, dangerOf, findSlip } from './safety';
+import { reading } from './testing/readings';
+
+test.each([
+    ['bp', '180/100', '179/100', 'high'],
+    ['bp', '170/120', '170/119', 'high'],
+    ['bp', '89/60', '90/60', 'low'],
+    ['glucose', '69', '70', 'low'],
+    ['glucose', '300', '299', 'high'],
+    ['spo2', '90', '91', 'low'],
+    ['hr', '40', '41', 'low'],
+    ['hr', '131', '130', 'high'],
+] as const)('%s %s is dangerous and %s is not', (type, over, under, side) => {
+    expect(dangerOf(reading(type, over, '03-10 07:00'))).toBe(side);
+    expect(dangerOf(reading(type, under, '03-10 07:00'))).toBeNull();
+});
+
+test('a weight 10 % off the last one is questioned', () => {
+    expect(findSlip('weight', 77.11, 70.1)).toEqual({
+        kind: 'jump',
+        typed: 77.11,
+        last: 70.1,
+    });
+    expect(findSlip('weight', 63, 70)?.kind).toBe('jump');
+    expect(findSlip('weight', 76.99, 70)).toBeNull();
+    expect(findSlip('weight', 63.01, 70)).toBeNull();
+    expect(findSlip('weight', 150, undefined)).toBeNull();
+    expect(findSlip('hr', 120, 60)).toBeNull();
+});
+
+test('glucose 22 asks which unit, and 34 cannot be mmol/L', () => {
+    expect(findSlip('glucose', 22, undefined)).toEqual({
+        kind: 'unit',
+        typed: 22,
+        unit: 'mmol/L',
+        value: 396,
+    });
+    expect(findSlip('glucose', 34, undefined)).toBeNull();
+});
+
+test.each([
+    ['glucose', '5.5', 99, false],
+    ['glucose', '5,5 mmol/L', 99, false],
+    ['glucose', '15', 270, true],
+    ['glucose', '35 mmol/L', undefined, true],
+    ['glucose', '700', undefined, true],
+    ['weight', '150 lb', 68.04, false],
+    ['weight', '655', undefined, false],
+    ['spo2', '68', undefined, true],
+    ['spo2', '101', undefined, false],
+    ['hr', '7O', undefined, false],
+] as const)(
+    'refusing %s "%s" offers %s, urgent: %s',
+    (type, typed, offered, urgent) => {
+        const advice = adviseOnRefusal(type, 'v1', typed);
+        expect([advice.offer?.value, advice.urgent]).toEqual([offered, urgent]);
+    },
+);

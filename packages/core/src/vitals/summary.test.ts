@@ -1,0 +1,148 @@
+import { expect, test } from 'vitest';
+import { homeWeekOf, summariseVitals } from './summary';
+import { findTarget, offeredTarget, standingOf, targetIdFor } from './targets';
+import { reading, tableOf, target } from './testing/readings';
+
+const pressures = [
+    reading('bp', '150/90', '03-10 07:00'),
+    reading('bp', '130/80', '03-10 07:02'),
+    reading('bp', '110/70', '03-09 21:00'),
+];
+const homeTarget = target('bp', offeredTarget('bp', null)!);
+
+test('means use every reading, in all and by period', () => {
+    const rows = tableOf('bp', pressures);
+    expect(rows[0]?.morning[0]).toMatchObject({ v1: 130, v2: 80 });
+    expect(summariseVitals('bp', rows, [homeTarget])).toMatchObject({
+        count: 3,
+        groups: [
+            {
+                name: 'all',
+                mean: { v1: 130, v2: 80 },
+                lowest: { v1: 110, v2: 70 },
+                highest: { v1: 150, v2: 90 },
+            },
+            { name: 'morning', count: 2, mean: { v1: 140, v2: 85 } },
+            { name: 'evening', count: 1 },
+        ],
+        inTarget: { count: 1, of: 3, percent: 33 },
+        change: null,
+    });
+});
+
+test('glucose contexts are never pooled, and each has its own target', () => {
+    const rows = tableOf('glucose', [
+        reading('glucose', '140', '03-10 07:00', { glucoseContext: 'fasting' }),
+        reading('glucose', '160', '03-10 09:00', {
+            glucoseContext: 'postMeal',
+        }),
+        reading('glucose', '200', '03-10 10:00'),
+    ]);
+    const targets = (['fasting', 'postMeal'] as const).map((glucoseContext) =>
+        target('glucose', {
+            glucoseContext,
+            ...offeredTarget('glucose', glucoseContext),
+        }),
+    );
+    expect(summariseVitals('glucose', rows, targets)).toMatchObject({
+        groups: [
+            { name: 'fasting', mean: { v1: 140 } },
+            { name: 'postMeal', mean: { v1: 160 } },
+            { name: 'random', mean: { v1: 200 } },
+        ],
+        inTarget: { count: 1, of: 2 },
+    });
+});
+
+test('weight change runs from the first reading to the last', () => {
+    const first = reading('weight', '71.3', '03-05 07:00');
+    const change = (readings: (typeof first)[]) =>
+        summariseVitals('weight', tableOf('weight', readings), []).change;
+    expect(change([reading('weight', '70.1', '03-10 07:00'), first])).toEqual({
+        from: 71.3,
+        to: 70.1,
+        by: -1.2,
+    });
+    expect(change([first])).toBeNull();
+});
+
+test('no reading and no target make no claim', () => {
+    expect(summariseVitals('bp', tableOf('bp', []), [homeTarget])).toEqual({
+        count: 0,
+        groups: [],
+        inTarget: null,
+        change: null,
+    });
+    expect(standingOf(pressures[0]!, [])).toBeNull();
+});
+
+test('one reading outside the target is never rounded away', () => {
+    const many = Array.from({ length: 300 }, () => pressures[2]!);
+    const rows = tableOf('bp', [pressures[0]!, ...many]);
+    expect(summariseVitals('bp', rows, [homeTarget]).inTarget?.percent).toBe(
+        99,
+    );
+});
+
+test.each([
+    ['129/79', 'within'],
+    ['130/79', 'high'],
+    ['129/80', 'high'],
+    ['99/60', 'low'],
+    ['100/60', 'within'],
+])('against 100 to under 130/80, %s is %s', (values, standing) => {
+    expect(
+        standingOf(reading('bp', values, '03-10 07:00'), [
+            { ...homeTarget, low: 100 },
+        ]),
+    ).toBe(standing);
+});
+
+test('a target keeps one id on every device, and clearing it removes it', () => {
+    expect(targetIdFor('bp', null)).toBe(
+        '5020116a-804e-5755-85ef-3814b01f2f75',
+    );
+    expect(targetIdFor('glucose', 'fasting')).not.toBe(
+        targetIdFor('glucose', 'postMeal'),
+    );
+    const cleared = target('bp', { updatedAt: '2027-04-01T00:00:00Z' });
+    expect(findTarget([homeTarget, cleared], 'bp', null)).toBeNull();
+});
+
+test.each([
+    [{ high: 1300 }, 'out_of_range'],
+    [{ high: 130.5 }, 'whole_number_required'],
+    [{ low: 130, high: 130 }, 'high_not_above_low'],
+    [{ high: 80, high2: 130 }, 'diastolic_not_below_systolic'],
+])('the target %j is refused', (limits, reason) => {
+    expect(() => target('bp', limits)).toThrow(reason);
+});
+
+test('the 722 week counts two a sitting, and leaves afternoons out', () => {
+    const week = homeWeekOf(
+        tableOf(
+            'bp',
+            [
+                ...pressures,
+                reading('bp', '140/85', '03-10 07:04'),
+                reading('bp', '170/100', '03-10 14:00'),
+                reading('bp', '170/100', '03-03 07:00'),
+            ],
+            30,
+        ),
+    );
+    expect(week.days[0]?.date).toBe('2027-03-04');
+    expect(week.days.slice(5)).toEqual([
+        { date: '2027-03-09', morning: 0, evening: 1 },
+        { date: '2027-03-10', morning: 2, evening: 0 },
+    ]);
+    expect(week).toMatchObject({
+        done: 3,
+        needed: 28,
+        means: {
+            all: { v1: 133, v2: 81 },
+            morning: { v1: 140, v2: 85 },
+            evening: { v1: 110, v2: 70 },
+        },
+    });
+});
