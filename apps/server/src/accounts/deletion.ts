@@ -1,0 +1,21 @@
+import type { Account } from '@medication-reminder/core';
+import { eq, sql } from 'drizzle-orm';
+import type { FastifyInstance } from 'fastify';
+import { accounts, challenges, deletedAccounts } from './tables';
+
+/** Every other row of the account goes with it, by its foreign key. */
+export async function deleteAccount(
+    { db }: FastifyInstance,
+    { id, identifier }: Account,
+): Promise<void> {
+    await db.privileged('deleteAccount').transaction(async ({ orm }) => {
+        await orm
+            .insert(deletedAccounts)
+            .values({ idHash: sql`account_id_hash(${id})` })
+            .onConflictDoNothing();
+        await orm
+            .delete(challenges)
+            .where(eq(challenges.identifier, identifier));
+        await orm.delete(accounts).where(eq(accounts.id, id));
+    });
+}

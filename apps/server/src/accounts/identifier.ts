@@ -1,0 +1,33 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { z } from 'zod';
+import { HttpError } from '../http/errors';
+
+/** Spaces, and the invisible marks that come with a number copied from Contacts. */
+const UNSEEN = /[\s\p{Cf}]/gu;
+const emailSchema = z.email();
+
+function phoneNumber(text: string): string | undefined {
+    const number = parsePhoneNumberFromString(text, {
+        defaultCountry: 'TW',
+        extract: false,
+    });
+    return number?.isValid() && !number.ext ? number.number : undefined;
+}
+
+export function isEmail(identifier: string): boolean {
+    return identifier.includes('@');
+}
+
+/** The one spelling under which a phone number or e-mail address is kept. */
+export function normalizeIdentifier(typed: string): string {
+    const text = typed.normalize('NFKC').replace(UNSEEN, '');
+    const identifier = isEmail(text)
+        ? emailSchema.safeParse(text.toLowerCase().replaceAll('。', '.')).data
+        : phoneNumber(text);
+    if (identifier) return identifier;
+    throw new HttpError(
+        422,
+        'invalid_identifier',
+        'Enter a phone number or an e-mail address.',
+    );
+}

@@ -1,0 +1,116 @@
+import type { Account, Profile, ProfileInput } from '@medication-reminder/core';
+import { eq } from 'drizzle-orm';
+import { conditions, medicines } from '../content/tables';
+import type { Access, Queries } from '../db/access';
+import { HttpError, signedOut } from '../http/errors';
+import { accounts, profiles } from './tables';
+
+type PatientInput = Extract<ProfileInput, { role: 'patient' }>;
+
+export async function readAccount(
+    { orm }: Queries,
+    id: string,
+): Promise<Account> {
+    const [account] = await orm
+        .select({
+            id: accounts.id,
+            identifier: accounts.identifier,
+            profile: profiles,
+        })
+        .from(accounts)
+        .leftJoin(profiles, eq(profiles.id, accounts.id))
+        .where(eq(accounts.id, id));
+    if (!account) throw signedOut();
+    return account;
+}
+
+function requireListed(
+    reason: string,
+    chosen: string[],
+    listed: { id: string }[],
+    chosenBefore: string[] = [],
+): void {
+    const known = new Set([...listed.map(({ id }) => id), ...chosenBefore]);
+    if (!chosen.every((id) => known.has(id)))
+        throw new HttpError(422, reason, 'Choose from the list.');
+}
+
+/** Withdrawing a medicine from the list shuts out nobody who is on it. */
+async function checkChoices(
+    { orm }: Queries,
+    input: PatientInput,
+    before: Profile | null,
+): Promise<void> {
+    const listed = await orm.select().from(medicines);
+    const isEligible = input.medicineIds.some(
+        (id) =>
+            listed.find((medicine) => medicine.id === id)?.sponsorProduct ??
+            before?.medicineIds.includes(id),
+    );
+    const keepsAll =
+        before?.role === 'patient' &&
+        before.medicineIds.every((id) => input.medicineIds.includes(id));
+    if (!isEligible && !keepsAll)
+        throw new HttpError(
+            422,
+            'no_sponsor_medicine',
+            "This service is for patients on one of the sponsor's medicines. If you are unsure, ask your doctor or call the hotline.",
+        );
+    requireListed(
+        'unknown_medicine',
+        input.medicineIds,
+        listed,
+        before?.medicineIds,
+    );
+    requireListed(
+        'unknown_condition',
+        input.conditionIds,
+        await orm.select().from(conditions),
+        before?.conditionIds,
+    );
+}
+
+export function saveProfile(
+    access: Access,
+    id: string,
+    input: ProfileInput,
+    now: Date,
+): Promise<Profile> {
+    return access.transaction(async (tx) => {
+        const { profile: before } = await readAccount(tx, id);
+        const profile: Profile = {
+            birthYear: null,
+            sex: null,
+            medicineIds: [],
+            conditionIds: [],
+            eligibilityConfirmedAt: null,
+            createdAt: now.toISOString(),
+            ...before,
+            ...input,
+            id,
+        };
+        if (input.role === 'patient') {
+            if (input.birthYear > now.getUTCFullYear())
+                throw new HttpError(
+                    422,
+                    'invalid_birth_year',
+                    'The birth year is in the future.',
+                );
+            await checkChoices(tx, input, before);
+            profile.medicineIds = [...new Set(input.medicineIds)];
+            profile.conditionIds = [...new Set(input.conditionIds)];
+            profile.eligibilityConfirmedAt ??= now.toISOString();
+        } else if (before?.role === 'patient') {
+            throw new HttpError(
+                409,
+                'already_patient',
+                'A patient stays a patient, and can view others as one.',
+            );
+        }
+        await tx.orm
+            .insert(profiles)
+            .values(profile)
+            .onConflictDoUpdate({ target: profiles.id, set: profile });
+        return profile;
+    });
+}

@@ -1,0 +1,74 @@
+import {
+    accountSchema,
+    deleteAccountSchema,
+    profileInputSchema,
+    profileSchema,
+} from '@medication-reminder/core';
+import { z } from 'zod';
+import { HttpError } from '../http/errors';
+import { addressOf } from '../http/guards';
+import type { Routes } from '../http/routes';
+import { checkPassword } from './credentials';
+import { deleteAccount } from './deletion';
+import { readAccount, saveProfile } from './profiles';
+
+export const accountRoutes: Routes = async (app) => {
+    app.get(
+        '/account',
+        {
+            schema: {
+                summary: 'The signed-in account, with its profile once set up',
+                response: { 200: accountSchema },
+            },
+        },
+        ({ db, user }) => readAccount(db, user.id),
+    );
+
+    app.delete(
+        '/account',
+        {
+            schema: {
+                summary: 'Delete the account, its records and its grants',
+                body: deleteAccountSchema,
+                response: { 204: z.undefined() },
+            },
+        },
+        async (request, reply) => {
+            const account = await readAccount(request.db, request.user.id);
+            await checkPassword(app, {
+                identifier: account.identifier,
+                password: request.body.password,
+                address: addressOf(request),
+            });
+            await deleteAccount(app, account);
+            return reply.code(204).send();
+        },
+    );
+
+    app.get(
+        '/profile',
+        {
+            schema: {
+                summary: "One's own profile",
+                response: { 200: profileSchema },
+            },
+        },
+        async ({ db, user }) => {
+            const { profile } = await readAccount(db, user.id);
+            if (profile) return profile;
+            throw new HttpError(404, 'no_profile', 'Set up the profile first.');
+        },
+    );
+
+    app.put(
+        '/profile',
+        {
+            schema: {
+                summary: 'Set up or change the profile',
+                body: profileInputSchema,
+                response: { 200: profileSchema },
+            },
+        },
+        ({ db, user, body }) => saveProfile(db, user.id, body, app.clock.now()),
+    );
+};

@@ -1,0 +1,38 @@
+import { DAY, HOUR, MINUTE } from '@medication-reminder/core';
+import type { Counter, ThrottleRule } from '../throttles/throttles';
+
+function rule(name: string, limit: number, window: number): ThrottleRule {
+    return { name, limit, window };
+}
+
+// Limits on an address are wide, because a whole clinic may share one.
+
+export function sendingCodes(identifier: string, address: string): Counter[] {
+    return [
+        [rule('codes', 5, 15 * MINUTE), identifier],
+        [rule('codes a day', 15, DAY), identifier],
+        [rule('codes from address', 300, HOUR), address],
+    ];
+}
+
+export function guessingCodes(address: string): Counter[] {
+    return [[rule('wrong codes from address', 300, 15 * MINUTE), address]];
+}
+
+/**
+ * The first counter stops a guesser before they use up the second, so one
+ * stranger cannot lock the owner out.
+ */
+export function guessingPassword(
+    identifier: string,
+    address: string,
+): Counter[] {
+    return [
+        [rule('wrong passwords', 10, 15 * MINUTE), `${identifier} ${address}`],
+        [rule('wrong passwords from anywhere', 50, HOUR), identifier],
+    ];
+}
+
+export function sprayingPasswords(address: string): Counter[] {
+    return [[rule('wrong passwords from address', 300, 15 * MINUTE), address]];
+}

@@ -1,0 +1,85 @@
+import type { PgRole } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import { Access } from './access';
+import { migrate } from './migrate';
+import type { PrivilegedPurpose } from './privileged';
+import { contentRole, ownerRole, userRole } from './roles';
+import { prepare } from './statements';
+
+export interface SignedInUser {
+    id: string;
+    signInId: string;
+}
+
+export interface Database {
+    /** Every transaction first checks that the sign-in has not ended. */
+    asUser(user: SignedInUser): Access;
+    asVisitor(): Access;
+    asContentTeam(): Access;
+    privileged(purpose: PrivilegedPurpose): Access;
+    close(): Promise<void>;
+}
+
+/** What differs between PostgreSQL and the embedded database. */
+export interface Engine {
+    pool: pg.PoolConfig;
+    close?(): Promise<void>;
+}
+
+function typeParsers(): pg.CustomTypesConfig {
+    const { builtins, getTypeParser } = pg.types;
+    const toDate = getTypeParser(builtins.TIMESTAMPTZ);
+    const types = new pg.TypeOverrides();
+    types.setTypeParser(builtins.INT8, Number);
+    types.setTypeParser(builtins.DATE, String);
+    types.setTypeParser(builtins.TIMESTAMPTZ, (text) =>
+        toDate(text).toISOString(),
+    );
+    return types;
+}
+
+function beginAs(role: PgRole): pg.QueryConfig {
+    return { text: `begin; set local role ${role.name}` };
+}
+
+/** Connects, and brings the schema up to date. */
+export async function connect(engine: Engine): Promise<Database> {
+    const pool = new pg.Pool({
+        ...engine.pool,
+        pipeline: true,
+        types: typeParsers(),
+    });
+    // A lost connection fails its own queries, and the pool then replaces it.
+    // Left without a listener, the event would end the process.
+    pool.on('error', () => {});
+    pool.on('connect', (client) => client.on('error', () => {}));
+
+    const close = async (): Promise<void> => {
+        await pool.end();
+        await engine.close?.();
+    };
+    try {
+        await migrate(pool);
+    } catch (error) {
+        await close();
+        throw error;
+    }
+
+    const visitor = new Access(pool, [beginAs(userRole)]);
+    const contentTeam = new Access(pool, [beginAs(contentRole)]);
+    const owner = new Access(pool, [beginAs(ownerRole)]);
+    return {
+        asUser: ({ id, signInId }) =>
+            new Access(pool, [
+                beginAs(userRole),
+                prepare({
+                    text: 'select act_as($1, $2)',
+                    values: [id, signInId],
+                }),
+            ]),
+        asVisitor: () => visitor,
+        asContentTeam: () => contentTeam,
+        privileged: () => owner,
+        close,
+    };
+}

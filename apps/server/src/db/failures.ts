@@ -1,0 +1,32 @@
+export class DatabaseUnavailableError extends Error {
+    override name = 'DatabaseUnavailableError';
+}
+
+/** Lost connection, exhausted resources, shutdown or timeout, failed disk. */
+const UNAVAILABLE_CLASSES = /^(08|53|57|58)/;
+
+/** PostgreSQL's five-character code, if PostgreSQL raised the error. */
+export function sqlStateOf(error: unknown): string | undefined {
+    if (!(error instanceof Error)) return undefined;
+    if ('severity' in error && 'code' in error) return String(error.code);
+    return sqlStateOf(error.cause);
+}
+
+/** Tells a database that is away from a statement that it refused. */
+export function asDatabaseFailure(
+    error: unknown,
+    { connecting = false } = {},
+): unknown {
+    const state = sqlStateOf(error);
+    if (state && !connecting && !UNAVAILABLE_CLASSES.test(state)) return error;
+    return new DatabaseUnavailableError('The database cannot be reached', {
+        cause: error,
+    });
+}
+
+export function isUnavailable(error: unknown): boolean {
+    return (
+        error instanceof DatabaseUnavailableError ||
+        (error instanceof Error && isUnavailable(error.cause))
+    );
+}

@@ -1,0 +1,26 @@
+import type { SQLWrapper } from 'drizzle-orm';
+import { PgDialect } from 'drizzle-orm/pg-core';
+import type { QueryConfig } from 'pg';
+
+/** Plain text spares a hot path the building of its SQL on every request. */
+export type Statement = SQLWrapper | { text: string; values?: unknown[] };
+
+export const CASING = 'snake_case';
+const dialect = new PgDialect({ casing: CASING });
+
+// Every connection keeps each named statement's plan, so names are rationed.
+const MAX_PREPARED = 500;
+const names = new Map<string, string>();
+
+function nameFor(text: string): string | undefined {
+    if (!names.has(text) && names.size < MAX_PREPARED)
+        names.set(text, `s${names.size}`);
+    return names.get(text);
+}
+
+export function prepare(statement: Statement): QueryConfig {
+    if ('text' in statement)
+        return { ...statement, name: nameFor(statement.text) };
+    const { sql, params } = dialect.sqlToQuery(statement.getSQL());
+    return prepare({ text: sql, values: params });
+}

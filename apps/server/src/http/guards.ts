@@ -1,0 +1,61 @@
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
+import { MINUTE } from '@medication-reminder/core';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { accessTokenReader } from '../accounts/accessTokens';
+import { HttpError } from './errors';
+
+/** A clinic's waiting room may share one address. */
+const PEOPLE_PER_ADDRESS = 5;
+
+/** The caller's address. One IPv6 line has a whole /64, which counts as one. */
+export function addressOf(request: FastifyRequest): string {
+    return normalizeIP(request.ip);
+}
+
+function requireSignIn(app: FastifyInstance): void {
+    const readToken = accessTokenReader(app);
+    app.decorateRequest('user');
+    app.decorateRequest('db');
+    app.addHook('onRequest', async (request, reply) => {
+        reply.header('cache-control', 'no-store');
+        reply.header('x-content-type-options', 'nosniff');
+        if (request.routeOptions.config.public) return;
+        request.user = await readToken(request.headers.authorization);
+        request.db = app.db.asUser(request.user);
+    });
+}
+
+async function limitRequestRate(app: FastifyInstance): Promise<void> {
+    const { requestsPerMinute } = app.settings;
+    await app.register(rateLimit, {
+        timeWindow: MINUTE,
+        keyGenerator: (request) => request.user?.id ?? addressOf(request),
+        max: (request) =>
+            requestsPerMinute * (request.user ? 1 : PEOPLE_PER_ADDRESS),
+        errorResponseBuilder: (_request, { max }) =>
+            new HttpError(
+                429,
+                'too_many_requests',
+                `The limit is ${max} requests a minute.`,
+            ),
+    });
+}
+
+/** Many clients label a request JSON even when it has no body. */
+function allowEmptyJson(app: FastifyInstance): void {
+    const parse = app.getDefaultJsonParser('error', 'error');
+    app.removeAllContentTypeParsers();
+    app.addContentTypeParser<string>(
+        'application/json',
+        { parseAs: 'string' },
+        (request, body, done) =>
+            body === '' ? done(null, undefined) : parse(request, body, done),
+    );
+}
+
+/** What every API route passes before its handler. */
+export async function guardRoutes(app: FastifyInstance): Promise<void> {
+    allowEmptyJson(app);
+    requireSignIn(app);
+    await limitRequestRate(app);
+}

@@ -1,0 +1,69 @@
+import { SECOND } from '@medication-reminder/core';
+import { createTransport } from 'nodemailer';
+import type { Settings } from '../settings';
+
+export interface Message {
+    to: string;
+    subject: string;
+    /** Plain text, with nothing in it that a user wrote. */
+    text: string;
+}
+
+export type Sender = (message: Message) => Promise<void>;
+
+export interface Senders {
+    email?: Sender;
+    sms?: Sender;
+}
+
+// Shorter than the app's 10 s, so that the person hears what went wrong.
+const TIMEOUT = 8 * SECOND;
+
+function smtpSender({ url, from }: NonNullable<Settings['smtp']>): Sender {
+    const transport = createTransport({
+        url,
+        connectionTimeout: TIMEOUT,
+        greetingTimeout: TIMEOUT,
+        socketTimeout: TIMEOUT,
+    });
+    return async ({ to, subject, text }) => {
+        const recipient = { name: '', address: to };
+        await transport.sendMail({ from, to: recipient, subject, text });
+    };
+}
+
+function smsSender({
+    url,
+    token,
+}: NonNullable<Settings['smsGateway']>): Sender {
+    return async ({ to, text }) => {
+        const response = await fetch(url, {
+            method: 'POST',
+            headers: {
+                'content-type': 'application/json',
+                ...(token && { authorization: `Bearer ${token}` }),
+            },
+            body: JSON.stringify({ to, text }),
+            redirect: 'error',
+            signal: AbortSignal.timeout(TIMEOUT),
+        });
+        await response.body?.cancel();
+        if (!response.ok)
+            throw Object.assign(new Error('The SMS gateway refused'), {
+                code: `HTTP_${response.status}`,
+            });
+    };
+}
+
+const printToTerminal: Sender = async ({ to, text }) =>
+    console.log(`Message to ${to}: ${text}`);
+const sendNothing: Sender = async () => {};
+
+export function sendersFor({ mode, smtp, smsGateway }: Settings): Senders {
+    if (mode === 'stand-in') return { email: sendNothing, sms: sendNothing };
+    const fallback = mode === 'local' ? printToTerminal : undefined;
+    return {
+        email: smtp ? smtpSender(smtp) : fallback,
+        sms: smsGateway ? smsSender(smsGateway) : fallback,
+    };
+}

@@ -1,0 +1,98 @@
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import {
+    serializerCompiler,
+    validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { authRoutes } from './accounts/authRoutes';
+import { loadKeys } from './accounts/keys';
+import { accountRoutes } from './accounts/routes';
+import { adminRoutes } from './admin/routes';
+import { contentRoutes } from './content/routes';
+import { answerError, MAX_BODY_BYTES, notFound } from './http/errors';
+import { guardRoutes } from './http/guards';
+import { loggerOptions, logRequests, type LogStream } from './http/logging';
+import { describeRoutes } from './http/openApi';
+import { pages } from './http/pages';
+import type { Services } from './http/routes';
+import { serviceRoutes } from './http/serviceRoutes';
+import { recordRoutes } from './records/routes';
+import { settleSampleContent } from './samples/content';
+import { sharingRoutes } from './sharing/routes';
+import { Throttles } from './throttles/throttles';
+import { weatherRoutes } from './weather/routes';
+
+const ROUTES = [
+    serviceRoutes,
+    authRoutes,
+    accountRoutes,
+    recordRoutes,
+    sharingRoutes,
+    contentRoutes,
+    weatherRoutes,
+    adminRoutes,
+];
+
+export interface ServerOptions extends Pick<
+    Services,
+    'db' | 'clock' | 'senders' | 'settings'
+> {
+    /** The built app, served under /app. */
+    webRoot?: string;
+    /** The built admin tool, served under /admin. */
+    adminRoot?: string;
+    logStream?: LogStream;
+}
+
+function isBuilt(root?: string): root is string {
+    return root !== undefined && existsSync(join(root, 'index.html'));
+}
+
+export async function buildServer(
+    options: ServerOptions,
+): Promise<FastifyInstance> {
+    const { db, clock, senders, settings, webRoot, adminRoot } = options;
+    const app = Fastify({
+        logger: loggerOptions(settings, options.logStream),
+        logController: new LogController({ disableRequestLogging: true }),
+        bodyLimit: MAX_BODY_BYTES,
+        trustProxy: settings.trustedProxies,
+        frameworkErrors: answerError,
+    });
+
+    const keys = await loadKeys(db, settings);
+    const throttles = new Throttles(db, clock, keys);
+    const services: Services = {
+        db,
+        clock,
+        senders,
+        settings,
+        keys,
+        throttles,
+    };
+    for (const [name, service] of Object.entries(services))
+        app.decorate(name, service);
+    await settleSampleContent(app);
+
+    app.setValidatorCompiler(validatorCompiler);
+    app.setSerializerCompiler(serializerCompiler);
+    app.setErrorHandler(answerError);
+    app.setNotFoundHandler(() => {
+        throw notFound();
+    });
+    logRequests(app);
+
+    await app.register(async (api) => {
+        await describeRoutes(api);
+        await guardRoutes(api);
+        for (const routes of ROUTES) await api.register(routes);
+    });
+    if (isBuilt(webRoot)) {
+        await app.register(pages, { prefix: '/app', root: webRoot });
+        app.get('/', (_request, reply) => reply.redirect('/app/'));
+    }
+    if (isBuilt(adminRoot))
+        await app.register(pages, { prefix: '/admin', root: adminRoot });
+    return app;
+}
