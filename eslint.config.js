@@ -73,7 +73,7 @@ export default defineConfig([
             '@/*',
         ],
     ),
-    layer(inApp('screens'), from('services', 'api', 'sync')),
+    layer(inApp('screens'), [...from('services', 'api'), '@/sync']),
     layer(inApp('features'), ui),
     layer(inApp('components'), [...ui, ...from('features', 'services')]),
     layer(inApp('stores'), [...ui, ...state]),

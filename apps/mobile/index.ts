@@ -1,0 +1,9 @@
+// Hermes lacks Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+
+import { registerRootComponent } from 'expo';
+import { App } from './src/App';
+import { launch } from './src/launch';
+
+launch();
+registerRootComponent(App);

@@ -1,0 +1,56 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppearanceProvider } from './components/AppearanceProvider';
+import { DialogHost, ToastHost } from './components/ui';
+import { useLanguage } from './i18n';
+import { queryClient } from './lib/queryClient';
+import { Navigation } from './navigation/Navigation';
+import { useSession } from './stores/session';
+import { createStyles } from './styles/theme';
+import { size } from './styles/tokens';
+
+export function App(): ReactNode {
+    return (
+        <SafeAreaProvider>
+            <QueryClientProvider client={queryClient}>
+                <AppearanceProvider>
+                    <Frame />
+                </AppearanceProvider>
+            </QueryClientProvider>
+        </SafeAreaProvider>
+    );
+}
+
+function Frame(): ReactNode {
+    const styles = useStyles();
+    const restored = useSession((session) => session.restored);
+    const language = useLanguage();
+    useEffect(() => {
+        if (Platform.OS === 'web') document.documentElement.lang = language;
+    }, [language]);
+
+    return (
+        <GestureHandlerRootView style={styles.page}>
+            <StatusBar />
+            <View role="main" style={styles.column}>
+                {restored && <Navigation />}
+                <DialogHost />
+                <ToastHost />
+            </View>
+        </GestureHandlerRootView>
+    );
+}
+
+const useStyles = createStyles((colors) => ({
+    page: { flex: 1, backgroundColor: colors.page },
+    column: {
+        flex: 1,
+        width: '100%',
+        maxWidth: size.column,
+        alignSelf: 'center',
+    },
+}));

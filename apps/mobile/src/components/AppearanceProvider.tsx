@@ -1,0 +1,40 @@
+import { browserTextScale } from '@/device/textScale';
+import { useLanguage } from '@/i18n';
+import { usePreferences } from '@/stores/preferences';
+import { AppearanceContext, type Appearance } from '@/styles/theme';
+import { LARGE_TEXT_SCALE, MAX_TEXT_SCALE } from '@/styles/tokens';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Inter_900Black } from '@expo-google-fonts/inter/900Black';
+import { useFonts } from 'expo-font';
+import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
+
+export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
+    const [fontsLoaded, fontError] = useFonts({
+        Inter_400Regular,
+        Inter_700Bold,
+        Inter_900Black,
+    });
+    const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+    const systemScale = Math.min(
+        useWindowDimensions().fontScale,
+        MAX_TEXT_SCALE,
+    );
+    const largeText = usePreferences((preferences) => preferences.largeText);
+    const systemFont = useLanguage() === 'zh-TW';
+
+    const appearance = useMemo((): Appearance => {
+        const wanted = browserTextScale() * (largeText ? LARGE_TEXT_SCALE : 1);
+        return {
+            scheme,
+            systemFont,
+            systemScale,
+            appScale: Math.min(wanted, MAX_TEXT_SCALE / systemScale),
+        };
+    }, [scheme, systemFont, systemScale, largeText]);
+
+    // A browser swaps fonts in as they arrive; a phone would not redraw.
+    if (Platform.OS !== 'web' && !fontsLoaded && !fontError) return null;
+    return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
+}

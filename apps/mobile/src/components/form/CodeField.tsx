@@ -1,0 +1,82 @@
+import { createStyles } from '@/styles/theme';
+import { radius, size, space, typeScale } from '@/styles/tokens';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Inline, Text } from '../ui';
+import { Field, useBoxStyles, type FieldProps } from './Field';
+
+interface Props extends FieldProps, Omit<TextInputProps, 'style'> {
+    length: number;
+    value: string;
+}
+
+/** One box per character over a single input, so paste and autofill work. */
+export function CodeField({
+    label,
+    hint,
+    error,
+    length,
+    value,
+    ...input
+}: Props): ReactNode {
+    const box = useBoxStyles();
+    const styles = useStyles();
+    const [focused, setFocused] = useState(false);
+    const active = Math.min(value.length, length - 1);
+    return (
+        <Field label={label} hint={hint} error={error}>
+            <View>
+                <Inline aria-hidden gap="xs">
+                    {Array.from({ length }, (_, index) => (
+                        <View
+                            key={index}
+                            style={[
+                                box.box,
+                                styles.cell,
+                                focused && index === active && box.focused,
+                                !!error && box.invalid,
+                            ]}
+                        >
+                            <Text
+                                variant="headline"
+                                allowFontScaling={false}
+                                style={styles.character}
+                            >
+                                {value[index]}
+                            </Text>
+                        </View>
+                    ))}
+                </Inline>
+                <TextInput
+                    aria-label={label}
+                    aria-invalid={!!error}
+                    value={value}
+                    caretHidden
+                    autoCorrect={false}
+                    onFocus={() => setFocused(true)}
+                    onBlur={() => setFocused(false)}
+                    style={[StyleSheet.absoluteFill, styles.input]}
+                    {...input}
+                />
+            </View>
+        </Field>
+    );
+}
+
+const useStyles = createStyles(() => ({
+    cell: {
+        flex: 1,
+        justifyContent: 'center',
+        minHeight: size.control + space.sm,
+        paddingLeft: 0,
+        borderRadius: radius.small,
+    },
+    // Fixed, since eight boxes leave no room for larger text.
+    character: { fontSize: typeScale.headline.size },
+    // iOS gives no touches to a view under 0.01 opacity.
+    input: {
+        opacity: 0.02,
+        color: 'transparent',
+        fontSize: typeScale.body.size,
+    },
+}));

@@ -1,0 +1,81 @@
+import { useColors } from '@/styles/theme';
+import { radius, space, type Tone } from '@/styles/tokens';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import {
+    Button,
+    Card,
+    IconTile,
+    Text,
+    type Action,
+    type IconName,
+} from '../ui';
+
+interface Props {
+    /** Left out, a spinner takes its place. */
+    icon?: IconName;
+    tone?: Tone;
+    title: string;
+    message?: string;
+    action?: Action;
+}
+
+/** What a list shows in place of its rows, with what to do next. */
+export function StatePanel({
+    icon,
+    tone,
+    title,
+    message,
+    action,
+}: Props): ReactNode {
+    const { primary } = useColors();
+    return (
+        <Card style={styles.panel}>
+            {icon ? (
+                <IconTile large icon={icon} tone={tone} />
+            ) : (
+                <ActivityIndicator
+                    aria-label={title}
+                    size="large"
+                    color={primary}
+                />
+            )}
+            <Text variant="panelTitle" center>
+                {title}
+            </Text>
+            {!!message && (
+                <Text color="textSecondary" center>
+                    {message}
+                </Text>
+            )}
+            {action && <Button style={styles.action} {...action} />}
+        </Card>
+    );
+}
+
+export function LoadingPanel(): ReactNode {
+    return <StatePanel title={useTranslation().t('common.loading')} />;
+}
+
+export function FailedPanel({ onRetry }: { onRetry: () => void }): ReactNode {
+    const { t } = useTranslation();
+    return (
+        <StatePanel
+            icon="cloud-offline"
+            tone="warning"
+            title={t('common.loadFailed')}
+            message={t('common.loadFailedHelp')}
+            action={{ label: t('common.retry'), onPress: onRetry }}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: {
+        alignItems: 'center',
+        padding: space.xxl,
+        borderRadius: radius.group,
+    },
+    action: { alignSelf: 'stretch', marginTop: space.xs },
+});

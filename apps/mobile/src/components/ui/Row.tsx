@@ -1,0 +1,69 @@
+import { size, space, type Tone } from '@/styles/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface RowProps extends Partial<Omit<TouchableProps, 'children'>> {
+    title: string;
+    detail?: string;
+    icon?: IconName;
+    tone?: Tone;
+    /** In place of the icon tile. */
+    leading?: ReactNode;
+    /** In place of the chevron that a pressable row gets. */
+    trailing?: ReactNode;
+    /** Without padding, for the head of a card. */
+    flush?: boolean;
+}
+
+export function Row({
+    title,
+    detail,
+    icon,
+    tone,
+    leading,
+    trailing,
+    flush,
+    onPress,
+    style,
+    ...rest
+}: RowProps): ReactNode {
+    const look = [styles.row, !flush && styles.padded, style];
+    const content = (
+        <>
+            {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+            <Stack gap="xxs" fill>
+                <Text variant="rowTitle">{title}</Text>
+                {!!detail && <Text variant="detail">{detail}</Text>}
+            </Stack>
+            {trailing === undefined && onPress ? (
+                <Icon name="chevron-forward" color="hint" />
+            ) : (
+                trailing
+            )}
+        </>
+    );
+    return onPress ? (
+        <Touchable style={look} onPress={onPress} {...rest}>
+            {content}
+        </Touchable>
+    ) : (
+        <View style={look} testID={rest.testID}>
+            {content}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.md,
+        minHeight: size.target,
+    },
+    padded: { paddingVertical: space.md },
+});

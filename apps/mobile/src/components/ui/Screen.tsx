@@ -1,0 +1,83 @@
+import { createStyles } from '@/styles/theme';
+import { size, space, type Space } from '@/styles/tokens';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type PropsWithChildren, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TopBar } from './TopBar';
+
+interface Props extends PropsWithChildren {
+    title?: string;
+    /** Icon buttons at the right of the top bar. */
+    actions?: ReactNode;
+    /** In place of the top bar. */
+    header?: ReactNode;
+    /** Stays in view, above the keyboard: the place for Save. */
+    footer?: ReactNode;
+    /** False hands all the room, without a gutter, to a list that scrolls by itself. */
+    scroll?: boolean;
+    gutter?: Space;
+}
+
+/** The frame of every screen: safe areas, top bar, scrolling and keyboard. */
+export function Screen({
+    title,
+    actions,
+    header,
+    footer,
+    scroll = true,
+    gutter = 'xl',
+    children,
+}: Props): ReactNode {
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const inTabs = use(BottomTabBarHeightContext) !== undefined;
+    const sides = { paddingHorizontal: space[gutter] };
+    return (
+        <View
+            style={[
+                styles.page,
+                {
+                    paddingTop: insets.top,
+                    paddingBottom: inTabs ? 0 : insets.bottom,
+                },
+            ]}
+        >
+            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+                {header ??
+                    (title !== undefined && (
+                        <TopBar title={title} root={inTabs} actions={actions} />
+                    ))}
+                {scroll ? (
+                    <ScrollView
+                        tabIndex={0}
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={[styles.content, sides]}
+                    >
+                        {children}
+                    </ScrollView>
+                ) : (
+                    <View style={styles.fill}>{children}</View>
+                )}
+                {footer && <View style={[styles.footer, sides]}>{footer}</View>}
+            </KeyboardAvoidingView>
+        </View>
+    );
+}
+
+const useStyles = createStyles((colors) => ({
+    page: { flex: 1, backgroundColor: colors.page },
+    fill: { flex: 1 },
+    content: {
+        flexGrow: 1,
+        gap: space.md,
+        paddingTop: space.sm,
+        paddingBottom: space.xxl + space.sm,
+    },
+    footer: {
+        gap: space.sm,
+        paddingVertical: space.md,
+        borderTopWidth: size.hairline,
+        borderColor: colors.border,
+    },
+}));

@@ -1,0 +1,92 @@
+import { createStyles } from '@/styles/theme';
+import { radius, shadow, size, space } from '@/styles/tokens';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ChoiceProps } from './Chips';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props<Value> extends ChoiceProps<Value> {
+    /** A bordered track with a white thumb, or underlined tabs. */
+    look?: 'track' | 'underline';
+}
+
+/** Switches between views. Wraps when large text leaves no room. */
+export function Segments<Value>({
+    label,
+    options,
+    value,
+    onChange,
+    look = 'track',
+}: Props<Value>): ReactNode {
+    const styles = useStyles();
+    return (
+        <View
+            role="tablist"
+            aria-label={label}
+            style={[styles.strip, styles[look]]}
+        >
+            {options.map((option) => {
+                const selected = option.value === value;
+                return (
+                    <Touchable
+                        key={option.label}
+                        role="tab"
+                        aria-selected={selected}
+                        onPress={() => onChange(option.value)}
+                        style={[
+                            styles.item,
+                            styles[`${look}Item`],
+                            selected && styles[`${look}Selected`],
+                        ]}
+                    >
+                        <Text
+                            variant="rowTitle"
+                            color={selected ? 'primary' : 'textSecondary'}
+                            center
+                        >
+                            {option.label}
+                        </Text>
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+}
+
+const useStyles = createStyles((colors) => ({
+    strip: { flexDirection: 'row', flexWrap: 'wrap' },
+    item: {
+        flexGrow: 1,
+        flexShrink: 1,
+        minHeight: size.target,
+        minWidth: size.target,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+    track: {
+        padding: space.xxs,
+        borderRadius: radius.button,
+        borderWidth: size.border,
+        borderColor: colors.border,
+        backgroundColor: colors.divider,
+    },
+    trackItem: {
+        paddingHorizontal: space.sm,
+        borderRadius: radius.row,
+        borderWidth: size.border,
+        borderColor: 'transparent',
+    },
+    trackSelected: {
+        backgroundColor: colors.card,
+        borderColor: colors.primary,
+        boxShadow: shadow.card,
+    },
+    underline: { borderBottomWidth: size.hairline, borderColor: colors.border },
+    underlineItem: {
+        paddingHorizontal: space.xs,
+        borderBottomWidth: size.border * 2,
+        borderColor: 'transparent',
+    },
+    underlineSelected: { borderColor: colors.primary },
+}));

@@ -1,0 +1,84 @@
+import { createStyles } from '@/styles/theme';
+import { radius, size, space } from '@/styles/tokens';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DialogHost } from './Dialog';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Inline } from './Stack';
+import { Text } from './Text';
+
+interface Props extends PropsWithChildren {
+    title: string;
+    onClose: () => void;
+    /** Buttons with `grow`, side by side. */
+    footer?: ReactNode;
+}
+
+/** Open for as long as it is rendered. */
+export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const { bottom } = useSafeAreaInsets();
+    return (
+        <Overlay label={title} align="flex-end" onClose={onClose}>
+            <View style={[styles.sheet, { paddingBottom: bottom + space.lg }]}>
+                <View style={styles.handle} />
+                <Inline style={styles.head}>
+                    <Text role="heading" variant="barTitle">
+                        {title}
+                    </Text>
+                    <IconButton
+                        bare
+                        icon="close"
+                        label={t('common.close')}
+                        onPress={onClose}
+                    />
+                </Inline>
+                <ScrollView
+                    tabIndex={0}
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={styles.body}
+                >
+                    {children}
+                </ScrollView>
+                {footer && (
+                    <Inline wrap style={styles.footer}>
+                        {footer}
+                    </Inline>
+                )}
+            </View>
+            <DialogHost />
+        </Overlay>
+    );
+}
+
+const useStyles = createStyles((colors) => ({
+    sheet: {
+        flexShrink: 1,
+        backgroundColor: colors.card,
+        borderTopLeftRadius: radius.sheet,
+        borderTopRightRadius: radius.sheet,
+    },
+    handle: {
+        alignSelf: 'center',
+        width: size.tile,
+        height: space.xs,
+        marginTop: space.sm,
+        borderRadius: radius.pill,
+        backgroundColor: colors.border,
+    },
+    head: {
+        justifyContent: 'space-between',
+        paddingLeft: space.xl,
+        paddingRight: space.sm,
+    },
+    body: {
+        gap: space.md,
+        paddingHorizontal: space.xl,
+        paddingVertical: space.sm,
+    },
+    footer: { paddingHorizontal: space.xl, paddingTop: space.md },
+}));

@@ -1,0 +1,84 @@
+import { i18n } from '@/i18n';
+import { createStyles } from '@/styles/theme';
+import { radius, shadow, size, space } from '@/styles/tokens';
+import { SECOND } from '@medication-reminder/core';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toast, Toaster } from 'sonner-native';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Inline } from './Stack';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+interface Options {
+    failed?: boolean;
+    onUndo?: () => void;
+}
+
+/** Shows one toast at a time, long enough for a slow reader to undo. */
+export function showToast(message: string, options: Options = {}): void {
+    toast.dismiss();
+    toast.custom(<Toast message={message} {...options} />, {
+        duration: (options.onUndo || options.failed ? 10 : 4) * SECOND,
+    });
+}
+
+function Toast({
+    message,
+    failed,
+    onUndo,
+}: Options & { message: string }): ReactNode {
+    const styles = useStyles();
+    useAnnouncement(message);
+    return (
+        <Inline role={failed ? 'alert' : 'status'} style={styles.toast}>
+            <Icon
+                name={failed ? 'alert-circle' : 'checkmark-circle'}
+                color={failed ? 'danger' : 'success'}
+            />
+            <Text variant="rowTitle" style={styles.message}>
+                {message}
+            </Text>
+            {onUndo && (
+                <Button
+                    compact
+                    variant="tinted"
+                    label={i18n.t('common.undo')}
+                    onPress={() => {
+                        toast.dismiss();
+                        onUndo();
+                    }}
+                />
+            )}
+        </Inline>
+    );
+}
+
+export function ToastHost(): ReactNode {
+    // Clear of the tab bar and of a form's Save button.
+    const offset = useSafeAreaInsets().bottom + size.largeTile + space.lg;
+    return (
+        <Toaster
+            position="bottom-center"
+            offset={offset}
+            visibleToasts={1}
+            swipeToDismissDirection="left"
+        />
+    );
+}
+
+const useStyles = createStyles((colors) => ({
+    toast: {
+        minHeight: size.control,
+        marginHorizontal: space.lg,
+        paddingHorizontal: space.md,
+        paddingVertical: space.sm,
+        borderRadius: radius.card,
+        borderWidth: size.border,
+        borderColor: colors.inputBorder,
+        backgroundColor: colors.card,
+        boxShadow: shadow.raised,
+    },
+    message: { flex: 1 },
+}));

@@ -1,0 +1,4 @@
+/** A phone scales text by itself. */
+export function browserTextScale(): number {
+    return 1;
+}

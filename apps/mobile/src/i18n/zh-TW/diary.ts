@@ -1,0 +1,4 @@
+import type { diary as english } from '../en/diary';
+import type { Translation } from '../translation';
+
+export const diary: Translation<typeof english> = {};

@@ -1,0 +1,45 @@
+import { navigationRef } from '@/lib/navigationRef';
+import { ReminderHost } from '@/screens/reminders/ReminderHost';
+import { useColors } from '@/styles/theme';
+import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { enableScreens } from 'react-native-screens';
+import { useIsPatient } from './guards';
+import { RootStack } from './RootStack';
+
+// Off by default in a browser, where hidden tabs would stay reachable by keyboard.
+enableScreens();
+
+const Container = createStaticNavigation(RootStack);
+
+const linking = {
+    prefixes: [createURL('/')],
+    // A link opens on top of the tabs, so there is always a way back.
+    config: { path: 'app', initialRouteName: 'Tabs' },
+};
+
+export function Navigation(): ReactNode {
+    const { t } = useTranslation();
+    const { page, primary } = useColors();
+    const isPatient = useIsPatient();
+    const theme = useMemo(
+        () => ({
+            ...DefaultTheme,
+            colors: { ...DefaultTheme.colors, background: page, primary },
+        }),
+        [page, primary],
+    );
+    return (
+        <>
+            <Container
+                ref={navigationRef}
+                linking={linking}
+                theme={theme}
+                documentTitle={{ formatter: () => t('common.appName') }}
+            />
+            {isPatient && <ReminderHost />}
+        </>
+    );
+}

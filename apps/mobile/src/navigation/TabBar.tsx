@@ -1,0 +1,116 @@
+import { Icon, Text, Touchable, type IconName } from '@/components/ui';
+import { createStyles } from '@/styles/theme';
+import { radius, shadow, size, space, typeScale } from '@/styles/tokens';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsPatient } from './guards';
+
+const ICONS = {
+    Home: 'home',
+    Medications: 'medkit',
+    Health: 'pulse',
+    Education: 'book',
+    Family: 'people',
+    Settings: 'settings',
+} satisfies Record<string, IconName>;
+type TabName = keyof typeof ICONS;
+
+export function TabBar({
+    state,
+    navigation,
+    insets,
+}: BottomTabBarProps): ReactNode {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const isPatient = useIsPatient();
+    // A patient reaches the family's records by the switch on Home.
+    const tabFor = (name?: string): TabName =>
+        isPatient && name === 'Family' ? 'Home' : (name as TabName);
+    const current = tabFor(state.routeNames[state.index]);
+
+    return (
+        <View
+            role="tablist"
+            style={[styles.bar, { paddingBottom: insets.bottom }]}
+        >
+            {[...new Set(state.routeNames.map(tabFor))].map((name) => {
+                const selected = name === current;
+                const color = selected ? 'primary' : 'hint';
+                return (
+                    <Touchable
+                        key={name}
+                        role="tab"
+                        aria-selected={selected}
+                        style={styles.tab}
+                        onPress={() => navigation.navigate(name)}
+                    >
+                        {name === 'Health' ? (
+                            <View style={styles.lifted}>
+                                <Icon name={ICONS[name]} color="onSolid" />
+                            </View>
+                        ) : (
+                            <Icon
+                                name={
+                                    selected
+                                        ? ICONS[name]
+                                        : `${ICONS[name]}-outline`
+                                }
+                                color={color}
+                            />
+                        )}
+                        <Text
+                            variant="caption"
+                            color={color}
+                            center
+                            allowFontScaling={false}
+                            style={styles.label}
+                        >
+                            {t(`common.tabs.${name}`)}
+                        </Text>
+                        <View
+                            style={[styles.marker, selected && styles.markerOn]}
+                        />
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+}
+
+const useStyles = createStyles((colors) => ({
+    bar: {
+        flexDirection: 'row',
+        backgroundColor: colors.card,
+        borderTopWidth: size.hairline,
+        borderColor: colors.border,
+    },
+    tab: {
+        flexGrow: 1,
+        minWidth: size.target,
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        gap: space.xxs,
+        paddingTop: space.sm,
+        paddingBottom: space.xs,
+    },
+    lifted: {
+        width: size.target,
+        height: size.target,
+        marginTop: -space.xl,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radius.card,
+        backgroundColor: colors.primary,
+        boxShadow: shadow.glow,
+    },
+    // Like the system's tab bars, five labels keep their size so that they fit.
+    label: {
+        fontSize: typeScale.caption.size,
+        lineHeight: typeScale.caption.line,
+        letterSpacing: -0.3,
+    },
+    marker: { width: space.xl, height: space.xxs, borderRadius: radius.pill },
+    markerOn: { backgroundColor: colors.primary },
+}));

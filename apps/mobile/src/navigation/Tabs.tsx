@@ -1,0 +1,34 @@
+import { EducationScreen } from '@/screens/education/EducationScreen';
+import { FamilyScreen } from '@/screens/family/FamilyScreen';
+import { HealthLogScreen } from '@/screens/health/HealthLogScreen';
+import { HomeScreen } from '@/screens/home/HomeScreen';
+import { MedicationsScreen } from '@/screens/medications/MedicationsScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsPatient } from './guards';
+import { TabBar } from './TabBar';
+
+export const Tabs = createBottomTabNavigator({
+    tabBar: (props) => <TabBar {...props} />,
+    screenOptions: { headerShown: false },
+    groups: {
+        Patient: {
+            if: useIsPatient,
+            screens: {
+                Home: { screen: HomeScreen, linking: 'home' },
+                Medications: {
+                    screen: MedicationsScreen,
+                    linking: 'medications',
+                },
+                Health: { screen: HealthLogScreen, linking: 'health' },
+                Education: { screen: EducationScreen, linking: 'education' },
+            },
+        },
+        Everyone: {
+            screens: {
+                Family: { screen: FamilyScreen, linking: 'family' },
+                Settings: { screen: SettingsScreen, linking: 'settings' },
+            },
+        },
+    },
+});

@@ -1,0 +1,5 @@
+import { ReminderCheckScreen } from '@/screens/reminders/ReminderCheckScreen';
+
+export const reminderRoutes = {
+    ReminderCheck: { screen: ReminderCheckScreen, linking: 'reminders' },
+};

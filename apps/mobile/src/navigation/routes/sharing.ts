@@ -1,0 +1,5 @@
+import { SharingScreen } from '@/screens/sharing/SharingScreen';
+
+export const sharingRoutes = {
+    Sharing: { screen: SharingScreen, linking: 'sharing' },
+};

@@ -1,0 +1,35 @@
+import { Screen } from '@/components/ui';
+import type { ReactNode } from 'react';
+import { RecommendedArticles } from '../education/RecommendedArticles';
+import { HotlineBanner } from '../hotline/HotlineBanner';
+import { TodayDoses } from '../medications/TodayDoses';
+import { TodayProgress } from '../medications/TodayProgress';
+import { PartnersLink } from '../partners/PartnersLink';
+import { ReminderNotices } from '../reminders/ReminderNotices';
+import { SharingNotices } from '../sharing/SharingNotices';
+import { SyncNotices } from '../sync/SyncNotices';
+import { NextVisit } from '../visits/NextVisit';
+import { VitalTiles } from '../vitals/VitalTiles';
+import { WeatherCard } from '../weather/WeatherCard';
+import { Greeting } from './Greeting';
+import { HomeHeader } from './HomeHeader';
+
+export function HomeScreen(): ReactNode {
+    return (
+        <Screen gutter="lg" header={<HomeHeader />}>
+            <Greeting>
+                <TodayProgress />
+            </Greeting>
+            <ReminderNotices />
+            <SharingNotices />
+            <SyncNotices />
+            <TodayDoses />
+            <VitalTiles />
+            <NextVisit />
+            <WeatherCard />
+            <HotlineBanner />
+            <RecommendedArticles />
+            <PartnersLink />
+        </Screen>
+    );
+}

@@ -1,0 +1,53 @@
+import { api } from '@/api/client';
+import type {
+    Account,
+    Language,
+    Profile,
+    ProfileInput,
+    Tokens,
+} from '@medication-reminder/core';
+
+export interface Credentials {
+    identifier: string;
+    password: string;
+}
+
+export interface Challenge {
+    challengeId: string;
+}
+
+export type Answer = Challenge & { code: string };
+
+async function post<Reply>(url: string, body: object): Promise<Reply> {
+    return (await api.post<Reply>(url, body)).data;
+}
+
+export const register = (
+    body: Credentials & { privacyConsent: true; language: Language },
+): Promise<Challenge> => post('/auth/register', body);
+
+export const verifyCode = (body: Answer): Promise<Tokens> =>
+    post('/auth/verify-code', body);
+
+export const login = (body: Credentials): Promise<Tokens> =>
+    post('/auth/login', body);
+
+export const logout = (refreshToken: string): Promise<void> =>
+    post('/auth/logout', { refreshToken });
+
+export const requestReset = (body: {
+    identifier: string;
+    language: Language;
+}): Promise<Challenge> => post('/auth/request-reset', body);
+
+export const resetPassword = (
+    body: Answer & { password: string },
+): Promise<Tokens> => post('/auth/reset-password', body);
+
+export async function fetchAccount(): Promise<Account> {
+    return (await api.get<Account>('/account')).data;
+}
+
+export async function putProfile(body: ProfileInput): Promise<Profile> {
+    return (await api.put<Profile>('/profile', body)).data;
+}

@@ -1,0 +1,17 @@
+import { api } from '@/api/client';
+import { readAllPages } from '@/api/pages';
+import type {
+    Condition,
+    Medicine,
+    OperatorConfig,
+} from '@medication-reminder/core';
+
+export const fetchMedicines = (): Promise<Medicine[]> =>
+    readAllPages(api, '/medicines');
+
+export const fetchConditions = (): Promise<Condition[]> =>
+    readAllPages(api, '/conditions');
+
+export async function fetchOperatorConfig(): Promise<OperatorConfig> {
+    return (await api.get<OperatorConfig>('/config')).data;
+}

@@ -1,0 +1,26 @@
+import type { Language } from '@medication-reminder/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+/** Choices that belong to the device and outlast a sign-out. */
+export interface Preferences {
+    /** Null follows the phone. */
+    language: Language | null;
+    largeText: boolean;
+}
+
+let markLoaded: () => void;
+/** Settles once storage has been read, also if reading failed. */
+export const preferencesLoaded = new Promise<void>((resolve) => {
+    markLoaded = resolve;
+});
+
+export const usePreferences = create<Preferences>()(
+    persist((): Preferences => ({ language: null, largeText: false }), {
+        name: 'preferences',
+        version: 1,
+        storage: createJSONStorage(() => AsyncStorage),
+        onRehydrateStorage: () => () => markLoaded(),
+    }),
+);

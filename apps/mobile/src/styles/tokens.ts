@@ -1,0 +1,143 @@
+export type Tone =
+    | 'primary'
+    | 'secondary'
+    | 'success'
+    | 'warning'
+    | 'danger'
+    | 'info'
+    | 'neutral';
+
+const light = {
+    page: '#F8FAFC',
+    card: '#FFFFFF',
+    text: '#111827',
+    textSecondary: '#4B5563',
+    hint: '#6B7280',
+    border: '#E5E7EB',
+    inputBorder: '#868E9B',
+    divider: '#F3F4F6',
+    scrim: 'rgba(15, 23, 42, 0.5)',
+    /** Text and icons on a solid tone. */
+    onSolid: '#FFFFFF',
+    primary: '#0F6E56',
+    primaryTint: '#E9F7F2',
+    secondary: '#2563EB',
+    secondaryTint: '#EFF6FF',
+    success: '#15803D',
+    successTint: '#F0FDF4',
+    warning: '#B45309',
+    warningTint: '#FFFBEB',
+    danger: '#B91C1C',
+    dangerTint: '#FFF1F1',
+    info: '#0369A1',
+    infoTint: '#F0F9FF',
+    neutral: '#4B5563',
+    neutralTint: '#F3F4F6',
+    // The hero is the same deep teal in both schemes.
+    brand: '#0F6E56',
+    brandEnd: '#157A6E',
+    onBrand: '#FFFFFF',
+    brandVeil: 'rgba(255, 255, 255, 0.07)',
+    brandShade: 'rgba(0, 0, 0, 0.22)',
+};
+
+export type Colors = typeof light;
+export type ColorName = keyof Colors;
+
+const dark: Colors = {
+    ...light,
+    page: '#0B1220',
+    card: '#151E2E',
+    text: '#F3F4F6',
+    textSecondary: '#C3CAD5',
+    hint: '#9CA6B5',
+    border: '#2A3548',
+    inputBorder: '#748096',
+    divider: '#1F2A3C',
+    scrim: 'rgba(0, 0, 0, 0.7)',
+    onSolid: '#07140F',
+    primary: '#4FD1A9',
+    primaryTint: '#12332D',
+    secondary: '#8AB4FF',
+    secondaryTint: '#17284A',
+    success: '#6EDB96',
+    successTint: '#13301F',
+    warning: '#FBBF54',
+    warningTint: '#362910',
+    danger: '#FF9B9B',
+    dangerTint: '#3C1B1F',
+    info: '#6CC6F5',
+    infoTint: '#102C3F',
+    neutral: '#C3CAD5',
+    neutralTint: '#1F2A3C',
+};
+
+export const palettes = { light, dark };
+
+export const space = {
+    xxs: 2,
+    xs: 4,
+    sm: 8,
+    md: 12,
+    lg: 16,
+    xl: 20,
+    xxl: 24,
+} as const;
+export type Space = keyof typeof space;
+
+export const radius = {
+    small: 8,
+    row: 12,
+    tile: 13,
+    button: 14,
+    card: 16,
+    group: 20,
+    sheet: 24,
+    pill: 999,
+} as const;
+
+export const size = {
+    target: 48,
+    control: 52,
+    tile: 44,
+    largeTile: 72,
+    icon: 22,
+    smallIcon: 16,
+    largeIcon: 32,
+    tick: 28,
+    bar: 8,
+    border: 1.5,
+    hairline: 1,
+    /** On a wide screen the app stays a column of this width. */
+    column: 480,
+} as const;
+
+export const shadow = {
+    card: '0 2px 8px rgba(30, 41, 59, 0.06)',
+    glow: '0 4px 14px rgba(15, 110, 86, 0.28)',
+    raised: '0 6px 24px rgba(15, 23, 42, 0.22)',
+} as const;
+
+export const typeScale = {
+    title: { size: 28, line: 36, weight: '900' },
+    number: { size: 28, line: 34, weight: '900' },
+    headline: { size: 22, line: 30, weight: '900' },
+    panelTitle: { size: 18, line: 26, weight: '900' },
+    barTitle: { size: 18, line: 26, weight: '700' },
+    section: { size: 17, line: 24, weight: '700' },
+    rowTitle: { size: 16, line: 23, weight: '700' },
+    body: { size: 16, line: 24, weight: '400' },
+    label: { size: 14, line: 20, weight: '700' },
+    detail: { size: 14, line: 21, weight: '400' },
+    caption: { size: 13, line: 18, weight: '700' },
+} as const;
+export type TextVariant = keyof typeof typeScale;
+
+export const interFamily = {
+    '400': 'Inter_400Regular',
+    '700': 'Inter_700Bold',
+    '900': 'Inter_900Black',
+} as const;
+
+export const LARGE_TEXT_SCALE = 1.25;
+export const MAX_TEXT_SCALE = 2;
