@@ -1,0 +1,121 @@
+import {
+    MISSED_AFTER,
+    REMINDER_CAPACITY,
+    SECOND,
+} from '@medication-reminder/core';
+import { onPromptAnswered, promptStore } from './prompts';
+import {
+    isSettled,
+    type ReminderAction,
+    type ReminderEvent,
+    type ReminderPermission,
+    type ReminderService,
+} from './service';
+
+/** Timers stop while a computer sleeps, so the clock is read this often. */
+const LONGEST_WAIT = 15 * SECOND;
+
+function permission(): ReminderPermission {
+    if (typeof Notification === 'undefined') return 'denied';
+    return Notification.permission === 'default'
+        ? 'undetermined'
+        : Notification.permission;
+}
+
+/** Rings while the page is open: a prompt, and a notification if allowed. */
+export class BrowserReminderService implements ReminderService {
+    readonly capacity = REMINDER_CAPACITY.android;
+    readonly onAction: (
+        listener: (action: ReminderAction) => Promise<void>,
+    ) => () => void = onPromptAnswered;
+    private pending: readonly ReminderEvent[] = [];
+    private timer: ReturnType<typeof setTimeout> | undefined;
+    private readonly notifications = new Map<string, Notification>();
+
+    constructor() {
+        promptStore.subscribe(({ prompts }) => {
+            for (const [id, notification] of this.notifications)
+                if (!prompts.some((prompt) => prompt.id === id)) {
+                    notification.close();
+                    this.notifications.delete(id);
+                }
+        });
+    }
+
+    // The prompt draws its own buttons, and timers cannot be lost unseen.
+    async setLabels(): Promise<void> {}
+    rearm(): void {}
+
+    async schedule(
+        events: readonly ReminderEvent[],
+    ): Promise<ReminderPermission> {
+        const rung = this.ringDue();
+        this.pending = events.filter(
+            (event) =>
+                !rung.some(({ id, at }) => id === event.id && at === event.at),
+        );
+        this.wait();
+        return permission();
+    }
+
+    async withdraw(isOpen: (doseId: string) => boolean): Promise<void> {
+        promptStore.setState(({ prompts }) => ({
+            prompts: prompts.filter((prompt) => !isSettled(prompt, isOpen)),
+        }));
+    }
+
+    async cancelAll(): Promise<void> {
+        this.pending = [];
+        this.wait();
+        promptStore.setState({ prompts: [] });
+    }
+
+    async requestPermission(): Promise<void> {
+        if (permission() === 'undetermined')
+            await Notification.requestPermission();
+    }
+
+    private wait(): void {
+        clearTimeout(this.timer);
+        const [next] = this.pending;
+        if (!next) return;
+        const delay = Math.min(LONGEST_WAIT, Date.parse(next.at) - Date.now());
+        this.timer = setTimeout(() => {
+            this.ringDue();
+            this.wait();
+        }, delay);
+    }
+
+    private ringDue(): ReminderEvent[] {
+        const now = Date.now();
+        const due = this.pending.filter(({ at }) => Date.parse(at) <= now);
+        this.pending = this.pending.filter((event) => !due.includes(event));
+        // After a long sleep, a missed dose must not ask to be taken now.
+        for (const event of due)
+            if (now - Date.parse(event.at) < MISSED_AFTER) this.show(event);
+        return due;
+    }
+
+    private show(event: ReminderEvent): void {
+        // A snooze or follow-up takes the place of the prompt that it repeats.
+        const repeats = ({ id, doseIds }: ReminderEvent): boolean =>
+            id === event.id ||
+            doseIds.some((dose) => event.doseIds.includes(dose));
+        promptStore.setState(({ prompts }) => ({
+            prompts: [event, ...prompts.filter((prompt) => !repeats(prompt))],
+        }));
+        if (permission() !== 'granted') return;
+        try {
+            const notification = new Notification(event.title, {
+                body: event.body,
+                // Open tabs then share one notification.
+                tag: event.id,
+                requireInteraction: true,
+            });
+            notification.onclick = () => window.focus();
+            this.notifications.set(event.id, notification);
+        } catch {
+            // Phone browsers refuse this constructor; the prompt still shows.
+        }
+    }
+}

@@ -1,0 +1,68 @@
+import { REMINDER_KINDS } from '@medication-reminder/core';
+import { z } from 'zod';
+
+/** What a notification carries, and an action hands back. No names. */
+export const payloadSchema = z.object({
+    id: z.string(),
+    accountId: z.string(),
+    kind: z.enum(REMINDER_KINDS),
+    at: z.string(),
+    dueAt: z.string(),
+    doseIds: z.array(z.string()),
+});
+export type ReminderPayload = z.infer<typeof payloadSchema>;
+
+export interface ReminderEvent extends ReminderPayload {
+    title: string;
+    body: string;
+}
+
+export const DOSE_BUTTONS = ['taken', 'skipped', 'snooze'] as const;
+export type DoseButton = (typeof DOSE_BUTTONS)[number];
+
+export const actionSchema = z.object({
+    /** `open` is a tap on the notification itself. */
+    choice: z.enum([...DOSE_BUTTONS, 'open']),
+    reminder: payloadSchema,
+});
+export type ReminderAction = z.infer<typeof actionSchema>;
+
+export type ReminderPermission = 'granted' | 'undetermined' | 'denied';
+
+/** Text that the system holds apart from any one notification. */
+export interface ReminderLabels extends Record<DoseButton, string> {
+    doseChannel: string;
+    noticeChannel: string;
+}
+
+export interface ReminderService {
+    /** How many reminders may be pending at once. */
+    readonly capacity: number;
+    setLabels(labels: ReminderLabels): Promise<void>;
+    /**
+     * Makes the pending set equal to `events` by applying the difference, and
+     * answers `denied` if the system will not show them. A reminder that is
+     * due and has not rung yet is left to ring.
+     */
+    schedule(events: readonly ReminderEvent[]): Promise<ReminderPermission>;
+    /** Takes back reminders that are already due, once their doses are settled. */
+    withdraw(isOpen: (doseId: string) => boolean): Promise<void>;
+    /** Removes all reminders, those on screen too. */
+    cancelAll(): Promise<void>;
+    /**
+     * Also delivers the action that launched the app. One action may arrive
+     * twice. It is forgotten once `listener` resolves.
+     */
+    onAction(listener: (action: ReminderAction) => Promise<void>): () => void;
+    requestPermission(): Promise<void>;
+    /** Makes the next `schedule` set every alarm afresh. */
+    rearm(): void;
+}
+
+/** It is about doses, and all of them are recorded or gone. */
+export function isSettled(
+    { doseIds }: ReminderPayload,
+    isOpen: (doseId: string) => boolean,
+): boolean {
+    return doseIds.length > 0 && !doseIds.some(isOpen);
+}

@@ -1,0 +1,55 @@
+import type {
+    ReminderEvent,
+    ReminderLabels,
+    ReminderPayload,
+    ReminderService,
+} from '@/device/reminders/service';
+import type {
+    Dose,
+    DoseMark,
+    InstantRange,
+    MedPlan,
+    RecordedDose,
+    Reminder,
+    Supply,
+    Visit,
+} from '@medication-reminder/core';
+import type { TextStorage } from './deviceState';
+
+export interface ReminderRecords {
+    plans: readonly MedPlan[];
+    recorded: readonly RecordedDose[];
+    visits: readonly Visit[];
+    /** Only those whose doses since the count are all in `recorded`. */
+    supplies: readonly Supply[];
+}
+
+export interface ReminderSession {
+    /** False until the stored account has been read. */
+    restored: boolean;
+    patientId: string | null;
+    locked: boolean;
+}
+
+/** What came of an action that marked nothing. */
+export type ActionOutcome =
+    'opened' | 'snoozed' | 'nothingToMark' | 'tooLateToSnooze';
+
+/** Everything that the engine needs of the app and the device. */
+export interface ReminderPorts {
+    service: ReminderService;
+    storage: TextStorage;
+    now(): Date;
+    session(): ReminderSession;
+    /** Null until plans, visits and the doses of `range` are fully loaded. */
+    read(range: InstantRange): Promise<ReminderRecords | null>;
+    labels(): ReminderLabels;
+    describe(
+        reminder: Reminder,
+        records: ReminderRecords,
+        showNames: boolean,
+    ): Pick<ReminderEvent, 'title' | 'body'>;
+    /** Saves, and shows either what it marked, with undo, or that it failed. */
+    markDoses(doses: Dose[], mark: DoseMark, actedAt: Date): Promise<boolean>;
+    announce(outcome: ActionOutcome, reminder: ReminderPayload): void;
+}
