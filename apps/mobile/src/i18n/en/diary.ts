@@ -1,1 +1,3 @@
-export const diary = {};
+export const diary = {
+    segments: { vitals: 'Vitals', meals: 'Meals', exercise: 'Exercise' },
+};

@@ -1,5 +1,12 @@
+import { Screen } from '@/components/ui';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { HealthLog } from './HealthLog';
 
 export function HealthLogScreen(): ReactNode {
-    return null;
+    return (
+        <Screen title={useTranslation().t('common.tabs.Health')} scroll={false}>
+            <HealthLog />
+        </Screen>
+    );
 }

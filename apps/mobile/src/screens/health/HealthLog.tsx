@@ -1,0 +1,47 @@
+import { Segments, Stack } from '@/components/ui';
+import { space } from '@/styles/tokens';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ExercisePanel } from '../diary/ExercisePanel';
+import { MealsPanel } from '../diary/MealsPanel';
+import { VitalsPanel } from '../vitals/VitalsPanel';
+
+const SEGMENTS = ['vitals', 'meals', 'exercise'] as const;
+export type HealthSegment = (typeof SEGMENTS)[number];
+
+interface Props {
+    /** What a viewer has been granted. Left out, all three. */
+    segments?: readonly HealthSegment[];
+}
+
+/** Fills a `<Screen scroll={false}>`: each panel scrolls by itself. */
+export function HealthLog({ segments = SEGMENTS }: Props): ReactNode {
+    const { t } = useTranslation();
+    const [chosen, setChosen] = useState<HealthSegment>();
+    const shown = segments.find((segment) => segment === chosen) ?? segments[0];
+    return (
+        <Stack gap="xs" fill>
+            {segments.length > 1 && (
+                <View style={styles.segments}>
+                    <Segments
+                        label={t('common.tabs.Health')}
+                        options={segments.map((value) => ({
+                            value,
+                            label: t(`diary.segments.${value}`),
+                        }))}
+                        value={shown}
+                        onChange={setChosen}
+                    />
+                </View>
+            )}
+            {shown === 'vitals' && <VitalsPanel />}
+            {shown === 'meals' && <MealsPanel />}
+            {shown === 'exercise' && <ExercisePanel />}
+        </Stack>
+    );
+}
+
+const styles = StyleSheet.create({
+    segments: { paddingHorizontal: space.xl },
+});
