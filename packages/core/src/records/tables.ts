@@ -1,6 +1,11 @@
 import type { z } from 'zod';
 import { bookmarkSchema } from '../content/schemas';
-import { exerciseLogSchema, mealLogSchema } from '../diary/schemas';
+import {
+    exerciseLogSchema,
+    INTENSITIES,
+    MEAL_TYPES,
+    mealLogSchema,
+} from '../diary/schemas';
 import {
     doseEventSchema,
     planRevisionSchema,
@@ -8,6 +13,7 @@ import {
 } from '../doses/schemas';
 import type { Scope } from '../sharing/scopes';
 import { visitSchema } from '../visits/schemas';
+import { VITAL_TYPES } from '../vitals/definitions';
 import { vitalReadingSchema, vitalTargetSchema } from '../vitals/schemas';
 
 export interface TableDefinition {
@@ -22,6 +28,8 @@ export interface TableDefinition {
     pastOnly?: boolean;
     /** Rows are added, and never changed or deleted. */
     immutable?: boolean;
+    /** An app keeps, but does not show, a row with a choice that it lacks. */
+    choices?: Record<string, readonly string[]>;
 }
 
 /** Every synced table. Routes, sync, export and deletion all follow it. */
@@ -53,6 +61,7 @@ export const TABLES = {
     },
     vitals: {
         schema: vitalReadingSchema,
+        choices: { type: VITAL_TYPES },
         scope: 'vitals',
         timeField: 'takenAt',
         monthly: true,
@@ -60,12 +69,14 @@ export const TABLES = {
     },
     'vital-targets': {
         schema: vitalTargetSchema,
+        choices: { type: VITAL_TYPES },
         scope: 'vitals',
         timeField: null,
         monthly: false,
     },
     'meal-logs': {
         schema: mealLogSchema,
+        choices: { mealType: MEAL_TYPES },
         scope: 'dietExercise',
         timeField: 'at',
         monthly: true,
@@ -73,6 +84,7 @@ export const TABLES = {
     },
     'exercise-logs': {
         schema: exerciseLogSchema,
+        choices: { intensity: INTENSITIES },
         scope: 'dietExercise',
         timeField: 'at',
         monthly: true,

@@ -1,0 +1,86 @@
+import { api } from '@/api/client';
+import { onOtherTabWrite, withLock } from '@/device/tabs';
+import { NO_RECORDS, publish, useRecordsState } from '@/stores/records';
+import { useSession, type Session } from '@/stores/session';
+import { storagePrefix } from '@/sync/accountStorage';
+import { SyncEngine } from '@/sync/engine';
+import { RecordStore } from '@/sync/store';
+import { createTransport } from '@/sync/transport';
+import { HOUR } from '@medication-reminder/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+import { syncNow } from './syncing';
+
+let started = false;
+
+function createStore(accountId: string): RecordStore {
+    const platform = { storage: AsyncStorage, withLock, now: () => Date.now() };
+    const store: RecordStore = new RecordStore(accountId, platform, (tables) =>
+        publish(store, tables),
+    );
+    return store;
+}
+
+export function patientIdOf({ account }: Session): string | undefined {
+    return account?.profile?.role === 'patient' ? account.id : undefined;
+}
+
+/** Only patients have records, so somebody who enrols here has none yet. */
+function hasJustEnrolled({ account }: Session, before?: Session): boolean {
+    const enrolledAt = account?.profile?.eligibilityConfirmedAt ?? '';
+    return (
+        before?.account?.id === account?.id &&
+        Math.abs(Date.now() - Date.parse(enrolledAt)) < HOUR
+    );
+}
+
+function followSession(session: Session, before?: Session): void {
+    const patientId = patientIdOf(session);
+    if (before && patientIdOf(before) === patientId) {
+        if (before.expired && !session.expired) void syncNow();
+        return;
+    }
+    useRecordsState.getState().open?.store.close();
+    if (!patientId) return useRecordsState.setState(NO_RECORDS);
+    const store = createStore(patientId);
+    const engine = new SyncEngine(store, createTransport(api, patientId));
+    // If this fails, the first sync does the same.
+    if (hasJustEnrolled(session, before))
+        engine.startEmpty().catch(() => undefined);
+    useRecordsState.setState({ ...NO_RECORDS, open: { store, engine } });
+    void syncNow();
+}
+
+function readOtherTabWrite(key: string): void {
+    const store = useRecordsState.getState().open?.store;
+    // Every task starts by catching up, so a failure here loses nothing.
+    if (store && key.startsWith(storagePrefix(store.accountId)))
+        store.exclusively(() => undefined).catch(() => undefined);
+}
+
+/** From now on the records follow the session, and keep themselves in sync. */
+export function startRecords(): void {
+    if (started) return;
+    started = true;
+    followSession(useSession.getState());
+    useSession.subscribe(followSession);
+    onOtherTabWrite(readOtherTabWrite);
+    AppState.addEventListener('change', (state) => {
+        if (state === 'active') void syncNow();
+    });
+    addNetworkStateListener(({ isConnected }) => {
+        if (isConnected) void syncNow();
+    });
+}
+
+/** Removes an account's records from this device, unsynced ones included. */
+export async function wipeRecords(
+    accountId = useSession.getState().account?.id,
+): Promise<void> {
+    if (!accountId) return;
+    const store = useRecordsState.getState().open?.store;
+    if (store?.accountId !== accountId) return createStore(accountId).wipe();
+    useRecordsState.setState(NO_RECORDS);
+    await store.wipe();
+}

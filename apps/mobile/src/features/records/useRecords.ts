@@ -1,0 +1,39 @@
+import type { InstantRange, Row, TableName } from '@medication-reminder/core';
+import { useMemo } from 'react';
+import { useRecordOwner } from './owner';
+import { useOwnRecords } from './useOwnRecords';
+import { useSharedRecords } from './useSharedRecords';
+
+export type RecordsStatus = 'ready' | 'loading' | 'unavailable';
+
+export interface RecordsResult<Item> {
+    /** Oldest first. The same array while nothing in the range has changed. */
+    rows: Item[];
+    /** Unless `ready`, the rows are only those at hand. */
+    status: RecordsStatus;
+    retry(): void;
+}
+
+function useStableRange(range?: InstantRange): InstantRange | undefined {
+    const from = range?.from.getTime();
+    const to = range?.to.getTime();
+    return useMemo(
+        () =>
+            from === undefined || to === undefined
+                ? undefined
+                : { from: new Date(from), to: new Date(to) },
+        [from, to],
+    );
+}
+
+/** The record owner's rows: one's own from the device, others' online. */
+export function useRecords<Table extends TableName>(
+    table: Table,
+    range?: InstantRange,
+): RecordsResult<Row<Table>> {
+    const { id, readOnly } = useRecordOwner();
+    const stable = useStableRange(range);
+    const own = useOwnRecords(table, stable, !readOnly);
+    const shared = useSharedRecords(table, stable, readOnly ? id : undefined);
+    return (readOnly ? shared : own) as RecordsResult<Row<Table>>;
+}

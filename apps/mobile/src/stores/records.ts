@@ -1,0 +1,73 @@
+import type { SyncEngine } from '@/sync/engine';
+import type { QueuedChange } from '@/sync/outbox';
+import type { RecordStore } from '@/sync/store';
+import type { TableName } from '@medication-reminder/core';
+import { create } from 'zustand';
+
+export interface SyncStatus {
+    /** Rows saved on this device that the server has not yet confirmed. */
+    waiting: QueuedChange[];
+    /** Rows that the server refused, each with its `refusal`. */
+    refused: QueuedChange[];
+    /** The last attempt to sync failed. */
+    failing: boolean;
+    lastSyncAt: string | null;
+    /** Milliseconds by which the device's clock is ahead of the server's. */
+    clockError: number;
+}
+
+export interface OpenRecords {
+    store: RecordStore;
+    engine: SyncEngine;
+}
+
+export interface RecordsState {
+    /** Null unless a patient is signed in. */
+    open: OpenRecords | null;
+    /** Rises whenever a table's rows may have changed. */
+    versions: Partial<Record<TableName, number>>;
+    status: SyncStatus;
+}
+
+export const NO_RECORDS: RecordsState = {
+    open: null,
+    versions: {},
+    status: {
+        waiting: [],
+        refused: [],
+        failing: false,
+        lastSyncAt: null,
+        clockError: 0,
+    },
+};
+
+export const useRecordsState = create<RecordsState>(() => NO_RECORDS);
+
+function sameOr<Item>(previous: Item[], next: Item[]): Item[] {
+    const isSame =
+        previous.length === next.length &&
+        next.every((item, index) => item === previous[index]);
+    return isSame ? previous : next;
+}
+
+/** Tells the screens what a store now holds. */
+export function publish(store: RecordStore, changed: TableName[]): void {
+    const { open, status, ...state } = useRecordsState.getState();
+    if (open?.store !== store) return;
+    const versions = changed.length ? { ...state.versions } : state.versions;
+    for (const table of changed) versions[table] = (versions[table] ?? 0) + 1;
+    const { latest } = store.outbox;
+    const { lastSyncAt, clock } = store.manifest.data;
+    const waiting = latest.filter(({ refusal }) => !refusal);
+    const refused = latest.filter(({ refusal }) => refusal);
+    useRecordsState.setState({
+        versions,
+        status: {
+            waiting: sameOr(status.waiting, waiting),
+            refused: sameOr(status.refused, refused),
+            failing: status.failing,
+            lastSyncAt,
+            clockError: 0 - clock.offset,
+        },
+    });
+}

@@ -1,0 +1,208 @@
+import {
+    isTableName,
+    TABLE_NAMES,
+    type AnyRow,
+    type Change,
+    type PulledChange,
+    type TableName,
+} from '@medication-reminder/core';
+import {
+    chunkOfRow,
+    FIRST_MONTH,
+    monthOfChunk,
+    shiftMonth,
+    tableOfChunk,
+} from './chunks';
+import type { Manifest, ManifestData } from './manifest';
+import { identityOf } from './outbox';
+import type { KeyValueStorage } from './ports';
+
+export type Chunks = Map<string, AnyRow[]>;
+
+/** Characters. A browser gives about five million in all, and Android 6 MB. */
+export const STORAGE_BUDGET = 2_000_000;
+const MONTHS_ALWAYS_KEPT = 6;
+const DELETIONS_KEPT = 1000;
+
+const ROWS = 'rows/';
+const DELETIONS = 'deletions';
+
+/**
+ * The rows that the server has confirmed. Recent months are stored and read
+ * when first asked for; older ones are fetched and held in memory only.
+ */
+export class Replica {
+    private readonly memory: Chunks = new Map();
+
+    constructor(
+        private readonly storage: KeyValueStorage,
+        private readonly manifest: Manifest,
+        private readonly onChange: (table: TableName) => void,
+        private readonly thisMonth: () => string,
+    ) {}
+
+    /** Undefined while the chunk's rows are not at hand. */
+    rowsOf(chunk: string): AnyRow[] | undefined {
+        const isEmpty = this.isKept(chunk) && !this.manifest.data.sizes[chunk];
+        return this.memory.get(chunk) ?? (isEmpty ? [] : undefined);
+    }
+
+    /** Looks among the rows that have been read. */
+    find(table: TableName, id: string): AnyRow | undefined {
+        for (const [chunk, rows] of this.memory) {
+            if (tableOfChunk(chunk) !== table) continue;
+            const found = rows.find((row) => row.id === id);
+            if (found) return found;
+        }
+        return undefined;
+    }
+
+    async read(chunks: string[]): Promise<void> {
+        for (const chunk of chunks) {
+            if (this.memory.has(chunk) || !this.manifest.data.sizes[chunk])
+                continue;
+            const text = await this.storage.getItem(ROWS + chunk);
+            this.remember(chunk, JSON.parse(text ?? '[]'));
+        }
+    }
+
+    /** Reads again what is in memory, after another tab has changed it. */
+    async refresh(): Promise<void> {
+        const chunks = [...this.memory.keys()];
+        this.forget();
+        await this.read(chunks);
+    }
+
+    remember(chunk: string, rows: AnyRow[]): void {
+        this.memory.set(chunk, rows);
+        this.onChange(tableOfChunk(chunk));
+    }
+
+    /** Everything stored, as changes to send to a restored server. */
+    async asChanges(): Promise<Change[]> {
+        await this.read(Object.keys(this.manifest.data.sizes));
+        const rows = [...this.memory].flatMap(([chunk, rows]) =>
+            rows.map((row) => ({ table: tableOfChunk(chunk), row })),
+        );
+        return [...rows, ...(await this.deletions())];
+    }
+
+    async apply(
+        changes: PulledChange[],
+        update: Partial<ManifestData>,
+    ): Promise<void> {
+        const edited = new Map<string, Map<string, AnyRow>>();
+        const open = async (chunk: string): Promise<Map<string, AnyRow>> => {
+            await this.read([chunk]);
+            const rows =
+                edited.get(chunk) ??
+                new Map(this.rowsOf(chunk)?.map((row) => [row.id, row]));
+            edited.set(chunk, rows);
+            return rows;
+        };
+        for (const table of TABLE_NAMES) {
+            const own = changes.filter((change) => change.table === table);
+            const gone = own.filter(({ deleted, moved }) => deleted || moved);
+            const ids = new Set(gone.map(({ row }) => row.id));
+            for (const chunk of await this.chunksHolding(table, ids)) {
+                const rows = await open(chunk);
+                ids.forEach((id) => rows.delete(id));
+            }
+            for (const { row } of own.filter(({ deleted }) => !deleted))
+                (await open(chunkOfRow(table, row))).set(row.id, row);
+        }
+        await this.keepDeletions(changes.filter(({ deleted }) => deleted));
+        const chunks: Chunks = new Map();
+        for (const [chunk, rows] of edited)
+            chunks.set(chunk, [...rows.values()]);
+        await this.write(chunks, update);
+    }
+
+    /** Stores the kept chunks, then the manifest, and only then shows them. */
+    async write(chunks: Chunks, update: Partial<ManifestData>): Promise<void> {
+        const keptFrom = update.keptFrom ?? this.manifest.data.keptFrom;
+        const sizes = { ...(update.sizes ?? this.manifest.data.sizes) };
+        for (const [chunk, rows] of chunks) {
+            if (!this.isKept(chunk, keptFrom)) continue;
+            const text = JSON.stringify(rows);
+            await this.storage.setItem(ROWS + chunk, text);
+            sizes[chunk] = text.length;
+        }
+        await this.manifest.commit({ ...update, sizes });
+        if (update.sizes) this.forget();
+        if (update.keptFrom) TABLE_NAMES.forEach(this.onChange);
+        for (const [chunk, rows] of chunks)
+            if (this.isKept(chunk) || this.memory.has(chunk))
+                this.remember(chunk, rows);
+        if ((await this.trim()) || update.sizes) await this.removeUnlisted();
+    }
+
+    /** Drops the oldest months until the rest fit. The server has them. */
+    private async trim(): Promise<boolean> {
+        const alwaysKept = shiftMonth(this.thisMonth(), -MONTHS_ALWAYS_KEPT);
+        let kept = Object.entries(this.manifest.data.sizes);
+        let keptFrom: string | undefined;
+        while (kept.reduce((sum, [, size]) => sum + size, 0) > STORAGE_BUDGET) {
+            const months = kept.flatMap(([chunk]) => monthOfChunk(chunk) ?? []);
+            const [oldest] = months.sort();
+            if (!oldest || oldest >= alwaysKept) break;
+            keptFrom = shiftMonth(oldest, 1);
+            kept = kept.filter(([chunk]) => monthOfChunk(chunk) !== oldest);
+        }
+        if (!keptFrom) return false;
+        const sizes = Object.fromEntries(kept);
+        await this.manifest.commit({ keptFrom, sizes, full: true });
+        TABLE_NAMES.forEach(this.onChange);
+        return true;
+    }
+
+    private async removeUnlisted(): Promise<void> {
+        const { sizes } = this.manifest.data;
+        for (const key of await this.storage.getAllKeys())
+            if (key.startsWith(ROWS) && !sizes[key.slice(ROWS.length)])
+                await this.storage.removeItem(key);
+    }
+
+    private isKept(
+        chunk: string,
+        keptFrom = this.manifest.data.keptFrom,
+    ): boolean {
+        const month = monthOfChunk(chunk) ?? keptFrom ?? FIRST_MONTH;
+        return keptFrom !== null && month >= keptFrom;
+    }
+
+    private forget(): void {
+        this.memory.clear();
+        TABLE_NAMES.forEach(this.onChange);
+    }
+
+    private async chunksHolding(
+        table: TableName,
+        ids: Set<string>,
+    ): Promise<string[]> {
+        if (ids.size === 0) return [];
+        const isOwn = (chunk: string): boolean => tableOfChunk(chunk) === table;
+        await this.read(Object.keys(this.manifest.data.sizes).filter(isOwn));
+        return [...this.memory.keys()].filter(
+            (chunk) =>
+                isOwn(chunk) &&
+                this.rowsOf(chunk)?.some(({ id }) => ids.has(id)),
+        );
+    }
+
+    private async deletions(): Promise<Change[]> {
+        return JSON.parse((await this.storage.getItem(DELETIONS)) ?? '[]');
+    }
+
+    /** Kept only so that a restored backup does not bring those rows back. */
+    private async keepDeletions(added: PulledChange[]): Promise<void> {
+        if (added.length === 0) return;
+        const markers = new Map<string, Change>();
+        for (const { table, row } of [...(await this.deletions()), ...added]) {
+            const marker = { table, row, deleted: true };
+            if (isTableName(table)) markers.set(identityOf(marker), marker);
+        }
+        const newest = [...markers.values()].slice(-DELETIONS_KEPT);
+        await this.storage.setItem(DELETIONS, JSON.stringify(newest));
+    }
+}

@@ -1,0 +1,45 @@
+import {
+    definitionOf,
+    timeOfRow,
+    type AnyRow,
+    type InstantRange,
+    type TableName,
+} from '@medication-reminder/core';
+
+function compare(a: string, b: string): number {
+    return a < b ? -1 : Number(a > b);
+}
+
+/** The rows in the range that this app can show, oldest first. */
+export function selectRows(
+    table: TableName,
+    rows: Iterable<AnyRow>,
+    range?: InstantRange,
+): AnyRow[] {
+    const choices = Object.entries(definitionOf(table).choices ?? {});
+    const from = range?.from.toISOString();
+    const to = range?.to.toISOString();
+    const timeOf = (row: AnyRow): string => timeOfRow(table, row) ?? '';
+    const inRange = (time: string): boolean =>
+        !time || !from || !to || (time >= from && time < to);
+    const isKnown = (row: AnyRow): boolean =>
+        choices.every(([field, known]) => known.includes(String(row[field])));
+    return [...rows]
+        .filter((row) => inRange(timeOf(row)) && isKnown(row))
+        .sort((a, b) => compare(timeOf(a), timeOf(b)) || compare(a.id, b.id));
+}
+
+/** `next`, but made of the same objects as `previous` wherever they agree. */
+export function keepIdentity(previous: AnyRow[], next: AnyRow[]): AnyRow[] {
+    const known = new Map(previous.map((row) => [row.id, row]));
+    const rows = next.map((row) => {
+        const old = known.get(row.id);
+        const agrees =
+            old && (old === row || JSON.stringify(old) === JSON.stringify(row));
+        return agrees ? old : row;
+    });
+    const unchanged =
+        rows.length === previous.length &&
+        rows.every((row, index) => row === previous[index]);
+    return unchanged ? previous : rows;
+}

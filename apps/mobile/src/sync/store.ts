@@ -1,0 +1,159 @@
+import {
+    TABLE_NAMES,
+    type AnyRow,
+    type InstantRange,
+    type TableName,
+} from '@medication-reminder/core';
+import { accountStorage, storagePrefix } from './accountStorage';
+import { chunksOfRange, monthAt } from './chunks';
+import type { Edit } from './drafts';
+import { Manifest, MANIFEST_KEY } from './manifest';
+import { identityOf, Outbox, type QueuedChange } from './outbox';
+import type { KeyValueStorage, Platform } from './ports';
+import { Replica } from './replica';
+import { selectRows } from './selection';
+import { Stamper } from './stamper';
+
+/** A save is one stored value, and Android reads none over about 2 MB. */
+const MAX_ROWS_PER_SAVE = 2000;
+
+/** One account's records: the server's rows, overlaid with the outbox. */
+export class RecordStore {
+    readonly manifest: Manifest;
+    readonly outbox: Outbox;
+    readonly replica: Replica;
+    readonly stamper: Stamper;
+
+    private readonly storage: KeyValueStorage;
+    private readonly changed = new Set<TableName>();
+    private closed = false;
+    /** A task failed half-way, so memory may differ from storage. */
+    private stale = true;
+
+    constructor(
+        readonly accountId: string,
+        readonly platform: Platform,
+        /** Called after every task, with the tables that it changed. */
+        private readonly onChange: (tables: TableName[]) => void,
+    ) {
+        const touch = (table: TableName): void => void this.changed.add(table);
+        this.storage = accountStorage(platform.storage, accountId);
+        this.manifest = new Manifest(this.storage);
+        this.outbox = new Outbox(this.storage, touch);
+        this.replica = new Replica(this.storage, this.manifest, touch, () =>
+            monthAt(this.now()),
+        );
+        this.stamper = new Stamper(this);
+    }
+
+    /** The server's time, as best the device knows it. */
+    now(): number {
+        return this.platform.now() + this.manifest.data.clock.offset;
+    }
+
+    /** The rows at hand, which are all of them only if `missing` is empty. */
+    rows(table: TableName, range?: InstantRange): AnyRow[] {
+        const byId = new Map<string, AnyRow>();
+        for (const chunk of chunksOfRange(table, range))
+            for (const row of this.replica.rowsOf(chunk) ?? [])
+                byId.set(row.id, row);
+        for (const change of this.outbox.changes) {
+            if (change.table !== table) continue;
+            if (change.deleted) byId.delete(change.row.id);
+            else byId.set(change.row.id, change.row);
+        }
+        return selectRows(table, byId.values(), range);
+    }
+
+    missing(table: TableName, range?: InstantRange): string[] {
+        const isLoaded = this.manifest.data.tables.includes(table);
+        return chunksOfRange(table, range).filter(
+            (chunk) => !isLoaded || !this.replica.rowsOf(chunk),
+        );
+    }
+
+    readStored(table: TableName, range?: InstantRange): Promise<void> {
+        return this.exclusively(() =>
+            this.replica.read(chunksOfRange(table, range)),
+        );
+    }
+
+    /** Validates, stamps and stores all of the edits, or none. */
+    async save(edits: Edit[]): Promise<void> {
+        if (edits.length > MAX_ROWS_PER_SAVE)
+            throw new Error(`too_many:${MAX_ROWS_PER_SAVE}`);
+        if (edits.length > 0)
+            await this.exclusively(() =>
+                this.outbox.add(this.stamper.stamp(edits)),
+            );
+    }
+
+    /** Gives up the refused changes of one row, or queues them again. */
+    resolveRefusal(
+        refused: QueuedChange,
+        choice: 'retry' | 'discard',
+    ): Promise<void> {
+        return this.exclusively(async () => {
+            await this.outbox.rewrite((change) => {
+                const { refusal, ...queued } = change;
+                if (!refusal || identityOf(change) !== identityOf(refused))
+                    return change;
+                return choice === 'retry' ? queued : null;
+            });
+            await this.manifest.commit();
+        });
+    }
+
+    /** Every task that starts after this fails. */
+    close(): void {
+        this.closed = true;
+    }
+
+    wipe(): Promise<void> {
+        this.close();
+        return this.locked(async () => {
+            // First, so that a wipe cut short leaves no claim to be complete.
+            await this.storage.removeItem(MANIFEST_KEY);
+            for (const key of await this.storage.getAllKeys())
+                await this.storage.removeItem(key);
+        });
+    }
+
+    /** Runs a task as the only writer, on memory that matches the storage. */
+    exclusively<Result>(task: () => Result | Promise<Result>): Promise<Result> {
+        return this.locked(async () => {
+            if (this.closed) throw new Error('The record store is closed');
+            try {
+                await this.refresh();
+                return await task();
+            } catch (error) {
+                this.stale = true;
+                throw error;
+            } finally {
+                const tables = TABLE_NAMES.filter((t) => this.changed.has(t));
+                this.changed.clear();
+                this.onChange(tables);
+            }
+        });
+    }
+
+    /** The same, unless another tab has wiped the records since `cursor`. */
+    atCursor(cursor: string | null, task: () => Promise<void>): Promise<void> {
+        return this.exclusively(() => {
+            if (this.manifest.data.cursor !== cursor)
+                throw new Error('The records were wiped');
+            return task();
+        });
+    }
+
+    private locked<Result>(task: () => Promise<Result>): Promise<Result> {
+        return this.platform.withLock(storagePrefix(this.accountId), task);
+    }
+
+    private async refresh(): Promise<void> {
+        const rewritten = (await this.manifest.refresh()) || this.stale;
+        await this.outbox.refresh({ rewritten });
+        if (rewritten) await this.replica.refresh();
+        this.stale = false;
+    }
+}

@@ -1,0 +1,15 @@
+import { listRecords, postSync } from '@/services/records';
+import type { AxiosInstance } from 'axios';
+import type { Transport } from './ports';
+
+/** Bound to one account, so its rows never go out under another's sign-in. */
+export function createTransport(
+    client: AxiosInstance,
+    accountId: string,
+): Transport {
+    return {
+        sync: (request) => postSync(client, request, { accountId }),
+        list: (table, range) =>
+            listRecords(client, table, range, { accountId }),
+    };
+}
