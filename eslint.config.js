@@ -61,6 +61,10 @@ export default defineConfig([
             '@typescript-eslint/no-explicit-any': 'error',
         },
     },
+    {
+        files: ['**/*.config.js'],
+        languageOptions: { globals: { __dirname: 'readonly' } },
+    },
     // Playwright's fixtures call a `use` that is no React hook.
     { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
     layer(

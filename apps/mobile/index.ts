@@ -1,5 +1,6 @@
 // Hermes lacks Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
+import './src/lib/configureZod';
 
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';

@@ -50,7 +50,8 @@ export const common = {
         unreachable:
             'The server could not be reached. Check your connection and try again.',
         unavailable: 'The server is busy. Please try again shortly.',
-        too_many_tries: 'Too many tries. Please wait a few minutes.',
+        too_many_attempts: 'Too many tries. Please wait a few minutes.',
+        too_many_requests: 'Too many tries. Please wait a few minutes.',
         not_saved:
             'Not saved: this device could not store it. Free some space and try again.',
         required: 'Please fill this in.',

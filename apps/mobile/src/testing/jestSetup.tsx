@@ -1,0 +1,32 @@
+import { jest } from '@jest/globals';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+    jest.requireActual(
+        '@react-native-async-storage/async-storage/jest/async-storage-mock',
+    ),
+);
+jest.mock('react-native-worklets', () =>
+    jest.requireActual('react-native-worklets/src/mock'),
+);
+jest.mock('react-native-reanimated', () =>
+    jest.requireActual('react-native-reanimated/mock'),
+);
+jest.mock(
+    'react-native-safe-area-context',
+    () =>
+        jest.requireActual<any>('react-native-safe-area-context/jest/mock')
+            .default,
+);
+jest.mock('expo-font', () => ({
+    ...jest.requireActual<object>('expo-font'),
+    useFonts: () => [true, null],
+    isLoaded: () => true,
+}));
+jest.mock('expo-linking', () => ({
+    ...jest.requireActual<object>('expo-linking'),
+    createURL: () => 'medication-reminder://',
+}));
+jest.mock('sonner-native', () => ({
+    Toaster: () => null,
+    toast: { custom: jest.fn(), dismiss: jest.fn() },
+}));
