@@ -1,1 +1,6 @@
+export * from './articles';
+export * from './cities';
+export * from './hotline';
+export * from './partners';
 export * from './schemas';
+export * from './weather';

@@ -1,5 +1,36 @@
+import { Button, Stack, Text } from '@/components/ui';
+import { useHotline } from '@/features/hotline/useHotline';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+/** Opens the dialer, after a warning outside service hours. Needs no account. */
 export function CallButton(): ReactNode {
-    return null;
+    const { t } = useTranslation();
+    const { config, isLoading, call } = useHotline();
+    return (
+        <Stack gap="sm">
+            <Button
+                icon="call"
+                label={t('hotline.call')}
+                busy={isLoading}
+                onPress={call}
+            />
+            {config && (
+                <Text variant="detail" center selectable>
+                    {t(
+                        config.sample
+                            ? 'hotline.sampleNumber'
+                            : 'hotline.tollFree',
+                        // Keeps the number on one line.
+                        {
+                            number: config.hotlineNumber.replace(
+                                / /g,
+                                '\u00a0',
+                            ),
+                        },
+                    )}
+                </Text>
+            )}
+        </Stack>
+    );
 }

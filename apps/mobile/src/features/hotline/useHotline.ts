@@ -1,0 +1,56 @@
+import { confirm, showToast } from '@/components/ui';
+import { i18n } from '@/i18n';
+import { errorText } from '@/i18n/reasons';
+import {
+    dialerUrl,
+    HOTLINE_HOURS,
+    hotlineStatus,
+    type OperatorConfig,
+} from '@medication-reminder/core';
+import { useQuery } from '@tanstack/react-query';
+import { openURL } from 'expo-linking';
+import { operatorConfigQuery } from '../catalog/queries';
+
+export function hoursText(): string {
+    return HOTLINE_HOURS.map(({ from, to }) => `${from}–${to}`).join(
+        i18n.t('common.listSeparator'),
+    );
+}
+
+function confirmCallWhileClosed(): Promise<boolean> {
+    return confirm({
+        icon: 'time',
+        tone: 'warning',
+        title: i18n.t('hotline.closedTitle'),
+        message: i18n.t('hotline.closedMessage', { hours: hoursText() }),
+        confirmLabel: i18n.t('hotline.callAnyway'),
+    });
+}
+
+async function dial(number: string): Promise<void> {
+    if (!hotlineStatus(new Date()).open && !(await confirmCallWhileClosed()))
+        return;
+    await openURL(dialerUrl(number)).catch(() =>
+        showToast(i18n.t('hotline.noDialer', { number }), { failed: true }),
+    );
+}
+
+interface Hotline {
+    /** Undefined until this device has reached the server once. */
+    config?: OperatorConfig;
+    isLoading: boolean;
+    call: () => Promise<void>;
+}
+
+export function useHotline(): Hotline {
+    const query = useQuery(operatorConfigQuery);
+    return {
+        config: query.data,
+        isLoading: query.isLoading,
+        call: async () => {
+            const { data, error } = query.data ? query : await query.refetch();
+            if (data) await dial(data.hotlineNumber);
+            else showToast(errorText(error), { failed: true });
+        },
+    };
+}
