@@ -5,17 +5,23 @@ import { accounts, challenges, deletedAccounts } from './tables';
 
 /** Every other row of the account goes with it, by its foreign key. */
 export async function deleteAccount(
-    { db }: FastifyInstance,
+    { db, log }: FastifyInstance,
     { id, identifier }: Account,
 ): Promise<void> {
-    await db.privileged('deleteAccount').transaction(async ({ orm }) => {
-        await orm
-            .insert(deletedAccounts)
-            .values({ idHash: sql`account_id_hash(${id})` })
-            .onConflictDoNothing();
-        await orm
-            .delete(challenges)
-            .where(eq(challenges.identifier, identifier));
-        await orm.delete(accounts).where(eq(accounts.id, id));
-    });
+    const hash = await db
+        .privileged('deleteAccount')
+        .transaction(async ({ orm }) => {
+            const [marker] = await orm
+                .insert(deletedAccounts)
+                .values({ idHash: sql`account_id_hash(${id})` })
+                .onConflictDoNothing()
+                .returning();
+            await orm
+                .delete(challenges)
+                .where(eq(challenges.identifier, identifier));
+            await orm.delete(accounts).where(eq(accounts.id, id));
+            return marker?.idHash;
+        });
+    // Lets a restore delete it again even if the database itself is lost.
+    log.warn({ deletedAccount: hash }, 'account deleted');
 }

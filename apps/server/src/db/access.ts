@@ -17,6 +17,12 @@ export abstract class Queries {
         return this.send(statements.map(prepare)) as Promise<Results>;
     }
 
+    /** Runs SQL that is not worth preparing, or holds several statements. */
+    async script(text: string): Promise<Rows> {
+        const [rows = []] = await this.send([{ text }]);
+        return rows;
+    }
+
     /** Drizzle's query builder. Each awaited query is one `run`. */
     get orm(): PgRemoteDatabase {
         return (this.builder ??= drizzle(

@@ -17,12 +17,15 @@ export interface Database {
     asVisitor(): Access;
     asContentTeam(): Access;
     privileged(purpose: PrivilegedPurpose): Access;
+    /** The upkeep that a PostgreSQL server would do by itself. */
+    maintain(): Promise<void>;
     close(): Promise<void>;
 }
 
 /** What differs between PostgreSQL and the embedded database. */
 export interface Engine {
     pool: pg.PoolConfig;
+    maintenance?: string[];
     close?(): Promise<void>;
 }
 
@@ -80,6 +83,9 @@ export async function connect(engine: Engine): Promise<Database> {
         asVisitor: () => visitor,
         asContentTeam: () => contentTeam,
         privileged: () => owner,
+        async maintain() {
+            for (const text of engine.maintenance ?? []) await pool.query(text);
+        },
         close,
     };
 }

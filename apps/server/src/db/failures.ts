@@ -24,7 +24,7 @@ export function asDatabaseFailure(
     });
 }
 
-export function isUnavailable(error: unknown): boolean {
+export function isUnavailable(error: unknown): error is Error {
     return (
         error instanceof DatabaseUnavailableError ||
         (error instanceof Error && isUnavailable(error.cause))

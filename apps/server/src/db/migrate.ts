@@ -2,13 +2,17 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import type { Pool } from 'pg';
 import { StartupError } from '../startupError';
+import { Access, type Queries } from './access';
 import { ownerRole, ROLES } from './roles';
 
 export const MIGRATIONS = new URL('migrations/', import.meta.url);
 
-interface Migration {
+export interface AppliedMigration {
     name: string;
     hash: string;
+}
+
+interface Migration extends AppliedMigration {
     text: string;
 }
 
@@ -49,10 +53,13 @@ export const ENSURE_ROLES = `
         end if;
     end $$`;
 
+export const LOCK_SCHEMA = `
+    set local statement_timeout = 0;
+    select pg_advisory_xact_lock(hashtext('medication-reminder schema'))`;
+
 const BEGIN = `
     begin;
-    set local statement_timeout = 0;
-    select pg_advisory_xact_lock(hashtext('medication-reminder migrations'));
+    ${LOCK_SCHEMA};
     ${ENSURE_ROLES};
     set local role ${ownerRole.name};
     do $$ begin
@@ -62,32 +69,43 @@ const BEGIN = `
         end if;
     end $$`;
 
-/** One transaction under a lock: all or nothing, and one process at a time. */
-export async function migrate(pool: Pool): Promise<void> {
+export async function appliedMigrations(
+    tx: Queries,
+): Promise<AppliedMigration[]> {
+    const [applied] = await tx.run<[AppliedMigration[]]>({
+        text: 'select name, hash from schema_migrations order by name',
+    });
+    return applied;
+}
+
+export function requireKnown(applied: AppliedMigration[], what: string): void {
     const known = readMigrations();
-    const client = await pool.connect();
-    try {
-        await client.query(BEGIN);
-        const { rows: applied } = await client.query<Omit<Migration, 'text'>>(
-            'select name, hash from schema_migrations order by name',
+    const foreign = applied.find(({ hash }, i) => hash !== known[i]?.hash);
+    if (foreign)
+        throw new StartupError(
+            `${what} was made by a newer or different release (migration ${foreign.name}), and only that release can open it.`,
         );
-        const foreign = applied.find(({ hash }, i) => hash !== known[i]?.hash);
-        if (foreign)
-            throw new StartupError(
-                `The database was made by a newer or different release (migration ${foreign.name}). Run that release, or use another DATA_DIR or DATABASE_URL.`,
-            );
-        for (const { name, hash, text } of known.slice(applied.length)) {
-            await client.query(text);
-            await client.query(
-                'insert into schema_migrations values ($1, $2)',
-                [name, hash],
-            );
-        }
-        await client.query('commit');
-    } catch (error) {
-        await client.query('rollback');
-        throw error;
-    } finally {
-        client.release();
+}
+
+/** Applies those of `migrations` that the database lacks. */
+export async function applyMigrations(
+    tx: Queries,
+    migrations: Migration[],
+): Promise<void> {
+    const applied = await appliedMigrations(tx);
+    requireKnown(applied, 'The database in DATA_DIR or DATABASE_URL');
+    for (const { name, hash, text } of migrations.slice(applied.length)) {
+        await tx.script(text);
+        await tx.run({
+            text: 'insert into schema_migrations values ($1, $2)',
+            values: [name, hash],
+        });
     }
+}
+
+/** One transaction under a lock: all or nothing, and one process at a time. */
+export function migrate(pool: Pool): Promise<void> {
+    return new Access(pool, [{ text: BEGIN }]).transaction((tx) =>
+        applyMigrations(tx, readMigrations()),
+    );
 }

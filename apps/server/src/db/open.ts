@@ -1,6 +1,8 @@
 import { SECOND } from '@medication-reminder/core';
 import type { Settings } from '../settings';
+import { StartupError } from '../startupError';
 import { connect, type Database, type Engine } from './database';
+import { isUnavailable } from './failures';
 
 function postgresEngine(url: string, poolSize: number): Engine {
     return {
@@ -22,5 +24,11 @@ async function engineFor(settings: Settings): Promise<Engine> {
 }
 
 export async function openDatabase(settings: Settings): Promise<Database> {
-    return connect(await engineFor(settings));
+    return connect(await engineFor(settings)).catch((error: unknown) => {
+        if (!isUnavailable(error)) throw error;
+        const { message, code } = error.cause as NodeJS.ErrnoException;
+        throw new StartupError(
+            `Cannot reach the database (${message || code}). Check DATABASE_URL.`,
+        );
+    });
 }

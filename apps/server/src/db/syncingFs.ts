@@ -15,8 +15,8 @@ interface HostFiles {
     stream_ops: { fsync?(stream: { nfd?: number; node: unknown }): number };
 }
 
-function syncFolder(path: string): void {
-    // Windows cannot open a folder, and journals its entries by itself.
+export function syncPath(path: string): void {
+    // Windows syncs only what is open for writing, which a folder cannot be.
     if (process.platform === 'win32') return;
     const descriptor = fs.openSync(path, 'r');
     try {
@@ -31,7 +31,7 @@ function addFsync(module: unknown): void {
     files.stream_ops.fsync = ({ nfd, node }) => {
         files.tryFSOperation(() =>
             nfd === undefined
-                ? syncFolder(files.realPath(node))
+                ? syncPath(files.realPath(node))
                 : fs.fsyncSync(nfd),
         );
         return 0;

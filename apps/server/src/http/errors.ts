@@ -48,6 +48,7 @@ function invalidInput({ validation = [] }: FastifyError): HttpError {
 function refusalFor(error: FastifyError): HttpError {
     if (error instanceof HttpError) return error;
     if (error.validation) return invalidInput(error);
+    const { statusCode = 500 } = error;
     if (isUnavailable(error))
         return new HttpError(503, 'unavailable', 'Try again in a moment.', {
             'retry-after': '2',
@@ -55,7 +56,6 @@ function refusalFor(error: FastifyError): HttpError {
     const fromDatabase = BY_SQL_STATE[sqlStateOf(error) ?? ''];
     if (fromDatabase) return fromDatabase();
 
-    const { statusCode = 500 } = error;
     if (statusCode === 413)
         return new HttpError(
             413,

@@ -1,0 +1,5 @@
+// Pinned to 1.5.1, which has no types: 1.6.0 crashes Node 20 as it loads.
+declare module 'fs-native-extensions' {
+    /** False if somebody else holds the lock. */
+    export function tryLock(descriptor: number): boolean;
+}

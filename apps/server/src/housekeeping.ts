@@ -1,0 +1,14 @@
+import { lte } from 'drizzle-orm';
+import { challenges, signIns } from './accounts/tables';
+import type { Services } from './http/routes';
+import { throttleCounts } from './throttles/tables';
+
+/** Drops what has expired. Safe to run in several processes at once. */
+export async function keepHouse({ db, clock }: Services): Promise<void> {
+    const now = clock.now().toISOString();
+    const { orm } = db.privileged('operate');
+    await orm.delete(challenges).where(lte(challenges.expiresAt, now));
+    await orm.delete(signIns).where(lte(signIns.expiresAt, now));
+    await orm.delete(throttleCounts).where(lte(throttleCounts.resetsAt, now));
+    await db.maintain();
+}

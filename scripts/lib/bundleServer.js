@@ -1,0 +1,36 @@
+import { cpSync, readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { root } from './run.js';
+
+/**
+ * Bundles the server into one file. Only the root package's dependencies stay
+ * outside it, since they load binaries from their own folders.
+ * @param {string} [folder]
+ * @returns {Promise<void>}
+ */
+export async function bundleServer(folder = join(root, 'dist/server')) {
+    // Imported late: on a fresh clone it has only just been installed.
+    const { build } = await import('esbuild');
+    const manifest = JSON.parse(
+        readFileSync(join(root, 'package.json'), 'utf8'),
+    );
+    rmSync(folder, { recursive: true, force: true });
+    await build({
+        entryPoints: [join(root, 'apps/server/src/main.ts')],
+        outdir: folder,
+        bundle: true,
+        platform: 'node',
+        format: 'esm',
+        target: 'node20',
+        external: [...Object.keys(manifest.dependencies), 'pg-native'],
+        banner: {
+            // The bundled CommonJS packages expect `require`.
+            js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
+        },
+    });
+    cpSync(
+        join(root, 'apps/server/src/db/migrations'),
+        join(folder, 'migrations'),
+        { recursive: true, filter: (path) => !path.endsWith('.json') },
+    );
+}
