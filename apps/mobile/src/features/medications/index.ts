@@ -1,0 +1,5 @@
+export * from './marking';
+export * from './names';
+export * from './useDoses';
+export * from './usePlans';
+export * from './wording';

@@ -1,0 +1,101 @@
+import { confirm } from '@/components/ui';
+import { tapLightly } from '@/device/haptics';
+import { currentLanguage, i18n } from '@/i18n';
+import {
+    assemblePlans,
+    isTooEarly,
+    planAt,
+    recordAsNeeded,
+    recordDose,
+    type Dose,
+    type DoseMark,
+    type MedPlan,
+} from '@medication-reminder/core';
+import { randomUUID } from 'expo-crypto';
+import { readRecords, type RecordEdit } from '../records';
+import { saveAndTell } from '../records/saveAndTell';
+import { medicineNameOf } from './names';
+import { durationText, listText } from './wording';
+
+const MOST_NAMED = 3;
+
+function marked(dose: Dose, status: DoseMark, at: Date): RecordEdit {
+    return { table: 'dose-events', row: recordDose(dose, status, at) };
+}
+
+function unmarked({ id }: Pick<Dose, 'id'>): RecordEdit {
+    return { table: 'dose-events', row: { id }, deleted: true };
+}
+
+function asItWas(dose: Dose): RecordEdit {
+    const { status, actedAt } = dose;
+    return actedAt && (status === 'taken' || status === 'skipped')
+        ? marked(dose, status, new Date(actedAt))
+        : unmarked(dose);
+}
+
+async function namesOf(doses: readonly Dose[]): Promise<string> {
+    if (doses.length > MOST_NAMED)
+        return i18n.t('medications.medicines', { count: doses.length });
+    const plans = assemblePlans((await readRecords('plan-revisions')).rows);
+    return listText(
+        doses.flatMap(({ planId, scheduledAt }) => {
+            const plan = plans.find(({ id }) => id === planId);
+            return plan
+                ? medicineNameOf(planAt(plan, scheduledAt), currentLanguage())
+                : [];
+        }),
+    );
+}
+
+/** Records all or none, and says what it marked, with undo. False if it could not save. */
+export async function markDoses(
+    doses: readonly Dose[],
+    status: DoseMark,
+    actedAt = new Date(),
+): Promise<boolean> {
+    const saved = await saveAndTell(
+        doses.map((dose) => marked(dose, status, actedAt)),
+        i18n.t(`medications.marked.${status}`, { names: await namesOf(doses) }),
+        () => doses.map(asItWas),
+    );
+    if (saved) tapLightly();
+    return saved;
+}
+
+/** Marks doses of one instant as of now, asking first if that is far too early. */
+export async function markDosesNow(
+    doses: readonly Dose[],
+    status: DoseMark,
+): Promise<boolean> {
+    const now = new Date();
+    const early = doses.find((dose) => isTooEarly(dose, now));
+    const agreed =
+        !early ||
+        (await confirm({
+            icon: 'time',
+            tone: 'warning',
+            title: i18n.t('medications.early.title'),
+            message: i18n.t('medications.early.message', {
+                wait: durationText(
+                    Date.parse(early.scheduledAt) - now.getTime(),
+                ),
+            }),
+            confirmLabel: i18n.t(`medications.early.${status}`),
+        }));
+    return agreed && markDoses(doses, status);
+}
+
+export async function unmarkDoses(doses: readonly Dose[]): Promise<boolean> {
+    return saveAndTell(
+        doses.map(unmarked),
+        i18n.t('medications.marked.cleared', { names: await namesOf(doses) }),
+        () => doses.map(asItWas),
+    );
+}
+
+export async function takeAsNeeded(plan: MedPlan): Promise<void> {
+    const row = recordAsNeeded(plan, randomUUID(), new Date());
+    const { doseText } = planAt(plan, row.scheduledAt);
+    await markDoses([{ ...row, doseText, status: 'pending' }], 'taken');
+}

@@ -1,0 +1,29 @@
+import { showToast } from '@/components/ui';
+import { i18n } from '@/i18n';
+import type { Edit } from '@/sync/drafts';
+import { saveRecords } from './actions';
+
+async function saveOrWarn(edits: Edit[]): Promise<boolean> {
+    try {
+        await saveRecords(edits);
+        return true;
+    } catch {
+        showToast(i18n.t('common.errors.not_saved'), { failed: true });
+        return false;
+    }
+}
+
+/**
+ * Saves, then shows `message`, or shows the failure and gives false. `undo`
+ * gives the edits that take it back.
+ */
+export async function saveAndTell(
+    edits: Edit[],
+    message: string,
+    undo?: () => Edit[],
+): Promise<boolean> {
+    const saved = await saveOrWarn(edits);
+    if (saved)
+        showToast(message, { onUndo: undo && (() => void saveOrWarn(undo())) });
+    return saved;
+}
