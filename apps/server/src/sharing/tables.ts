@@ -1,6 +1,7 @@
 import { SCOPES, type Scope } from '@medication-reminder/core';
 import { sql, type SQL } from 'drizzle-orm';
 import {
+    boolean,
     index,
     pgPolicy,
     pgTable,
@@ -13,6 +14,7 @@ import { instant } from '../db/columns';
 import { currentUserId, userRole as to } from '../db/roles';
 
 const isPatients = sql`patient_id = ${currentUserId}`;
+const isEitherSides = sql`(${isPatients} or viewer_id = ${currentUserId})`;
 
 export const shareInvites = pgTable(
     'share_invites',
@@ -30,10 +32,17 @@ export const shareInvites = pgTable(
     },
     (table) => [
         index('share_invites_by_patient').on(table.patientId),
-        pgPolicy('own', {
+        index('share_invites_by_user').on(table.usedBy),
+        pgPolicy('read_own', { for: 'select', to, using: isPatients }),
+        pgPolicy('add_own', {
+            for: 'insert',
             to,
-            using: isPatients,
             withCheck: sql`${isPatients} and ${userIsPatient}`,
+        }),
+        pgPolicy('cancel_unused', {
+            for: 'delete',
+            to,
+            using: sql`${isPatients} and used_at is null`,
         }),
     ],
 );
@@ -50,19 +59,26 @@ export const shareGrants = pgTable(
             .references(...toAccount),
         scopes: text({ enum: SCOPES }).array().notNull(),
         createdAt: instant().notNull(),
+        maskedContact: text().notNull().default(''),
+        acknowledged: boolean().notNull().default(false),
         revokedAt: instant(),
+        /** Invites still unused when it ended: none lets this viewer back in. */
+        barredInvites: uuid().array().notNull().default([]),
     },
     (table) => [
         uniqueIndex('share_grants_active')
             .on(table.viewerId, table.patientId)
             .where(sql`revoked_at is null`),
         index('share_grants_by_patient').on(table.patientId),
-        pgPolicy('read', {
-            for: 'select',
+        index('share_grants_by_viewer').on(table.viewerId),
+        pgPolicy('read', { for: 'select', to, using: isEitherSides }),
+        // Only redeeming makes a grant. A viewer's one edit is to end it.
+        pgPolicy('edit_active', {
+            for: 'update',
             to,
-            using: sql`${isPatients} or viewer_id = ${currentUserId}`,
+            using: sql`${isEitherSides} and revoked_at is null`,
+            withCheck: sql`${isPatients} or revoked_at is not null`,
         }),
-        pgPolicy('edit_given', { for: 'update', to, using: isPatients }),
     ],
 );
 

@@ -1,1 +1,4 @@
+export * from './codes';
+export * from './contact';
+export * from './schemas';
 export * from './scopes';

@@ -182,7 +182,10 @@ CREATE TABLE "share_grants" (
 	"viewer_id" uuid NOT NULL,
 	"scopes" text[] NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
-	"revoked_at" timestamp with time zone
+	"masked_contact" text DEFAULT '' NOT NULL,
+	"acknowledged" boolean DEFAULT false NOT NULL,
+	"revoked_at" timestamp with time zone,
+	"barred_invites" uuid[] DEFAULT '{}' NOT NULL
 );
 
 ALTER TABLE "share_grants" ENABLE ROW LEVEL SECURITY;
@@ -256,7 +259,9 @@ CREATE INDEX "exercise_logs_by_time" ON "exercise_logs" USING btree ("owner_id",
 CREATE INDEX "bookmarks_by_seq" ON "bookmarks" USING btree ("owner_id","seq");
 CREATE UNIQUE INDEX "share_grants_active" ON "share_grants" USING btree ("viewer_id","patient_id") WHERE revoked_at is null;
 CREATE INDEX "share_grants_by_patient" ON "share_grants" USING btree ("patient_id");
+CREATE INDEX "share_grants_by_viewer" ON "share_grants" USING btree ("viewer_id");
 CREATE INDEX "share_invites_by_patient" ON "share_invites" USING btree ("patient_id");
+CREATE INDEX "share_invites_by_user" ON "share_invites" USING btree ("used_by");
 CREATE INDEX "sign_ins_account" ON "sign_ins" USING btree ("account_id");
 CREATE INDEX "throttle_counts_expiry" ON "throttle_counts" USING btree ("resets_at");
 REVOKE ALL ON ALL TABLES IN SCHEMA public FROM medrem_user, medrem_content;
@@ -298,7 +303,9 @@ GRANT INSERT ON "bookmarks" TO medrem_user;
 GRANT UPDATE ON "bookmarks" TO medrem_user;
 GRANT SELECT ON "share_grants" TO medrem_user;
 GRANT UPDATE ON "share_grants" TO medrem_user;
-GRANT SELECT, INSERT, UPDATE, DELETE ON "share_invites" TO medrem_user;
+GRANT SELECT ON "share_invites" TO medrem_user;
+GRANT INSERT ON "share_invites" TO medrem_user;
+GRANT DELETE ON "share_invites" TO medrem_user;
 GRANT SELECT ON "sync_states" TO medrem_user;
 GRANT INSERT ON "sync_states" TO medrem_user;
 GRANT UPDATE ON "sync_states" TO medrem_user;
@@ -320,6 +327,43 @@ begin
     perform set_config('app.user_id', account::text, true);
 end $$;
 insert into cursor_epoch select where not exists (select from cursor_epoch);
+-- A policy cannot compare a row with what it was, so this does.
+create or replace function guard_grant() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+    if (new.id, new.patient_id, new.viewer_id, new.created_at)
+        is distinct from (old.id, old.patient_id, old.viewer_id, old.created_at) then
+        raise insufficient_privilege;
+    end if;
+    if old.revoked_at is null and new.revoked_at is not null then
+        new.barred_invites := array(
+            select id from share_invites where patient_id = old.patient_id and used_at is null);
+    end if;
+    return new;
+end $$;
+
+create or replace trigger guard_grant before update on share_grants
+for each row execute function guard_grant();
+
+-- All that a viewer may know of the patients who now share with them.
+create or replace function my_patients()
+returns table (id uuid, name text, time_zone text, last_sync_at timestamptz)
+language sql stable security definer set search_path = public, pg_temp as $$
+    select p.id, p.display_name, p.time_zone, s.last_sync_at
+    from share_grants g
+    join profiles p on p.id = g.patient_id
+    left join sync_states s on s.owner_id = g.patient_id
+    where g.viewer_id = nullif(current_setting('app.user_id', true), '')::uuid
+        and g.revoked_at is null
+$$;
+
+-- Past viewers are among them, since the access history names them.
+create or replace function my_viewers() returns table (id uuid, name text)
+language sql stable security definer set search_path = public, pg_temp as $$
+    select id, display_name from profiles where id in (
+        select viewer_id from share_grants
+        where patient_id = nullif(current_setting('app.user_id', true), '')::uuid)
+$$;
 CREATE POLICY "read_own" ON "accounts" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (id = (select nullif(current_setting('app.user_id', true), '')::uuid));
 CREATE POLICY "read" ON "conditions" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (true);
 CREATE POLICY "maintain" ON "conditions" AS PERMISSIVE FOR ALL TO "medrem_content" USING (true);
@@ -356,9 +400,11 @@ CREATE POLICY "edit_own" ON "exercise_logs" AS PERMISSIVE FOR UPDATE TO "medrem_
 CREATE POLICY "read" ON "bookmarks" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid));
 CREATE POLICY "add_own" ON "bookmarks" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
 CREATE POLICY "edit_own" ON "bookmarks" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
-CREATE POLICY "read" ON "share_grants" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid));
-CREATE POLICY "edit_given" ON "share_grants" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING (patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid));
-CREATE POLICY "own" ON "share_invites" AS PERMISSIVE FOR ALL TO "medrem_user" USING (patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid)) WITH CHECK (patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
+CREATE POLICY "read" ON "share_grants" AS PERMISSIVE FOR SELECT TO "medrem_user" USING ((patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid)));
+CREATE POLICY "edit_active" ON "share_grants" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING ((patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid)) and revoked_at is null) WITH CHECK (patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or revoked_at is not null);
+CREATE POLICY "read_own" ON "share_invites" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid));
+CREATE POLICY "add_own" ON "share_invites" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
+CREATE POLICY "cancel_unused" ON "share_invites" AS PERMISSIVE FOR DELETE TO "medrem_user" USING (patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and used_at is null);
 CREATE POLICY "read_own" ON "sync_states" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid));
 CREATE POLICY "add_own" ON "sync_states" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
 CREATE POLICY "edit_own" ON "sync_states" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
