@@ -26,6 +26,7 @@ export default defineConfig({
         timezoneId: 'Asia/Taipei',
         actionTimeout: 15_000,
         screenshot: 'only-on-failure',
+        permissions: ['notifications'],
         serviceWorkers: 'block',
         launchOptions: {
             executablePath: chromium,

@@ -8,9 +8,14 @@ const { persisterFn } = experimental_createQueryPersister({
     maxAge: Infinity,
 });
 
-/** Query options for public content. No other query ever reaches the disk. */
-export const keptOffline = {
+const options = {
     persister: persisterFn,
     staleTime: 5 * MINUTE,
     gcTime: Infinity,
 };
+
+/**
+ * Query options for public content. No other query ever reaches the disk.
+ * The type hides the generic persister, which would make the data `unknown`.
+ */
+export const keptOffline: Omit<typeof options, 'persister'> = options;

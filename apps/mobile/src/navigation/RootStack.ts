@@ -3,20 +3,21 @@ import { LockScreen } from '@/screens/lock/LockScreen';
 import { PrivacyPolicyScreen } from '@/screens/settings/PrivacyPolicyScreen';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
+    useCanSignIn,
     useHasProfile,
     useIsLocked,
     useIsPatient,
     useIsSignedOut,
     useNeedsSetup,
 } from './guards';
-import { accountRoutes } from './routes/account';
+import { signInRoutes, welcomeRoutes } from './routes/account';
 import { diaryRoutes } from './routes/diary';
 import { educationRoutes } from './routes/education';
 import { familyRoutes } from './routes/family';
 import { medicationRoutes } from './routes/medications';
 import { reminderRoutes } from './routes/reminders';
 import { settingsRoutes } from './routes/settings';
-import { setupRoutes } from './routes/setup';
+import { profileRoutes, setupRoutes } from './routes/setup';
 import { sharingRoutes } from './routes/sharing';
 import { syncRoutes } from './routes/sync';
 import { visitRoutes } from './routes/visits';
@@ -27,13 +28,14 @@ import { Tabs } from './Tabs';
 export const RootStack = createNativeStackNavigator({
     screenOptions: { headerShown: false },
     groups: {
-        SignedOut: { if: useIsSignedOut, screens: accountRoutes },
+        SignedOut: { if: useIsSignedOut, screens: welcomeRoutes },
         Locked: { if: useIsLocked, screens: { Lock: LockScreen } },
         Setup: { if: useNeedsSetup, screens: setupRoutes },
         Member: {
             if: useHasProfile,
             screens: {
                 Tabs,
+                ...profileRoutes,
                 ...familyRoutes,
                 ...settingsRoutes,
                 Join: { screen: JoinScreen, linking: 'join' },
@@ -52,6 +54,7 @@ export const RootStack = createNativeStackNavigator({
                 ...syncRoutes,
             },
         },
+        SigningIn: { if: useCanSignIn, screens: signInRoutes },
         Anyone: {
             screens: {
                 PrivacyPolicy: {

@@ -1,1 +1,2 @@
+export * from './birthYear';
 export * from './schemas';

@@ -32,7 +32,7 @@ export function TopBar({ title, root, actions }: Props): ReactNode {
                 </Inline>
             )}
             <Text
-                role="heading"
+                role={title ? 'heading' : undefined}
                 variant={root ? 'title' : 'barTitle'}
                 center={!root}
                 style={styles.title}

@@ -1,1 +1,118 @@
-export const account = {};
+export const account = {
+    otherLanguage: '中文',
+    createAccount: 'Create an account',
+    haveAccount: 'I already have an account',
+    welcome: {
+        lead: 'Every dose on time, ',
+        accent: 'with family close',
+        reminders: 'Medicine and visit reminders',
+        remindersHelp: 'They ring even without a network',
+        vitals: 'Blood pressure, glucose and more',
+        vitalsHelp: 'In a table that your doctor can read',
+        family: 'Share with family',
+        familyHelp: 'You choose what they see',
+    },
+    modes: 'Sign in or sign up',
+    signIn: {
+        tab: 'Sign in',
+        lead: 'Welcome ',
+        accent: 'back',
+        submit: 'Sign in',
+    },
+    signUp: {
+        tab: 'Sign up',
+        lead: 'Create ',
+        accent: 'your account',
+        submit: 'Send me a code',
+    },
+    identifier: 'Mobile number or e-mail',
+    password: 'Password',
+    newPassword: 'New password',
+    passwordHint: 'At least {{limit}} characters.',
+    consent: 'I agree to the privacy policy',
+    readPolicy: 'Read the privacy policy',
+    forgotPassword: 'Forgot your password?',
+    reset: {
+        title: 'Reset password',
+        help: 'Choose a new password, and we will send a code to confirm that it is you. Your other devices will then ask you to sign in again.',
+    },
+    code: {
+        title: 'Enter the code',
+        help: 'We sent six digits to {{identifier}}. They work for 10 minutes.',
+        label: 'One-time code',
+        sendAgain: 'Send a new code',
+        sentAgain: 'A new code is on its way',
+        change: 'Change number or e-mail',
+    },
+    expired: {
+        title: 'Please sign in again',
+        message:
+            'Reminders and recording still work, but nothing is backed up or shared until you do.',
+    },
+    role: {
+        title: 'How will you use the app?',
+        help: 'You can do both later.',
+        patient: 'I am a patient',
+        patientHelp: 'Get reminders and keep my own records',
+        viewer: 'I have an invite',
+        viewerHelp: 'See the records that a relative shares with me',
+        otherAccount: 'Use another account',
+    },
+    profile: {
+        title: 'About you',
+        name: 'Name',
+        nameHint: 'Family you share with will see this name.',
+        viewerNameHint: 'The person who invited you will see this name.',
+        birthYear: 'Year of birth',
+        birthYearHint: 'Such as 1954, or the ROC year 43.',
+        rocYear: 'Use ROC year {{rocYear}} = {{year}}',
+        sex: 'Sex',
+        sexes: { female: 'Female', male: 'Male', other: 'Other' },
+        medicineIds: {
+            label: 'Medicines your doctor prescribed',
+            choose: 'Choose medicines',
+        },
+        conditionIds: {
+            label: 'Conditions (optional)',
+            choose: 'Choose conditions',
+        },
+        sampleSponsors:
+            'Sample list: {{names}} stand for the sponsor’s medicines.',
+        search: 'Search',
+        nothingFound:
+            'Nothing matches. Try part of the name, in English or Chinese.',
+        declaration:
+            'I confirm that my doctor prescribed these medicines for an approved use',
+        finish: 'Finish',
+    },
+    ineligible: {
+        title: 'None of these medicines qualifies',
+        reason: 'This service is for patients whose doctor has prescribed one of the sponsor’s medicines.',
+        advice: 'If you are unsure what you take, ask your doctor or call the hotline. Do not change your medicines in order to join.',
+        check: 'Check my medicines again',
+    },
+    errors: {
+        invalid_identifier:
+            'Enter a mobile number such as 0912-345-678, or an e-mail address. Start a foreign number with + and its country code.',
+        password_too_short: 'Use at least {{limit}} characters.',
+        consent_required: 'Please agree to the privacy policy to go on.',
+        declaration_required: 'Please confirm this to go on.',
+        sex_required: 'Please choose one.',
+        wrong_password: 'The number, e-mail or password is wrong.',
+        wrong_code: 'That code is wrong. Please check it.',
+        code_expired: 'That code no longer works. Send a new one.',
+        already_registered:
+            'You already have an account. Go back and sign in, or reset your password.',
+        not_registered:
+            'There is no account for this number or e-mail. Go back and sign up.',
+        sms_unavailable:
+            'Text messages cannot be sent at present. Please use an e-mail address.',
+        email_unavailable:
+            'E-mail cannot be sent at present. Please use a mobile number.',
+        code_not_sent: 'The code could not be sent. Please try again shortly.',
+        invalid_birth_year: 'Enter a year such as 1954.',
+        maybe_roc_year: 'Confirm the year below, or enter all four digits.',
+        unknown_medicine:
+            'One of these medicines is no longer listed. Please choose again.',
+    },
+};

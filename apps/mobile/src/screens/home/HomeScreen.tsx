@@ -1,5 +1,6 @@
 import { Screen } from '@/components/ui';
 import type { ReactNode } from 'react';
+import { SignInAgainNotice } from '../account/SignInAgainNotice';
 import { RecommendedArticles } from '../education/RecommendedArticles';
 import { HotlineBanner } from '../hotline/HotlineBanner';
 import { TodayDoses } from '../medications/TodayDoses';
@@ -20,6 +21,7 @@ export function HomeScreen(): ReactNode {
             <Greeting>
                 <TodayProgress />
             </Greeting>
+            <SignInAgainNotice />
             <ReminderNotices />
             <SharingNotices />
             <SyncNotices />

@@ -1,0 +1,109 @@
+import { Field, TextField } from '@/components/form';
+import { FailedPanel, LoadingPanel } from '@/components/state';
+import {
+    Button,
+    CheckRow,
+    Chip,
+    Inline,
+    Sheet,
+    Stack,
+    Text,
+} from '@/components/ui';
+import { searchCatalog } from '@/features/catalog/search';
+import { useLanguage } from '@/i18n';
+import { nameIn, type Condition } from '@medication-reminder/core';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+interface Props {
+    name: 'medicineIds' | 'conditionIds';
+    catalog: UseQueryResult<Condition[]>;
+    hint?: string;
+}
+
+/** Picks any number of medicines or conditions, in the enclosing form. */
+export function CatalogField({ name, catalog, hint }: Props): ReactNode {
+    const { t } = useTranslation();
+    const language = useLanguage();
+    const { field } = useController<
+        Record<Props['name'], string[]>,
+        Props['name']
+    >({ name });
+    // Null while the sheet is closed.
+    const [search, setSearch] = useState<string | null>(null);
+    const entries = catalog.data ?? [];
+    const found = searchCatalog(entries, search ?? '');
+    const isChosen = ({ id }: Condition): boolean => field.value.includes(id);
+    const toggle = (entry: Condition): void =>
+        field.onChange(
+            isChosen(entry)
+                ? field.value.filter((id) => id !== entry.id)
+                : [...field.value, entry.id],
+        );
+    const close = (): void => setSearch(null);
+
+    return (
+        <Field label={t(`account.profile.${name}.label`)} hint={hint}>
+            <Inline wrap gap="sm">
+                {entries.filter(isChosen).map((entry) => (
+                    <Chip
+                        key={entry.id}
+                        selected
+                        label={nameIn(language, entry)}
+                        onPress={() => toggle(entry)}
+                    />
+                ))}
+                <Button
+                    compact
+                    variant="tinted"
+                    icon="add"
+                    label={t(`account.profile.${name}.choose`)}
+                    onPress={() => setSearch('')}
+                />
+            </Inline>
+            {search !== null && (
+                <Sheet
+                    title={t(`account.profile.${name}.choose`)}
+                    onClose={close}
+                    footer={
+                        <Button grow label={t('common.done')} onPress={close} />
+                    }
+                >
+                    <TextField
+                        icon="search"
+                        label={t('account.profile.search')}
+                        value={search}
+                        onChangeText={setSearch}
+                        autoCorrect={false}
+                    />
+                    {catalog.isPending && <LoadingPanel />}
+                    {catalog.isLoadingError && (
+                        <FailedPanel onRetry={catalog.refetch} />
+                    )}
+                    {catalog.data && found.length === 0 && (
+                        <Text color="textSecondary">
+                            {t('account.profile.nothingFound')}
+                        </Text>
+                    )}
+                    <Stack gap="xs">
+                        {found.map((entry) => (
+                            <CheckRow
+                                key={entry.id}
+                                flush
+                                title={nameIn(language, entry)}
+                                detail={nameIn(
+                                    language === 'en' ? 'zh-TW' : 'en',
+                                    entry,
+                                )}
+                                value={isChosen(entry)}
+                                onChange={() => toggle(entry)}
+                            />
+                        ))}
+                    </Stack>
+                </Sheet>
+            )}
+        </Field>
+    );
+}
