@@ -36,7 +36,7 @@ const TIMEOUT = 10 * SECOND;
 const WRONG_SECRET = /password|code|credentials/;
 
 /** The subject of the access token. Only the server verifies it. */
-function accountOf(tokens: Tokens | null): string | undefined {
+export function accountOf(tokens: Tokens | null): string | undefined {
     const claims = tokens?.accessToken.split('.')[1];
     if (!claims) return undefined;
     return JSON.parse(atob(claims.replace(/-/g, '+').replace(/_/g, '/'))).sub;

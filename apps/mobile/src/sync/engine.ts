@@ -1,5 +1,4 @@
 import {
-    isTableName,
     LIMITS,
     TABLE_NAMES,
     type Change,
@@ -10,6 +9,7 @@ import {
 import { FIRST_MONTH } from './chunks';
 import { isUsable } from './clock';
 import { loadOlder, loadRange, loadRecent } from './history';
+import type { QueuedChange } from './outbox';
 import type { Transport } from './ports';
 import type { RecordStore } from './store';
 
@@ -59,6 +59,14 @@ export class SyncEngine {
     async fillHistory(): Promise<void> {
         const { store, transport } = this;
         while (await this.online(() => loadOlder(store, transport)));
+    }
+
+    /** Sends rows as they are stamped, past the outbox, ignoring refusals. */
+    offer(changes: QueuedChange[]): Promise<void> {
+        return this.online(async () => {
+            await this.store.exclusively(() => undefined);
+            await this.sendInBatches(changes);
+        });
     }
 
     /** For an account known to have no records, which then needs no network. */
@@ -159,17 +167,22 @@ export class SyncEngine {
     private async sendEverything(): Promise<void> {
         const { store } = this;
         const held = await store.exclusively(() => store.replica.asChanges());
-        while (held.length > 0) {
-            const batch = held.splice(0, LIMITS.batchRows);
-            const { refused } = await this.exchange(batch, true);
-            const kept = refused.flatMap(({ index, reason }) => {
-                const change = batch[index];
-                return change && isTableName(change.table)
-                    ? { ...change, table: change.table, refusal: reason }
-                    : [];
-            });
-            if (kept.length > 0)
-                await store.exclusively(() => store.outbox.add(kept));
+        const refused = await this.sendInBatches(held);
+        if (refused.length > 0)
+            await store.exclusively(() => store.outbox.add(refused));
+    }
+
+    /** Gives the changes that were refused. */
+    private async sendInBatches(
+        changes: QueuedChange[],
+    ): Promise<QueuedChange[]> {
+        const refused: QueuedChange[] = [];
+        for (let sent = 0; sent < changes.length; sent += LIMITS.batchRows) {
+            const batch = changes.slice(sent, sent + LIMITS.batchRows);
+            const answer = await this.exchange(batch, true);
+            for (const { index, reason } of answer.refused)
+                refused.push({ ...batch[index]!, refusal: reason });
         }
+        return refused;
     }
 }

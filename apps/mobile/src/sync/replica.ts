@@ -14,7 +14,7 @@ import {
     tableOfChunk,
 } from './chunks';
 import type { Manifest, ManifestData } from './manifest';
-import { identityOf } from './outbox';
+import { identityOf, type QueuedChange } from './outbox';
 import type { KeyValueStorage } from './ports';
 
 export type Chunks = Map<string, AnyRow[]>;
@@ -79,7 +79,7 @@ export class Replica {
     }
 
     /** Everything stored, as changes to send to a restored server. */
-    async asChanges(): Promise<Change[]> {
+    async asChanges(): Promise<QueuedChange[]> {
         await this.read(Object.keys(this.manifest.data.sizes));
         const rows = [...this.memory].flatMap(([chunk, rows]) =>
             rows.map((row) => ({ table: tableOfChunk(chunk), row })),
@@ -190,7 +190,7 @@ export class Replica {
         );
     }
 
-    private async deletions(): Promise<Change[]> {
+    private async deletions(): Promise<QueuedChange[]> {
         return JSON.parse((await this.storage.getItem(DELETIONS)) ?? '[]');
     }
 

@@ -1,14 +1,21 @@
-import { TABLE_NAMES, TABLES, type TableName } from '@medication-reminder/core';
-import { sql } from 'drizzle-orm';
+import {
+    SCOPES,
+    TABLE_NAMES,
+    TABLES,
+    type Scope,
+    type TableDefinition,
+} from '@medication-reminder/core';
+import { sql, type SQL } from 'drizzle-orm';
 import {
     bigint,
+    boolean,
     index,
     json,
     pgPolicy,
     pgTable,
     primaryKey,
+    text,
     uuid,
-    type PgTable,
 } from 'drizzle-orm/pg-core';
 import { toAccount, userIsPatient } from '../accounts/tables';
 import { instant } from '../db/columns';
@@ -38,39 +45,86 @@ export const syncStates = pgTable(
     ],
 );
 
-function recordTable(name: TableName): PgTable {
-    const { scope, timeField } = TABLES[name];
-    const sqlName = name.replaceAll('-', '_');
-    const mayRead = scope
-        ? sql`${isOwn} or (data is not null and owner_id in ${patientsSharing(scope)})`
-        : isOwn;
-    return pgTable(
-        sqlName,
-        {
-            ownerId: uuid()
-                .notNull()
-                .references(...toAccount),
-            id: uuid().notNull(),
-            updatedAt: instant().notNull(),
-            seq: bigint({ mode: 'number' }).notNull(),
-            /** The row's time field, if its table has one. */
-            at: instant(),
-            /** The row as the API gives it. Null marks a deleted row. */
-            data: json(),
-        },
-        (table) => [
-            primaryKey({ columns: [table.ownerId, table.id] }),
-            index(`${sqlName}_by_seq`).on(table.ownerId, table.seq),
-            ...(timeField
-                ? [index(`${sqlName}_by_time`).on(table.ownerId, table.at)]
-                : []),
-            pgPolicy('read', { for: 'select', to, using: mayRead }),
-            pgPolicy('add_own', { for: 'insert', to, withCheck: mayWrite }),
-            pgPolicy('edit_own', { for: 'update', to, using: mayWrite }),
-        ],
-    );
+function anyScope(condition: (scope: Scope) => SQL): SQL {
+    return sql`(${sql.join(SCOPES.map(condition), sql` or `)})`;
 }
 
-export const recordTables = Object.fromEntries(
-    TABLE_NAMES.map((name) => [name, recordTable(name)]),
-) as Record<TableName, PgTable>;
+/** A SQL list of the registry's tables that meet the test. */
+export function tablesWhere(test: (table: TableDefinition) => boolean): SQL {
+    const names = TABLE_NAMES.filter((name) => test(TABLES[name]));
+    return sql.raw(`(${names.map((name) => `'${name}'`).join(', ')})`);
+}
+
+const isShared = anyScope(
+    (scope) =>
+        sql`table_name in ${tablesWhere((table) => table.scope === scope)} and owner_id in ${patientsSharing(scope)}`,
+);
+
+/**
+ * The rows of every table in the core's registry. The server filters them by
+ * owner and time alone, so one shape serves all, and a batch is one statement.
+ */
+export const records = pgTable(
+    'records',
+    {
+        ownerId: uuid()
+            .notNull()
+            .references(...toAccount),
+        id: uuid().notNull(),
+        updatedAt: instant().notNull(),
+        seq: bigint({ mode: 'number' }).notNull(),
+        /** The row's time field, or 1970 in a table without one. */
+        at: instant(),
+        /** `at` has changed, so a device may hold the row in another month. */
+        moved: boolean().notNull().default(false),
+        tableName: text().notNull(),
+        /** As the API gives it. Null, as is `at`, once the row is deleted. */
+        data: json(),
+    },
+    ({ ownerId, tableName, id, seq, at }) => [
+        primaryKey({ columns: [ownerId, tableName, id] }),
+        index('records_by_seq').on(ownerId, seq),
+        index('records_by_time').on(ownerId, tableName, at, id),
+        pgPolicy('read', {
+            for: 'select',
+            to,
+            using: sql`${isOwn} or (data is not null and ${isShared})`,
+        }),
+        pgPolicy('add_own', { for: 'insert', to, withCheck: mayWrite }),
+        pgPolicy('edit_own', { for: 'update', to, using: mayWrite }),
+    ],
+);
+
+/** Who has read a patient's records: one line per viewer, scope and hour. */
+export const accessLog = pgTable(
+    'access_log',
+    {
+        patientId: uuid()
+            .notNull()
+            .references(...toAccount),
+        viewerId: uuid()
+            .notNull()
+            .references(...toAccount),
+        scope: text({ enum: SCOPES }).notNull(),
+        hour: instant().notNull(),
+        /** The first read in that hour. */
+        readAt: instant().notNull(),
+    },
+    ({ patientId, viewerId, scope, hour }) => [
+        primaryKey({ columns: [patientId, hour, viewerId, scope] }),
+        index('access_log_by_viewer').on(viewerId),
+        pgPolicy('read_own', {
+            for: 'select',
+            to,
+            using: sql`patient_id = ${currentUserId}`,
+        }),
+        pgPolicy('add_own_reads', {
+            for: 'insert',
+            to,
+            withCheck: sql`viewer_id = ${currentUserId} and ${anyScope(
+                (shared) =>
+                    sql`scope = ${sql.raw(`'${shared}'`)} and patient_id in ${patientsSharing(shared)}`,
+            )}`,
+        }),
+    ],
+);

@@ -1,6 +1,6 @@
 export * from './adherence';
 export * from './editSafety';
-export { doseIdFor } from './ids';
+export { derivedId, doseIdFor } from './ids';
 export * from './listDoses';
 export * from './marking';
 export * from './planState';

@@ -52,6 +52,18 @@ export function deleteRecord(table: TableName, id: string): Promise<void> {
     return saveRecords([{ table, row: { id }, deleted: true }]);
 }
 
+/**
+ * Online only. The rows keep the stamps that they carry, so any later edit or
+ * delete, from whichever device, wins over them.
+ */
+export async function offerRecords<Table extends TableName>(
+    table: Table,
+    rows: Row<Table>[],
+): Promise<void> {
+    await openRecords().engine.offer(rows.map((row) => ({ table, row })));
+    await syncNow();
+}
+
 export async function resolveRefusal(
     refused: QueuedChange,
     choice: 'retry' | 'discard',

@@ -3,6 +3,7 @@ export type { Edit as RecordEdit } from '@/sync/drafts';
 export type { QueuedChange } from '@/sync/outbox';
 export {
     deleteRecord,
+    offerRecords,
     onRecordsChanged,
     readRecords,
     resolveRefusal,

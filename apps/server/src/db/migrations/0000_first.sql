@@ -1,4 +1,14 @@
 -- Written by `npm run db:generate`.
+CREATE TABLE "access_log" (
+	"patient_id" uuid NOT NULL,
+	"viewer_id" uuid NOT NULL,
+	"scope" text NOT NULL,
+	"hour" timestamp with time zone NOT NULL,
+	"read_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "access_log_patient_id_hour_viewer_id_scope_pk" PRIMARY KEY("patient_id","hour","viewer_id","scope")
+);
+
+ALTER TABLE "access_log" ENABLE ROW LEVEL SECURITY;
 CREATE TABLE "accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"identifier" text NOT NULL,
@@ -77,105 +87,19 @@ CREATE TABLE "profiles" (
 );
 
 ALTER TABLE "profiles" ENABLE ROW LEVEL SECURITY;
-CREATE TABLE "plan_revisions" (
+CREATE TABLE "records" (
 	"owner_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
 	"seq" bigint NOT NULL,
 	"at" timestamp with time zone,
+	"moved" boolean DEFAULT false NOT NULL,
+	"table_name" text NOT NULL,
 	"data" json,
-	CONSTRAINT "plan_revisions_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+	CONSTRAINT "records_owner_id_table_name_id_pk" PRIMARY KEY("owner_id","table_name","id")
 );
 
-ALTER TABLE "plan_revisions" ENABLE ROW LEVEL SECURITY;
-CREATE TABLE "dose_events" (
-	"owner_id" uuid NOT NULL,
-	"id" uuid NOT NULL,
-	"updated_at" timestamp with time zone NOT NULL,
-	"seq" bigint NOT NULL,
-	"at" timestamp with time zone,
-	"data" json,
-	CONSTRAINT "dose_events_owner_id_id_pk" PRIMARY KEY("owner_id","id")
-);
-
-ALTER TABLE "dose_events" ENABLE ROW LEVEL SECURITY;
-CREATE TABLE "supplies" (
-	"owner_id" uuid NOT NULL,
-	"id" uuid NOT NULL,
-	"updated_at" timestamp with time zone NOT NULL,
-	"seq" bigint NOT NULL,
-	"at" timestamp with time zone,
-	"data" json,
-	CONSTRAINT "supplies_owner_id_id_pk" PRIMARY KEY("owner_id","id")
-);
-
-ALTER TABLE "supplies" ENABLE ROW LEVEL SECURITY;
-CREATE TABLE "visits" (
-	"owner_id" uuid NOT NULL,
-	"id" uuid NOT NULL,
-	"updated_at" timestamp with time zone NOT NULL,
-	"seq" bigint NOT NULL,
-	"at" timestamp with time zone,
-	"data" json,
-	CONSTRAINT "visits_owner_id_id_pk" PRIMARY KEY("owner_id","id")
-);
-
-ALTER TABLE "visits" ENABLE ROW LEVEL SECURITY;
-CREATE TABLE "vitals" (
-	"owner_id" uuid NOT NULL,
-	"id" uuid NOT NULL,
-	"updated_at" timestamp with time zone NOT NULL,
-	"seq" bigint NOT NULL,
-	"at" timestamp with time zone,
-	"data" json,
-	CONSTRAINT "vitals_owner_id_id_pk" PRIMARY KEY("owner_id","id")
-);
-
-ALTER TABLE "vitals" ENABLE ROW LEVEL SECURITY;
-CREATE TABLE "vital_targets" (
-	"owner_id" uuid NOT NULL,
-	"id" uuid NOT NULL,
-	"updated_at" timestamp with time zone NOT NULL,
-	"seq" bigint NOT NULL,
-	"at" timestamp with time zone,
-	"data" json,
-	CONSTRAINT "vital_targets_owner_id_id_pk" PRIMARY KEY("owner_id","id")
-);
-
-ALTER TABLE "vital_targets" ENABLE ROW LEVEL SECURITY;
-CREATE TABLE "meal_logs" (
-	"owner_id" uuid NOT NULL,
-	"id" uuid NOT NULL,
-	"updated_at" timestamp with time zone NOT NULL,
-	"seq" bigint NOT NULL,
-	"at" timestamp with time zone,
-	"data" json,
-	CONSTRAINT "meal_logs_owner_id_id_pk" PRIMARY KEY("owner_id","id")
-);
-
-ALTER TABLE "meal_logs" ENABLE ROW LEVEL SECURITY;
-CREATE TABLE "exercise_logs" (
-	"owner_id" uuid NOT NULL,
-	"id" uuid NOT NULL,
-	"updated_at" timestamp with time zone NOT NULL,
-	"seq" bigint NOT NULL,
-	"at" timestamp with time zone,
-	"data" json,
-	CONSTRAINT "exercise_logs_owner_id_id_pk" PRIMARY KEY("owner_id","id")
-);
-
-ALTER TABLE "exercise_logs" ENABLE ROW LEVEL SECURITY;
-CREATE TABLE "bookmarks" (
-	"owner_id" uuid NOT NULL,
-	"id" uuid NOT NULL,
-	"updated_at" timestamp with time zone NOT NULL,
-	"seq" bigint NOT NULL,
-	"at" timestamp with time zone,
-	"data" json,
-	CONSTRAINT "bookmarks_owner_id_id_pk" PRIMARY KEY("owner_id","id")
-);
-
-ALTER TABLE "bookmarks" ENABLE ROW LEVEL SECURITY;
+ALTER TABLE "records" ENABLE ROW LEVEL SECURITY;
 CREATE TABLE "share_grants" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"patient_id" uuid NOT NULL,
@@ -226,37 +150,20 @@ CREATE TABLE "throttle_counts" (
 );
 
 ALTER TABLE "throttle_counts" ENABLE ROW LEVEL SECURITY;
+ALTER TABLE "access_log" ADD CONSTRAINT "access_log_patient_id_accounts_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
+ALTER TABLE "access_log" ADD CONSTRAINT "access_log_viewer_id_accounts_id_fk" FOREIGN KEY ("viewer_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
 ALTER TABLE "passwords" ADD CONSTRAINT "passwords_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_id_accounts_id_fk" FOREIGN KEY ("id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
-ALTER TABLE "plan_revisions" ADD CONSTRAINT "plan_revisions_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
-ALTER TABLE "dose_events" ADD CONSTRAINT "dose_events_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
-ALTER TABLE "supplies" ADD CONSTRAINT "supplies_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
-ALTER TABLE "visits" ADD CONSTRAINT "visits_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
-ALTER TABLE "vitals" ADD CONSTRAINT "vitals_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
-ALTER TABLE "vital_targets" ADD CONSTRAINT "vital_targets_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
-ALTER TABLE "meal_logs" ADD CONSTRAINT "meal_logs_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
-ALTER TABLE "exercise_logs" ADD CONSTRAINT "exercise_logs_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
-ALTER TABLE "bookmarks" ADD CONSTRAINT "bookmarks_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
+ALTER TABLE "records" ADD CONSTRAINT "records_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
 ALTER TABLE "share_grants" ADD CONSTRAINT "share_grants_patient_id_accounts_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
 ALTER TABLE "share_grants" ADD CONSTRAINT "share_grants_viewer_id_accounts_id_fk" FOREIGN KEY ("viewer_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
 ALTER TABLE "share_invites" ADD CONSTRAINT "share_invites_patient_id_accounts_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
 ALTER TABLE "share_invites" ADD CONSTRAINT "share_invites_used_by_accounts_id_fk" FOREIGN KEY ("used_by") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
 ALTER TABLE "sync_states" ADD CONSTRAINT "sync_states_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
-CREATE INDEX "plan_revisions_by_seq" ON "plan_revisions" USING btree ("owner_id","seq");
-CREATE INDEX "dose_events_by_seq" ON "dose_events" USING btree ("owner_id","seq");
-CREATE INDEX "dose_events_by_time" ON "dose_events" USING btree ("owner_id","at");
-CREATE INDEX "supplies_by_seq" ON "supplies" USING btree ("owner_id","seq");
-CREATE INDEX "visits_by_seq" ON "visits" USING btree ("owner_id","seq");
-CREATE INDEX "visits_by_time" ON "visits" USING btree ("owner_id","at");
-CREATE INDEX "vitals_by_seq" ON "vitals" USING btree ("owner_id","seq");
-CREATE INDEX "vitals_by_time" ON "vitals" USING btree ("owner_id","at");
-CREATE INDEX "vital_targets_by_seq" ON "vital_targets" USING btree ("owner_id","seq");
-CREATE INDEX "meal_logs_by_seq" ON "meal_logs" USING btree ("owner_id","seq");
-CREATE INDEX "meal_logs_by_time" ON "meal_logs" USING btree ("owner_id","at");
-CREATE INDEX "exercise_logs_by_seq" ON "exercise_logs" USING btree ("owner_id","seq");
-CREATE INDEX "exercise_logs_by_time" ON "exercise_logs" USING btree ("owner_id","at");
-CREATE INDEX "bookmarks_by_seq" ON "bookmarks" USING btree ("owner_id","seq");
+CREATE INDEX "access_log_by_viewer" ON "access_log" USING btree ("viewer_id");
+CREATE INDEX "records_by_seq" ON "records" USING btree ("owner_id","seq");
+CREATE INDEX "records_by_time" ON "records" USING btree ("owner_id","table_name","at","id");
 CREATE UNIQUE INDEX "share_grants_active" ON "share_grants" USING btree ("viewer_id","patient_id") WHERE revoked_at is null;
 CREATE INDEX "share_grants_by_patient" ON "share_grants" USING btree ("patient_id");
 CREATE INDEX "share_grants_by_viewer" ON "share_grants" USING btree ("viewer_id");
@@ -265,6 +172,8 @@ CREATE INDEX "share_invites_by_user" ON "share_invites" USING btree ("used_by");
 CREATE INDEX "sign_ins_account" ON "sign_ins" USING btree ("account_id");
 CREATE INDEX "throttle_counts_expiry" ON "throttle_counts" USING btree ("resets_at");
 REVOKE ALL ON ALL TABLES IN SCHEMA public FROM medrem_user, medrem_content;
+GRANT SELECT ON "access_log" TO medrem_user;
+GRANT INSERT ON "access_log" TO medrem_user;
 GRANT SELECT ON "accounts" TO medrem_user;
 GRANT SELECT ON "conditions" TO medrem_user;
 GRANT SELECT, INSERT, UPDATE, DELETE ON "conditions" TO medrem_content;
@@ -274,33 +183,9 @@ GRANT SELECT, INSERT, UPDATE, DELETE ON "medicines" TO medrem_content;
 GRANT SELECT ON "profiles" TO medrem_user;
 GRANT INSERT ON "profiles" TO medrem_user;
 GRANT UPDATE ON "profiles" TO medrem_user;
-GRANT SELECT ON "plan_revisions" TO medrem_user;
-GRANT INSERT ON "plan_revisions" TO medrem_user;
-GRANT UPDATE ON "plan_revisions" TO medrem_user;
-GRANT SELECT ON "dose_events" TO medrem_user;
-GRANT INSERT ON "dose_events" TO medrem_user;
-GRANT UPDATE ON "dose_events" TO medrem_user;
-GRANT SELECT ON "supplies" TO medrem_user;
-GRANT INSERT ON "supplies" TO medrem_user;
-GRANT UPDATE ON "supplies" TO medrem_user;
-GRANT SELECT ON "visits" TO medrem_user;
-GRANT INSERT ON "visits" TO medrem_user;
-GRANT UPDATE ON "visits" TO medrem_user;
-GRANT SELECT ON "vitals" TO medrem_user;
-GRANT INSERT ON "vitals" TO medrem_user;
-GRANT UPDATE ON "vitals" TO medrem_user;
-GRANT SELECT ON "vital_targets" TO medrem_user;
-GRANT INSERT ON "vital_targets" TO medrem_user;
-GRANT UPDATE ON "vital_targets" TO medrem_user;
-GRANT SELECT ON "meal_logs" TO medrem_user;
-GRANT INSERT ON "meal_logs" TO medrem_user;
-GRANT UPDATE ON "meal_logs" TO medrem_user;
-GRANT SELECT ON "exercise_logs" TO medrem_user;
-GRANT INSERT ON "exercise_logs" TO medrem_user;
-GRANT UPDATE ON "exercise_logs" TO medrem_user;
-GRANT SELECT ON "bookmarks" TO medrem_user;
-GRANT INSERT ON "bookmarks" TO medrem_user;
-GRANT UPDATE ON "bookmarks" TO medrem_user;
+GRANT SELECT ON "records" TO medrem_user;
+GRANT INSERT ON "records" TO medrem_user;
+GRANT UPDATE ON "records" TO medrem_user;
 GRANT SELECT ON "share_grants" TO medrem_user;
 GRANT UPDATE ON "share_grants" TO medrem_user;
 GRANT SELECT ON "share_invites" TO medrem_user;
@@ -364,6 +249,8 @@ language sql stable security definer set search_path = public, pg_temp as $$
         select viewer_id from share_grants
         where patient_id = nullif(current_setting('app.user_id', true), '')::uuid)
 $$;
+CREATE POLICY "read_own" ON "access_log" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid));
+CREATE POLICY "add_own_reads" ON "access_log" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (scope = 'vitals' and patient_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'vitals' = any (scopes)) or scope = 'meds' and patient_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'meds' = any (scopes)) or scope = 'visits' and patient_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'visits' = any (scopes)) or scope = 'dietExercise' and patient_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'dietExercise' = any (scopes))));
 CREATE POLICY "read_own" ON "accounts" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (id = (select nullif(current_setting('app.user_id', true), '')::uuid));
 CREATE POLICY "read" ON "conditions" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (true);
 CREATE POLICY "maintain" ON "conditions" AS PERMISSIVE FOR ALL TO "medrem_content" USING (true);
@@ -373,33 +260,9 @@ CREATE POLICY "maintain" ON "medicines" AS PERMISSIVE FOR ALL TO "medrem_content
 CREATE POLICY "read_own" ON "profiles" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (id = (select nullif(current_setting('app.user_id', true), '')::uuid));
 CREATE POLICY "add_own" ON "profiles" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (id = (select nullif(current_setting('app.user_id', true), '')::uuid));
 CREATE POLICY "edit_own" ON "profiles" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING (id = (select nullif(current_setting('app.user_id', true), '')::uuid));
-CREATE POLICY "read" ON "plan_revisions" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (data is not null and owner_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'meds' = any (scopes))));
-CREATE POLICY "add_own" ON "plan_revisions" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
-CREATE POLICY "edit_own" ON "plan_revisions" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
-CREATE POLICY "read" ON "dose_events" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (data is not null and owner_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'meds' = any (scopes))));
-CREATE POLICY "add_own" ON "dose_events" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
-CREATE POLICY "edit_own" ON "dose_events" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
-CREATE POLICY "read" ON "supplies" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (data is not null and owner_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'meds' = any (scopes))));
-CREATE POLICY "add_own" ON "supplies" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
-CREATE POLICY "edit_own" ON "supplies" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
-CREATE POLICY "read" ON "visits" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (data is not null and owner_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'visits' = any (scopes))));
-CREATE POLICY "add_own" ON "visits" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
-CREATE POLICY "edit_own" ON "visits" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
-CREATE POLICY "read" ON "vitals" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (data is not null and owner_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'vitals' = any (scopes))));
-CREATE POLICY "add_own" ON "vitals" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
-CREATE POLICY "edit_own" ON "vitals" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
-CREATE POLICY "read" ON "vital_targets" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (data is not null and owner_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'vitals' = any (scopes))));
-CREATE POLICY "add_own" ON "vital_targets" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
-CREATE POLICY "edit_own" ON "vital_targets" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
-CREATE POLICY "read" ON "meal_logs" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (data is not null and owner_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'dietExercise' = any (scopes))));
-CREATE POLICY "add_own" ON "meal_logs" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
-CREATE POLICY "edit_own" ON "meal_logs" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
-CREATE POLICY "read" ON "exercise_logs" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (data is not null and owner_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'dietExercise' = any (scopes))));
-CREATE POLICY "add_own" ON "exercise_logs" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
-CREATE POLICY "edit_own" ON "exercise_logs" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
-CREATE POLICY "read" ON "bookmarks" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid));
-CREATE POLICY "add_own" ON "bookmarks" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
-CREATE POLICY "edit_own" ON "bookmarks" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
+CREATE POLICY "read" ON "records" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (data is not null and (table_name in ('vitals', 'vital-targets') and owner_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'vitals' = any (scopes)) or table_name in ('plan-revisions', 'dose-events', 'supplies') and owner_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'meds' = any (scopes)) or table_name in ('visits') and owner_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'visits' = any (scopes)) or table_name in ('meal-logs', 'exercise-logs') and owner_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'dietExercise' = any (scopes)))));
+CREATE POLICY "add_own" ON "records" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
+CREATE POLICY "edit_own" ON "records" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
 CREATE POLICY "read" ON "share_grants" AS PERMISSIVE FOR SELECT TO "medrem_user" USING ((patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid)));
 CREATE POLICY "edit_active" ON "share_grants" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING ((patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid)) and revoked_at is null) WITH CHECK (patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or revoked_at is not null);
 CREATE POLICY "read_own" ON "share_invites" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid));

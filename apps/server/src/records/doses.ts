@@ -1,0 +1,102 @@
+import {
+    assemblePlans,
+    DAY,
+    LIMITS,
+    listDoses,
+    rangeOfDates,
+    shiftDate,
+    toWallClock,
+    type Dose,
+    type Page,
+} from '@medication-reminder/core';
+import { HttpError } from '../http/errors';
+import { timeZoneOf } from './lists';
+import {
+    positionOf,
+    readPages,
+    rowsOf,
+    type Reading,
+    type RowFilter,
+} from './read';
+
+const DEFAULT_DAYS = 90;
+
+/** Doses are derived this much at a time, until a page is full. */
+const STRIDE = 14 * DAY;
+
+type ListedDose = Dose & { profileId: string; updatedAt: string | null };
+
+async function boundsOf(
+    reading: Reading,
+    { from, to }: RowFilter,
+): Promise<[from: number, to: number]> {
+    if (to) {
+        const end = Date.parse(to);
+        return [from ? Date.parse(from) : end - DEFAULT_DAYS * DAY, end];
+    }
+    const zone = await timeZoneOf(reading);
+    const today = toWallClock(reading.now, zone).date;
+    const days = rangeOfDates(shiftDate(today, 1 - DEFAULT_DAYS), today, zone);
+    return [from ? Date.parse(from) : +days.from, +days.to];
+}
+
+function doseAt(dose: Dose): string {
+    return positionOf('dose-events', { ...dose, updatedAt: '' });
+}
+
+function instantOf(position: string): number {
+    return Date.parse(position.slice(0, position.indexOf('_')));
+}
+
+/** Every dose in the range with its status, recorded or not. */
+export async function listAllDoses(
+    reading: Reading,
+    filter: RowFilter,
+): Promise<Page<ListedDose>> {
+    let [from, to] = await boundsOf(reading, filter);
+    if (to - from > LIMITS.rangeDays * DAY)
+        throw new HttpError(
+            422,
+            'range_too_long',
+            `The limit is ${LIMITS.rangeDays} days.`,
+        );
+    const { cursor } = filter;
+    const range = {
+        from: new Date(from).toISOString(),
+        to: new Date(to).toISOString(),
+    };
+    const [revisions, page] = await readPages(
+        reading,
+        ['plan-revisions', { all: true }],
+        ['dose-events', { ...range, cursor }],
+    );
+    const plans = assemblePlans(rowsOf<'plan-revisions'>(revisions));
+    const recorded = rowsOf<'dose-events'>(page);
+    const stamps = new Map(recorded.map((row) => [row.id, row.updatedAt]));
+
+    // Beyond the recorded rows that were read, a taken dose would seem missed.
+    const end = page.nextCursor;
+    if (cursor) from = Math.max(from, instantOf(cursor));
+    if (end) to = instantOf(end) + 1;
+    const found: [position: string, dose: Dose][] = [];
+    for (; from < to && found.length <= LIMITS.pageRows; from += STRIDE)
+        for (const dose of listDoses(plans, recorded, {
+            from: new Date(from),
+            to: new Date(Math.min(to, from + STRIDE)),
+            now: reading.now,
+        })) {
+            const position = doseAt(dose);
+            if (position >= (cursor ?? '') && (!end || position < end))
+                found.push([position, dose]);
+        }
+
+    found.sort(([a], [b]) => (a < b ? -1 : 1));
+    return {
+        items: found.slice(0, LIMITS.pageRows).map(([, dose]) => ({
+            ...dose,
+            profileId: reading.ownerId,
+            updatedAt: stamps.get(dose.id) ?? null,
+        })),
+        nextCursor: found[LIMITS.pageRows]?.[0] ?? end,
+    };
+}

@@ -1,0 +1,22 @@
+import { HttpError } from '../http/errors';
+import { ROW_OR_MARKER, type Reading } from './read';
+import { refusalOf, writeStatement, type Write } from './write';
+
+const WINNER = `
+    select ${ROW_OR_MARKER} as row from records
+    where owner_id = $1 and table_name = $2 and id = $3`;
+
+/** Gives, as JSON text, the row that won, or the marker of a later delete. */
+export async function putRow(
+    { db, ownerId, now }: Reading,
+    write: Write,
+): Promise<string> {
+    const refusal = refusalOf(write, now);
+    if (refusal)
+        throw new HttpError(422, refusal, 'The time lies in the future.');
+    const [, [winner]] = await db.run<[[], [{ row: string }]]>(
+        writeStatement(ownerId, [write], { now }),
+        { text: WINNER, values: [ownerId, write.table, write.row.id] },
+    );
+    return winner.row;
+}

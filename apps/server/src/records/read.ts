@@ -1,0 +1,145 @@
+import {
+    HOUR,
+    LIMITS,
+    SCOPES,
+    TABLES,
+    timeOfRow,
+    type AnyRow,
+    type Row,
+    type Scope,
+    type TableName,
+} from '@medication-reminder/core';
+import { sql } from 'drizzle-orm';
+import type { Queries } from '../db/access';
+import { prepare, type Statement } from '../db/statements';
+import { HttpError } from '../http/errors';
+import { patientsSharing } from '../sharing/tables';
+import { NO_TIME } from './write';
+
+/** Who reads whose records, and when. */
+export interface Reading {
+    db: Queries;
+    userId: string;
+    ownerId: string;
+    now: Date;
+}
+
+export interface RowFilter {
+    from?: string;
+    to?: string;
+    /** From `positionOf`: the first row wanted. */
+    cursor?: string;
+    /** Gives every row and not a page. */
+    all?: boolean;
+}
+
+/** Rows as the JSON text that PostgreSQL holds, which is never parsed here. */
+export interface StoredPage {
+    items: string;
+    nextCursor: string | null;
+}
+
+// JSON text holds no line break of its own.
+const SEPARATOR = ',\n';
+const FIRST_ID = '00000000-0000-0000-0000-000000000000';
+
+const PAGE = `
+    select count(*)::int as count, coalesce(string_agg(data::text, E',\\n'), '') as items
+    from (
+        select data from records
+        where owner_id = $1 and table_name = $2
+            and (at, id) >= ($3::timestamptz, $4::uuid) and at < $5::timestamptz
+        order by at, id limit $6
+    ) as page`;
+
+/** The same page, with the grant checked and the read written down. */
+function sharedPage(scope: Scope): string {
+    return prepare(sql`
+        with granted as (select where $1::uuid in ${patientsSharing(scope)}),
+        logged as (
+            insert into access_log (patient_id, viewer_id, scope, hour, read_at)
+            select $1, $7, $8, $9, $10 from granted on conflict do nothing
+        )
+        select page.* from granted, (${sql.raw(PAGE)}) as page`).text;
+}
+
+const SHARED_PAGE = new Map(SCOPES.map((scope) => [scope, sharedPage(scope)]));
+
+/** A patient who does not exist gets the same answer. */
+export function notShared(): HttpError {
+    return new HttpError(403, 'not_shared', 'This is not shared with you.');
+}
+
+/** Positions sort, as text, in the order of a list. */
+export function positionOf(table: TableName, row: AnyRow): string {
+    return `${timeOfRow(table, row) ?? NO_TIME}_${row.id}`;
+}
+
+export function pageStatement(
+    { userId, ownerId, now }: Omit<Reading, 'db'>,
+    table: TableName,
+    filter: RowFilter,
+): Statement {
+    const { scope, timeField } = TABLES[table];
+    const { from = NO_TIME, to = 'infinity' } = timeField ? filter : {};
+    const first = `${from}_${FIRST_ID}`;
+    const start =
+        filter.cursor && filter.cursor > first ? filter.cursor : first;
+    const limit = filter.all ? null : LIMITS.pageRows + 1;
+    const values = [ownerId, table, ...start.split('_'), to, limit];
+    if (ownerId === userId) return { text: PAGE, values };
+
+    const text = scope && SHARED_PAGE.get(scope);
+    if (!text) throw notShared();
+    const hour = new Date(Math.floor(now.getTime() / HOUR) * HOUR);
+    const line = [userId, scope, hour.toISOString(), now.toISOString()];
+    return { text, values: [...values, ...line] };
+}
+
+/** A page of each table, all in one round trip. */
+export async function readPages<const Wanted extends [TableName, RowFilter][]>(
+    reading: Reading,
+    ...wanted: Wanted
+): Promise<{ [Index in keyof Wanted]: StoredPage }> {
+    const results = await reading.db.run<{ count: number; items: string }[][]>(
+        ...wanted.map(([table, filter]) =>
+            pageStatement(reading, table, filter),
+        ),
+    );
+    return wanted.map(([table, filter], index): StoredPage => {
+        const page = results[index]?.[0];
+        if (!page) throw notShared();
+        const { count, items } = page;
+        if (filter.all || count <= LIMITS.pageRows)
+            return { items, nextCursor: null };
+        const end = items.lastIndexOf(SEPARATOR);
+        const next = JSON.parse(items.slice(end + SEPARATOR.length));
+        return {
+            items: items.slice(0, end),
+            nextCursor: positionOf(table, next),
+        };
+    }) as { [Index in keyof Wanted]: StoredPage };
+}
+
+export function rowsOf<Table extends TableName>(
+    page: StoredPage,
+): Row<Table>[] {
+    return JSON.parse(`[${page.items}]`);
+}
+
+/** A stored row, or the marker that stands for a deleted one. */
+export const ROW_OR_MARKER = `coalesce(data, json_build_object(
+    'id', id, 'profileId', owner_id, 'deleted', true, 'updatedAt',
+    to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')))::text`;
+
+export async function readTimeZone({
+    db,
+    ownerId,
+}: Reading): Promise<string | null> {
+    const [[found]] = await db.run<[{ zone: string }[]]>({
+        text: `select time_zone as zone from profiles where id = $1
+            union all select time_zone from my_patients() where id = $1`,
+        values: [ownerId],
+    });
+    return found?.zone ?? null;
+}

@@ -1,0 +1,115 @@
+import {
+    definitionOf,
+    isTableName,
+    LIMITS,
+    rowFields,
+    type AnyRow,
+    type Change,
+    type SyncAnswer,
+    type SyncRequest,
+} from '@medication-reminder/core';
+import { z } from 'zod';
+import type { Statement } from '../db/statements';
+import { ROW_OR_MARKER, type Reading } from './read';
+import { refusalOf, writeStatement, type Write } from './write';
+
+const markerSchema = z.object(rowFields);
+
+interface Pulled {
+    epoch: string;
+    head: number;
+    count: number;
+    last: number | null;
+    changes: string;
+}
+
+// A first sync takes the whole history if that is at most one page.
+const PULL = `
+    select state.*, page.*
+    from (
+        select replace(epoch::text, '-', '') as epoch, seq as head
+        from cursor_epoch, sync_states where owner_id = $1 limit 1
+    ) as state, lateral (
+        select count(*)::int as count, max(seq) as last, coalesce(string_agg(
+            '{"table":"' || table_name || '","row":' || ${ROW_OR_MARKER} || case
+                when data is null then ',"deleted":true}'
+                when moved then ',"moved":true}'
+                else '}' end, ','), '') as changes
+        from (
+            select * from records
+            where owner_id = $1 and seq > $3
+                and coalesce(state.epoch = $2, state.head <= ${LIMITS.pageRows})
+            order by seq limit ${LIMITS.pageRows}
+        ) as changed
+    ) as page`;
+
+/** The change as it may be written, or the reason why not. */
+function admit({ table, row, deleted }: Change, now: Date): Write | string {
+    if (!isTableName(table)) return 'unknown_table';
+    const schema = deleted ? markerSchema : definitionOf(table).schema;
+    const { data, error } = schema.safeParse(row);
+    if (error) {
+        const message = error.issues[0]?.message ?? '';
+        return /^[a-z_]+(:\d+)?$/.test(message) ? message : 'invalid_input';
+    }
+    const write = { table, row: data as AnyRow, deleted };
+    return refusalOf(write, now) ?? write;
+}
+
+function parseCursor(
+    cursor: string | null,
+): [epoch: string | null, seq: number] {
+    const [epoch = null, seq = 0] = cursor?.split('.') ?? [];
+    return [epoch, Number(seq)];
+}
+
+/** Validates a request, and gives the two statements that answer it. */
+export function planSync(
+    { ownerId, now }: Pick<Reading, 'ownerId' | 'now'>,
+    { cursor, changes, holdsMore }: SyncRequest,
+): { statements: Statement[]; refused: SyncAnswer['refused'] } {
+    const writes: Write[] = [];
+    const refused: SyncAnswer['refused'] = [];
+    changes.forEach((change, index) => {
+        const result = admit(change, now);
+        if (typeof result === 'string') refused.push({ index, reason: result });
+        else writes.push(result);
+    });
+    const statements = [
+        writeStatement(ownerId, writes, { now, caughtUp: !holdsMore }),
+        { text: PULL, values: [ownerId, ...parseCursor(cursor)] },
+    ];
+    return { statements, refused };
+}
+
+function reloadFor(
+    { cursor, changes }: SyncRequest,
+    { epoch, head }: Pulled,
+    refusals: number,
+): SyncAnswer['reload'] {
+    if (!cursor) return head > LIMITS.pageRows ? 'long_history' : null;
+    const [knownEpoch, knownSeq] = parseCursor(cursor);
+    // A cursor past the head shows a restore that did not start a new epoch.
+    const headBefore = head - changes.length + refusals;
+    return knownEpoch !== epoch || knownSeq > headBefore ? 'restored' : null;
+}
+
+/** Pushes and pulls in one round trip. Gives the answer as JSON text. */
+export async function sync(
+    reading: Reading,
+    request: SyncRequest,
+): Promise<string> {
+    const { statements, refused } = planSync(reading, request);
+    const [, [pulled]] = await reading.db.run<[[], [Pulled]]>(...statements);
+    const reload = reloadFor(request, pulled, refused.length);
+    const { epoch, head, count, last, changes } = pulled;
+    const more = !reload && count === LIMITS.pageRows && last !== head;
+    const rest: Omit<SyncAnswer, 'changes'> = {
+        serverTime: reading.now.toISOString(),
+        cursor: `${epoch}.${more ? last : head}`,
+        more,
+        refused,
+        reload,
+    };
+    return `{"changes":[${reload ? '' : changes}],${JSON.stringify(rest).slice(1)}`;
+}
