@@ -1,3 +1,4 @@
+import { MINUTE } from '@medication-reminder/core';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import {
     serializerCompiler,
@@ -57,6 +58,7 @@ export async function buildServer(
         logger: loggerOptions(settings, options.logStream),
         logController: new LogController({ disableRequestLogging: true }),
         bodyLimit: MAX_BODY_BYTES,
+        requestTimeout: MINUTE,
         trustProxy: settings.trustedProxies,
         frameworkErrors: answerError,
     });

@@ -1,9 +1,19 @@
-import type { OperatorConfig } from '@medication-reminder/core';
+import { SECOND, type OperatorConfig } from '@medication-reminder/core';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { StartupError } from './startupError';
 
 const webUrl = z.url({ protocol: /^https?$/ });
+const proxy = z.union(
+    [
+        z.ipv4(),
+        z.ipv6(),
+        z.cidrv4(),
+        z.cidrv6(),
+        z.enum(['loopback', 'uniquelocal']),
+    ],
+    'Expected an address, a range, loopback or uniquelocal',
+);
 const count = z.coerce.number().int().positive();
 
 const environmentSchema = z.object({
@@ -13,8 +23,17 @@ const environmentSchema = z.object({
     DATA_DIR: z.string().default('.data'),
     DATABASE_URL: z.string().optional(),
     DATABASE_POOL_SIZE: count.default(16),
+    DATABASE_TIMEOUT_SECONDS: z.coerce
+        .number()
+        .positive()
+        .max(3600)
+        .default(15),
     TOKEN_SECRET: z.string().min(32).optional(),
-    TRUSTED_PROXIES: z.string().optional(),
+    TRUSTED_PROXIES: z
+        .string()
+        .transform((list) => list.split(',').map((each) => each.trim()))
+        .pipe(z.array(proxy))
+        .optional(),
     REQUESTS_PER_MINUTE: count.default(3000),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
@@ -40,8 +59,10 @@ export interface Settings {
     dataDir: string;
     databaseUrl?: string;
     databasePoolSize: number;
+    /** In milliseconds. */
+    databaseTimeout: number;
     tokenSecret?: string;
-    trustedProxies?: string;
+    trustedProxies?: string[];
     requestsPerMinute: number;
     logLevel: NonNullable<Environment['LOG_LEVEL']>;
     smtp?: { url: string; from: string };
@@ -90,7 +111,9 @@ function parseEnvironment(source: NodeJS.ProcessEnv): Environment {
     );
     const problems = data
         ? problemsOf(data)
-        : error.issues.map(({ path, message }) => `${path.join()}: ${message}`);
+        : error.issues.map(
+              ({ path, message }) => `${String(path[0])}: ${message}`,
+          );
     if (data && problems.length === 0) return data;
     throw new StartupError(
         ['Check these settings:', ...problems].join('\n  - '),
@@ -106,6 +129,7 @@ export function readSettings(source: NodeJS.ProcessEnv): Settings {
         dataDir: resolve(env.DATA_DIR),
         databaseUrl: env.DATABASE_URL,
         databasePoolSize: env.DATABASE_POOL_SIZE,
+        databaseTimeout: env.DATABASE_TIMEOUT_SECONDS * SECOND,
         tokenSecret: env.TOKEN_SECRET,
         trustedProxies: env.TRUSTED_PROXIES,
         requestsPerMinute: env.REQUESTS_PER_MINUTE,

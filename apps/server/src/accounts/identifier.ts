@@ -4,6 +4,8 @@ import { HttpError } from '../http/errors';
 
 /** Spaces, and the invisible marks that come with a number copied from Contacts. */
 const UNSEEN = /[\s\p{Cf}]/gu;
+/** A code sent to one would never arrive. */
+const TAIWAN_LANDLINE = /^\+886[^9]/;
 const emailSchema = z.email();
 
 function phoneNumber(text: string): string | undefined {
@@ -11,7 +13,8 @@ function phoneNumber(text: string): string | undefined {
         defaultCountry: 'TW',
         extract: false,
     });
-    return number?.isValid() && !number.ext ? number.number : undefined;
+    if (!number?.isValid() || number.ext) return undefined;
+    return TAIWAN_LANDLINE.test(number.number) ? undefined : number.number;
 }
 
 export function isEmail(identifier: string): boolean {
@@ -28,6 +31,6 @@ export function normalizeIdentifier(typed: string): string {
     throw new HttpError(
         422,
         'invalid_identifier',
-        'Enter a phone number or an e-mail address.',
+        'Enter a mobile number or an e-mail address.',
     );
 }

@@ -74,6 +74,8 @@ export class Access extends Queries {
     constructor(
         private readonly pool: Pool,
         private readonly opening: QueryConfig[],
+        /** Milliseconds after which a silent connection is given up. */
+        private readonly deadline?: number,
     ) {
         super();
     }
@@ -112,9 +114,13 @@ export class Access extends Queries {
         const client = await this.pool.connect().catch((error: unknown) => {
             throw asDatabaseFailure(error, { connecting: true });
         });
+        const timer =
+            this.deadline &&
+            setTimeout(() => client.connection.stream.destroy(), this.deadline);
         try {
             return await work(client);
         } finally {
+            clearTimeout(timer);
             client.release();
         }
     }

@@ -25,6 +25,8 @@ export interface Database {
 /** What differs between PostgreSQL and the embedded database. */
 export interface Engine {
     pool: pg.PoolConfig;
+    /** How long a request's transaction may take, in milliseconds. */
+    deadline?: number;
     maintenance?: string[];
     close?(): Promise<void>;
 }
@@ -68,21 +70,23 @@ export async function connect(engine: Engine): Promise<Database> {
         throw error;
     }
 
-    const visitor = new Access(pool, [beginAs(userRole)]);
-    const contentTeam = new Access(pool, [beginAs(contentRole)]);
-    const owner = new Access(pool, [beginAs(ownerRole)]);
+    const access = (...opening: pg.QueryConfig[]): Access =>
+        new Access(pool, opening, engine.deadline);
     return {
         asUser: ({ id, signInId }) =>
-            new Access(pool, [
+            access(
                 beginAs(userRole),
                 prepare({
                     text: 'select act_as($1, $2)',
                     values: [id, signInId],
                 }),
-            ]),
-        asVisitor: () => visitor,
-        asContentTeam: () => contentTeam,
-        privileged: () => owner,
+            ),
+        asVisitor: () => access(beginAs(userRole)),
+        asContentTeam: () => access(beginAs(contentRole)),
+        privileged: (purpose) =>
+            purpose === 'operate'
+                ? new Access(pool, [beginAs(ownerRole)])
+                : access(beginAs(ownerRole)),
         async maintain() {
             for (const text of engine.maintenance ?? []) await pool.query(text);
         },

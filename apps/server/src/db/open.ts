@@ -1,24 +1,25 @@
-import { SECOND } from '@medication-reminder/core';
 import type { Settings } from '../settings';
 import { StartupError } from '../startupError';
 import { connect, type Database, type Engine } from './database';
 import { isUnavailable } from './failures';
 
-function postgresEngine(url: string, poolSize: number): Engine {
+function postgresEngine(settings: Settings): Engine {
     return {
+        deadline: settings.databaseTimeout,
         pool: {
-            connectionString: url,
-            max: poolSize,
+            connectionString: settings.databaseUrl,
+            max: settings.databasePoolSize,
             keepAlive: true,
-            connectionTimeoutMillis: 5 * SECOND,
+            // Closing an idle one would throw its prepared statements away.
+            idleTimeoutMillis: 0,
+            connectionTimeoutMillis: settings.databaseTimeout,
         },
     };
 }
 
 async function engineFor(settings: Settings): Promise<Engine> {
-    const { mode, databaseUrl, databasePoolSize, dataDir } = settings;
-    if (databaseUrl && mode !== 'stand-in')
-        return postgresEngine(databaseUrl, databasePoolSize);
+    const { mode, databaseUrl, dataDir } = settings;
+    if (databaseUrl && mode !== 'stand-in') return postgresEngine(settings);
     const { diskEngine, memoryEngine } = await import('./embedded');
     return mode === 'stand-in' ? memoryEngine() : diskEngine(dataDir);
 }

@@ -49,7 +49,7 @@ export interface TestServer extends Client {
     close(): Promise<void>;
 }
 
-const PRODUCTION_ENV = {
+export const PRODUCTION_ENV = {
     TOKEN_SECRET: 'a secret for tests, and for nothing else',
     HOTLINE_NUMBER: '+1 800 555 0100',
     PRIVACY_POLICY_URL: 'https://example.com/privacy',
@@ -73,6 +73,7 @@ export async function startTestServer(
         LOG_LEVEL: 'info',
         REQUESTS_PER_MINUTE: '100000000',
         DATABASE_POOL_SIZE: '6',
+        DATABASE_TIMEOUT_SECONDS: '120',
         ...database.env,
         ...options.env,
     };

@@ -1,0 +1,42 @@
+import { expect, test } from 'vitest';
+import { readSettings } from './settings';
+import { PRODUCTION_ENV } from './testing';
+
+const production = {
+    ...PRODUCTION_ENV,
+    MODE: 'production',
+    DATABASE_URL: 'postgres://127.0.0.1/unused',
+};
+
+test('by default the server is local, on loopback, with a hotline that reaches nobody', () => {
+    expect(readSettings({ PORT: '' })).toMatchObject({
+        mode: 'local',
+        host: '127.0.0.1',
+        port: 3000,
+        tokenSecret: undefined,
+        operator: { hotlineNumber: '+1 800 555 0199', sample: true },
+    });
+});
+
+test.each(Object.keys(production).filter((name) => name !== 'MODE'))(
+    'production names a missing %s',
+    (name) => {
+        expect(readSettings(production).operator.sample).toBe(false);
+        expect(() => readSettings({ ...production, [name]: ' ' })).toThrow(
+            name,
+        );
+    },
+);
+
+test.each([
+    [{ MODE: 'stand-in', HOST: '0.0.0.0' }, 'HOST'],
+    [{ MODE: 'stand-in', HOST: '127.example.com' }, 'HOST'],
+    [{ MODE: 'prod' }, 'MODE'],
+    [{ PORT: 'eighty' }, 'PORT'],
+    [{ TOKEN_SECRET: 'short' }, 'TOKEN_SECRET'],
+    [{ TRUSTED_PROXIES: 'true' }, 'TRUSTED_PROXIES'],
+    [{ SMTP_URL: 'smtp://127.0.0.1' }, 'MAIL_FROM'],
+    [{ MESSAGING_URL: 'javascript:alert(1)' }, 'MESSAGING_URL'],
+])('%j is refused, naming %s', (env, name) => {
+    expect(() => readSettings(env)).toThrow(name);
+});
