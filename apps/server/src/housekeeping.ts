@@ -1,5 +1,6 @@
 import { lte } from 'drizzle-orm';
 import { challenges, signIns } from './accounts/tables';
+import { editorSignIns } from './admin/tables';
 import type { Services } from './http/routes';
 import { throttleCounts } from './throttles/tables';
 
@@ -9,6 +10,7 @@ export async function keepHouse({ db, clock }: Services): Promise<void> {
     const { orm } = db.privileged('operate');
     await orm.delete(challenges).where(lte(challenges.expiresAt, now));
     await orm.delete(signIns).where(lte(signIns.expiresAt, now));
+    await orm.delete(editorSignIns).where(lte(editorSignIns.expiresAt, now));
     await orm.delete(throttleCounts).where(lte(throttleCounts.resetsAt, now));
     await db.maintain();
 }

@@ -6,6 +6,7 @@ import {
     deletedAccounts,
     signIns,
 } from '../accounts/tables';
+import { editorSignIns } from '../admin/tables';
 import type { Queries } from '../db/access';
 import type { Database } from '../db/database';
 import { LOCK_SCHEMA } from '../db/migrate';
@@ -16,7 +17,13 @@ import { dumpLines, loadDump } from './dump';
 import { readLines, writeLines } from './files';
 
 /** Any of these may have been ended after the backup was made. */
-const ENDED_BY_RESTORE = [shareGrants, shareInvites, signIns, challenges];
+const ENDED_BY_RESTORE = [
+    shareGrants,
+    shareInvites,
+    signIns,
+    challenges,
+    editorSignIns,
+];
 const LOGGED_DELETION = /deletedAccount\\?":\\?"([\da-f]{64})/;
 
 export async function backUp(

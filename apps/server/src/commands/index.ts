@@ -1,3 +1,4 @@
+import { addEditorCommand, removeEditorCommand } from '../admin/commands';
 import { backUp, restore } from '../backup/commands';
 import type { Database } from '../db/database';
 import { openDatabase } from '../db/open';
@@ -23,6 +24,16 @@ const COMMANDS: Record<string, Command> = {
         parameters: '<file> [log ...]',
         summary: 'Replace the database with a backup, less deleted accounts',
         run: restore,
+    },
+    'add-editor': {
+        parameters: '<e-mail>',
+        summary: 'Make an admin tool account, or give it a new password',
+        run: addEditorCommand,
+    },
+    'remove-editor': {
+        parameters: '<e-mail>',
+        summary: 'Remove an admin tool account',
+        run: removeEditorCommand,
     },
 };
 

@@ -21,7 +21,7 @@ const CONDITIONS = {
     enlargedProstate: ['Enlarged prostate', '攝護腺肥大'],
     hepatitisB: ['Chronic hepatitis B', '慢性 B 型肝炎'],
 } as const;
-type ConditionKey = keyof typeof CONDITIONS;
+export type ConditionKey = keyof typeof CONDITIONS;
 
 const MEDICINES = {
     amlodipine: ['Amlodipine', '氨氯地平', 'hypertension', 'coronaryDisease'],
@@ -99,7 +99,7 @@ const MEDICINES = {
     tamsulosin: ['Tamsulosin', '坦索羅辛', 'enlargedProstate'],
     entecavir: ['Entecavir', '恩替卡韋', 'hepatitisB'],
 } satisfies Record<string, [string, string, ...ConditionKey[]]>;
-type MedicineKey = keyof typeof MEDICINES;
+export type MedicineKey = keyof typeof MEDICINES;
 
 const SPONSORS: MedicineKey[] = [
     'amlodipine',

@@ -1,4 +1,5 @@
 export * from '../accounts/tables';
+export * from '../admin/tables';
 export * from '../content/tables';
 export * from '../records/tables';
 export * from '../samples/tables';

@@ -2,5 +2,6 @@ export * from './articles';
 export * from './cities';
 export * from './hotline';
 export * from './partners';
+export * from './resources';
 export * from './schemas';
 export * from './weather';

@@ -15,6 +15,11 @@ export const medicineSchema = conditionSchema.extend({
 });
 export type Medicine = z.infer<typeof medicineSchema>;
 
+/** A medicine as the content team gets it. The app lists active ones only. */
+export const managedMedicineSchema = medicineSchema.extend({
+    active: z.boolean(),
+});
+
 /** Its id is the article's, so two devices mean the same bookmark. */
 export const bookmarkSchema = z.object({
     ...rowFields,
@@ -31,5 +36,7 @@ export const operatorConfigSchema = z.object({
     privacyPolicyVersion: z.string(),
     /** The values above are labelled samples that reach nobody. */
     sample: z.boolean(),
+    /** False where `GET /weather` has no source, so the app hides the card. */
+    hasWeather: z.boolean().optional(),
 });
 export type OperatorConfig = z.infer<typeof operatorConfigSchema>;

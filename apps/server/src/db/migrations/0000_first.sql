@@ -18,6 +18,24 @@ CREATE TABLE "accounts" (
 );
 
 ALTER TABLE "accounts" ENABLE ROW LEVEL SECURITY;
+CREATE TABLE "articles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"category" text NOT NULL,
+	"locale" text NOT NULL,
+	"medicine_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"condition_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"published_at" timestamp with time zone,
+	"sample" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"review_status" text DEFAULT 'draft' NOT NULL,
+	"reviewed_by" text,
+	"reviewed_at" timestamp with time zone,
+	CONSTRAINT "approval_is_recorded" CHECK (review_status = 'draft' or (published_at is not null and (sample or (reviewed_by is not null and reviewed_at is not null))))
+);
+
+ALTER TABLE "articles" ENABLE ROW LEVEL SECURITY;
 CREATE TABLE "challenges" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"purpose" text NOT NULL,
@@ -46,6 +64,19 @@ CREATE TABLE "deleted_accounts" (
 );
 
 ALTER TABLE "deleted_accounts" ENABLE ROW LEVEL SECURITY;
+CREATE TABLE "editor_sign_ins" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+
+ALTER TABLE "editor_sign_ins" ENABLE ROW LEVEL SECURITY;
+CREATE TABLE "editors" (
+	"email" text PRIMARY KEY NOT NULL,
+	"password_hash" text NOT NULL
+);
+
+ALTER TABLE "editors" ENABLE ROW LEVEL SECURITY;
 CREATE TABLE "generated_secrets" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
@@ -67,6 +98,19 @@ CREATE TABLE "medicines" (
 );
 
 ALTER TABLE "medicines" ENABLE ROW LEVEL SECURITY;
+CREATE TABLE "partner_services" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"category" text NOT NULL,
+	"title" text NOT NULL,
+	"title_zh" text NOT NULL,
+	"summary" text NOT NULL,
+	"summary_zh" text NOT NULL,
+	"url" text NOT NULL,
+	"active" boolean DEFAULT false NOT NULL,
+	"sample" boolean DEFAULT false NOT NULL
+);
+
+ALTER TABLE "partner_services" ENABLE ROW LEVEL SECURITY;
 CREATE TABLE "passwords" (
 	"account_id" uuid PRIMARY KEY NOT NULL,
 	"hash" text NOT NULL
@@ -152,6 +196,7 @@ CREATE TABLE "throttle_counts" (
 ALTER TABLE "throttle_counts" ENABLE ROW LEVEL SECURITY;
 ALTER TABLE "access_log" ADD CONSTRAINT "access_log_patient_id_accounts_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
 ALTER TABLE "access_log" ADD CONSTRAINT "access_log_viewer_id_accounts_id_fk" FOREIGN KEY ("viewer_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
+ALTER TABLE "editor_sign_ins" ADD CONSTRAINT "editor_sign_ins_email_editors_email_fk" FOREIGN KEY ("email") REFERENCES "public"."editors"("email") ON DELETE cascade ON UPDATE no action;
 ALTER TABLE "passwords" ADD CONSTRAINT "passwords_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_id_accounts_id_fk" FOREIGN KEY ("id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
 ALTER TABLE "records" ADD CONSTRAINT "records_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
@@ -175,11 +220,19 @@ REVOKE ALL ON ALL TABLES IN SCHEMA public FROM medrem_user, medrem_content;
 GRANT SELECT ON "access_log" TO medrem_user;
 GRANT INSERT ON "access_log" TO medrem_user;
 GRANT SELECT ON "accounts" TO medrem_user;
+GRANT SELECT ON "articles" TO medrem_user;
+GRANT SELECT, INSERT, UPDATE, DELETE ON "articles" TO medrem_content;
 GRANT SELECT ON "conditions" TO medrem_user;
-GRANT SELECT, INSERT, UPDATE, DELETE ON "conditions" TO medrem_content;
+GRANT SELECT ON "conditions" TO medrem_content;
+GRANT INSERT ON "conditions" TO medrem_content;
+GRANT UPDATE ON "conditions" TO medrem_content;
 GRANT SELECT ON "cursor_epoch" TO medrem_user;
 GRANT SELECT ON "medicines" TO medrem_user;
-GRANT SELECT, INSERT, UPDATE, DELETE ON "medicines" TO medrem_content;
+GRANT SELECT ON "medicines" TO medrem_content;
+GRANT INSERT ON "medicines" TO medrem_content;
+GRANT UPDATE ON "medicines" TO medrem_content;
+GRANT SELECT ON "partner_services" TO medrem_user;
+GRANT SELECT, INSERT, UPDATE, DELETE ON "partner_services" TO medrem_content;
 GRANT SELECT ON "profiles" TO medrem_user;
 GRANT INSERT ON "profiles" TO medrem_user;
 GRANT UPDATE ON "profiles" TO medrem_user;
@@ -211,6 +264,32 @@ begin
     end if;
     perform set_config('app.user_id', account::text, true);
 end $$;
+-- An approval is of one exact text, so whoever adds or edits an article, by
+-- whatever tool, gets a draft.
+create or replace function keep_review_honest() returns trigger
+language plpgsql as $$
+declare
+    review constant text[] := '{review_status,reviewed_by,reviewed_at,revision}';
+begin
+    if tg_op = 'INSERT' then
+        new.review_status := 'draft';
+    else
+        -- Approving gives an undated draft its date, which is no edit.
+        old.published_at := coalesce(old.published_at, new.published_at);
+        if to_jsonb(new) - review <> to_jsonb(old) - review then
+            new.review_status := 'draft';
+            new.revision := old.revision + 1;
+        end if;
+    end if;
+    if new.review_status = 'draft' then
+        new.reviewed_by := null;
+        new.reviewed_at := null;
+    end if;
+    return new;
+end $$;
+
+create or replace trigger keep_review_honest before insert or update on articles
+for each row execute function keep_review_honest();
 insert into cursor_epoch select where not exists (select from cursor_epoch);
 -- A policy cannot compare a row with what it was, so this does.
 create or replace function guard_grant() returns trigger
@@ -252,11 +331,19 @@ $$;
 CREATE POLICY "read_own" ON "access_log" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid));
 CREATE POLICY "add_own_reads" ON "access_log" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (scope = 'vitals' and patient_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'vitals' = any (scopes)) or scope = 'meds' and patient_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'meds' = any (scopes)) or scope = 'visits' and patient_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'visits' = any (scopes)) or scope = 'dietExercise' and patient_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'dietExercise' = any (scopes))));
 CREATE POLICY "read_own" ON "accounts" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (id = (select nullif(current_setting('app.user_id', true), '')::uuid));
+CREATE POLICY "read" ON "articles" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (review_status = 'approved' and published_at <= (select nullif(current_setting('app.now', true), '')::timestamptz) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
+CREATE POLICY "maintain" ON "articles" AS PERMISSIVE FOR ALL TO "medrem_content" USING (true);
 CREATE POLICY "read" ON "conditions" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (true);
-CREATE POLICY "maintain" ON "conditions" AS PERMISSIVE FOR ALL TO "medrem_content" USING (true);
+CREATE POLICY "team_reads" ON "conditions" AS PERMISSIVE FOR SELECT TO "medrem_content" USING (true);
+CREATE POLICY "team_adds" ON "conditions" AS PERMISSIVE FOR INSERT TO "medrem_content" WITH CHECK (true);
+CREATE POLICY "team_edits" ON "conditions" AS PERMISSIVE FOR UPDATE TO "medrem_content" USING (true);
 CREATE POLICY "read" ON "cursor_epoch" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (true);
 CREATE POLICY "read" ON "medicines" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (active);
-CREATE POLICY "maintain" ON "medicines" AS PERMISSIVE FOR ALL TO "medrem_content" USING (true);
+CREATE POLICY "team_reads" ON "medicines" AS PERMISSIVE FOR SELECT TO "medrem_content" USING (true);
+CREATE POLICY "team_adds" ON "medicines" AS PERMISSIVE FOR INSERT TO "medrem_content" WITH CHECK (true);
+CREATE POLICY "team_edits" ON "medicines" AS PERMISSIVE FOR UPDATE TO "medrem_content" USING (true);
+CREATE POLICY "read" ON "partner_services" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (active and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
+CREATE POLICY "maintain" ON "partner_services" AS PERMISSIVE FOR ALL TO "medrem_content" USING (true);
 CREATE POLICY "read_own" ON "profiles" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (id = (select nullif(current_setting('app.user_id', true), '')::uuid));
 CREATE POLICY "add_own" ON "profiles" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (id = (select nullif(current_setting('app.user_id', true), '')::uuid));
 CREATE POLICY "edit_own" ON "profiles" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING (id = (select nullif(current_setting('app.user_id', true), '')::uuid));
