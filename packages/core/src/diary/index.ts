@@ -1,1 +1,3 @@
+export * from './days';
+export * from './forms';
 export * from './schemas';

@@ -1,3 +1,61 @@
 export const diary = {
     segments: { vitals: 'Vitals', meals: 'Meals', exercise: 'Exercise' },
+    earlier: 'Earlier 7 days',
+    later: 'Later 7 days',
+    gone: 'This entry was moved or deleted',
+    meal: {
+        add: 'Add a meal',
+        edit: 'Edit meal',
+        none: 'No meals in these 7 days',
+        noneHelp: 'Add a meal with a few words or a photo.',
+        type: 'Which meal',
+        types: {
+            breakfast: 'Breakfast',
+            lunch: 'Lunch',
+            dinner: 'Dinner',
+            snack: 'Snack',
+        },
+        description: 'What you ate',
+        descriptionExample: 'For example: rice, fish and greens',
+    },
+    photo: {
+        label: 'Photo (optional)',
+        private: 'It stays on this device and is never shared.',
+        alt: 'Photo of the meal',
+        camera: 'Camera',
+        library: 'Library',
+        remove: 'Remove the photo',
+        denied: 'The camera is not allowed for this app. You can still save the meal without a photo.',
+        unavailable:
+            'No photo could be added. You can still save the meal without one.',
+        openSettings: 'Open phone settings',
+    },
+    exercise: {
+        add: 'Add exercise',
+        edit: 'Edit exercise',
+        none: 'No exercise in these 7 days',
+        noneHelp: 'Add what you did and for how long. A walk counts too.',
+        activity: 'Activity',
+        activityExample: 'For example: walking',
+        minutes: 'Minutes',
+        unit: 'min',
+        duration: '{{minutes}} min',
+        intensity: 'Intensity',
+        intensities: {
+            light: 'Light',
+            moderate: 'Moderate',
+            vigorous: 'Vigorous',
+        },
+        feels: {
+            light: 'You could talk or sing easily.',
+            moderate: 'You could talk, but not sing.',
+            vigorous: 'You could say only a few words at a time.',
+        },
+    },
+    errors: {
+        describe_meal: 'Write what you ate, or add a photo.',
+        invalid_minutes: 'Enter whole minutes from 1 to 1440, such as 30.',
+        photo_not_saved:
+            'The meal is saved, but this device could not store its photo. Free some space, or remove the photo.',
+    },
 };

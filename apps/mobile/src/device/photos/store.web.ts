@@ -1,0 +1,39 @@
+import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
+import type { PhotoKey, PhotoStore } from './store';
+
+const photos = createStore('meal-photos', 'photos');
+const addresses = new Map<string, string>();
+
+const nameOf = ({ accountId, mealId }: PhotoKey): string =>
+    `${accountId}/${mealId}`;
+
+async function namesOf(accountId: string): Promise<string[]> {
+    const names = await keys<string>(photos);
+    return names.filter((name) => name.startsWith(`${accountId}/`));
+}
+
+export const photoStore: PhotoStore = {
+    async find(key) {
+        const name = nameOf(key);
+        const photo = await get<Blob>(name, photos);
+        if (!photo) return null;
+        const address = addresses.get(name) ?? URL.createObjectURL(photo);
+        addresses.set(name, address);
+        return address;
+    },
+    async keep(key, uri) {
+        await set(nameOf(key), await (await fetch(uri)).blob(), photos);
+        addresses.set(nameOf(key), uri);
+    },
+    async remove(key) {
+        const address = await photoStore.find(key);
+        await del(nameOf(key), photos);
+        return address;
+    },
+    hasAny: async (accountId) => (await namesOf(accountId)).length > 0,
+    async wipe(accountId) {
+        addresses.forEach((address) => URL.revokeObjectURL(address));
+        addresses.clear();
+        await delMany(await namesOf(accountId), photos);
+    },
+};

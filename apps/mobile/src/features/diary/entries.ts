@@ -1,0 +1,74 @@
+import {
+    rangeOfDates,
+    type ExerciseLog,
+    type MealEntry,
+    type MealLog,
+    type Row,
+} from '@medication-reminder/core';
+import { useState } from 'react';
+import {
+    deleteRecord,
+    saveRecord,
+    useRecordOwner,
+    useRecords,
+    type RecordsResult,
+} from '../records';
+import { keepPhoto, removePhoto } from './photos';
+
+export type DiaryTable = 'meal-logs' | 'exercise-logs';
+export type Undo = () => Promise<void>;
+
+/** The date says which month holds the entry. */
+export type EntryAddress = { id: string; date: string };
+
+/** Holds on to the entry as it was found, so that a sync leaves a form alone. */
+export function useSavedEntry<Table extends DiaryTable>(
+    table: Table,
+    { id, date }: EntryAddress,
+): Omit<RecordsResult<never>, 'rows'> & { entry: Row<Table> | undefined } {
+    const { timeZone } = useRecordOwner();
+    const { rows, ...load } = useRecords(
+        table,
+        rangeOfDates(date, date, timeZone),
+    );
+    const [entry, hold] = useState<Row<Table>>();
+    const found = entry ?? rows.find((row) => row.id === id);
+    if (found !== entry) hold(found);
+    return { ...load, entry: found };
+}
+
+class PhotoError extends Error {
+    readonly reason = 'photo_not_saved';
+}
+
+/** The words go first, so that a photo which cannot be stored costs no meal. */
+export async function saveMeal(
+    accountId: string,
+    { photo, ...meal }: MealEntry & { id: string },
+    savedPhoto: string | null,
+): Promise<void> {
+    await saveRecord('meal-logs', meal);
+    if (photo === savedPhoto) return;
+    const key = { accountId, mealId: meal.id };
+    try {
+        await (photo ? keepPhoto(key, photo) : removePhoto(key));
+    } catch (cause) {
+        throw new PhotoError('The photo was not saved', { cause });
+    }
+}
+
+export async function deleteMeal(
+    accountId: string,
+    meal: MealLog,
+): Promise<Undo> {
+    await deleteRecord('meal-logs', meal.id);
+    const key = { accountId, mealId: meal.id };
+    // One that cannot be removed is no longer shown, and goes at sign-out.
+    const photo = await removePhoto(key).catch(() => null);
+    return () => saveMeal(accountId, { ...meal, photo }, null);
+}
+
+export async function deleteExercise(exercise: ExerciseLog): Promise<Undo> {
+    await deleteRecord('exercise-logs', exercise.id);
+    return () => saveRecord('exercise-logs', exercise);
+}

@@ -1,0 +1,49 @@
+import { useNow } from '@/lib/useNow';
+import {
+    groupByDay,
+    rangeOfDates,
+    shiftDate,
+    toWallClock,
+    type DiaryDay,
+    type Row,
+} from '@medication-reminder/core';
+import { useState } from 'react';
+import { useRecordOwner, useRecords, type RecordsStatus } from '../records';
+import type { DiaryTable } from './entries';
+
+const WEEK = 7;
+
+export interface DiaryWeek<Entry> {
+    today: string;
+    first: string;
+    last: string;
+    days: DiaryDay<Entry>[];
+    status: RecordsStatus;
+    retry(): void;
+    /** Moves by whole weeks; negative is earlier. */
+    turn(weeks: number): void;
+}
+
+/** Seven days of the record owner's entries, starting with those up to today. */
+export function useDiaryWeek<Table extends DiaryTable>(
+    table: Table,
+): DiaryWeek<Row<Table>> {
+    const { timeZone } = useRecordOwner();
+    const today = toWallClock(useNow(), timeZone).date;
+    const [offset, setOffset] = useState(0);
+    const last = shiftDate(today, offset * WEEK);
+    const first = shiftDate(last, 1 - WEEK);
+    const { rows, status, retry } = useRecords(
+        table,
+        rangeOfDates(first, last, timeZone),
+    );
+    return {
+        today,
+        first,
+        last,
+        days: groupByDay(rows, timeZone),
+        status,
+        retry,
+        turn: (weeks) => setOffset(offset + weeks),
+    };
+}

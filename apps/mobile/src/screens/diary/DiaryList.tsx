@@ -1,0 +1,100 @@
+import { FailedPanel, LoadingPanel, StatePanel } from '@/components/state';
+import {
+    Button,
+    IconButton,
+    Inline,
+    RowGroup,
+    Section,
+    Text,
+    type Action,
+    type IconName,
+} from '@/components/ui';
+import type { DiaryWeek } from '@/features/diary/useDiaryWeek';
+import { useRecordOwner } from '@/features/records';
+import { formatDate, formatDay } from '@/i18n/dates';
+import { space } from '@/styles/tokens';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+interface Props<Entry> {
+    week: DiaryWeek<Entry>;
+    add: Action;
+    empty: { icon: IconName; title: string; message: string };
+    renderEntry: (entry: Entry) => ReactNode;
+}
+
+export function DiaryList<Entry extends { id: string }>({
+    week,
+    add,
+    empty,
+    renderEntry,
+}: Props<Entry>): ReactNode {
+    const { readOnly } = useRecordOwner();
+    const { days, status, today } = week;
+    return (
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+            {!readOnly && <Button icon="add" {...add} />}
+            <WeekPager week={week} />
+            {status === 'unavailable' && <FailedPanel onRetry={week.retry} />}
+            {status === 'loading' && <LoadingPanel />}
+            {status === 'ready' && days.length === 0 && (
+                <StatePanel
+                    {...empty}
+                    message={readOnly ? undefined : empty.message}
+                />
+            )}
+            {days.map(({ date, entries }) => (
+                <Section key={date} title={formatDay(date, today)}>
+                    <RowGroup>
+                        {entries.map((entry) => (
+                            <Fragment key={entry.id}>
+                                {renderEntry(entry)}
+                            </Fragment>
+                        ))}
+                    </RowGroup>
+                </Section>
+            ))}
+        </ScrollView>
+    );
+}
+
+function WeekPager({ week }: { week: DiaryWeek<unknown> }): ReactNode {
+    const { t } = useTranslation();
+    const { first, last, today, turn } = week;
+    const thisYear = last.slice(0, 4) === today.slice(0, 4);
+    return (
+        <Inline gap="sm">
+            <IconButton
+                icon="chevron-back"
+                label={t('diary.earlier')}
+                onPress={() => turn(-1)}
+            />
+            <Text
+                variant="rowTitle"
+                center
+                aria-live="polite"
+                style={styles.dates}
+            >
+                {formatDate(first, thisYear ? 'short' : 'full')} –{' '}
+                {formatDate(last, thisYear ? 'short' : 'full')}
+            </Text>
+            <IconButton
+                icon="chevron-forward"
+                label={t('diary.later')}
+                disabled={last === today}
+                onPress={() => turn(1)}
+            />
+        </Inline>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: {
+        gap: space.md,
+        paddingHorizontal: space.xl,
+        paddingTop: space.sm,
+        paddingBottom: space.xxl,
+    },
+    dates: { flex: 1 },
+});

@@ -1,0 +1,108 @@
+import { MomentField, useLeaveGuard } from '@/components/form';
+import { Button, Notice, Screen, showToast } from '@/components/ui';
+import type { Undo } from '@/features/diary/entries';
+import { useRecordOwner } from '@/features/records';
+import { errorText, reasonText } from '@/i18n/reasons';
+import { useNow } from '@/lib/useNow';
+import { toWallClock, type WallClock } from '@medication-reminder/core';
+import { useMutation } from '@tanstack/react-query';
+import type { PropsWithChildren, ReactNode } from 'react';
+import {
+    useController,
+    useFormState,
+    type FieldPath,
+    type UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+type TimedForm = { at: WallClock | null };
+
+interface Props<Form extends TimedForm, Entry> extends PropsWithChildren {
+    title: string;
+    form: UseFormReturn<Form, unknown, Entry>;
+    onSave: (entry: Entry) => Promise<void>;
+    /** Left out for a new entry. */
+    saved?: { at: string; onDelete: () => Promise<Undo> };
+}
+
+function undoAndTell(undo: Undo): void {
+    undo().catch((error) =>
+        showToast(errorText(error, 'diary'), { failed: true }),
+    );
+}
+
+/** What the meal and exercise forms share: the time, saving and deleting. */
+export function EntryScreen<Form extends TimedForm, Entry>({
+    title,
+    form: { control, handleSubmit },
+    onSave,
+    saved,
+    children,
+}: Props<Form, Entry>): ReactNode {
+    const { t } = useTranslation();
+    const { timeZone } = useRecordOwner();
+    const now = useNow();
+    const { field, fieldState } = useController({
+        control,
+        name: 'at' as FieldPath<Form>,
+    });
+    const leave = useLeaveGuard(useFormState({ control }).isDirty);
+    const write = useMutation({
+        mutationFn: (work: () => Promise<Undo | void>) => work(),
+        onSuccess: (undo) => {
+            if (undo)
+                showToast(t('common.deleted'), {
+                    onUndo: () => undoAndTell(undo),
+                });
+            else showToast(t('common.saved'));
+            leave();
+        },
+    });
+    const busy = write.isPending || write.isSuccess;
+
+    return (
+        <Screen
+            title={title}
+            footer={
+                <>
+                    {write.error && (
+                        <Notice
+                            tone="danger"
+                            message={errorText(write.error, 'diary')}
+                        />
+                    )}
+                    <Button
+                        label={t('common.save')}
+                        busy={busy}
+                        onPress={handleSubmit((entry) =>
+                            write.mutate(() => onSave(entry)),
+                        )}
+                    />
+                </>
+            }
+        >
+            {children}
+            <MomentField
+                value={
+                    (field.value as TimedForm['at']) ??
+                    toWallClock(saved?.at ?? now, timeZone)
+                }
+                onChange={field.onChange}
+                max={toWallClock(now, timeZone).date}
+                error={
+                    fieldState.error &&
+                    reasonText(fieldState.error.message ?? '')
+                }
+            />
+            {saved && (
+                <Button
+                    variant="danger"
+                    icon="trash-outline"
+                    label={t('common.delete')}
+                    disabled={busy}
+                    onPress={() => write.mutate(saved.onDelete)}
+                />
+            )}
+        </Screen>
+    );
+}

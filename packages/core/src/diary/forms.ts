@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import { dateSchema, noteSchema, timeOfDaySchema } from '../common';
+import { fromWallClock, type WallClock } from '../time';
+import {
+    exerciseLogSchema,
+    mealLogSchema,
+    type ExerciseLog,
+    type MealLog,
+} from './schemas';
+
+export interface MomentContext {
+    timeZone: string;
+    /** Read when the form is checked, not when it was opened. */
+    now: () => Date;
+    /** The instant of the entry that is being edited. */
+    savedAt?: string;
+}
+
+/** Null until the person chooses a time. */
+type ChosenMoment = WallClock | null;
+
+export interface MealForm extends Pick<MealLog, 'mealType' | 'description'> {
+    photo: string | null;
+    at: ChosenMoment;
+}
+export type MealEntry = Omit<MealForm, 'at'> & { at: string };
+
+export interface ExerciseForm extends Pick<
+    ExerciseLog,
+    'activity' | 'intensity'
+> {
+    minutes: string;
+    at: ChosenMoment;
+}
+export type ExerciseEntry = Omit<ExerciseLog, 'id' | 'updatedAt'>;
+
+const wallClockSchema = z.object({ date: dateSchema, time: timeOfDaySchema });
+
+function momentSchema({
+    timeZone,
+    now,
+    savedAt,
+}: MomentContext): z.ZodType<string, ChosenMoment> {
+    return z.custom<ChosenMoment>().transform((chosen, context) => {
+        if (!chosen) return savedAt ?? now().toISOString();
+        const { error } = wallClockSchema.safeParse(chosen);
+        const at = error ? null : fromWallClock(chosen, timeZone);
+        if (at && at <= now()) return at.toISOString();
+        context.addIssue(error?.issues[0]?.message ?? 'in_future');
+        return z.NEVER;
+    });
+}
+
+const MINUTES = /^([\d０-９]+)\s*(?:m|mins?|minutes?|分鐘?)?$/i;
+
+const typedMinutesSchema = z
+    .string()
+    .trim()
+    .min(1, 'required')
+    .transform((text) => Number(MINUTES.exec(text)?.[1]?.normalize('NFKC')))
+    .pipe(exerciseLogSchema.shape.minutes);
+
+export function mealFormSchema(
+    moment: MomentContext,
+): z.ZodType<MealEntry, MealForm> {
+    return z
+        .object({
+            mealType: mealLogSchema.shape.mealType,
+            description: noteSchema.unwrap(),
+            photo: z.string().nullable(),
+            at: momentSchema(moment),
+        })
+        .refine(({ description, photo }) => description || photo, {
+            path: ['description'],
+            error: 'describe_meal',
+        });
+}
+
+export function exerciseFormSchema(
+    moment: MomentContext,
+): z.ZodType<ExerciseEntry, ExerciseForm> {
+    return exerciseLogSchema
+        .pick({ activity: true, intensity: true })
+        .extend({ minutes: typedMinutesSchema, at: momentSchema(moment) });
+}
