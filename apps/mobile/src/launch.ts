@@ -1,8 +1,10 @@
 import { restoreSession } from './features/account/session';
 import { startRecords } from './features/records';
+import { startReminders } from './features/reminders';
 
 /** Starts what runs without a screen, also when the system wakes the app. */
 export function launch(): void {
     startRecords();
+    startReminders();
     void restoreSession();
 }

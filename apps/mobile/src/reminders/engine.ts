@@ -121,7 +121,14 @@ export class ReminderEngine {
         records: ReminderRecords,
     ): Promise<void> {
         const { service, describe, labels } = this.ports;
-        const { enabled, showNames } = this.state.current;
+        const { enabled, showNames, keptHomeTimeIn } = this.state.current;
+        const options = {
+            showNames: !!showNames,
+            timeZone: this.ports.timeZone(),
+        };
+        // The answer held for one stay, so the next trip asks again.
+        if (keptHomeTimeIn && keptHomeTimeIn !== options.timeZone)
+            await this.state.update({ keptHomeTimeIn: null });
         await service.setLabels(labels());
         if (!enabled) await service.cancelAll();
 
@@ -130,7 +137,7 @@ export class ReminderEngine {
         const permission = await service.schedule(
             (enabled ? planned : []).map((reminder) => {
                 const { id, kind, at, dueAt, doseIds } = reminder;
-                const text = describe(reminder, records, showNames === true);
+                const text = describe(reminder, records, options);
                 return { id, accountId, kind, at, dueAt, doseIds, ...text };
             }),
         );

@@ -35,20 +35,23 @@ export interface ReminderSession {
 export type ActionOutcome =
     'opened' | 'snoozed' | 'nothingToMark' | 'tooLateToSnooze';
 
+export type Wording = (
+    reminder: Reminder,
+    records: ReminderRecords,
+    options: { showNames: boolean; timeZone: string },
+) => Pick<ReminderEvent, 'title' | 'body'>;
+
 /** Everything that the engine needs of the app and the device. */
 export interface ReminderPorts {
     service: ReminderService;
     storage: TextStorage;
     now(): Date;
+    timeZone(): string;
     session(): ReminderSession;
     /** Null until plans, visits and the doses of `range` are fully loaded. */
     read(range: InstantRange): Promise<ReminderRecords | null>;
     labels(): ReminderLabels;
-    describe(
-        reminder: Reminder,
-        records: ReminderRecords,
-        showNames: boolean,
-    ): Pick<ReminderEvent, 'title' | 'body'>;
+    describe: Wording;
     /** Saves, and shows either what it marked, with undo, or that it failed. */
     markDoses(doses: Dose[], mark: DoseMark, actedAt: Date): Promise<boolean>;
     announce(outcome: ActionOutcome, reminder: ReminderPayload): void;

@@ -43,6 +43,7 @@ export class Phone {
     loaded = true;
     canSave = true;
     language = 'en';
+    timeZone = 'Asia/Taipei';
     readonly announced: ActionOutcome[] = [];
     readonly stored = new Map<string, string>();
     /** Replaces some of the ports from the next launch on. */
@@ -118,6 +119,7 @@ export class Phone {
                 setItem: async (key, value) => void this.stored.set(key, value),
             },
             now: this.now,
+            timeZone: () => this.timeZone,
             session: () => this.session,
             read: async ({ from }) => {
                 if (!this.loaded) return null;
@@ -139,7 +141,7 @@ export class Phone {
                 doseChannel: 'doses',
                 noticeChannel: 'notices',
             }),
-            describe: ({ kind }, _records, showNames) => ({
+            describe: ({ kind }, _records, { showNames }) => ({
                 title: `${kind} ${this.language}`,
                 body: showNames ? 'named' : 'private',
             }),

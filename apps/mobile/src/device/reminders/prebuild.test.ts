@@ -1,0 +1,117 @@
+import { execFile } from 'node:child_process';
+import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+
+const app = fileURLToPath(new URL('../../..', import.meta.url));
+const modules = join(app, '../../node_modules');
+let copy: string;
+
+function expo(args: string[], serverUrl: string) {
+    return promisify(execFile)(
+        process.execPath,
+        [join(modules, 'expo/bin/cli'), ...args],
+        {
+            cwd: copy,
+            env: {
+                ...process.env,
+                CI: '1',
+                EXPO_OFFLINE: '1',
+                EXPO_NO_TELEMETRY: '1',
+                APP_VARIANT: 'production',
+                EXPO_PUBLIC_SERVER_URL: serverUrl,
+            },
+        },
+    );
+}
+const read = (path: string) => readFile(join(copy, path), 'utf8');
+const all = (text: string, pattern: RegExp) =>
+    [...text.matchAll(pattern)].map(([, found]) => found);
+
+beforeAll(async () => {
+    copy = await mkdtemp(join(tmpdir(), 'prebuild-'));
+    for (const name of ['app.config.ts', 'package.json', 'assets'])
+        await cp(join(app, name), join(copy, name), { recursive: true });
+    await symlink(modules, join(copy, 'node_modules'), 'junction');
+    await expo(['prebuild', '--no-install'], 'https://example.invalid');
+});
+afterAll(() => rm(copy, { recursive: true, force: true }));
+
+describe('the generated native projects', () => {
+    it('let Android ring exactly and after a reboot, and ask for nothing unused', async () => {
+        const manifest = await read('android/app/src/main/AndroidManifest.xml');
+        const asked = all(
+            manifest,
+            /<uses-permission android:name="android\.permission\.([^"]+)"(?![^>]*"remove")/g,
+        );
+        expect(
+            asked.filter((name) => !name.startsWith('health.READ_')),
+        ).toEqual([
+            'ACCESS_COARSE_LOCATION',
+            'INTERNET',
+            'POST_NOTIFICATIONS',
+            'READ_EXTERNAL_STORAGE',
+            'RECEIVE_BOOT_COMPLETED',
+            'SCHEDULE_EXACT_ALARM',
+            'USE_BIOMETRIC',
+            'USE_FINGERPRINT',
+            'VIBRATE',
+            'WRITE_EXTERNAL_STORAGE',
+        ]);
+        expect(manifest).toContain('@drawable/notification_icon');
+        expect(manifest).toContain('android:allowBackup="false"');
+    });
+
+    it('give Android room for records, and leave Crashlytics out without its files', async () => {
+        expect(await read('android/gradle.properties')).toContain(
+            'AsyncStorage_db_size_in_MB=64',
+        );
+        expect(await read('android/app/build.gradle')).not.toMatch(
+            /crashlytics|google-services/,
+        );
+    });
+
+    it('entitle iOS to time-sensitive delivery, and not to push', async () => {
+        const entitlements = await read(
+            'ios/MedicationReminder/MedicationReminder.entitlements',
+        );
+        expect(all(entitlements, /<key>(.+)<\/key>/g).sort()).toEqual([
+            'com.apple.developer.healthkit',
+            'com.apple.developer.usernotifications.time-sensitive',
+        ]);
+    });
+
+    it('let iOS top up in the background, and explain each permission in Chinese too', async () => {
+        const info = await read('ios/MedicationReminder/Info.plist');
+        const [modes] = all(
+            info,
+            /UIBackgroundModes<\/key>\s*<array>(.*?)<\/array>/gs,
+        );
+        expect(all(modes, /<string>(.+)<\/string>/g).sort()).toEqual([
+            'fetch',
+            'processing',
+        ]);
+        expect(info).toContain('com.expo.modules.backgroundtask.processing');
+
+        const chinese = await read(
+            'ios/MedicationReminder/Supporting/zh-Hant.lproj/InfoPlist.strings',
+        );
+        // The development client's own, which its build phase strips from a release.
+        const usages = all(info, /<key>(\w+UsageDescription)</g).filter(
+            (key) => key !== 'NSLocalNetworkUsageDescription',
+        );
+        expect(usages).toEqual(
+            all(chinese, /^(\w+UsageDescription) =/gm).sort(),
+        );
+        expect(info).not.toMatch(/LocationAlways|Microphone|Motion/);
+    });
+});
+
+it('refuses a release build whose server address is not https', async () => {
+    await expect(expo(['config'], 'http://example.invalid')).rejects.toThrow(
+        /needs an https address/,
+    );
+});

@@ -1,0 +1,48 @@
+import { readRecords } from '@/features/records';
+import { ANSWERABLE_FOR } from '@/reminders/actions';
+import type { ReminderRecords } from '@/reminders/ports';
+import { useRecordsState } from '@/stores/records';
+import {
+    assemblePlans,
+    type InstantRange,
+    type Supply,
+} from '@medication-reminder/core';
+
+function sinceCount(
+    { countedAt }: Supply,
+    { from, to }: InstantRange,
+): InstantRange {
+    const first = Date.parse(countedAt) - ANSWERABLE_FOR;
+    return { from: new Date(Math.min(first, from.getTime())), to };
+}
+
+/** Dose reminders must not wait for the network to forecast a refill. */
+function isOnDevice(range: InstantRange): boolean {
+    const { open } = useRecordsState.getState();
+    return open?.store.missing('dose-events', range).length === 0;
+}
+
+export async function readReminderRecords(
+    range: InstantRange,
+): Promise<ReminderRecords | null> {
+    const [revisions, visits, counted] = await Promise.all([
+        readRecords('plan-revisions'),
+        readRecords('visits'),
+        readRecords('supplies'),
+    ]);
+    const supplies = counted.rows.filter((supply) =>
+        isOnDevice(sinceCount(supply, range)),
+    );
+    const recorded = await readRecords(
+        'dose-events',
+        supplies.reduce((widest, supply) => sinceCount(supply, widest), range),
+    );
+    if ([revisions, visits, recorded].some(({ status }) => status !== 'ready'))
+        return null;
+    return {
+        plans: assemblePlans(revisions.rows),
+        recorded: recorded.rows,
+        visits: visits.rows,
+        supplies,
+    };
+}

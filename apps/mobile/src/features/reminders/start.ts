@@ -1,0 +1,52 @@
+import { runInBackground } from '@/device/reminders/background';
+import { onRecordsChanged, syncNow } from '@/features/records';
+import { i18n } from '@/i18n';
+import { useSession } from '@/stores/session';
+import { HOUR, type TableName } from '@medication-reminder/core';
+import { AppState } from 'react-native';
+import { engine } from './engine';
+
+const SOURCES: TableName[] = [
+    'plan-revisions',
+    'dose-events',
+    'supplies',
+    'visits',
+];
+
+function sessionRestored(): Promise<void> {
+    return new Promise((resolve) => {
+        if (useSession.getState().restored) return resolve();
+        const stop = useSession.subscribe(({ restored }) => {
+            if (!restored) return;
+            stop();
+            resolve();
+        });
+    });
+}
+
+/** The system may cut this short, so what the device knows is scheduled first. */
+async function topUp(): Promise<boolean> {
+    await sessionRestored();
+    await engine.rebuild();
+    await syncNow();
+    await engine.rebuild();
+    return !engine.status.getState().failed;
+}
+
+/** From now on the reminders follow the records, the session and the language. */
+export function startReminders(): void {
+    const rebuild = (): void => void engine.rebuild();
+    engine.listen();
+    useSession.subscribe(rebuild);
+    i18n.on('languageChanged', rebuild);
+    onRecordsChanged((tables) => {
+        if (tables.some((table) => SOURCES.includes(table))) rebuild();
+    });
+    AppState.addEventListener('change', (state) => {
+        if (state === 'active') rebuild();
+    });
+    // For a tablet or a page that is left open for weeks.
+    setInterval(rebuild, HOUR);
+    runInBackground(topUp);
+    rebuild();
+}

@@ -1,0 +1,74 @@
+import type { ReminderLabels } from '@/device/reminders/service';
+import { medicineNameOf } from '@/features/medications';
+import { currentLanguage, i18n } from '@/i18n';
+import { formatDate } from '@/i18n/dates';
+import type { ReminderRecords, Wording } from '@/reminders/ports';
+import { planAt, toWallClock, type Reminder } from '@medication-reminder/core';
+
+export function systemLabels(): ReminderLabels {
+    return {
+        ...i18n.t('reminders.buttons', { returnObjects: true }),
+        doseChannel: i18n.t('reminders.channels.doses'),
+        noticeChannel: i18n.t('reminders.channels.notices'),
+    };
+}
+
+function nameOf(
+    { plans }: ReminderRecords,
+    planId: string | undefined,
+    at: string,
+): string {
+    const plan = plans.find(({ id }) => id === planId);
+    return plan
+        ? medicineNameOf(planAt(plan, at), currentLanguage())
+        : i18n.t('reminders.notification.someMedicine');
+}
+
+function bodyOf(
+    { kind, doses, dueAt, subjectId }: Reminder,
+    records: ReminderRecords,
+    { showNames, timeZone }: Parameters<Wording>[2],
+): string {
+    // Never "today": the text is written weeks ahead, and may be read days late.
+    const due = toWallClock(dueAt, timeZone);
+    const date = formatDate(due.date);
+    const when = `${date} ${due.time}`;
+    switch (kind) {
+        case 'test':
+            return i18n.t('reminders.notification.testBody');
+        case 'renew':
+            return i18n.t('reminders.notification.renewBody', { when });
+        case 'refill': {
+            const medicine = nameOf(
+                records,
+                showNames ? subjectId : undefined,
+                dueAt,
+            );
+            return i18n.t('reminders.notification.refillBody', {
+                medicine,
+                date,
+            });
+        }
+        case 'visit': {
+            const visit = records.visits.find(({ id }) => id === subjectId);
+            return showNames && visit
+                ? `${when} · ${visit.hospital} ${visit.department}`.trim()
+                : when;
+        }
+        default: {
+            const count = i18n.t('reminders.notification.doseCount', {
+                count: doses.length,
+            });
+            const names = (showNames ? doses : []).map(
+                ({ planId, doseText }) =>
+                    `${nameOf(records, planId, dueAt)} · ${doseText}`,
+            );
+            return [`${when} · ${count}`, ...names].join('\n');
+        }
+    }
+}
+
+export const describeReminder: Wording = (reminder, records, options) => ({
+    title: i18n.t(`reminders.notification.${reminder.kind}`),
+    body: bodyOf(reminder, records, options),
+});

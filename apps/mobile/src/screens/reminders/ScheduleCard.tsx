@@ -1,0 +1,72 @@
+import { Button, Card, Divider, Notice, Row } from '@/components/ui';
+import { useRecordOwner } from '@/features/records';
+import { sendTestReminder, useReminders } from '@/features/reminders';
+import { formatMoment } from '@/i18n/dates';
+import { useNow } from '@/lib/useNow';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+/** The next reminder, how far they are set, and a way to try one. */
+export function ScheduleCard(): ReactNode {
+    const { t } = useTranslation();
+    const now = useNow();
+    const { timeZone } = useRecordOwner();
+    const { permission, planned, failed } = useReminders();
+    if (failed) return null;
+    if (!permission)
+        return (
+            <Notice
+                title={t('reminders.check.waiting')}
+                message={t('reminders.check.waitingHelp')}
+            />
+        );
+
+    const ahead = planned.filter(
+        ({ kind, at }) => kind !== 'test' && new Date(at) > now,
+    );
+    const renew = ahead.find(({ kind }) => kind === 'renew');
+    // Visits are set however far off, so they say nothing of where doses end.
+    const last = renew
+        ? (ahead.filter(({ kind }) => kind === 'dose').at(-1) ?? renew)
+        : ahead.at(-1);
+    const [next] = ahead;
+    return (
+        <Card>
+            <Row
+                flush
+                icon="alarm"
+                tone="warning"
+                title={t('reminders.check.next')}
+                detail={
+                    next
+                        ? `${formatMoment(next.at, now, timeZone)} · ${t(`reminders.notification.${next.kind}`)}`
+                        : t('reminders.check.nothing')
+                }
+            />
+            {last && (
+                <>
+                    <Divider />
+                    <Row
+                        flush
+                        icon="calendar"
+                        tone="secondary"
+                        title={t('reminders.check.until', {
+                            when: formatMoment(last.at, now, timeZone),
+                        })}
+                        detail={t(
+                            renew
+                                ? 'reminders.check.untilHelp'
+                                : 'reminders.check.allSet',
+                        )}
+                    />
+                </>
+            )}
+            <Button
+                variant="tinted"
+                icon="paper-plane"
+                label={t('reminders.check.test')}
+                onPress={sendTestReminder}
+            />
+        </Card>
+    );
+}

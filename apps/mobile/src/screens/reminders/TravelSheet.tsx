@@ -1,0 +1,113 @@
+import { Button, CheckRow, Notice, Sheet, Stack, Text } from '@/components/ui';
+import { durationText } from '@/features/medications';
+import type { Travel, TravelAnswer } from '@/features/reminders';
+import { formatMoment } from '@/i18n/dates';
+import { useNow } from '@/lib/useNow';
+import { type Dose } from '@medication-reminder/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+interface Props {
+    travel: Travel;
+    onClose: () => void;
+}
+
+export function TravelSheet({ travel, onClose }: Props): ReactNode {
+    const { t } = useTranslation();
+    const now = useNow();
+    const { mustAsk } = travel.review;
+    const answers: TravelAnswer[] = mustAsk
+        ? ['keep', 'tomorrow', 'today']
+        : ['keep', 'today'];
+    const [picked, setPicked] = useState<TravelAnswer>('keep');
+    const [busy, setBusy] = useState(false);
+    const chosen = answers.includes(picked) ? picked : 'keep';
+    const gap = chosen === 'keep' ? null : travel.review[chosen].gap;
+
+    async function save(): Promise<void> {
+        setBusy(true);
+        if (await travel.answer(chosen)) onClose();
+        else setBusy(false);
+    }
+
+    return (
+        <Sheet
+            title={t('reminders.travel.choose')}
+            onClose={onClose}
+            footer={
+                <Button
+                    grow
+                    busy={busy}
+                    label={t('common.save')}
+                    onPress={save}
+                />
+            }
+        >
+            <Text variant="detail">{t('reminders.travel.localClock')}</Text>
+            <Stack
+                gap="xxs"
+                role="radiogroup"
+                aria-label={t('reminders.travel.choose')}
+            >
+                {answers.map((answer) => (
+                    <AnswerRow
+                        key={answer}
+                        travel={travel}
+                        answer={answer}
+                        chosen={answer === chosen}
+                        onChoose={() => setPicked(answer)}
+                    />
+                ))}
+            </Stack>
+            {gap && (
+                <Notice
+                    tone={gap.kind === 'short' ? 'danger' : 'warning'}
+                    message={t(`medications.gap.${gap.kind}`, {
+                        when: formatMoment(gap.doseAt, now, travel.timeZone),
+                        gap: durationText(gap.milliseconds),
+                    })}
+                />
+            )}
+        </Sheet>
+    );
+}
+
+interface AnswerProps {
+    travel: Travel;
+    answer: TravelAnswer;
+    chosen: boolean;
+    onChoose: () => void;
+}
+
+function AnswerRow({
+    travel: { review, home, timeZone },
+    answer,
+    chosen,
+    onChoose,
+}: AnswerProps): ReactNode {
+    const { t } = useTranslation();
+    const now = useNow();
+    const outcome = answer === 'keep' ? null : review[answer];
+    const next = outcome ? outcome.nextDose : review.keptDose;
+    const firstLocal = outcome?.firstLocalDose;
+    const when = (dose: Dose): { when: string } => ({
+        when: formatMoment(dose.scheduledAt, now, timeZone),
+    });
+    const lines = [
+        next
+            ? t('reminders.travel.nextDose', when(next))
+            : t('reminders.travel.noDose'),
+    ];
+    if (firstLocal && firstLocal.scheduledAt !== next?.scheduledAt)
+        lines.push(t('reminders.travel.firstLocal', when(firstLocal)));
+    const name = outcome && !review.mustAsk ? 'switch' : answer;
+    return (
+        <CheckRow
+            role="radio"
+            title={t(`reminders.travel.${name}`, { home })}
+            detail={lines.join('\n')}
+            value={chosen}
+            onChange={onChoose}
+        />
+    );
+}

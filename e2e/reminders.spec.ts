@@ -1,0 +1,254 @@
+import type { Page } from '@playwright/test';
+import { planRow, rowFor } from '../apps/server/src/records/testing/rows';
+import {
+    button,
+    expect,
+    succeeded,
+    taipei,
+    test,
+    text,
+    type Person,
+} from './support/fixtures';
+
+const CREATED = taipei('2027-03-10 06:00').toISOString();
+
+async function addPlan(patient: Person, fields = {}) {
+    const plan = planRow(CREATED, { customName: 'Aspirin', ...fields });
+    await succeeded(patient.put(`/med-plans/${plan.id}`, plan));
+}
+
+/** What the server holds of today's doses. */
+async function today(patient: Person, key = 'status') {
+    const { body } = await patient.get(
+        '/dose-events?from=2027-03-10&to=2027-03-10',
+    );
+    return body.items.map((dose) => dose[key]);
+}
+
+/** From now on, lists the notifications that the page hands to the browser. */
+async function watchNotifications(page: Page) {
+    const shown: string[] = [];
+    await page.exposeFunction('noteNotification', (note: string) =>
+        shown.push(note),
+    );
+    await page.evaluate(`
+        window.Notification = new Proxy(Notification, {
+            construct(Real, [title, options]) {
+                noteNotification(title + ': ' + options.body);
+                return new Real(title, options);
+            },
+        }); undefined`);
+    return shown;
+}
+
+const prompt = (page: Page) =>
+    page.getByRole('group', { name: /^(Reminder|提醒)$/ });
+const PRIVACY_QUESTION = 'Show medicine and hospital names in reminders?';
+/** Home asks this once there is something to remind of and it has been scheduled. */
+const scheduled = (page: Page) =>
+    expect(text(page, PRIVACY_QUESTION)).toBeVisible();
+
+test('acceptance check 2: a notification arrives at 08:00, and Taken marks the dose', async ({
+    patient,
+    openApp,
+    travelTo,
+}) => {
+    await addPlan(patient);
+    await addPlan(patient, { customName: 'Vitamin D' });
+    const page = await openApp(patient, 'home');
+    const notifications = await watchNotifications(page);
+    await scheduled(page);
+
+    await travelTo(taipei('2027-03-10 07:59'));
+    await expect(prompt(page)).toBeHidden();
+    await travelTo(taipei('2027-03-10 08:00'));
+    await expect
+        .poll(() => notifications)
+        .toEqual(['Time for your medicine: Wed, Mar 10 08:00 · 2 medicines']);
+
+    await button(prompt(page), 'Taken').click();
+    await expect(text(page, /Marked as taken: .*Aspirin/)).toBeVisible();
+    await expect(prompt(page)).toBeHidden();
+    await expect.poll(() => today(patient)).toEqual(['taken', 'taken']);
+
+    await button(page, 'Undo').click();
+    await expect.poll(() => today(patient)).toEqual(['pending', 'pending']);
+});
+
+test('acceptance check 12: a visit with a 1 h lead rings one hour before', async ({
+    patient,
+    openApp,
+    travelTo,
+}) => {
+    const visit = rowFor('visits', CREATED, {
+        at: taipei('2027-03-10 14:30').toISOString(),
+        leadMinutes: 60,
+    });
+    await succeeded(patient.put(`/visits/${visit.id}`, visit));
+    const page = await openApp(patient, 'home');
+    const notifications = await watchNotifications(page);
+    await scheduled(page);
+
+    await travelTo(taipei('2027-03-10 13:29'));
+    await expect(prompt(page)).toBeHidden();
+    await travelTo(taipei('2027-03-10 13:30'));
+    await expect
+        .poll(() => notifications)
+        .toEqual(['Clinic visit coming up: Wed, Mar 10 14:30']);
+    await button(prompt(page), 'View').click();
+    await expect(page).toHaveURL(/\/app\/visits/);
+});
+
+test('a snooze survives a reload, a follow-up comes if asked for, and Skip is recorded', async ({
+    patient,
+    openApp,
+    travelTo,
+}) => {
+    await addPlan(patient);
+    const page = await openApp(patient, 'reminders');
+    await page.getByRole('switch', { name: 'Remind me again' }).click();
+    await page.getByRole('switch', { name: 'Show names in reminders' }).click();
+    await expect(
+        text(page, 'Today 08:00 · Time for your medicine'),
+    ).toBeVisible();
+
+    await travelTo(taipei('2027-03-10 08:00'));
+    await expect(prompt(page)).toContainText('Aspirin · 1 tablet');
+    await button(prompt(page), 'Snooze 10 min').click();
+    await expect(prompt(page)).toBeHidden();
+    await page.reload();
+    await expect(
+        text(page, /Today 08:1\d · Your snoozed medicine reminder/),
+    ).toBeVisible();
+
+    await travelTo(taipei('2027-03-10 08:12'));
+    await expect(prompt(page)).toContainText('Your snoozed medicine reminder');
+    await travelTo(taipei('2027-03-10 08:30'));
+    await expect(prompt(page)).toContainText('Medicine not recorded yet');
+    await button(prompt(page), 'Skip').click();
+    await expect.poll(() => today(patient)).toEqual(['skipped']);
+    await expect(
+        text(page, 'Tomorrow 08:00 · Time for your medicine'),
+    ).toBeVisible();
+});
+
+test("the reminder check says how far reminders reach, sends a test and holds this device's switch", async ({
+    patient,
+    openApp,
+    travelTo,
+}) => {
+    await addPlan(patient);
+    const page = await openApp(patient, 'reminders');
+    await expect(text(page, 'Reminders are on')).toBeVisible();
+    await expect(
+        text(page, 'Reminders are set until Tue, Apr 6 08:00'),
+    ).toBeVisible();
+
+    await button(page, 'Send a test reminder').click();
+    await expect(
+        text(page, 'A test reminder comes in 5 seconds.'),
+    ).toBeVisible();
+    await travelTo(taipei('2027-03-10 07:58'));
+    await expect(prompt(page)).toContainText(
+        'Reminders reach you on this device.',
+    );
+    await button(prompt(page), 'Close').click();
+
+    await page
+        .getByRole('switch', { name: 'Reminders on this device' })
+        .click();
+    await expect(
+        text(page, 'You turned them off on this device.'),
+    ).toBeVisible();
+    await travelTo(taipei('2027-03-10 08:01'));
+    await button(page, 'Back').click();
+    await expect(text(page, 'Reminders are off')).toBeVisible();
+    await expect(prompt(page)).toBeHidden();
+
+    await button(page, 'Turn on reminders').click();
+    await scheduled(page);
+    await travelTo(taipei('2027-03-11 08:00'));
+    await expect(prompt(page)).toContainText('Thu, Mar 11 08:00');
+});
+
+test('the primer comes with the first plan; after a refusal Home says so and the page still prompts', async ({
+    patient,
+    openApp,
+    travelTo,
+}) => {
+    const page = await openApp(patient, 'home', {
+        locale: 'zh-TW',
+        permissions: [],
+    });
+    // The browser's own question cannot be pressed, so this one answers "Block".
+    await page.addInitScript(`
+        Object.defineProperty(Notification, 'permission', { get: () => sessionStorage.permission ?? 'default' });
+        Notification.requestPermission = async () => (sessionStorage.permission = 'denied');`);
+    await addPlan(patient);
+    await page.reload();
+
+    const primer = page.getByRole('dialog', { name: '開啟提醒' });
+    await expect(primer.getByRole('radio', { name: '不要顯示' })).toBeChecked();
+    await primer.getByRole('radio', { name: '顯示名稱' }).click();
+    await button(primer, '開啟').click();
+    await expect(text(page, '瀏覽器封鎖了通知')).toBeVisible();
+    await expect(primer).toBeHidden();
+
+    await travelTo(taipei('2027-03-10 08:00'));
+    await expect(prompt(page)).toContainText('該用藥了');
+    await expect(prompt(page)).toContainText('Aspirin · 1 tablet');
+});
+
+test.describe('in Bangkok, after the 08:00 dose in Taipei', () => {
+    test.use({ now: taipei('2027-03-10 08:30') });
+
+    test('the app asks once, shows the next dose under each choice and brings no second 08:00', async ({
+        patient,
+        openApp,
+    }) => {
+        await addPlan(patient);
+        const page = await openApp(patient, 'home', {
+            timezoneId: 'Asia/Bangkok',
+        });
+        const choice = (name: string) => page.getByRole('radio', { name });
+        await button(page, 'Choose medicine times').click();
+        await expect(choice('Keep Taiwan time')).toContainText(
+            'Next dose: Tomorrow 07:00',
+        );
+        await expect(choice('Local time from tomorrow')).toContainText(
+            'Next dose: Tomorrow 08:00',
+        );
+        await expect(choice('Local time from now')).toContainText(
+            'Next dose: Today 08:00',
+        );
+        await choice('Local time from now').click();
+        await expect(text(page, /comes only 60 minutes after/)).toBeVisible();
+
+        await choice('Keep Taiwan time').click();
+        await button(page, 'Save').click();
+        await expect(text(page, 'You are in another time zone')).toBeHidden();
+        await page.reload();
+        await scheduled(page);
+        await expect(text(page, 'You are in another time zone')).toBeHidden();
+
+        await page.goto('/app/reminders');
+        await expect(
+            text(page, 'Tomorrow 07:00 · Time for your medicine'),
+        ).toBeVisible();
+        await button(page, /^Time zone/).click();
+        await choice('Local time from tomorrow').click();
+        await button(page, 'Save').click();
+        await expect(
+            text(page, 'Tomorrow 08:00 · Time for your medicine'),
+        ).toBeVisible();
+        await expect
+            .poll(
+                async () =>
+                    (await patient.get('/med-plans')).body.items[0].timeZone,
+            )
+            .toBe('Asia/Bangkok');
+        expect(await today(patient, 'scheduledAt')).toEqual([
+            taipei('2027-03-10 08:00').toISOString(),
+        ]);
+    });
+});

@@ -1,0 +1,214 @@
+import { describe, expect, it } from 'vitest';
+import {
+    adherenceOf,
+    canCorrect,
+    checkTakenAt,
+    doseState,
+    duplicatePlan,
+    isTooEarly,
+    lastTakenAt,
+    planState,
+    recordAsNeeded,
+    recordDose,
+    supplyStatus,
+} from '.';
+import {
+    aPlan,
+    doseAt,
+    inTaipei,
+    marked,
+    nextId,
+    taipei,
+} from './testing/builders';
+
+const plan = aPlan();
+const dose = doseAt(plan, '03-10 08:00');
+
+describe('marking', () => {
+    it('records at 11:00 that a dose was taken at 08:10', () => {
+        const [takenAt, now] = [taipei('03-10 08:10'), taipei('03-10 11:00')];
+        expect(checkTakenAt(dose, takenAt, now)).toBeNull();
+        expect(recordDose(dose, 'taken', takenAt)).toMatchObject({
+            id: dose.id,
+            status: 'taken',
+            actedAt: takenAt.toISOString(),
+        });
+        expect(checkTakenAt(dose, taipei('03-10 11:01'), now)).toBe(
+            'future_time',
+        );
+        expect(checkTakenAt(dose, taipei('03-08 08:10'), now)).toBe(
+            'far_from_dose',
+        );
+    });
+
+    it('asks first only when more than two hours early', () => {
+        expect(
+            ['05:59', '06:00'].map((time) =>
+                isTooEarly(dose, taipei(`03-10 ${time}`)),
+            ),
+        ).toEqual([true, false]);
+    });
+
+    it('can be corrected through the seventh day after', () => {
+        expect(
+            ['03-17 23:59', '03-18 00:00'].map((now) =>
+                canCorrect(dose, taipei(now), 'Asia/Taipei'),
+            ),
+        ).toEqual([true, false]);
+    });
+
+    it('shows 08:00 as overdue at 09:00 and as missed from 10:00', () => {
+        expect(
+            ['07:59', '09:00', '10:00'].map((time) =>
+                doseState(dose, taipei(`03-10 ${time}`)),
+            ),
+        ).toEqual(['upcoming', 'overdue', 'missed']);
+    });
+
+    it('reads "no word yet" to a viewer until the patient has synced past the deadline', () => {
+        const seen = (lastSync) =>
+            doseState(
+                dose,
+                taipei('03-10 12:00'),
+                lastSync && taipei(lastSync).toISOString(),
+            );
+        expect(
+            [null, '03-09 20:00', '03-10 08:01', '03-10 10:00'].map(seen),
+        ).toEqual(['noWord', 'noWord', 'noWord', 'missed']);
+    });
+
+    it('knows when an as-needed dose was last taken', () => {
+        const rows = ['03-10 13:00', '03-09 02:00'].map((at) =>
+            recordAsNeeded(plan, nextId(), taipei(at)),
+        );
+        expect(lastTakenAt(plan.id, rows)).toEqual(taipei('03-10 13:00'));
+        expect(lastTakenAt(nextId(), rows)).toBeNull();
+    });
+});
+
+describe('adherence', () => {
+    const doses = (counts) =>
+        Object.entries(counts).flatMap(([status, count]) =>
+            Array(count).fill({ ...dose, status }),
+        );
+
+    it('is 71 % for 20 taken, 2 skipped, 6 missed and 4 pending', () => {
+        expect(
+            adherenceOf(
+                doses({ taken: 20, skipped: 2, missed: 6, pending: 4 }),
+            ),
+        ).toEqual({
+            taken: 20,
+            skipped: 2,
+            missed: 6,
+            percent: 71,
+        });
+    });
+
+    it('has no figure from pending, as-needed or unsynced doses', () => {
+        expect(adherenceOf(doses({ pending: 3 })).percent).toBeNull();
+        expect(
+            adherenceOf([{ ...dose, status: 'taken', asNeeded: true }]).percent,
+        ).toBeNull();
+        expect(adherenceOf(doses({ missed: 1 }), null).percent).toBeNull();
+    });
+
+    it('is 100 % only when every dose was taken', () => {
+        expect(adherenceOf(doses({ taken: 999, missed: 1 })).percent).toBe(99);
+    });
+});
+
+describe('supply', () => {
+    const supply = (count: number, unitsPerDose = 1) => ({
+        id: plan.id,
+        count,
+        unitsPerDose,
+        countedAt: taipei('03-08 12:00').toISOString(),
+        updatedAt: plan.updatedAt,
+    });
+    const recorded = [
+        marked(plan, '03-08 08:00'),
+        marked(plan, '03-09 08:00'),
+        marked(plan, '03-10 08:00', 'skipped'),
+    ];
+    const status = (counted, which = plan) =>
+        supplyStatus(which, counted, recorded, taipei('03-10 12:00'));
+
+    it('goes down only by the doses taken since the count, and warns a week ahead', () => {
+        expect(status(supply(8))).toMatchObject({ left: 7, low: false });
+        expect(inTaipei(status(supply(8)).runsOutAt)).toBe('03-18 08:00');
+        expect(status(supply(7))).toMatchObject({ left: 6, low: true });
+    });
+
+    it('counts tenths exactly and stops at nothing', () => {
+        expect(status(supply(0.4, 0.1))).toMatchObject({
+            left: 0.3,
+            runsOutAt: taipei('03-14 08:00').toISOString(),
+        });
+        expect(status(supply(1, 2))).toMatchObject({ left: 0, low: true });
+    });
+
+    it('does not warn when it lasts to the end of the plan', () => {
+        expect(status(supply(3), { ...plan, endDate: '2027-03-12' })).toEqual({
+            left: 2,
+            runsOutAt: null,
+            low: false,
+        });
+    });
+
+    it('warns of an as-needed medicine at three doses', () => {
+        const asNeeded = { ...plan, asNeeded: true };
+        expect(
+            [5, 4].map((count) => status(supply(count), asNeeded).low),
+        ).toEqual([false, true]);
+    });
+});
+
+describe('a plan in use', () => {
+    const now = taipei('03-10 12:00');
+
+    it('is told from one that is waiting, paused, over or removed', () => {
+        const plans = [
+            { endDate: '2027-03-10' },
+            { startDate: '2027-03-11' },
+            { active: false },
+            { endDate: '2027-03-09' },
+            { removed: true },
+        ];
+        expect(plans.map((fields) => planState(aPlan(fields), now))).toEqual([
+            'active',
+            'notStarted',
+            'paused',
+            'ended',
+            'removed',
+        ]);
+    });
+
+    it('is found again when its medicine is picked or typed a second time', () => {
+        const listed = aPlan({
+            customName: null,
+            medicineId: nextId(),
+            medicineName: { name: 'Metformin', nameZh: '二甲雙胍' },
+        });
+        const typed = (customName: string) => ({
+            medicineId: null,
+            medicineName: null,
+            customName,
+        });
+        expect(duplicatePlan([listed], { ...listed, id: undefined }, now)).toBe(
+            listed,
+        );
+        expect(duplicatePlan([listed], typed('ｍｅｔ formin'), now)).toBe(
+            listed,
+        );
+        expect(duplicatePlan([listed], typed('Aspirin'), now)).toBeUndefined();
+        expect(duplicatePlan([listed], listed, now)).toBeUndefined();
+        expect(
+            duplicatePlan(
+                [{ ...listed, active: false }],
+                typed('二甲雙胍'),
+                now,
+            ),
+        ).toBeUndefined();
+    });
+});

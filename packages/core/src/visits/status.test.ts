@@ -1,0 +1,32 @@
+import { expect, it } from 'vitest';
+import { splitVisits, visitReminderAt, visitStatus } from '.';
+import { aVisit, taipei } from '../doses/testing/builders';
+
+const at = taipei('03-10 14:00');
+
+it('counts a visit as missed only after more than 24 hours unattended', () => {
+    expect(visitStatus(aVisit(at), taipei('03-11 14:00'))).toBe('upcoming');
+    expect(visitStatus(aVisit(at), taipei('03-11 14:01'))).toBe('missed');
+    expect(
+        visitStatus(aVisit(at, { status: 'attended' }), taipei('04-01 00:00')),
+    ).toBe('attended');
+});
+
+it('reminds by the lead time', () => {
+    expect(visitReminderAt(aVisit(at, { leadMinutes: 180 }))).toEqual(
+        taipei('03-10 11:00'),
+    );
+});
+
+it('lists coming visits soonest first, and past ones latest first', () => {
+    const [first, second, third, fourth] = [
+        '03-01',
+        '03-09',
+        '03-11',
+        '04-01',
+    ].map((day) => aVisit(taipei(`${day} 09:00`)));
+    expect(splitVisits([fourth, first, third, second], at)).toEqual({
+        upcoming: [third, fourth],
+        past: [second, first],
+    });
+});
