@@ -20,16 +20,7 @@ interface Snapshot {
 const SOURCE = new URL('../src/', import.meta.url);
 
 function snapshotOf(tables: Record<string, unknown>): Snapshot {
-    // Records' tables are exported together, as the values of one object.
-    const flat = Object.values(tables).flatMap((value) =>
-        value?.constructor === Object ? Object.values(value) : [value],
-    );
-    const snapshot = generateDrizzleJson(
-        Object.fromEntries(flat.entries()),
-        undefined,
-        undefined,
-        CASING,
-    );
+    const snapshot = generateDrizzleJson(tables, undefined, undefined, CASING);
     return { ...snapshot, id: snapshot.prevId };
 }
 

@@ -148,6 +148,7 @@ export function readSettings(source: NodeJS.ProcessEnv): Settings {
             messagingUrl: env.MESSAGING_URL ?? null,
             privacyPolicyUrl: env.PRIVACY_POLICY_URL ?? null,
             privacyPolicyVersion: env.PRIVACY_POLICY_VERSION ?? 'sample',
+            hasWeather: env.MODE !== 'production' || !!env.WEATHER_URL,
             sample: !env.HOTLINE_NUMBER,
         },
     };

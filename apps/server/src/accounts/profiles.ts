@@ -1,7 +1,7 @@
 import type { Account, Profile, ProfileInput } from '@medication-reminder/core';
 import { eq } from 'drizzle-orm';
 import { conditions, medicines } from '../content/tables';
-import type { Access, Queries } from '../db/access';
+import type { Queries } from '../db/access';
 import { HttpError, signedOut } from '../http/errors';
 import { accounts, profiles } from './tables';
 
@@ -70,47 +70,45 @@ async function checkChoices(
     );
 }
 
-export function saveProfile(
-    access: Access,
+export async function saveProfile(
+    tx: Queries,
     id: string,
     input: ProfileInput,
     now: Date,
 ): Promise<Profile> {
-    return access.transaction(async (tx) => {
-        const { profile: before } = await readAccount(tx, id);
-        const profile: Profile = {
-            birthYear: null,
-            sex: null,
-            medicineIds: [],
-            conditionIds: [],
-            eligibilityConfirmedAt: null,
-            createdAt: now.toISOString(),
-            ...before,
-            ...input,
-            id,
-        };
-        if (input.role === 'patient') {
-            if (input.birthYear > now.getUTCFullYear())
-                throw new HttpError(
-                    422,
-                    'invalid_birth_year',
-                    'The birth year is in the future.',
-                );
-            await checkChoices(tx, input, before);
-            profile.medicineIds = [...new Set(input.medicineIds)];
-            profile.conditionIds = [...new Set(input.conditionIds)];
-            profile.eligibilityConfirmedAt ??= now.toISOString();
-        } else if (before?.role === 'patient') {
+    const { profile: before } = await readAccount(tx, id);
+    const profile: Profile = {
+        birthYear: null,
+        sex: null,
+        medicineIds: [],
+        conditionIds: [],
+        eligibilityConfirmedAt: null,
+        createdAt: now.toISOString(),
+        ...before,
+        ...input,
+        id,
+    };
+    if (input.role === 'patient') {
+        if (input.birthYear > now.getUTCFullYear())
             throw new HttpError(
-                409,
-                'already_patient',
-                'A patient stays a patient, and can view others as one.',
+                422,
+                'invalid_birth_year',
+                'The birth year is in the future.',
             );
-        }
-        await tx.orm
-            .insert(profiles)
-            .values(profile)
-            .onConflictDoUpdate({ target: profiles.id, set: profile });
-        return profile;
-    });
+        await checkChoices(tx, input, before);
+        profile.medicineIds = [...new Set(input.medicineIds)];
+        profile.conditionIds = [...new Set(input.conditionIds)];
+        profile.eligibilityConfirmedAt ??= now.toISOString();
+    } else if (before?.role === 'patient') {
+        throw new HttpError(
+            409,
+            'already_patient',
+            'A patient stays a patient, and can view others as one.',
+        );
+    }
+    await tx.orm
+        .insert(profiles)
+        .values(profile)
+        .onConflictDoUpdate({ target: profiles.id, set: profile });
+    return profile;
 }

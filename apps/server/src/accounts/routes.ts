@@ -10,6 +10,7 @@ import { addressOf } from '../http/guards';
 import type { Routes } from '../http/routes';
 import { checkPassword } from './credentials';
 import { deleteAccount } from './deletion';
+import { exportAccount, exportSchema } from './export';
 import { readAccount, saveProfile } from './profiles';
 
 export const accountRoutes: Routes = async (app) => {
@@ -22,6 +23,17 @@ export const accountRoutes: Routes = async (app) => {
             },
         },
         ({ db, user }) => readAccount(db, user.id),
+    );
+
+    app.get(
+        '/account/export',
+        {
+            schema: {
+                summary: "Download all of one's own data",
+                response: { 200: exportSchema },
+            },
+        },
+        ({ db, user }) => exportAccount(db, user.id, app.clock.now()),
     );
 
     app.delete(
@@ -69,6 +81,9 @@ export const accountRoutes: Routes = async (app) => {
                 response: { 200: profileSchema },
             },
         },
-        ({ db, user, body }) => saveProfile(db, user.id, body, app.clock.now()),
+        ({ db, user, body }) =>
+            db.transaction((tx) =>
+                saveProfile(tx, user.id, body, app.clock.now()),
+            ),
     );
 };

@@ -5,6 +5,7 @@ import { systemClock } from '../clock';
 import { openDatabase } from '../db/open';
 import { keepHouse } from '../housekeeping';
 import { sendersFor } from '../messages/senders';
+import { loadSampleFamily, type SampleFamily } from '../samples/family';
 import { buildServer } from '../server';
 import type { Settings } from '../settings';
 import { StartupError } from '../startupError';
@@ -35,19 +36,25 @@ function stopSignal(): Promise<void> {
     });
 }
 
-async function announce(app: FastifyInstance, address: string): Promise<void> {
-    const { mode } = app.settings;
-    if (mode === 'production') return app.log.info({ address }, 'ready');
-    console.log(
-        [
-            '',
-            `Medication Reminder Health is at ${address}/app/`,
-            '',
-            mode === 'stand-in'
-                ? 'Stand-in: nothing is kept, and every one-time code is 123456.'
-                : 'One-time codes appear here unless a sender is set.',
-        ].join('\n'),
-    );
+function welcome(
+    { mode }: Settings,
+    address: string,
+    { members, password }: SampleFamily,
+): string {
+    return [
+        '',
+        `Medication Reminder Health is at ${address}/app/`,
+        '',
+        'Sample family, with made-up records:',
+        ...members.map(
+            ({ identifier, role }) => `  ${role.padEnd(10)}${identifier}`,
+        ),
+        `  password  ${password}`,
+        '',
+        mode === 'stand-in'
+            ? 'Stand-in: nothing is kept, and every one-time code is 123456.'
+            : 'One-time codes appear here unless a sender is set.',
+    ].join('\n');
 }
 
 /** Serves until told to stop, then finishes the requests that are under way. */
@@ -62,8 +69,12 @@ export async function serve(settings: Settings): Promise<void> {
             webRoot: built('web'),
             adminRoot: built('admin'),
         });
+        const family =
+            settings.mode !== 'production' && (await loadSampleFamily(app));
         const stopped = stopSignal();
-        await announce(app, await listen(app));
+        const address = await listen(app);
+        if (family) console.log(welcome(settings, address, family));
+
         const tidy = (): Promise<void> =>
             keepHouse(app).catch((error: unknown) =>
                 app.log.error({ err: error }, 'housekeeping failed'),

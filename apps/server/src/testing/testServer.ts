@@ -3,6 +3,7 @@ import { normalizeIdentifier } from '../accounts/identifier';
 import type { Database } from '../db/database';
 import { openDatabase } from '../db/open';
 import { sendersFor, type Message, type Sender } from '../messages/senders';
+import { loadSampleFamily, type SampleFamily } from '../samples/family';
 import { buildServer } from '../server';
 import { readSettings, type Settings } from '../settings';
 import { TestClock } from './clock';
@@ -38,6 +39,8 @@ export interface TestServer extends Client {
     readonly app: FastifyInstance;
     readonly db: Database;
     database: TestDatabase;
+    /** With `samples`: their identifiers and password. */
+    sampleFamily?: SampleFamily;
     /** Every line logged and every message sent so far. */
     logs: string[];
     messages: Message[];
@@ -68,6 +71,7 @@ export async function startTestServer(
     if (options.now) clock.set(options.now);
     const logs: string[] = [];
     const messages: Message[] = [];
+    let sampleFamily: SampleFamily | undefined;
     let env: Env = {
         PORT: '0',
         LOG_LEVEL: 'info',
@@ -109,6 +113,7 @@ export async function startTestServer(
             await db.close();
             throw error;
         });
+        if (options.samples) sampleFamily = await loadSampleFamily(built);
         await built.listen({ host: settings.host, port: settings.port });
         return built;
     }
@@ -129,6 +134,7 @@ export async function startTestServer(
         url,
         clock,
         database,
+        sampleFamily,
         logs,
         messages,
         get app() {

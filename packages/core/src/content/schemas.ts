@@ -37,6 +37,6 @@ export const operatorConfigSchema = z.object({
     /** The values above are labelled samples that reach nobody. */
     sample: z.boolean(),
     /** False where `GET /weather` has no source, so the app hides the card. */
-    hasWeather: z.boolean().optional(),
+    hasWeather: z.boolean(),
 });
 export type OperatorConfig = z.infer<typeof operatorConfigSchema>;

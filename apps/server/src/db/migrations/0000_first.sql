@@ -144,6 +144,12 @@ CREATE TABLE "records" (
 );
 
 ALTER TABLE "records" ENABLE ROW LEVEL SECURITY;
+CREATE TABLE "sample_people" (
+	"account_id" uuid PRIMARY KEY NOT NULL,
+	"filled_until" timestamp with time zone NOT NULL
+);
+
+ALTER TABLE "sample_people" ENABLE ROW LEVEL SECURITY;
 CREATE TABLE "share_grants" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"patient_id" uuid NOT NULL,
@@ -200,6 +206,7 @@ ALTER TABLE "editor_sign_ins" ADD CONSTRAINT "editor_sign_ins_email_editors_emai
 ALTER TABLE "passwords" ADD CONSTRAINT "passwords_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_id_accounts_id_fk" FOREIGN KEY ("id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
 ALTER TABLE "records" ADD CONSTRAINT "records_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
+ALTER TABLE "sample_people" ADD CONSTRAINT "sample_people_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
 ALTER TABLE "share_grants" ADD CONSTRAINT "share_grants_patient_id_accounts_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
 ALTER TABLE "share_grants" ADD CONSTRAINT "share_grants_viewer_id_accounts_id_fk" FOREIGN KEY ("viewer_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
 ALTER TABLE "share_invites" ADD CONSTRAINT "share_invites_patient_id_accounts_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;

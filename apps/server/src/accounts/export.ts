@@ -1,0 +1,70 @@
+import {
+    accountSchema,
+    idSchema,
+    instantSchema,
+    SCOPES,
+    TABLE_NAMES,
+} from '@medication-reminder/core';
+import { z } from 'zod';
+import type { Queries } from '../db/access';
+import { exportRecords } from '../records/export';
+import { accessLog, syncStates } from '../records/tables';
+import { shareGrants, shareInvites } from '../sharing/tables';
+import { readAccount } from './profiles';
+import { accounts } from './tables';
+
+const scope = z.enum(SCOPES);
+const made = { id: idSchema, scopes: z.array(scope), createdAt: instantSchema };
+
+/** Whatever is not listed here stays out, such as an invite's hashed code. */
+export const exportSchema = z.object({
+    exportedAt: instantSchema,
+    account: accountSchema.extend({
+        privacyPolicyVersion: z.string(),
+        consentedAt: instantSchema,
+    }),
+    lastSyncAt: instantSchema.nullable(),
+    records: z.partialRecord(z.enum(TABLE_NAMES), z.array(z.unknown())),
+    invites: z.array(
+        z.object({
+            ...made,
+            expiresAt: instantSchema,
+            usedAt: instantSchema.nullable(),
+        }),
+    ),
+    grants: z.array(
+        z.object({
+            ...made,
+            patientId: idSchema,
+            viewerId: idSchema,
+            revokedAt: instantSchema.nullable(),
+        }),
+    ),
+    accessHistory: z.array(
+        z.object({ viewerId: idSchema, scope, readAt: instantSchema }),
+    ),
+});
+
+/** A person's own data, and none of what is shared with them. */
+export async function exportAccount(
+    db: Queries,
+    id: string,
+    now: Date,
+): Promise<z.infer<typeof exportSchema>> {
+    const { orm } = db;
+    // The policies limit each of these tables to the person's own rows.
+    const [consent] = await orm.select().from(accounts);
+    const [syncState] = await orm.select().from(syncStates);
+    return {
+        exportedAt: now.toISOString(),
+        account: { ...consent!, ...(await readAccount(db, id)) },
+        lastSyncAt: syncState?.lastSyncAt ?? null,
+        records: await exportRecords(db, id, now),
+        invites: await orm.select().from(shareInvites),
+        grants: await orm.select().from(shareGrants),
+        accessHistory: await orm
+            .select()
+            .from(accessLog)
+            .orderBy(accessLog.readAt),
+    };
+}
