@@ -1,4 +1,5 @@
 import { restoreSession } from './features/account/session';
+import { startInviteLinks } from './features/family/inviteLinks';
 import { startRecords } from './features/records';
 import { startReminders } from './features/reminders';
 
@@ -6,5 +7,6 @@ import { startReminders } from './features/reminders';
 export function launch(): void {
     startRecords();
     startReminders();
+    startInviteLinks();
     void restoreSession();
 }

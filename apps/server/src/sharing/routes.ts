@@ -1,4 +1,5 @@
 import {
+    accessLineSchema,
     grantSchema,
     idSchema,
     inviteInputSchema,
@@ -18,6 +19,7 @@ import {
     listGrants,
     readGrant,
 } from './grants';
+import { historyCursorSchema, readAccessHistory } from './history';
 import { cancelInvite, createInvite, listOpenInvites } from './invites';
 import { redeemWithinLimit } from './redeem';
 
@@ -160,4 +162,17 @@ const grantRoutes: Routes = async (app) => {
 export const sharingRoutes: Routes = async (app) => {
     await app.register(inviteRoutes);
     await app.register(grantRoutes);
+    app.get(
+        '/share/access-history',
+        {
+            schema: {
+                summary: "Who has read one's records, newest first",
+                querystring: z.object({
+                    cursor: historyCursorSchema.optional(),
+                }),
+                response: { 200: pageSchema(accessLineSchema) },
+            },
+        },
+        ({ db, query }) => readAccessHistory(db, query.cursor),
+    );
 };

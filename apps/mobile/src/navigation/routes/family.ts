@@ -1,1 +1,8 @@
-export const familyRoutes = {};
+import { SharedPatientScreen } from '@/screens/family/SharedPatientScreen';
+
+export const familyRoutes = {
+    SharedPatient: {
+        screen: SharedPatientScreen,
+        linking: 'family/:patientId',
+    },
+};

@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { InviteWaiting } from '../family/InviteWaiting';
 import { Brand } from './Brand';
 
 const FEATURES = [
@@ -45,6 +46,7 @@ export function WelcomeScreen(): ReactNode {
                     }
                 />
             </Inline>
+            <InviteWaiting />
             <Stack style={styles.middle}>
                 <Brand
                     lead={t('account.welcome.lead')}

@@ -1,5 +1,32 @@
+import { Segments } from '@/components/ui';
+import { useViewsAnybody } from '@/features/sharing/queries';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+const AUDIENCES = ['Home', 'Family'] as const;
+
+export function AudienceTabs({
+    current,
+}: {
+    current: (typeof AUDIENCES)[number];
+}): ReactNode {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    return (
+        <Segments
+            label={t('family.audience.label')}
+            options={AUDIENCES.map((value) => ({
+                value,
+                label: t(`family.audience.${value}`),
+            }))}
+            value={current}
+            onChange={(screen) => navigation.navigate('Tabs', { screen })}
+        />
+    );
+}
+
+/** On Home, for a patient who also looks after somebody. */
 export function AudienceSwitch(): ReactNode {
-    return null;
+    return useViewsAnybody() && <AudienceTabs current="Home" />;
 }

@@ -1,5 +1,51 @@
+import { StatePanel } from '@/components/state';
+import { RowGroup, Screen } from '@/components/ui';
+import { useProfile } from '@/features/account/useProfile';
+import { receivedShares, type Share } from '@/features/family/shares';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AudienceTabs } from './AudienceSwitch';
+import { CheckedGrants } from './CheckedGrants';
+import { JoinRow } from './JoinRow';
+import { PatientCard } from './PatientCard';
 
 export function FamilyScreen(): ReactNode {
-    return null;
+    const { t } = useTranslation();
+    const isPatient = useProfile()?.role === 'patient';
+    return (
+        <Screen title={t('common.tabs.Family')}>
+            {isPatient && <AudienceTabs current="Family" />}
+            <CheckedGrants>
+                {(grants) => <Patients shares={receivedShares(grants)} />}
+            </CheckedGrants>
+        </Screen>
+    );
+}
+
+function Patients({ shares }: { shares: Share[] }): ReactNode {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    if (shares.length === 0)
+        return (
+            <StatePanel
+                icon="people"
+                title={t('family.empty.title')}
+                message={t('family.empty.message')}
+                action={{
+                    label: t('family.enterCode'),
+                    onPress: () => navigation.navigate('Join'),
+                }}
+            />
+        );
+    return (
+        <>
+            {shares.map((share) => (
+                <PatientCard key={share.grantId} share={share} />
+            ))}
+            <RowGroup>
+                <JoinRow />
+            </RowGroup>
+        </>
+    );
 }

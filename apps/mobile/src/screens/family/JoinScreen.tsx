@@ -1,5 +1,92 @@
+import { CodeField } from '@/components/form';
+import { Button, Hero, Row, RowGroup, Screen, Text } from '@/components/ui';
+import { useJoin, type Joining } from '@/features/family/useJoin';
+import { SCOPE_TILES, scopeName } from '@/features/sharing/scopes';
+import {
+    INVITE_CODE_LENGTH,
+    type ReceivedGrant,
+} from '@medication-reminder/core';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OpenInApp } from './InviteWaiting';
 
 export function JoinScreen(): ReactNode {
-    return null;
+    const joining = useJoin();
+    return joining.grant ? (
+        <Joined grant={joining.grant} />
+    ) : (
+        <CodeEntry {...joining} />
+    );
+}
+
+function CodeEntry({ code, error, busy, enter, submit }: Joining): ReactNode {
+    const { t } = useTranslation();
+    return (
+        <Screen
+            title={t('family.join.title')}
+            footer={
+                <Button
+                    label={t('family.join.action')}
+                    busy={busy}
+                    onPress={submit}
+                />
+            }
+        >
+            <Text role="heading" aria-level={2} variant="title">
+                {t('family.join.headline')}
+            </Text>
+            <Text color="textSecondary">{t('family.join.help')}</Text>
+            <CodeField
+                label={t('family.join.code')}
+                hint={t('family.join.whatTheySee')}
+                error={error}
+                length={INVITE_CODE_LENGTH}
+                value={code}
+                autoFocus={!code}
+                autoCapitalize="characters"
+                autoComplete="off"
+                keyboardType="ascii-capable"
+                returnKeyType="go"
+                onChangeText={enter}
+                onSubmitEditing={submit}
+            />
+            <OpenInApp code={code} />
+        </Screen>
+    );
+}
+
+function Joined({ grant }: { grant: ReceivedGrant }): ReactNode {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { name } = grant.patient;
+    const openFamily = (): void =>
+        navigation.navigate('Tabs', { screen: 'Family' }, { pop: true });
+    return (
+        <Screen
+            title={t('family.join.title')}
+            footer={
+                <Button label={t('family.joined.open')} onPress={openFamily} />
+            }
+        >
+            <Hero>
+                <Text role="alert" variant="headline" color="onBrand">
+                    {t('family.joined.title', { name })}
+                </Text>
+                <Text color="onBrand">
+                    {t('family.joined.message', { name })}
+                </Text>
+            </Hero>
+            <RowGroup>
+                {grant.scopes.map((scope) => (
+                    <Row
+                        key={scope}
+                        {...SCOPE_TILES[scope]}
+                        title={scopeName(scope)}
+                        detail={t(`sharing.scopeHelp.${scope}`)}
+                    />
+                ))}
+            </RowGroup>
+        </Screen>
+    );
 }

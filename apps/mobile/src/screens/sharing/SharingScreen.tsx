@@ -1,5 +1,65 @@
+import { FailedPanel, LoadingPanel } from '@/components/state';
+import {
+    Button,
+    Hero,
+    Row,
+    RowGroup,
+    Screen,
+    Section,
+    Text,
+} from '@/components/ui';
+import { useGivenGrants } from '@/features/sharing/queries';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { JoinRow } from '../family/JoinRow';
+import { OpenInvites } from './OpenInvites';
+import { ViewerCard } from './ViewerCard';
 
 export function SharingScreen(): ReactNode {
-    return null;
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    return (
+        <Screen title={t('sharing.title')}>
+            <Hero>
+                <Text variant="headline" color="onBrand">
+                    {t('sharing.intro.title')}
+                </Text>
+                <Text color="onBrand">{t('sharing.intro.message')}</Text>
+                <Button
+                    variant="tinted"
+                    icon="person-add"
+                    label={t('sharing.invite.title')}
+                    onPress={() => navigation.navigate('Invite')}
+                />
+            </Hero>
+            <Section title={t('sharing.viewers.title')}>
+                <Viewers />
+            </Section>
+            <OpenInvites />
+            <RowGroup>
+                <Row
+                    icon="time"
+                    tone="info"
+                    title={t('sharing.history.title')}
+                    detail={t('sharing.history.summary')}
+                    onPress={() => navigation.navigate('AccessHistory')}
+                />
+                <JoinRow />
+            </RowGroup>
+        </Screen>
+    );
+}
+
+function Viewers(): ReactNode {
+    const { t } = useTranslation();
+    const { data: grants, isError, refetch } = useGivenGrants();
+    if (grants?.length)
+        return grants.map((grant) => (
+            <ViewerCard key={grant.id} grant={grant} />
+        ));
+    // "Nobody" is a promise, so an old answer will not do for it.
+    if (isError) return <FailedPanel onRetry={refetch} />;
+    if (!grants) return <LoadingPanel />;
+    return <Text color="textSecondary">{t('sharing.viewers.none')}</Text>;
 }

@@ -1,0 +1,18 @@
+import { codeInInviteLink } from '@medication-reminder/core';
+import { Linking } from 'react-native';
+
+/** Hears the code of the link that launched the app, and of each later one. */
+export function watchInviteLinks(onCode: (code: string) => void): void {
+    const read = (url?: string | null): void => {
+        const code = codeInInviteLink(url ?? '');
+        if (code) onCode(code);
+    };
+    Linking.getInitialURL().then(read, () => undefined);
+    Linking.addEventListener('url', ({ url }) => read(url));
+}
+
+/** Only a browser needs to: a phone keeps the app in memory during sign-up. */
+export function keepInviteCode(_code: string | null): void {}
+
+/** Set only in a phone's browser. */
+export const openInviteInApp: ((code: string) => void) | undefined = undefined;

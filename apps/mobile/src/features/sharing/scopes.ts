@@ -1,0 +1,24 @@
+import type { IconName } from '@/components/ui';
+import { i18n } from '@/i18n';
+import type { Tone } from '@/styles/tokens';
+import type { Scope } from '@medication-reminder/core';
+
+export const SCOPE_TILES = {
+    vitals: { icon: 'pulse', tone: 'danger' },
+    meds: { icon: 'medkit', tone: 'primary' },
+    visits: { icon: 'calendar', tone: 'secondary' },
+    dietExercise: { icon: 'restaurant', tone: 'warning' },
+} satisfies Record<Scope, { icon: IconName; tone: Tone }>;
+
+export const scopeName = (scope: Scope): string =>
+    i18n.t(`sharing.scopes.${scope}`);
+
+export function scopeList(scopes: Scope[]): string {
+    if (scopes.length === 0) return i18n.t('sharing.nothing');
+    return scopes.map(scopeName).join(i18n.t('common.listSeparator'));
+}
+
+export function withScope(scopes: Scope[], scope: Scope, on: boolean): Scope[] {
+    const others = scopes.filter((each) => each !== scope);
+    return on ? [...others, scope] : others;
+}

@@ -1,0 +1,46 @@
+import { LoadingPanel, StatePanel } from '@/components/state';
+import { Stack } from '@/components/ui';
+import { useGrantCheck, useIsInView } from '@/features/family/useGrantCheck';
+import { space } from '@/styles/tokens';
+import type { Grant } from '@medication-reminder/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+interface Props {
+    /** For a screen that has no gutter of its own. */
+    inset?: boolean;
+    children: (grants: Grant[]) => ReactNode;
+}
+
+/**
+ * The door to other people's records. It shows them only while the screen is
+ * in view and the server keeps confirming the grants; once unmounted, their
+ * queries leave memory.
+ */
+export function CheckedGrants(props: Props): ReactNode {
+    return useIsInView() && <Checking {...props} />;
+}
+
+function Checking({ inset, children }: Props): ReactNode {
+    const { t } = useTranslation();
+    const check = useGrantCheck();
+    if (check.isSuccess) return children(check.data);
+    return (
+        <Stack style={inset && { padding: space.xl }}>
+            {check.errorUpdateCount > 0 ? (
+                <StatePanel
+                    icon="cloud-offline"
+                    tone="warning"
+                    title={t('family.offline.title')}
+                    message={t('family.offline.message')}
+                    action={{
+                        label: t('common.retry'),
+                        onPress: () => void check.refetch(),
+                    }}
+                />
+            ) : (
+                <LoadingPanel />
+            )}
+        </Stack>
+    );
+}

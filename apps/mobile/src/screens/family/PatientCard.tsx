@@ -1,0 +1,102 @@
+import {
+    Button,
+    Card,
+    confirm,
+    Divider,
+    Notice,
+    Row,
+    showToast,
+    Stack,
+    Text,
+} from '@/components/ui';
+import type { Share } from '@/features/family/shares';
+import { useEndGrant } from '@/features/sharing/mutations';
+import { SCOPE_TILES } from '@/features/sharing/scopes';
+import { errorText } from '@/i18n/reasons';
+import type { Scope } from '@medication-reminder/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PatientHeader, PatientRecords } from './PatientRecords';
+
+/** In the order in which a relative wants to know. */
+const PARTS: { scope: Scope; summary?: ReactNode }[] = [
+    { scope: 'meds' },
+    { scope: 'vitals' },
+    { scope: 'visits' },
+    { scope: 'dietExercise' },
+];
+
+export function PatientCard({ share }: { share: Share }): ReactNode {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { patient, scopes, grantId, previewFor } = share;
+    const parts = PARTS.filter(({ scope }) => scopes.includes(scope));
+    const open = (scope: Scope): void =>
+        navigation.navigate('SharedPatient', {
+            patientId: patient.id,
+            scope,
+            ...(previewFor && { preview: grantId }),
+        });
+    return (
+        <Card aria-label={patient.name}>
+            <PatientHeader patient={patient} />
+            <PatientRecords patient={patient}>
+                {parts.map(({ scope, summary }) => (
+                    <Stack key={scope} gap="sm">
+                        <Divider />
+                        <Row
+                            flush
+                            {...SCOPE_TILES[scope]}
+                            title={t(`family.card.${scope}`)}
+                            onPress={() => open(scope)}
+                        />
+                        {summary}
+                    </Stack>
+                ))}
+            </PatientRecords>
+            <Divider />
+            <Text variant="detail">
+                {t(parts.length > 0 ? 'family.readOnly' : 'family.paused', {
+                    name: patient.name,
+                })}
+            </Text>
+            {!previewFor && <Leave share={share} />}
+        </Card>
+    );
+}
+
+function Leave({ share }: { share: Share }): ReactNode {
+    const { t } = useTranslation();
+    const { name } = share.patient;
+    const leave = useEndGrant(share.grantId, () =>
+        showToast(t('family.leave.done', { name })),
+    );
+    const askToLeave = async (): Promise<void> => {
+        const sure = await confirm({
+            title: t('family.leave.title', { name }),
+            message: t('family.leave.message'),
+            confirmLabel: t('family.leave.confirm'),
+            destructive: true,
+        });
+        if (sure) leave.mutate();
+    };
+    return (
+        <>
+            {leave.isError && (
+                <Notice
+                    tone="danger"
+                    title={t('family.leave.failed')}
+                    message={errorText(leave.error, 'sharing')}
+                />
+            )}
+            <Button
+                compact
+                variant="plain"
+                label={t('family.leave.action')}
+                busy={leave.isPending}
+                onPress={askToLeave}
+            />
+        </>
+    );
+}

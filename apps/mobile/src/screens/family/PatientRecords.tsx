@@ -1,0 +1,68 @@
+import { Avatar, Icon, Inline, Stack, Text } from '@/components/ui';
+import { useCaughtUp, type SharedPatient } from '@/features/family/shares';
+import { SharedRecords } from '@/features/records';
+import { formatDate, formatMoment } from '@/i18n/dates';
+import { useNow } from '@/lib/useNow';
+import { size } from '@/styles/tokens';
+import { DAY, toWallClock } from '@medication-reminder/core';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+interface Props {
+    patient: SharedPatient;
+}
+
+export function PatientRecords({
+    patient,
+    children,
+}: PropsWithChildren<Props>): ReactNode {
+    return (
+        <SharedRecords patient={useCaughtUp(patient)}>{children}</SharedRecords>
+    );
+}
+
+/** Whose records these are, what time it is there, and how fresh they are. */
+export function PatientHeader({ patient }: Props): ReactNode {
+    const { t } = useTranslation();
+    const now = useNow();
+    const { name, timeZone, lastSyncAt } = patient;
+    const { date, time } = toWallClock(now, timeZone);
+    const isStale = !lastSyncAt || +now - Date.parse(lastSyncAt) > DAY;
+    return (
+        <Inline>
+            <Avatar name={name} />
+            <Stack gap="xxs" fill>
+                <Text
+                    role="heading"
+                    aria-level={2}
+                    variant="panelTitle"
+                    numberOfLines={2}
+                >
+                    {name}
+                </Text>
+                <Text variant="detail">
+                    {t('family.localTime', { date: formatDate(date), time })}
+                </Text>
+                <Inline gap="xs">
+                    {isStale && (
+                        <Icon
+                            name="alert-circle"
+                            color="warning"
+                            size={size.smallIcon}
+                        />
+                    )}
+                    <Text
+                        variant="detail"
+                        color={isStale ? 'warning' : undefined}
+                    >
+                        {lastSyncAt
+                            ? t('family.lastSync', {
+                                  when: formatMoment(lastSyncAt, now, timeZone),
+                              })
+                            : t('family.neverSynced')}
+                    </Text>
+                </Inline>
+            </Stack>
+        </Inline>
+    );
+}

@@ -1,0 +1,66 @@
+import { FailedPanel, LoadingPanel, StatePanel } from '@/components/state';
+import { Row, Screen, Text } from '@/components/ui';
+import { useAccessHistory } from '@/features/sharing/queries';
+import { SCOPE_TILES, scopeName } from '@/features/sharing/scopes';
+import { formatMoment } from '@/i18n/dates';
+import { deviceTimeZone } from '@/lib/timeZone';
+import { useNow } from '@/lib/useNow';
+import { space } from '@/styles/tokens';
+import type { AccessLine } from '@medication-reminder/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+export function AccessHistoryScreen(): ReactNode {
+    const { t } = useTranslation();
+    const history = useAccessHistory();
+    return (
+        <Screen scroll={false} title={t('sharing.history.title')}>
+            <FlatList
+                tabIndex={0}
+                data={history.data}
+                keyExtractor={(line) => line.at + line.viewerId + line.scope}
+                renderItem={({ item }) => <Line line={item} />}
+                onEndReached={() =>
+                    history.hasNextPage &&
+                    history.fetchNextPage({ cancelRefetch: false })
+                }
+                contentContainerStyle={styles.list}
+                ListHeaderComponent={
+                    <Text color="textSecondary">
+                        {t('sharing.history.help')}
+                    </Text>
+                }
+                ListFooterComponent={<ListEnd history={history} />}
+            />
+        </Screen>
+    );
+}
+
+function Line({ line }: { line: AccessLine }): ReactNode {
+    const when = formatMoment(line.at, useNow(), deviceTimeZone());
+    return (
+        <Row
+            flush
+            {...SCOPE_TILES[line.scope]}
+            title={line.viewerName}
+            detail={`${scopeName(line.scope)} · ${when}`}
+        />
+    );
+}
+
+function ListEnd({
+    history,
+}: {
+    history: ReturnType<typeof useAccessHistory>;
+}): ReactNode {
+    const { t } = useTranslation();
+    if (history.isError) return <FailedPanel onRetry={history.refetch} />;
+    if (history.isPending || history.hasNextPage) return <LoadingPanel />;
+    if (history.data.length > 0) return null;
+    return <StatePanel icon="eye-off" title={t('sharing.history.empty')} />;
+}
+
+const styles = StyleSheet.create({
+    list: { gap: space.md, padding: space.xl, paddingTop: space.sm },
+});

@@ -1,0 +1,79 @@
+import {
+    Button,
+    CheckRow,
+    Notice,
+    RowGroup,
+    Screen,
+    Stack,
+    Text,
+} from '@/components/ui';
+import { useCreateInvite, type Change } from '@/features/sharing/mutations';
+import { SCOPE_TILES, scopeName, withScope } from '@/features/sharing/scopes';
+import { errorText, reasonText } from '@/i18n/reasons';
+import { SCOPES, type NewInvite, type Scope } from '@medication-reminder/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InviteCode } from './InviteCode';
+
+export function InviteScreen(): ReactNode {
+    const create = useCreateInvite();
+    return create.data ? (
+        <InviteCode invite={create.data} />
+    ) : (
+        <ScopeChoice create={create} />
+    );
+}
+
+function ScopeChoice({
+    create,
+}: {
+    create: Change<Scope[], NewInvite>;
+}): ReactNode {
+    const { t } = useTranslation();
+    const [scopes, setScopes] = useState<Scope[]>([]);
+    const [error, setError] = useState<string>();
+    const choose = (scope: Scope, on: boolean): void => {
+        setError(undefined);
+        setScopes(withScope(scopes, scope, on));
+    };
+    const submit = (): void => {
+        if (scopes.length === 0)
+            return setError(reasonText('no_scope', 'sharing'));
+        create.mutate(scopes, {
+            onError: (failure) => setError(errorText(failure, 'sharing')),
+        });
+    };
+    return (
+        <Screen
+            title={t('sharing.invite.title')}
+            footer={
+                <Stack gap="sm">
+                    {!!error && <Notice tone="danger" message={error} />}
+                    <Button
+                        label={t('sharing.invite.create')}
+                        busy={create.isPending}
+                        onPress={submit}
+                    />
+                </Stack>
+            }
+        >
+            <Text role="heading" aria-level={2} variant="headline">
+                {t('sharing.invite.question')}
+            </Text>
+            <Text color="textSecondary">{t('sharing.invite.pastToo')}</Text>
+            <RowGroup>
+                {SCOPES.map((scope) => (
+                    <CheckRow
+                        key={scope}
+                        {...SCOPE_TILES[scope]}
+                        title={scopeName(scope)}
+                        detail={t(`sharing.scopeHelp.${scope}`)}
+                        value={scopes.includes(scope)}
+                        onChange={(on) => choose(scope, on)}
+                    />
+                ))}
+            </RowGroup>
+            <Text variant="detail">{t('sharing.invite.never')}</Text>
+        </Screen>
+    );
+}

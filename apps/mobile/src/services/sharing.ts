@@ -1,0 +1,57 @@
+import { api } from '@/api/client';
+import { ApiError } from '@/api/errors';
+import { readAllPages } from '@/api/pages';
+import type {
+    AccessLine,
+    GivenGrant,
+    Grant,
+    NewInvite,
+    OpenInvite,
+    Page,
+    ReceivedGrant,
+    Scope,
+    ScopeChange,
+} from '@medication-reminder/core';
+import type { AxiosRequestConfig } from 'axios';
+
+export const fetchInvites = (): Promise<OpenInvite[]> =>
+    readAllPages(api, '/share/invites');
+
+export async function postInvite(scopes: Scope[]): Promise<NewInvite> {
+    return (await api.post<NewInvite>('/share/invites', { scopes })).data;
+}
+
+export async function deleteInvite(id: string): Promise<void> {
+    await api.delete(`/share/invites/${id}`);
+}
+
+export async function redeemInvite(code: string): Promise<ReceivedGrant> {
+    return (await api.post<ReceivedGrant>('/share/redeem', { code })).data;
+}
+
+export const fetchGrants = (config?: AxiosRequestConfig): Promise<Grant[]> =>
+    readAllPages(api, '/share/grants', config);
+
+export async function patchGrant(
+    id: string,
+    change: ScopeChange,
+): Promise<GivenGrant> {
+    return (await api.patch<GivenGrant>(`/share/grants/${id}`, change)).data;
+}
+
+export async function acknowledgeGrant(id: string): Promise<void> {
+    await api.post(`/share/grants/${id}/acknowledge`);
+}
+
+export async function deleteGrant(id: string): Promise<void> {
+    const { status } = await api.delete(`/share/grants/${id}`);
+    // A hotel's sign-in page answers 200 to anything, and revokes nothing.
+    if (status !== 204) throw new ApiError(0, 'unreachable');
+}
+
+export async function fetchAccessHistory(
+    cursor?: string,
+): Promise<Page<AccessLine>> {
+    const params = { cursor };
+    return (await api.get('/share/access-history', { params })).data;
+}
