@@ -3,11 +3,12 @@ import {
     languageSchema,
     roundCoordinates,
     weatherSchema,
+    type WeatherPlace,
 } from '@medication-reminder/core';
 import { z } from 'zod';
 import { HttpError } from '../http/errors';
 import type { Routes } from '../http/routes';
-import { readWeather, type Place } from './source';
+import { readWeather } from './source';
 
 // Through text, because coercion would read an empty value as the equator.
 const degrees = (limit: number): z.ZodOptional<z.ZodType<number, string>> =>
@@ -25,7 +26,11 @@ const querySchema = z.object({
     language: languageSchema.default('en'),
 });
 
-function placeOf({ city, lat, lon }: z.infer<typeof querySchema>): Place {
+function placeOf({
+    city,
+    lat,
+    lon,
+}: z.infer<typeof querySchema>): WeatherPlace {
     if (lat !== undefined && lon !== undefined)
         return roundCoordinates({ lat, lon });
     if (city === undefined)

@@ -1,14 +1,12 @@
 import {
     SECOND,
     weatherRecordSchema,
-    type Coordinates,
     type Language,
     type Weather,
+    type WeatherPlace,
 } from '@medication-reminder/core';
 import { HttpError } from '../http/errors';
 import type { Settings } from '../settings';
-
-export type Place = { city: string } | Coordinates;
 
 /** Well inside the app's own 10 seconds. */
 const TIMEOUT = 5 * SECOND;
@@ -28,7 +26,7 @@ function sampleWeather(language: Language): Weather {
 /** The source learns the place and the language, and nothing of who asks. */
 async function askSource(
     address: string,
-    query: Place & { language: Language },
+    query: WeatherPlace & { language: Language },
 ): Promise<Weather> {
     const url = new URL(address);
     for (const [name, value] of Object.entries(query))
@@ -41,7 +39,7 @@ async function askSource(
 
 export async function readWeather(
     { weatherUrl, mode }: Settings,
-    place: Place,
+    place: WeatherPlace,
     language: Language,
 ): Promise<Weather> {
     if (weatherUrl)

@@ -54,13 +54,10 @@ export type ManagedArticle = z.infer<typeof managedArticleSchema>;
 type Topics = Pick<Article, 'medicineIds' | 'conditionIds'>;
 
 const MATCHES = ['medicine', 'condition', 'general'] as const;
-export type ArticleMatch = (typeof MATCHES)[number];
+type ArticleMatch = (typeof MATCHES)[number];
 
 /** Null for an article that is only about other medicines and conditions. */
-export function articleMatch(
-    article: Topics,
-    patient: Topics,
-): ArticleMatch | null {
+function articleMatch(article: Topics, patient: Topics): ArticleMatch | null {
     const shares = (topic: keyof Topics): boolean =>
         article[topic].some((id) => patient[topic].includes(id));
     if (shares('medicineIds')) return 'medicine';

@@ -25,6 +25,8 @@ export interface Coordinates {
     lon: number;
 }
 
+export type WeatherPlace = { city: string } | Coordinates;
+
 /** To a tenth of a degree, about 11 km: a town, and never a home. */
 export function roundCoordinates({ lat, lon }: Coordinates): Coordinates {
     return { lat: Math.round(lat * 10) / 10, lon: Math.round(lon * 10) / 10 };

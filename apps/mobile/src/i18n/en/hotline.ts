@@ -3,7 +3,6 @@ export const hotline = {
     pitch: 'Free one-to-one advice on your condition and medicines',
     open: 'Open now',
     closed: 'Closed now',
-    hours: 'Service hours',
     weekdays: 'Monday to Friday, Taiwan time',
     holidays:
         'Public holidays are not detected, so the line may be closed on a holiday even when it shows as open.',

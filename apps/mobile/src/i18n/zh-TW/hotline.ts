@@ -6,7 +6,6 @@ export const hotline: Translation<typeof english> = {
     pitch: '衛教師免費一對一解答疾病與用藥問題',
     open: '服務中',
     closed: '非服務時間',
-    hours: '服務時間',
     weekdays: '週一至週五（台灣時間）',
     holidays: '本程式無法判斷國定假日，假日即使顯示服務中，也可能無人接聽。',
     advice: '對用藥有疑問，請詢問醫師或撥打衛教專線，請勿自行停藥或調整劑量。',

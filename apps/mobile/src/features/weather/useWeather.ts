@@ -1,0 +1,95 @@
+import {
+    askForLocation,
+    LocationError,
+    roughLocation,
+} from '@/device/location';
+import { useLanguage } from '@/i18n';
+import { keptOffline } from '@/lib/keptOffline';
+import { fetchWeather } from '@/services/weather';
+import {
+    MINUTE,
+    WEATHER_FRESH_FOR,
+    type Weather,
+} from '@medication-reminder/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { operatorConfigQuery } from '../catalog/queries';
+
+const HERE = 'here';
+
+/** A city's English name, `HERE`, or null before a choice. Never coordinates. */
+const usePlace = create<{ place: string | null }>()(
+    persist((): { place: string | null } => ({ place: null }), {
+        name: 'weather-place',
+        storage: createJSONStorage(() => AsyncStorage),
+    }),
+);
+
+interface LocalWeather {
+    /** The operator has no weather source. */
+    hidden: boolean;
+    /** No place is chosen, or the chosen location can no longer be read. */
+    needsPlace: boolean;
+    /** Null where the weather follows the device. */
+    city: string | null;
+    weather?: Weather;
+    fetchedAt: Date;
+    /** The last attempt to refresh failed. */
+    failed: boolean;
+    locationError?: Error;
+    retry: () => void;
+    chooseCity: (city: string) => void;
+    followDevice: () => void;
+}
+
+export function useWeather(): LocalWeather {
+    const language = useLanguage();
+    const { place } = usePlace();
+    const hidden = useQuery(operatorConfigQuery).data?.hasWeather === false;
+    const city = place === HERE ? null : place;
+
+    const { data, dataUpdatedAt, error, refetch } = useQuery({
+        queryKey: ['weather', place, language],
+        queryFn: async () =>
+            fetchWeather(city ? { city } : await roughLocation(), language),
+        ...keptOffline,
+        enabled: place !== null && !hidden,
+        staleTime: WEATHER_FRESH_FOR,
+        refetchInterval: ({ state }) =>
+            Math.max(
+                MINUTE,
+                state.dataUpdatedAt + WEATHER_FRESH_FOR - Date.now(),
+            ),
+    });
+    const permission = useMutation({
+        mutationFn: askForLocation,
+        onSuccess: () =>
+            place === HERE
+                ? void refetch()
+                : usePlace.setState({ place: HERE }),
+    });
+
+    // A fix that fails for the moment leaves the cached values on show.
+    const lostLocation =
+        error instanceof LocationError &&
+        (error.reason === 'location_denied' || !data)
+            ? error
+            : undefined;
+    return {
+        hidden,
+        needsPlace: place === null || !!lostLocation,
+        city,
+        weather: data,
+        fetchedAt: new Date(dataUpdatedAt),
+        failed: !!error,
+        locationError: permission.error ?? lostLocation,
+        retry: () => void refetch(),
+        chooseCity: (chosen) => {
+            permission.reset();
+            usePlace.setState({ place: chosen });
+        },
+        followDevice: () => permission.mutate(),
+    };
+}

@@ -1,0 +1,18 @@
+import { api } from '@/api/client';
+import {
+    weatherSchema,
+    type Language,
+    type Weather,
+    type WeatherPlace,
+} from '@medication-reminder/core';
+
+export async function fetchWeather(
+    place: WeatherPlace,
+    language: Language,
+): Promise<Weather> {
+    const { data } = await api.get('/weather', {
+        params: { ...place, language },
+    });
+    // A hotel's sign-in page must not replace the cached values.
+    return weatherSchema.parse(data);
+}
