@@ -45,7 +45,7 @@ export interface ChartSeries {
     context: GlucoseContext | null;
     /** Stretches of line. Days without readings lie between them. */
     runs: ChartPoint[][];
-    /** Every reading, when the line shows means, so that no extreme hides. */
+    /** Every reading, so that no extreme hides behind a mean. */
     scatter: ChartPoint[];
     /** The target, cut to the axis. `edges` are its limits that are in view. */
     band: { low: number; high: number; edges: number[] } | null;
@@ -169,7 +169,7 @@ export function buildVitalsChart(
                 stops.filter(own),
                 VITALS[type].chart.joinDays,
             ).map((run) => run.map(point)),
-            scatter: showsMeans ? every.filter(own).map(point) : [],
+            scatter: every.filter(own).map(point),
             band: bandWithin(axis, low, high),
         };
     });

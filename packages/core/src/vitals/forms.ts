@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { dateSchema, noteSchema, timeOfDaySchema } from '../common';
 import { fromWallClock, type WallClock } from '../time';
 import {
+    contextOf,
     GLUCOSE_CONTEXTS,
     VITALS,
     type GlucoseContext,
@@ -9,7 +10,7 @@ import {
     type VitalType,
 } from './definitions';
 import { parseVital, readNumber, readTypedVital } from './parse';
-import { addProblems } from './schemas';
+import { addProblems, type VitalReading } from './schemas';
 import { checkTarget, NO_LIMITS, type TargetLimit } from './targets';
 
 export interface VitalForm {
@@ -75,6 +76,48 @@ export function vitalFormSchema(
             note: form.note,
         };
     });
+}
+
+/** Empty, or filled from the reading that is being edited. */
+export function formFor(
+    editing: VitalReading | undefined,
+    when: WallClock | null = null,
+): VitalForm {
+    return {
+        v1: String(editing?.v1 ?? ''),
+        v2: String(editing?.v2 ?? ''),
+        companion: '',
+        glucoseContext: editing ? contextOf(editing) : null,
+        when,
+        note: editing?.note ?? '',
+    };
+}
+
+interface EntryCircumstances {
+    type: VitalType;
+    timeZone: string;
+    editing?: VitalReading;
+    now: Date;
+    newId: () => string;
+}
+
+/** The rows to store: the reading, then its companion if one was typed. */
+export function readingsFrom(
+    { companion, takenAt, ...values }: VitalEntry,
+    { type, timeZone, editing, now, newId }: EntryCircumstances,
+): Omit<VitalReading, 'updatedAt'>[] {
+    const reading = {
+        ...values,
+        id: editing?.id ?? newId(),
+        type,
+        takenAt: takenAt ?? editing?.takenAt ?? now.toISOString(),
+        timeZone,
+        source: editing?.source ?? 'manual',
+    };
+    const beside = VITALS[type].companion;
+    if (!beside || companion === null) return [reading];
+    const own = { id: newId(), type: beside, v1: companion };
+    return [reading, { ...reading, ...own, v2: null, note: '' }];
 }
 
 export type TargetForm = Record<TargetLimit, string>;

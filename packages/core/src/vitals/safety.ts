@@ -7,6 +7,8 @@ import {
     type VitalValues,
 } from './definitions';
 import { readNumber } from './parse';
+import type { VitalReading, VitalTarget } from './schemas';
+import { standingOf } from './targets';
 import { checkNumber, convertVital } from './values';
 
 /** The side on which a reading calls for action now, if any. */
@@ -19,6 +21,22 @@ export function dangerOf(
         if (value >= (danger?.high ?? Infinity)) return 'high';
     }
     return null;
+}
+
+export interface ReadingMark {
+    kind: 'danger' | 'outside';
+    side: Side;
+}
+
+/** Null is no verdict: a single reading is never called normal. */
+export function markOf(
+    reading: VitalReading,
+    targets: readonly VitalTarget[],
+): ReadingMark | null {
+    const danger = dangerOf(reading);
+    if (danger) return { kind: 'danger', side: danger };
+    const side = standingOf(reading, targets);
+    return side && side !== 'within' ? { kind: 'outside', side } : null;
 }
 
 /** `typed` in `unit` would be `value` in the vital's own unit. */

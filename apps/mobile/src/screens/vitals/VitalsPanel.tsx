@@ -1,5 +1,115 @@
-import type { ReactNode } from 'react';
+import { FailedPanel, LoadingPanel, StatePanel } from '@/components/state';
+import { Notice, Stack } from '@/components/ui';
+import { useRecordOwner } from '@/features/records';
+import { showType, useShownType } from '@/features/vitals/shownType';
+import {
+    useVitalsTable,
+    type VitalsTable,
+} from '@/features/vitals/useReadings';
+import { space } from '@/styles/tokens';
+import {
+    HOME_WEEK,
+    readingsIn,
+    VITALS,
+    type VitalType,
+} from '@medication-reminder/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ChartCard } from './chart/ChartCard';
+import { LatestCard } from './LatestCard';
+import { VITAL_LOOKS } from './look';
+import { RangePicker, type Range } from './RangePicker';
+import { ReportSheet } from './ReportSheet';
+import { HomeWeekCard } from './summary/HomeWeekCard';
+import { SummaryCard } from './summary/SummaryCard';
+import { TableTitle } from './table/TableHead';
+import { VitalsList } from './table/VitalsList';
+import { TypeTabs } from './TypeTabs';
 
+/** The vitals of the record owner. It fills its space and scrolls by itself. */
 export function VitalsPanel(): ReactNode {
-    return null;
+    const { type } = useShownType();
+    const [range, setRange] = useState<Range>({ days: 7, stepsBack: 0 });
+    const [reporting, setReporting] = useState(false);
+    const table = useVitalsTable({ type, ...range });
+    const hasReadings = readingsIn(table.rows).length > 0;
+    // Empty cells would claim that nothing was measured on unloaded days.
+    const showsTable = hasReadings || table.status === 'ready';
+    const showsHomeWeek =
+        showsTable && VITALS[type].homeWeek && range.days === HOME_WEEK.days;
+
+    const above = (
+        <Stack style={styles.above}>
+            <LatestCard type={type} onReport={() => setReporting(true)} />
+            <RangePicker table={table} range={range} onChange={setRange} />
+            {hasReadings ? (
+                <>
+                    <MissingNotice table={table} />
+                    <ChartCard type={type} table={table} />
+                </>
+            ) : (
+                <NoReadings type={type} table={table} />
+            )}
+            {showsTable && <SummaryCard type={type} rows={table.rows} />}
+            {showsTable && <TableTitle withLegend={hasReadings} />}
+        </Stack>
+    );
+    return (
+        <View style={styles.panel}>
+            <View style={styles.tabs}>
+                <TypeTabs value={type} onChange={showType} />
+            </View>
+            <VitalsList
+                type={type}
+                rows={showsTable ? table.rows : []}
+                above={above}
+                below={
+                    showsHomeWeek ? (
+                        <HomeWeekCard type={type} rows={table.rows} />
+                    ) : undefined
+                }
+            />
+            {reporting && <ReportSheet onClose={() => setReporting(false)} />}
+        </View>
+    );
 }
+
+function MissingNotice({ table }: { table: VitalsTable }): ReactNode {
+    const { t } = useTranslation();
+    if (table.status !== 'unavailable') return null;
+    return (
+        <Notice
+            tone="warning"
+            message={t('vitals.range.partial')}
+            action={{ label: t('common.retry'), onPress: table.retry }}
+        />
+    );
+}
+
+function NoReadings({
+    type,
+    table,
+}: {
+    type: VitalType;
+    table: VitalsTable;
+}): ReactNode {
+    const { t } = useTranslation();
+    const { readOnly } = useRecordOwner();
+    if (table.status === 'loading') return <LoadingPanel />;
+    if (table.status === 'unavailable')
+        return <FailedPanel onRetry={table.retry} />;
+    return (
+        <StatePanel
+            {...VITAL_LOOKS[type]}
+            title={t('vitals.range.empty')}
+            message={readOnly ? undefined : t('vitals.range.emptyHelp')}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: { flex: 1 },
+    tabs: { paddingHorizontal: space.md },
+    above: { paddingVertical: space.md },
+});

@@ -1,0 +1,99 @@
+import { ask, confirm, showToast } from '@/components/ui';
+import { i18n } from '@/i18n';
+import {
+    dangerOf,
+    findSlip,
+    VITALS,
+    type VitalType,
+    type VitalValues,
+} from '@medication-reminder/core';
+import { openURL } from 'expo-linking';
+import { markText, valueText, vitalName, withUnit } from './words';
+
+const EMERGENCY_CALL = 'tel:119';
+
+/** The value to save, or undefined when the person wants to correct it. */
+export async function questionSlip(
+    type: VitalType,
+    typed: number,
+    last: number | undefined,
+): Promise<number | undefined> {
+    const slip = findSlip(type, typed, last);
+    if (!slip) return typed;
+    const correct = i18n.t('vitals.slips.correct');
+    if (slip.kind === 'jump') {
+        const right = await confirm({
+            icon: 'help-circle',
+            tone: 'warning',
+            title: i18n.t('vitals.slips.jumpTitle', {
+                typed: withUnit(type, typed),
+            }),
+            message: i18n.t('vitals.slips.jump', {
+                last: withUnit(type, slip.last),
+            }),
+            confirmLabel: i18n.t('vitals.slips.keep'),
+            cancelLabel: correct,
+        });
+        return right ? typed : undefined;
+    }
+
+    const own = VITALS[type].unit;
+    const inUnit = (unit: string, value: number): string =>
+        i18n.t('vitals.slips.inUnit', { unit, value: withUnit(type, value) });
+    return ask({
+        icon: 'help-circle',
+        tone: 'warning',
+        title: i18n.t('vitals.slips.unitTitle'),
+        message: i18n.t('vitals.slips.unit', { typed, own, other: slip.unit }),
+        // Neither unit is suggested: only the person can see the meter.
+        choices: [
+            { label: inUnit(own, typed), value: typed, variant: 'outline' },
+            { label: inUnit(slip.unit, slip.value), value: slip.value },
+            { label: correct, value: undefined, variant: 'plain' },
+        ],
+    });
+}
+
+/** Says what to do about dangerous readings. True means "measure again". */
+export async function answerDanger(
+    saved: ({ type: VitalType } & VitalValues)[],
+): Promise<boolean> {
+    const findings = saved.flatMap((reading) => {
+        const side = dangerOf(reading);
+        if (!side) return [];
+        return i18n.t('vitals.medical.finding', {
+            name: vitalName(reading.type),
+            value: valueText(reading.type, reading),
+            mark: markText({ kind: 'danger', side }),
+        });
+    });
+    if (findings.length === 0) return false;
+
+    const steps = (['measureAgain', 'contactDoctor', 'ifUnwell'] as const).map(
+        (step, index) => `${index + 1}. ${i18n.t(`vitals.medical.${step}`)}`,
+    );
+    const answer = await ask({
+        icon: 'warning',
+        tone: 'danger',
+        title: i18n.t('vitals.medical.dangerTitle'),
+        message: [
+            findings.join('\n'),
+            steps.join('\n'),
+            i18n.t('vitals.medical.nobodyWatches'),
+        ].join('\n\n'),
+        choices: [
+            { label: i18n.t('vitals.medical.again'), value: 'again' },
+            {
+                label: i18n.t('vitals.medical.call'),
+                value: 'call',
+                variant: 'danger',
+            },
+            { label: i18n.t('common.ok'), value: 'close' },
+        ],
+    });
+    if (answer === 'call')
+        await openURL(EMERGENCY_CALL).catch(() =>
+            showToast(i18n.t('vitals.medical.cannotCall'), { failed: true }),
+        );
+    return answer === 'again';
+}

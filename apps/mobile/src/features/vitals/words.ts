@@ -1,0 +1,145 @@
+import { i18n } from '@/i18n';
+import { formatDate } from '@/i18n/dates';
+import { reasonText } from '@/i18n/reasons';
+import {
+    contextsOf,
+    formatVital,
+    LIMITS_OF_FIELD,
+    measuresOf,
+    VITALS,
+    type DateSpan,
+    type GlucoseContext,
+    type ReadingMark,
+    type SummaryGroup,
+    type SummaryGroupName,
+    type TargetLimits,
+    type VitalField,
+    type VitalsSummary,
+    type VitalType,
+    type VitalValues,
+} from '@medication-reminder/core';
+
+export function joinWords(words: (string | false | null | undefined)[]): string {
+    return words.filter(Boolean).join(i18n.t('common.listSeparator'));
+}
+
+export function vitalName(type: VitalType): string {
+    return i18n.t(`vitals.types.${type}.name`);
+}
+
+export function fieldName(type: VitalType, field: VitalField): string {
+    return VITALS[type].v2 ? i18n.t(`vitals.pair.${field}`) : vitalName(type);
+}
+
+export function groupName(group: SummaryGroupName): string {
+    return i18n.t(`vitals.groups.${group}`);
+}
+
+/** Names one line of a chart, or one row of limits. */
+export function seriesName(
+    type: VitalType,
+    field: VitalField,
+    context: GlucoseContext | null,
+): string {
+    return context ? groupName(context) : fieldName(type, field);
+}
+
+export function readingsText(count: number): string {
+    return i18n.t('vitals.readings', { count });
+}
+
+export function withUnit(type: VitalType, text: string | number): string {
+    const { unit } = VITALS[type];
+    return unit === '%' ? `${text}%` : `${text} ${unit}`;
+}
+
+/** `120/80 mmHg` */
+export function valueText(type: VitalType, values: VitalValues): string {
+    return withUnit(type, formatVital(type, values));
+}
+
+export function markText({ kind, side }: ReadingMark): string {
+    return i18n.t(`vitals.marks.${kind}.${side}`);
+}
+
+/** The cause of a refusal, with the range that the field allows. */
+export function refusalText(
+    type: VitalType,
+    field: VitalField,
+    reason: string,
+): string {
+    const { min, max } = VITALS[type][field] ?? VITALS[type].v1;
+    return reasonText(`${reason}:${withUnit(type, `${min}–${max}`)}`, 'vitals');
+}
+
+/** Dates carry their year unless the span lies within the year of `today`. */
+export function spanText({ first, last }: DateSpan, today?: string): string {
+    const style = first.slice(0, 4) === today?.slice(0, 4) ? 'short' : 'full';
+    return `${formatDate(first, style)} – ${formatDate(last, style)}`;
+}
+
+export function groupText(type: VitalType, group: SummaryGroup): string {
+    return i18n.t('vitals.summary.spoken', {
+        name: groupName(group.name),
+        readings: readingsText(group.count),
+        mean: valueText(type, group.mean),
+        lowest: formatVital(type, group.lowest),
+        highest: formatVital(type, group.highest),
+    });
+}
+
+export function changeText(
+    type: VitalType,
+    { from, to, by }: NonNullable<VitalsSummary['change']>,
+): { title: string; detail: string } {
+    const signed = by > 0 ? `+${by}` : String(by).replace('-', '−');
+    return {
+        title: i18n.t('vitals.summary.change', { by: withUnit(type, signed) }),
+        detail: i18n.t('vitals.summary.changeDetail', { from, to }),
+    };
+}
+
+function limitsText(type: VitalType, low: string, high: string): string {
+    const under = VITALS[type].targetExcludesHigh;
+    if (!high) return low && i18n.t('vitals.target.atLeast', { low });
+    if (!low)
+        return i18n.t(`vitals.target.${under ? 'below' : 'atMost'}`, { high });
+    return i18n.t(`vitals.target.${under ? 'fromToUnder' : 'between'}`, {
+        low,
+        high,
+    });
+}
+
+function targetText(type: VitalType, limits: TargetLimits): string {
+    const fields = measuresOf(type).map(([field]) => field);
+    const [lows = [], highs = []] = (['low', 'high'] as const).map((side) =>
+        fields.map((field) => String(limits[LIMITS_OF_FIELD[field][side]] ?? '')),
+    );
+    // "under 130/80" reads best, but only when both numbers have the limit.
+    if ([lows, highs].every((side) => side.every(Boolean) || !side.some(Boolean)))
+        return limitsText(
+            type,
+            lows.filter(Boolean).join('/'),
+            highs.filter(Boolean).join('/'),
+        );
+    return joinWords(
+        fields.map((field, index) => {
+            const text = limitsText(type, lows[index] ?? '', highs[index] ?? '');
+            return text && `${fieldName(type, field)} ${text}`;
+        }),
+    );
+}
+
+/** The targets of every context of a type. Empty when there is none. */
+export function targetsText(
+    type: VitalType,
+    limitsOf: (context: GlucoseContext | null) => TargetLimits | null,
+): string {
+    return joinWords(
+        contextsOf(type).map((context) => {
+            const limits = limitsOf(context);
+            const name = context ? `${groupName(context)} ` : '';
+            return limits && name + targetText(type, limits);
+        }),
+    );
+}

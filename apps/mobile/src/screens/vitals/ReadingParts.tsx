@@ -1,0 +1,65 @@
+import { Inline, Pill, Text } from '@/components/ui';
+import { useRecordOwner } from '@/features/records';
+import { useTargets } from '@/features/vitals/useReadings';
+import { groupName, markText } from '@/features/vitals/words';
+import { formatDay } from '@/i18n/dates';
+import { useNow } from '@/lib/useNow';
+import type { TextVariant } from '@/styles/tokens';
+import {
+    contextOf,
+    formatVital,
+    markOf,
+    measuredAt,
+    toWallClock,
+    VITALS,
+    type VitalReading,
+} from '@medication-reminder/core';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { lookOfMark } from './look';
+
+interface Props {
+    reading: VitalReading;
+}
+
+/** The number, large, with its unit beside it. */
+export function ReadingValue({
+    reading,
+    variant = 'number',
+}: Props & { variant?: TextVariant }): ReactNode {
+    return (
+        <Inline wrap gap="xs" style={styles.value}>
+            <Text variant={variant}>{formatVital(reading.type, reading)}</Text>
+            <Text variant="label" color="textSecondary">
+                {VITALS[reading.type].unit}
+            </Text>
+        </Inline>
+    );
+}
+
+/** "Today 07:00 · Fasting", by the clock where it was measured. */
+export function ReadingMoment({ reading }: Props): ReactNode {
+    const today = toWallClock(useNow(), useRecordOwner().timeZone).date;
+    const { date, time } = measuredAt(reading);
+    const context = contextOf(reading);
+    return (
+        <Text variant="detail">
+            {`${formatDay(date, today)} ${time}`}
+            {context && ` · ${groupName(context)}`}
+        </Text>
+    );
+}
+
+export function MarkPill({ reading }: Props): ReactNode {
+    const mark = markOf(reading, useTargets());
+    if (!mark) return null;
+    return (
+        <Inline>
+            <Pill label={markText(mark)} {...lookOfMark(mark)} />
+        </Inline>
+    );
+}
+
+const styles = StyleSheet.create({
+    value: { alignItems: 'baseline', rowGap: 0, flexShrink: 1 },
+});

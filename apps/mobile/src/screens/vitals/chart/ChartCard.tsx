@@ -1,0 +1,155 @@
+import { Card, Inline, Stack, Text } from '@/components/ui';
+import { lookOfSeries } from '@/features/vitals/chartLayers';
+import { useTargets, type VitalsTable } from '@/features/vitals/useReadings';
+import {
+    groupName,
+    groupText,
+    readingsText,
+    seriesName,
+    spanText,
+    valueText,
+    vitalName,
+} from '@/features/vitals/words';
+import { formatDate } from '@/i18n/dates';
+import { createStyles, useColors } from '@/styles/theme';
+import { radius, size, space } from '@/styles/tokens';
+import {
+    buildVitalsChart,
+    summariseVitals,
+    VITALS,
+    type ChartStop,
+    type VitalsChart,
+    type VitalType,
+} from '@medication-reminder/core';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Plot } from './Plot';
+
+interface Props {
+    type: VitalType;
+    table: VitalsTable;
+}
+
+export function ChartCard({ type, table: { rows, span } }: Props): ReactNode {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const targets = useTargets();
+    const { chart, groups } = useMemo(
+        () => ({
+            chart: buildVitalsChart(type, rows, targets),
+            groups: summariseVitals(type, rows, targets).groups,
+        }),
+        [type, rows, targets],
+    );
+    const view = `${type} ${span.first} ${span.last}`;
+    const [touch, setTouch] = useState<{ view: string; index: number }>();
+    if (!chart) return null;
+
+    const touched = touch?.view === view ? chart.stops[touch.index] : undefined;
+    const spoken = [
+        t('vitals.chart.spoken', {
+            name: vitalName(type),
+            span: spanText(span),
+        }),
+        ...groups.map((group) => groupText(type, group)),
+    ].join(' ');
+    return (
+        <Card aria-label={t('vitals.chart.title')}>
+            <Stack gap="xxs" aria-live="polite">
+                <Inline style={styles.head}>
+                    <Text role="heading" aria-level={2} variant="section">
+                        {t('vitals.chart.title')}
+                    </Text>
+                    <Text variant={touched ? 'section' : 'detail'}>
+                        {touched
+                            ? valueText(type, touched.values)
+                            : VITALS[type].unit}
+                    </Text>
+                </Inline>
+                {touched ? (
+                    <StopMoment stop={touched} />
+                ) : (
+                    <Text variant="detail">{t('vitals.chart.touch')}</Text>
+                )}
+            </Stack>
+            <Plot
+                chart={chart}
+                label={spoken}
+                touched={touched}
+                onTouch={(index) => setTouch({ view, index })}
+            />
+            <Legend type={type} chart={chart} />
+            {chart.showsMeans && (
+                <Text variant="detail">{t('vitals.chart.means')}</Text>
+            )}
+        </Card>
+    );
+}
+
+function StopMoment({ stop }: { stop: ChartStop }): ReactNode {
+    const { t } = useTranslation();
+    const parts = [
+        formatDate(stop.date),
+        stop.time ??
+            t('vitals.chart.meanOf', { readings: readingsText(stop.count) }),
+        stop.context && groupName(stop.context),
+    ];
+    return <Text variant="detail">{parts.filter(Boolean).join(' · ')}</Text>;
+}
+
+function Legend({
+    type,
+    chart,
+}: {
+    type: VitalType;
+    chart: VitalsChart;
+}): ReactNode {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const colors = useColors();
+    return (
+        <Inline wrap style={styles.legend}>
+            {chart.series.map((series) => {
+                const { color, square, dash } = lookOfSeries(series);
+                const name = seriesName(type, series.field, series.context);
+                return (
+                    <Inline key={name} gap="xs">
+                        <View
+                            style={[
+                                dash ? styles.dashed : styles.marker,
+                                !square && !dash && styles.round,
+                                { borderColor: colors[color] },
+                            ]}
+                        />
+                        <Text variant="detail">{name}</Text>
+                    </Inline>
+                );
+            })}
+            {chart.series.some((series) => series.band) && (
+                <Inline gap="xs">
+                    <View style={styles.band} />
+                    <Text variant="detail">{t('vitals.chart.target')}</Text>
+                </Inline>
+            )}
+        </Inline>
+    );
+}
+
+const useStyles = createStyles((colors) => ({
+    head: { justifyContent: 'space-between' },
+    legend: { rowGap: space.xs },
+    marker: { borderWidth: space.md / 2 },
+    round: { borderRadius: radius.pill },
+    dashed: {
+        width: size.smallIcon,
+        borderWidth: size.border,
+        borderStyle: 'dashed',
+    },
+    band: {
+        width: size.smallIcon,
+        height: space.md,
+        backgroundColor: colors.success,
+        opacity: 0.25,
+    },
+}));

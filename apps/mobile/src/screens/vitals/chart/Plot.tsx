@@ -1,0 +1,144 @@
+import { Inline, Text } from '@/components/ui';
+import {
+    backdropLayers,
+    cursorLayer,
+    PLOT_INSET,
+    placeOf,
+} from '@/features/vitals/chartLayers';
+import { formatDate } from '@/i18n/dates';
+import { useColors, useTextScale } from '@/styles/theme';
+import { size, typeScale } from '@/styles/tokens';
+import {
+    nearestStop,
+    type ChartStop,
+    type VitalsChart,
+} from '@medication-reminder/core';
+import {
+    lazy,
+    Suspense,
+    useMemo,
+    useState,
+    type ComponentType,
+    type ReactNode,
+} from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import type { LinesProps } from './Lines';
+
+const HEIGHT = size.target * 3.5;
+
+// A browser that is offline may lack the library. The dots still show.
+const Lines = lazy<ComponentType<LinesProps>>(() =>
+    import('./Lines').then(
+        (module) => ({ default: module.Lines }),
+        () => ({ default: () => null }),
+    ),
+);
+
+interface Props {
+    chart: VitalsChart;
+    /** What a screen reader says in place of the picture. */
+    label: string;
+    touched: ChartStop | undefined;
+    onTouch: (index: number) => void;
+}
+
+export function Plot({ chart, label, touched, onTouch }: Props): ReactNode {
+    const colors = useColors();
+    const scale = useTextScale();
+    const [width, setWidth] = useState(0);
+    const box = useMemo(() => ({ width, height: HEIGHT }), [width]);
+    const layers = backdropLayers(chart, box, colors);
+    if (touched) layers.push(cursorLayer(chart, box, colors, touched.x));
+
+    const line = typeScale.caption.line * scale;
+    const dateWidth = size.target * scale;
+    const everyOther = chart.dateTicks.length * dateWidth > width;
+
+    function touch({ nativeEvent }: GestureResponderEvent): void {
+        const x = (nativeEvent.locationX - PLOT_INSET) / (width - 2 * PLOT_INSET);
+        onTouch(nearestStop(chart.stops, x));
+    }
+
+    return (
+        <Inline
+            accessible
+            role="img"
+            aria-label={label}
+            gap="xxs"
+            style={[styles.frame, { paddingBottom: line }]}
+        >
+            <View style={{ width: size.tick * scale }}>
+                {chart.axis.ticks.map((value) => (
+                    <Text
+                        key={value}
+                        variant="caption"
+                        color="hint"
+                        style={[
+                            styles.value,
+                            {
+                                top:
+                                    placeOf(chart, box, { x: 0, value }).y -
+                                    line / 2,
+                            },
+                        ]}
+                    >
+                        {value}
+                    </Text>
+                ))}
+            </View>
+            <View
+                style={styles.plot}
+                onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+            >
+                {width > 0 && (
+                    <>
+                        <Svg {...box}>
+                            {layers.map((layer, index) => (
+                                <Path key={index} {...layer} />
+                            ))}
+                        </Svg>
+                        <Suspense>
+                            <Lines chart={chart} box={box} />
+                        </Suspense>
+                    </>
+                )}
+                {chart.dateTicks
+                    .filter((_, index) => !everyOther || index % 2 === 1)
+                    .map(({ date, x }) => (
+                        <Text
+                            key={date}
+                            center
+                            variant="caption"
+                            color="hint"
+                            style={[
+                                styles.date,
+                                {
+                                    width: dateWidth,
+                                    left:
+                                        placeOf(chart, box, { x, value: 0 }).x -
+                                        dateWidth / 2,
+                                },
+                            ]}
+                        >
+                            {formatDate(date, 'numeric')}
+                        </Text>
+                    ))}
+                <View
+                    style={styles.touch}
+                    onStartShouldSetResponder={() => true}
+                    onResponderGrant={touch}
+                    onResponderMove={touch}
+                />
+            </View>
+        </Inline>
+    );
+}
+
+const styles = StyleSheet.create({
+    frame: { alignItems: 'stretch' },
+    plot: { flex: 1, height: HEIGHT },
+    value: { position: 'absolute', right: 0 },
+    date: { position: 'absolute', top: HEIGHT },
+    touch: { ...StyleSheet.absoluteFill, zIndex: 1 },
+});

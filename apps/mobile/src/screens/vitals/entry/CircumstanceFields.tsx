@@ -1,0 +1,83 @@
+import { Field, MomentField } from '@/components/form';
+import { Chips, Text } from '@/components/ui';
+import { useRecordOwner } from '@/features/records';
+import type { VitalFormState } from '@/features/vitals/useVitalForm';
+import { groupName } from '@/features/vitals/words';
+import { reasonText } from '@/i18n/reasons';
+import { useNow } from '@/lib/useNow';
+import {
+    toWallClock,
+    VITALS,
+    type VitalReading,
+    type VitalType,
+} from '@medication-reminder/core';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+interface Props {
+    form: VitalFormState;
+}
+
+/** Nothing is chosen at first: a wrong context would spoil its mean. */
+export function ContextField({
+    type,
+    form: { control },
+}: Props & { type: VitalType }): ReactNode {
+    const { t } = useTranslation();
+    const { field, fieldState } = useController({
+        control,
+        name: 'glucoseContext',
+    });
+    const { contexts } = VITALS[type];
+    if (!contexts) return null;
+    const reason = fieldState.error?.message;
+    return (
+        <Field
+            label={t('vitals.form.context')}
+            error={reason && reasonText(reason, 'vitals')}
+        >
+            <Chips
+                label={t('vitals.form.context')}
+                options={contexts.map((context) => ({
+                    value: context,
+                    label: groupName(context),
+                }))}
+                value={field.value}
+                onChange={field.onChange}
+            />
+        </Field>
+    );
+}
+
+/** Follows the clock until it is touched. */
+export function WhenField({
+    form: { control },
+    timeZone,
+    editing,
+}: Props & { timeZone: string; editing?: VitalReading }): ReactNode {
+    const { t } = useTranslation();
+    const now = useNow();
+    const here = useRecordOwner().timeZone;
+    const { field, formState } = useController({ control, name: 'when' });
+    const { when } = formState.errors;
+    const reason = when?.message ?? (when?.date ?? when?.time)?.message;
+    return (
+        <>
+            <MomentField
+                value={
+                    field.value ??
+                    toWallClock(editing?.takenAt ?? now, timeZone)
+                }
+                max={toWallClock(now, timeZone).date}
+                error={reason && reasonText(reason)}
+                onChange={field.onChange}
+            />
+            {timeZone !== here && (
+                <Text variant="detail">
+                    {t('vitals.form.zone', { zone: timeZone })}
+                </Text>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,165 @@
+import { Icon, Inline, Text, Touchable } from '@/components/ui';
+import {
+    groupName,
+    joinWords,
+    markText,
+    readingsText,
+    valueText,
+} from '@/features/vitals/words';
+import { formatDate, formatDay } from '@/i18n/dates';
+import { size } from '@/styles/tokens';
+import {
+    contextOf,
+    DAY_PERIODS,
+    formatVital,
+    hiddenDangers,
+    markOf,
+    measuredAt,
+    type DayPeriod,
+    type VitalReading,
+    type VitalsRow,
+    type VitalTarget,
+} from '@medication-reminder/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useRoomyTable, useTableStyles } from './styles';
+import { MarkIcon } from './TableHead';
+
+interface Props {
+    row: VitalsRow;
+    today: string;
+    isLast: boolean;
+    targets: VitalTarget[];
+    onOpen: (period: DayPeriod) => void;
+    /** Undefined where no reading can be added. */
+    adderFor: (period: DayPeriod) => (() => void) | undefined;
+}
+
+export function TableRow({
+    row,
+    today,
+    isLast,
+    targets,
+    onOpen,
+    adderFor,
+}: Props): ReactNode {
+    const { t } = useTranslation();
+    const styles = useTableStyles();
+    const roomy = useRoomyTable();
+    const day = formatDay(row.date, today);
+    return (
+        <View
+            role="group"
+            aria-label={day}
+            style={[styles.row, isLast && styles.lastRow]}
+        >
+            <View style={roomy ? styles.dateAbove : styles.date}>
+                <Text variant="label">{formatDate(row.date, 'numeric')}</Text>
+                <Text variant="caption" color="textSecondary">
+                    {row.date === today
+                        ? t('common.today')
+                        : formatDate(row.date, 'weekday')}
+                </Text>
+            </View>
+            {DAY_PERIODS.map((period) => {
+                const place = joinWords([day, groupName(period)]);
+                return row[period].length > 0 ? (
+                    <FilledCell
+                        key={period}
+                        place={place}
+                        readings={row[period]}
+                        targets={targets}
+                        onPress={() => onOpen(period)}
+                    />
+                ) : (
+                    <EmptyCell
+                        key={period}
+                        place={place}
+                        onPress={adderFor(period)}
+                    />
+                );
+            })}
+        </View>
+    );
+}
+
+interface CellProps {
+    /** The day and period: a screen reader cannot see the column's head. */
+    place: string;
+    onPress: () => void;
+}
+
+function EmptyCell({ place, onPress }: Partial<CellProps>): ReactNode {
+    const { t } = useTranslation();
+    const styles = useTableStyles();
+    const look = [styles.column, styles.cell];
+    if (!onPress) return <View style={look} />;
+    return (
+        <Touchable
+            aria-label={joinWords([place, t('vitals.table.add')])}
+            style={look}
+            onPress={onPress}
+        >
+            <Icon name="add" color="inputBorder" size={size.smallIcon} />
+        </Touchable>
+    );
+}
+
+function FilledCell({
+    place,
+    readings,
+    targets,
+    onPress,
+}: CellProps & { readings: VitalReading[]; targets: VitalTarget[] }): ReactNode {
+    const { t } = useTranslation();
+    const styles = useTableStyles();
+    const roomy = useRoomyTable();
+    const [latest] = readings;
+    if (!latest) return null;
+
+    const mark = markOf(latest, targets);
+    const context = contextOf(latest);
+    const { time } = measuredAt(latest);
+    const details = [
+        context && groupName(context),
+        readings.length > 1 && readingsText(readings.length),
+    ].filter((detail) => typeof detail === 'string');
+    const hidden = hiddenDangers(readings).map(({ side, count }) =>
+        t(`vitals.marks.hidden.${side}`, { count }),
+    );
+    const tint = hidden.length > 0 ? 'danger' : mark?.kind;
+    const value = formatVital(latest.type, latest);
+    return (
+        <Touchable
+            aria-label={joinWords([
+                place,
+                valueText(latest.type, latest),
+                mark && markText(mark),
+                time,
+                ...details,
+                ...hidden,
+            ])}
+            style={[styles.column, styles.cell, tint && styles[tint]]}
+            onPress={onPress}
+        >
+            <Text center variant="rowTitle">
+                {roomy ? value.replace('/', '/\u200B') : value}
+            </Text>
+            <Inline wrap gap="xxs" style={styles.marked}>
+                {mark && <MarkIcon mark={mark} />}
+                <Text variant="detail">{time}</Text>
+            </Inline>
+            {details.map((detail) => (
+                <Text key={detail} center variant="detail">
+                    {detail}
+                </Text>
+            ))}
+            {hidden.map((warning) => (
+                <Text key={warning} center variant="label" color="danger">
+                    {warning}
+                </Text>
+            ))}
+        </Touchable>
+    );
+}

@@ -1,0 +1,61 @@
+import { createStyles, useTextScale } from '@/styles/theme';
+import { LARGE_TEXT_SCALE, radius, size, space } from '@/styles/tokens';
+
+/** With large text the date moves above its cells, to leave them the width. */
+export function useRoomyTable(): boolean {
+    return useTextScale() >= LARGE_TEXT_SCALE;
+}
+
+export const useTableStyles = createStyles((colors) => ({
+    // Page-coloured, so that rows do not show behind the round corners.
+    headBacking: { backgroundColor: colors.page },
+    head: {
+        flexDirection: 'row',
+        paddingVertical: space.md,
+        borderTopLeftRadius: radius.card,
+        borderTopRightRadius: radius.card,
+        borderWidth: size.border,
+        borderColor: colors.border,
+        backgroundColor: colors.divider,
+    },
+    row: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        borderColor: colors.border,
+        borderLeftWidth: size.border,
+        borderRightWidth: size.border,
+        borderBottomWidth: size.hairline,
+        backgroundColor: colors.card,
+    },
+    lastRow: {
+        borderBottomWidth: size.border,
+        borderBottomLeftRadius: radius.card,
+        borderBottomRightRadius: radius.card,
+        overflow: 'hidden',
+    },
+    date: {
+        width: size.control,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+    dateAbove: {
+        width: '100%',
+        flexDirection: 'row',
+        gap: space.sm,
+        paddingHorizontal: space.md,
+        paddingVertical: space.xs,
+        backgroundColor: colors.divider,
+    },
+    column: { flex: 1, minWidth: 0 },
+    cell: {
+        minHeight: size.control + space.xs,
+        alignItems: 'center',
+        justifyContent: 'center',
+        paddingVertical: space.sm,
+        borderLeftWidth: size.hairline,
+        borderColor: colors.divider,
+    },
+    outside: { backgroundColor: colors.warningTint },
+    danger: { backgroundColor: colors.dangerTint },
+    marked: { justifyContent: 'center' },
+}));
