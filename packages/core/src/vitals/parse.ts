@@ -1,3 +1,4 @@
+import { toHalfWidth } from '../common';
 import {
     VITALS,
     type OtherUnit,
@@ -35,21 +36,11 @@ export interface TypedNumber {
     reason?: TypedReason;
 }
 
-// Not NFKC, which would also turn `1²0` into 120.
-function narrow(text: string): string {
-    return text
-        .replace(/[！-～]/g, (wide) =>
-            String.fromCharCode(wide.charCodeAt(0) - 0xfee0),
-        )
-        .replace(/[。｡]/g, '.')
-        .trim();
-}
-
 const NUMBER_AND_UNIT = /^(\d+)(?:([.,])(\d*))?([^\d.,]*)$/;
 
 /** Reads one number as people type it. The range is not checked here. */
 export function readNumber(type: VitalType, typed: string): TypedNumber {
-    const text = narrow(typed);
+    const text = toHalfWidth(typed);
     if (text === '') return { value: null };
     const match = NUMBER_AND_UNIT.exec(text);
     if (!match) return { value: null, reason: 'not_a_number' };
@@ -78,7 +69,7 @@ export function splitPair(
     type: VitalType,
     typed: string,
 ): Required<TypedVital> | null {
-    const [v1 = '', v2, ...more] = narrow(typed).split('/');
+    const [v1 = '', v2, ...more] = toHalfWidth(typed).split('/');
     return VITALS[type].v2 && v2 !== undefined && more.length === 0
         ? { v1: v1.trim(), v2: v2.trim() }
         : null;
@@ -126,7 +117,7 @@ export function isCompleteNumber(
     typed: string,
 ): boolean {
     const { decimals, [field]: measure } = VITALS[type];
-    const text = narrow(typed);
+    const text = toHalfWidth(typed);
     if (!measure || decimals > 0 || !/^\d+$/.test(text)) return false;
     const value = Number(text);
     return !checkNumber(type, field, value) && value * 10 > measure.max;

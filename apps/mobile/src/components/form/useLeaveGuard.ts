@@ -1,28 +1,29 @@
+import { i18n } from '@/i18n';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { confirm } from '../ui';
+
+export function confirmLeaving(): Promise<boolean> {
+    return confirm({
+        title: i18n.t('common.unsaved.title'),
+        message: i18n.t('common.unsaved.message'),
+        confirmLabel: i18n.t('common.unsaved.leave'),
+        cancelLabel: i18n.t('common.unsaved.stay'),
+        destructive: true,
+    });
+}
 
 /**
  * Asks before a form with unsaved text is left. Returns the way to go back
  * without being asked, for after a save.
  */
 export function useLeaveGuard(dirty: boolean): () => void {
-    const { t } = useTranslation();
     const navigation = useNavigation();
     const saved = useRef(false);
 
     usePreventRemove(dirty, async ({ data }) => {
-        const leave =
-            saved.current ||
-            (await confirm({
-                title: t('common.unsaved.title'),
-                message: t('common.unsaved.message'),
-                confirmLabel: t('common.unsaved.leave'),
-                cancelLabel: t('common.unsaved.stay'),
-                destructive: true,
-            }));
-        if (leave) navigation.dispatch(data.action);
+        if (saved.current || (await confirmLeaving()))
+            navigation.dispatch(data.action);
     });
 
     return () => {

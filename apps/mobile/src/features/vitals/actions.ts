@@ -1,32 +1,33 @@
 import { showToast } from '@/components/ui';
 import { i18n } from '@/i18n';
-import { errorText } from '@/i18n/reasons';
 import type { VitalReading } from '@medication-reminder/core';
-import { saveRecords, type RecordEdit } from '../records';
+import type { RecordEdit } from '../records';
+import { saveAndTell } from '../records/saveAndTell';
 import { valueText } from './words';
 
-function showFailure(error: unknown): void {
-    showToast(errorText(error), { failed: true });
-}
-
-export function offerUndo(message: string, undo: RecordEdit[]): void {
-    showToast(message, {
-        onUndo: () => void saveRecords(undo).catch(showFailure),
-    });
-}
-
-export function removalOf({ id }: { id: string }): RecordEdit {
+function removalOf({ id }: { id: string }): RecordEdit {
     return { table: 'vitals', row: { id }, deleted: true };
 }
 
-export async function deleteReading(reading: VitalReading): Promise<void> {
-    try {
-        await saveRecords([removalOf(reading)]);
-    } catch (error) {
-        return showFailure(error);
-    }
+/** Undo brings back the reading as it was, or else removes the new ones. */
+export function offerUndo(
+    message: string,
+    saved: { id: string }[],
+    before: VitalReading | undefined,
+): void {
+    const undo: RecordEdit[] = before
+        ? [{ table: 'vitals', row: before }]
+        : saved.map(removalOf);
+    showToast(message, {
+        onUndo: () => void saveAndTell(undo, i18n.t('vitals.form.undone')),
+    });
+}
+
+export function deleteReading(reading: VitalReading): Promise<boolean> {
     const value = valueText(reading.type, reading);
-    offerUndo(i18n.t('vitals.table.deleted', { value }), [
-        { table: 'vitals', row: reading },
-    ]);
+    return saveAndTell(
+        [removalOf(reading)],
+        i18n.t('vitals.table.deleted', { value }),
+        () => [{ table: 'vitals', row: reading }],
+    );
 }

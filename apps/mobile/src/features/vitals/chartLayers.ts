@@ -59,7 +59,11 @@ export function placeOf(
     };
 }
 
-function pathOf(chart: VitalsChart, box: PlotBox, runs: ChartPoint[][]): string {
+function pathOf(
+    chart: VitalsChart,
+    box: PlotBox,
+    runs: ChartPoint[][],
+): string {
     const pair = (point: ChartPoint): string => {
         const { x, y } = placeOf(chart, box, point);
         return `${x.toFixed(1)} ${y.toFixed(1)}`;
@@ -98,11 +102,18 @@ export function backdropLayers(
         const { band, scatter } = series;
         const ink = colors[lookOfSeries(series).color];
         if (band) {
-            const outline = [...across(band.low), ...across(band.high).reverse()];
+            const outline = [
+                ...across(band.low),
+                ...across(band.high).reverse(),
+            ];
             layers.push(
                 { d: path([outline]), fill: colors.success, opacity: 0.08 },
                 {
-                    ...stroked(path(band.edges.map(across)), ink, size.hairline),
+                    ...stroked(
+                        path(band.edges.map(across)),
+                        ink,
+                        size.hairline,
+                    ),
                     strokeDasharray: [space.xxs, space.xs],
                 },
             );
@@ -132,7 +143,11 @@ export function lineLayers(
                 strokeDasharray: dash,
             },
             {
-                ...stroked(markers, colors[color], 1.5 * markerRadius(series, box)),
+                ...stroked(
+                    markers,
+                    colors[color],
+                    1.5 * markerRadius(series, box),
+                ),
                 strokeLinecap: square ? 'square' : 'round',
             },
         ];
@@ -145,6 +160,9 @@ export function cursorLayer(
     colors: Colors,
     x: number,
 ): Layer {
-    const ends = [chart.axis.min, chart.axis.max].map((value) => ({ x, value }));
+    const ends = [chart.axis.min, chart.axis.max].map((value) => ({
+        x,
+        value,
+    }));
     return stroked(pathOf(chart, box, [ends]), colors.primary, size.border);
 }

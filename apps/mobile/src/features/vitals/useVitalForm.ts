@@ -17,7 +17,7 @@ import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { saveRecords, useRecordOwner } from '../records';
-import { offerUndo, removalOf } from './actions';
+import { offerUndo } from './actions';
 import { answerDanger, questionSlip } from './questions';
 import { showType } from './shownType';
 import { useRecentReadings } from './useReadings';
@@ -54,7 +54,9 @@ export function useVitalForm({
     const timeZone = editing?.timeZone ?? owner.timeZone;
     const { rows } = useRecentReadings(LAST_READING_DAYS);
     const form = useForm({
-        resolver: zodResolver(vitalFormSchema(type, timeZone, () => new Date())),
+        resolver: zodResolver(
+            vitalFormSchema(type, timeZone, () => new Date()),
+        ),
         defaultValues: formFor(editing, when),
     });
     const leave = useLeaveGuard(form.formState.isDirty);
@@ -89,12 +91,7 @@ export function useVitalForm({
         }
         stage.current = 'left';
         leave();
-        offerUndo(
-            i18n.t('vitals.form.saved', { value }),
-            editing
-                ? [{ table: 'vitals', row: editing }]
-                : readings.map(removalOf),
-        );
+        offerUndo(i18n.t('vitals.form.saved', { value }), readings, editing);
     }
 
     async function save(then: 'leave' | 'another'): Promise<void> {
@@ -102,7 +99,9 @@ export function useVitalForm({
         stage.current = 'saving';
         setFailure(undefined);
         try {
-            await form.handleSubmit((entry) => store(entry, then !== 'leave'))();
+            await form.handleSubmit((entry) =>
+                store(entry, then !== 'leave'),
+            )();
         } catch (error) {
             setFailure(errorText(error));
         }

@@ -19,7 +19,9 @@ import {
     type VitalValues,
 } from '@medication-reminder/core';
 
-export function joinWords(words: (string | false | null | undefined)[]): string {
+export function joinWords(
+    words: (string | false | null | undefined)[],
+): string {
     return words.filter(Boolean).join(i18n.t('common.listSeparator'));
 }
 
@@ -113,10 +115,16 @@ function limitsText(type: VitalType, low: string, high: string): string {
 function targetText(type: VitalType, limits: TargetLimits): string {
     const fields = measuresOf(type).map(([field]) => field);
     const [lows = [], highs = []] = (['low', 'high'] as const).map((side) =>
-        fields.map((field) => String(limits[LIMITS_OF_FIELD[field][side]] ?? '')),
+        fields.map((field) =>
+            String(limits[LIMITS_OF_FIELD[field][side]] ?? ''),
+        ),
     );
     // "under 130/80" reads best, but only when both numbers have the limit.
-    if ([lows, highs].every((side) => side.every(Boolean) || !side.some(Boolean)))
+    if (
+        [lows, highs].every(
+            (side) => side.every(Boolean) || !side.some(Boolean),
+        )
+    )
         return limitsText(
             type,
             lows.filter(Boolean).join('/'),
@@ -124,7 +132,11 @@ function targetText(type: VitalType, limits: TargetLimits): string {
         );
     return joinWords(
         fields.map((field, index) => {
-            const text = limitsText(type, lows[index] ?? '', highs[index] ?? '');
+            const text = limitsText(
+                type,
+                lows[index] ?? '',
+                highs[index] ?? '',
+            );
             return text && `${fieldName(type, field)} ${text}`;
         }),
     );

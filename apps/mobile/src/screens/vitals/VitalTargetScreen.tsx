@@ -37,7 +37,8 @@ export function VitalTargetScreen({
 }: StaticScreenProps<{ type: VitalType }>): ReactNode {
     const { t } = useTranslation();
     const { rows, status, retry } = useRecords('vital-targets');
-    const type = VITAL_TYPES.find((known) => known === route.params?.type) ?? 'bp';
+    const type =
+        VITAL_TYPES.find((known) => known === route.params?.type) ?? 'bp';
     const title = t('vitals.target.screenTitle', { name: vitalName(type) });
     // Saving over targets that have not loaded would erase them.
     if (status === 'ready')
@@ -62,7 +63,9 @@ interface FormProps {
 function TargetForm({ title, type, targets }: FormProps): ReactNode {
     const { t } = useTranslation();
     const { form, failure, fillOffered, save } = useTargetForm(type, targets);
-    const offered = targetsText(type, (context) => offeredTarget(type, context));
+    const offered = targetsText(type, (context) =>
+        offeredTarget(type, context),
+    );
     return (
         <Screen
             title={title}

@@ -34,7 +34,8 @@ export function VitalTiles(): ReactNode {
             title={t('vitals.title')}
             action={{
                 label: t('common.seeAll'),
-                onPress: () => navigation.navigate('Tabs', { screen: 'Health' }),
+                onPress: () =>
+                    navigation.navigate('Tabs', { screen: 'Health' }),
             }}
         >
             <Inline wrap style={styles.grid}>
@@ -65,7 +66,9 @@ function Tile({ type, wide, reading, loaded }: TileProps): ReactNode {
     const minWidth = size.control * 2.5 * useTextScale();
     const record = t(`vitals.record.${type}`);
     const tile = <IconTile {...VITAL_LOOKS[type]} />;
-    const plus = <Icon name="add-circle" color="primary" size={size.largeIcon} />;
+    const plus = (
+        <Icon name="add-circle" color="primary" size={size.largeIcon} />
+    );
     const latest = (
         <Stack gap="xxs" fill={wide}>
             <Text variant={wide ? 'rowTitle' : 'label'}>
@@ -78,7 +81,9 @@ function Tile({ type, wide, reading, loaded }: TileProps): ReactNode {
                     <MarkPill reading={reading} />
                 </>
             ) : (
-                loaded && <Text variant="detail">{t('vitals.latest.none')}</Text>
+                loaded && (
+                    <Text variant="detail">{t('vitals.latest.none')}</Text>
+                )
             )}
         </Stack>
     );

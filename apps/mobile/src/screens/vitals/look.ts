@@ -17,5 +17,8 @@ export const VITAL_LOOKS: Record<VitalType, Look> = {
 
 export function lookOfMark({ kind, side }: ReadingMark): Look {
     if (kind === 'danger') return { icon: 'warning', tone: 'danger' };
-    return { icon: side === 'high' ? 'caret-up' : 'caret-down', tone: 'warning' };
+    return {
+        icon: side === 'high' ? 'caret-up' : 'caret-down',
+        tone: 'warning',
+    };
 }

@@ -2,8 +2,8 @@ import { Inline, Text } from '@/components/ui';
 import {
     backdropLayers,
     cursorLayer,
-    PLOT_INSET,
     placeOf,
+    PLOT_INSET,
 } from '@/features/vitals/chartLayers';
 import { formatDate } from '@/i18n/dates';
 import { useColors, useTextScale } from '@/styles/theme';
@@ -56,7 +56,8 @@ export function Plot({ chart, label, touched, onTouch }: Props): ReactNode {
     const everyOther = chart.dateTicks.length * dateWidth > width;
 
     function touch({ nativeEvent }: GestureResponderEvent): void {
-        const x = (nativeEvent.locationX - PLOT_INSET) / (width - 2 * PLOT_INSET);
+        const x =
+            (nativeEvent.locationX - PLOT_INSET) / (width - 2 * PLOT_INSET);
         onTouch(nearestStop(chart.stops, x));
     }
 
@@ -89,7 +90,9 @@ export function Plot({ chart, label, touched, onTouch }: Props): ReactNode {
             </View>
             <View
                 style={styles.plot}
-                onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+                onLayout={({ nativeEvent }) =>
+                    setWidth(nativeEvent.layout.width)
+                }
             >
                 {width > 0 && (
                     <>

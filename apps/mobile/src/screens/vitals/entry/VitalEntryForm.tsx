@@ -16,7 +16,8 @@ interface Props extends EntryStart {
 export function VitalEntryForm({ onChangeType, ...start }: Props): ReactNode {
     const { t } = useTranslation();
     const { type, editing } = start;
-    const { form, timeZone, lastOf, saved, failure, save } = useVitalForm(start);
+    const { form, timeZone, lastOf, saved, failure, save } =
+        useVitalForm(start);
     const { isDirty, isSubmitting } = form.formState;
 
     async function changeType(next: VitalType): Promise<void> {
@@ -26,7 +27,9 @@ export function VitalEntryForm({ onChangeType, ...start }: Props): ReactNode {
 
     return (
         <Screen
-            title={t(editing ? 'vitals.form.editTitle' : `vitals.record.${type}`)}
+            title={t(
+                editing ? 'vitals.form.editTitle' : `vitals.record.${type}`,
+            )}
             footer={
                 <>
                     {failure && <Notice tone="danger" message={failure} />}

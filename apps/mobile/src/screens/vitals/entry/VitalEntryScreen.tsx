@@ -54,7 +54,8 @@ function EditReading({ id, date }: { id: string; date: string }): ReactNode {
     const found = rows.find((row) => row.id === id);
     if (found && !reading) setReading(found);
 
-    if (reading) return <VitalEntryForm type={reading.type} editing={reading} />;
+    if (reading)
+        return <VitalEntryForm type={reading.type} editing={reading} />;
     return (
         <Screen title={t('vitals.form.editTitle')}>
             {status === 'loading' && <LoadingPanel />}

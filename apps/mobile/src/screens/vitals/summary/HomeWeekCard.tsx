@@ -14,8 +14,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 /** For no reading in a sitting, one, and both. */
-const SITTING_ICONS = ['ellipse-outline', 'contrast', 'checkmark-circle'] as const;
-const PERIOD_ICONS = { morning: 'sunny-outline', evening: 'moon-outline' } as const;
+const SITTING_ICONS = [
+    'ellipse-outline',
+    'contrast',
+    'checkmark-circle',
+] as const;
+const PERIOD_ICONS = {
+    morning: 'sunny-outline',
+    evening: 'moon-outline',
+} as const;
 
 interface Props {
     type: VitalType;
@@ -37,7 +44,9 @@ export function HomeWeekCard({ type, rows }: Props): ReactNode {
                         <Inline key={part} wrap style={styles.mean}>
                             <Text>{t(`vitals.homeWeek.means.${part}`)}</Text>
                             <Text variant="panelTitle">
-                                {means[part] ? formatVital(type, means[part]) : '–'}
+                                {means[part]
+                                    ? formatVital(type, means[part])
+                                    : '–'}
                             </Text>
                         </Inline>
                     ))}
@@ -76,7 +85,9 @@ function Sittings({ days }: Pick<HomeWeek, 'days'>): ReactNode {
                     {HOME_WEEK.sittings.map((sitting) => (
                         <Icon
                             key={sitting}
-                            name={SITTING_ICONS[day[sitting]] ?? SITTING_ICONS[0]}
+                            name={
+                                SITTING_ICONS[day[sitting]] ?? SITTING_ICONS[0]
+                            }
                             color={day[sitting] > 0 ? 'success' : 'inputBorder'}
                         />
                     ))}

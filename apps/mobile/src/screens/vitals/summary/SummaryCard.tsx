@@ -83,7 +83,9 @@ function GroupLine({
         >
             <Inline wrap style={styles.line}>
                 <Text variant="rowTitle">{groupName(group.name)}</Text>
-                <Text variant="panelTitle">{formatVital(type, group.mean)}</Text>
+                <Text variant="panelTitle">
+                    {formatVital(type, group.mean)}
+                </Text>
             </Inline>
             <Inline wrap style={styles.line}>
                 <Text variant="detail">{readingsText(group.count)}</Text>

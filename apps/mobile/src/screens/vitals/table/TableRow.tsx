@@ -111,7 +111,10 @@ function FilledCell({
     readings,
     targets,
     onPress,
-}: CellProps & { readings: VitalReading[]; targets: VitalTarget[] }): ReactNode {
+}: CellProps & {
+    readings: VitalReading[];
+    targets: VitalTarget[];
+}): ReactNode {
     const { t } = useTranslation();
     const styles = useTableStyles();
     const roomy = useRoomyTable();

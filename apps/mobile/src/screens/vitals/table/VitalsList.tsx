@@ -84,5 +84,5 @@ export function VitalsList({ type, rows, above, below }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    content: { paddingHorizontal: space.lg, paddingBottom: space.xxl },
+    content: { paddingHorizontal: space.xl, paddingBottom: space.xxl },
 });

@@ -1,0 +1,105 @@
+import { currentLanguage } from '@/i18n';
+import {
+    adherenceOf,
+    assemblePlans,
+    instantsAround,
+    LIMITS,
+    listDoses,
+    planState,
+    rangeOfDates,
+    recentSpan,
+    spanEnding,
+    tabulateVitals,
+    toWallClock,
+    VITAL_TYPES,
+    type Adherence,
+    type DateSpan,
+    type InstantRange,
+    type MedPlan,
+    type RecentDays,
+    type Row,
+    type TableName,
+    type VitalReading,
+    type VitalsRow,
+    type VitalTarget,
+    type VitalType,
+} from '@medication-reminder/core';
+import { medicineNameOf } from '../../medications';
+import { readRecords } from '../../records';
+
+export interface ReportVital {
+    type: VitalType;
+    rows: VitalsRow[];
+}
+
+export interface ReportMedicine {
+    name: string;
+    plan: MedPlan;
+    adherence: Adherence;
+}
+
+export interface RecentVitals {
+    span: DateSpan;
+    /** Every type has the same dates. */
+    vitals: ReportVital[];
+}
+
+export interface ReportRecords extends RecentVitals {
+    targets: VitalTarget[];
+    medicines: ReportMedicine[];
+    adherence: Adherence;
+}
+
+/** An export with holes in it would mislead a doctor, so none is made. */
+async function readWhole<Table extends TableName>(
+    table: Table,
+    range?: InstantRange,
+): Promise<Row<Table>[]> {
+    const { rows, status } = await readRecords(table, range);
+    if (status === 'ready') return rows;
+    throw Object.assign(new Error(`${table} did not load`), {
+        reason: 'not_loaded',
+    });
+}
+
+export function readEveryReading(today: string): Promise<VitalReading[]> {
+    const first = `${LIMITS.earliestYear}-01-02`;
+    return readWhole('vitals', instantsAround({ first, last: today }));
+}
+
+export async function readRecentVitals(
+    recent: RecentDays,
+): Promise<RecentVitals> {
+    const today = toWallClock(recent.now, recent.timeZone).date;
+    const range = instantsAround(spanEnding(today, recent.days));
+    const readings = await readWhole('vitals', range);
+    const span = recentSpan(readings, recent);
+    const vitals = VITAL_TYPES.map((type) => ({
+        type,
+        rows: tabulateVitals(readings, type, span),
+    }));
+    return { span, vitals };
+}
+
+export async function gatherReport(recent: RecentDays): Promise<ReportRecords> {
+    const { now, timeZone } = recent;
+    const { span, vitals } = await readRecentVitals(recent);
+    const range = rangeOfDates(span.first, span.last, timeZone);
+    const [targets, revisions, recorded] = await Promise.all([
+        readWhole('vital-targets'),
+        readWhole('plan-revisions'),
+        readWhole('dose-events', range),
+    ]);
+    const plans = assemblePlans(revisions);
+    const doses = listDoses(plans, recorded, { ...range, now });
+    const medicines = plans
+        .filter((plan) => planState(plan, now) === 'active')
+        .map((plan) => ({
+            name: medicineNameOf(plan, currentLanguage()),
+            plan,
+            adherence: adherenceOf(
+                doses.filter((dose) => dose.planId === plan.id),
+            ),
+        }));
+    return { span, vitals, targets, medicines, adherence: adherenceOf(doses) };
+}

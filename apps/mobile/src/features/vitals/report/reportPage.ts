@@ -1,0 +1,134 @@
+import { i18n } from '@/i18n';
+import { formatDate } from '@/i18n/dates';
+import {
+    latestFirst,
+    readingsIn,
+    type Adherence,
+    type Profile,
+    type WallClock,
+} from '@medication-reminder/core';
+import { repeatText } from '../../medications';
+import { joinWords, spanText, valueText } from '../words';
+import { dailyTable } from './dailyTable';
+import type { ReportMedicine, ReportRecords, ReportVital } from './gather';
+import { html, type Html } from './html';
+import { REPORT_STYLES } from './styles';
+import { cutNote, shortMoment, vitalSection } from './vitalSection';
+
+const MOST_NOTES = 5;
+const NOTE_LENGTH = 50;
+
+/** The page loads nothing and runs nothing, whatever a note may hold. */
+const POLICY = "default-src 'none'; style-src 'unsafe-inline'";
+
+function heading(
+    { displayName, sex, birthYear }: Profile,
+    { span }: ReportRecords,
+    made: WallClock,
+): Html {
+    const about = joinWords([
+        sex && i18n.t(`account.profile.sexes.${sex}`),
+        !!birthYear && i18n.t('vitals.report.born', { year: birthYear }),
+    ]);
+    const moment = `${formatDate(made.date, 'full')} ${made.time}`;
+    return html`<header>
+        <div>
+            <h1>${displayName}</h1>
+            <p>${about}</p>
+        </div>
+        <div>
+            <h2>${i18n.t('vitals.report.title')} · ${spanText(span)}</h2>
+            <p class="small quiet">
+                ${i18n.t('vitals.report.made', { moment })}
+            </p>
+        </div>
+    </header>`;
+}
+
+function medicineLine({ name, plan, adherence }: ReportMedicine): Html {
+    const times = plan.asNeeded ? '' : plan.times.join(' ');
+    const dosing = joinWords([plan.doseText, `${repeatText(plan)} ${times}`]);
+    const taken = adherence.percent === null ? '–' : `${adherence.percent}%`;
+    return html`<li>
+        <span><b>${name}</b> ${dosing}</span><span>${taken}</span>
+    </li>`;
+}
+
+function medicinesSection(
+    medicines: ReportMedicine[],
+    adherence: Adherence,
+): Html {
+    const taken =
+        adherence.percent === null
+            ? i18n.t('vitals.report.noDoses')
+            : i18n.t('vitals.report.adherence', { ...adherence });
+    const list =
+        medicines.length > 0
+            ? html`<ul class="columns">
+                  ${medicines.map(medicineLine)}
+              </ul>`
+            : html`<p>${i18n.t('vitals.report.noMedicines')}</p>`;
+    return html`<section>
+        <h2>${i18n.t('vitals.report.medicines')} <small>${taken}</small></h2>
+        ${list}
+    </section>`;
+}
+
+function notesSection(vitals: ReportVital[]): Html | null {
+    const noted = vitals
+        .flatMap(({ rows }) => readingsIn(rows))
+        .filter((reading) => reading.note)
+        .sort(latestFirst);
+    if (noted.length === 0) return null;
+    const lines = noted.slice(0, MOST_NOTES).map((reading) => {
+        const letters = [...reading.note];
+        const note = letters.slice(0, NOTE_LENGTH).join('');
+        return html`<li>
+            <span class="quiet"
+                >${shortMoment(reading)} ·
+                ${valueText(reading.type, reading)}</span
+            >
+            ${note}${letters.length > NOTE_LENGTH && '…'}
+        </li>`;
+    });
+    return html`<section>
+        <h2>
+            ${i18n.t('vitals.csv.note')}
+            <small class="quiet">${cutNote(noted.length, MOST_NOTES)}</small>
+        </h2>
+        <ul class="small">
+            ${lines}
+        </ul>
+    </section>`;
+}
+
+/** What a doctor needs first comes first; the day-by-day table backs it up. */
+export function reportPage(
+    patient: Profile,
+    records: ReportRecords,
+    made: WallClock,
+): string {
+    const { vitals, targets, medicines, adherence } = records;
+    const table = dailyTable(vitals, targets);
+    return html`<!doctype html>
+        <html lang="${i18n.language}">
+            <head>
+                <meta charset="utf-8" />
+                <meta
+                    http-equiv="Content-Security-Policy"
+                    content="${POLICY}"
+                />
+                <title>${i18n.t('vitals.report.title')}</title>
+                <style>
+                    ${REPORT_STYLES}
+                </style>
+            </head>
+            <body>
+                ${heading(patient, records, made)}
+                ${medicinesSection(medicines, adherence)}
+                ${vitals.map((vital) => vitalSection(vital, targets))}
+                ${table ?? html`<section>${i18n.t('vitals.range.empty')}</section>`}
+                ${notesSection(vitals)}
+            </body>
+        </html>`.source;
+}

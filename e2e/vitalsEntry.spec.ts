@@ -1,0 +1,209 @@
+import type { Page } from '@playwright/test';
+import {
+    button,
+    expect,
+    field,
+    tab,
+    taipei,
+    test,
+    text,
+} from './support/fixtures';
+import { reading, store, storedReadings } from './support/vitals';
+
+test.use({ now: taipei('2027-03-10 20:00') });
+
+const save = (page: Page) => button(page, 'Save').click();
+const alert = (page: Page, words: string) =>
+    page.getByRole('alert').filter({ hasText: words, visible: true });
+
+test('120/80 takes seven presses from Home', async ({ openApp, patient }) => {
+    const page = await openApp(patient, 'home');
+    await button(page, 'Record blood pressure').click();
+    await expect(field(page, 'Systolic')).toBeFocused();
+    await expect(field(page, 'Systolic')).toHaveAttribute(
+        'inputmode',
+        'numeric',
+    );
+    for (const digit of '12080') await page.keyboard.press(digit);
+    await save(page);
+
+    await expect(button(page, /^Record blood pressure/)).toContainText(
+        '120/80',
+    );
+    await expect.poll(() => storedReadings(patient)).toEqual(['bp 120/80']);
+});
+
+test('acceptance check 4: 120/130 is rejected, because diastolic must be below systolic', async ({
+    openApp,
+    patient,
+}) => {
+    const page = await openApp(patient, 'health');
+    await button(page, 'Record blood pressure').click();
+    await field(page, 'Systolic').fill('120');
+    await field(page, 'Diastolic').fill('130');
+    await save(page);
+
+    await expect(alert(page, 'Diastolic must be below systolic')).toBeVisible();
+    await expect(field(page, 'Systolic')).toHaveValue('120');
+    await expect(field(page, 'Diastolic')).toHaveValue('130');
+    await expect(field(page, 'Diastolic')).toBeFocused();
+
+    await field(page, 'Systolic').fill('150');
+    await expect(alert(page, 'Diastolic must be below')).toBeHidden();
+    await field(page, 'Diastolic').fill('90');
+    await save(page);
+    await expect.poll(() => storedReadings(patient)).toEqual(['bp 150/90']);
+});
+
+test('pressures are taken as typed or pasted, with a pulse and a second reading', async ({
+    openApp,
+    patient,
+}) => {
+    await store(patient, 'vitals', [
+        reading('bp', '141/91', '2027-03-09 07:00'),
+    ]);
+    const page = await openApp(patient, 'vitals/reading?type=bp');
+    await expect(text(page, 'Last time: 141')).toBeVisible();
+    await expect(field(page, 'Systolic')).toHaveValue('');
+
+    await page.keyboard.type('138');
+    await page.keyboard.press('Backspace');
+    await expect(field(page, 'Systolic')).toBeFocused();
+    await field(page, 'Systolic').clear();
+    await page.keyboard.type('132/84 72');
+    await expect(field(page, 'Pulse (optional)')).toHaveValue('72');
+    await button(page, 'Add a second reading').click();
+
+    await expect(text(page, 'Saved 132/84 mmHg')).toBeVisible();
+    await expect(field(page, 'Systolic')).toBeFocused();
+    await page.keyboard.insertText('１２８／８２');
+    await expect(field(page, 'Diastolic')).toHaveValue('82');
+    await page.keyboard.press('Enter');
+    await expect
+        .poll(() => storedReadings(patient))
+        .toEqual(['bp 128/82', 'bp 132/84', 'bp 141/91', 'hr 72']);
+});
+
+test('a refusal names its cause and range, and keeps the text', async ({
+    openApp,
+    patient,
+}) => {
+    const page = await openApp(patient, 'vitals/reading?type=weight');
+    for (const [typed, cause] of [
+        ['', 'Enter a number (20–300 kg)'],
+        ['1,200', 'Write it without the comma (20–300 kg)'],
+        ['12O', 'Use digits only (20–300 kg)'],
+        ['150 lb', 'That is another unit. Enter 20–300 kg'],
+        ['301', 'The allowed range is 20–300 kg'],
+    ] as const) {
+        await field(page, 'Weight').fill(typed);
+        await save(page);
+        await expect(alert(page, cause)).toBeVisible();
+        await expect(field(page, 'Weight')).toHaveValue(typed);
+    }
+
+    await field(page, 'Weight').fill('93,5');
+    await field(page, 'Time').fill('20:30');
+    await save(page);
+    await expect(alert(page, 'This time is in the future')).toBeVisible();
+
+    await tab(page, 'SpO₂').click();
+    await button(page, 'Keep editing').click();
+    await expect(field(page, 'Weight')).toHaveValue('93,5');
+    await field(page, 'Time').fill('19:30');
+    await save(page);
+    await expect.poll(() => storedReadings(patient)).toEqual(['weight 93.5']);
+});
+
+test('likely slips are questioned', async ({ openApp, patient }) => {
+    await store(patient, 'vitals', [
+        reading('weight', '65', '2027-03-01 07:00'),
+    ]);
+    const page = await openApp(patient, 'home');
+    await button(page, /^Record weight, Last time: 65 kg/).click();
+    await field(page, 'Weight').fill('56');
+    await save(page);
+    await expect(text(page, 'far from the last reading, 65 kg')).toBeVisible();
+    await button(page, 'Correct it').click();
+    await expect(field(page, 'Weight')).toHaveValue('56');
+    await field(page, 'Weight').fill('58');
+    await save(page);
+    await button(page, 'Yes, save it').click();
+
+    await button(page, /^Record blood glucose/).click();
+    await field(page, 'Blood glucose').fill('5.5');
+    await save(page);
+    await expect(alert(page, 'Choose when it was measured')).toBeVisible();
+    await button(page, 'My meter shows mmol/L: use 99 mg/dL').click();
+    await expect(field(page, 'Blood glucose')).toHaveValue('99');
+
+    await page.getByRole('radio', { name: 'Fasting' }).click();
+    await field(page, 'Blood glucose').fill('22');
+    await save(page);
+    await expect(button(page, 'mg/dL: save as 22 mg/dL')).toBeVisible();
+    await button(page, 'mmol/L: save as 396 mg/dL').click();
+    await expect(
+        text(page, 'Blood glucose 396 mg/dL: Very high'),
+    ).toBeVisible();
+    await expect
+        .poll(() => storedReadings(patient))
+        .toEqual(['glucose 396', 'weight 58', 'weight 65']);
+});
+
+test('a dangerous reading is saved, then answered', async ({
+    openApp,
+    patient,
+}) => {
+    const page = await openApp(patient, 'vitals/reading?type=spo2');
+    await field(page, 'Blood oxygen').fill('68');
+    await save(page);
+    await expect(alert(page, 'really shows this, seek care now')).toBeVisible();
+
+    await field(page, 'Blood oxygen').fill('88');
+    await save(page);
+    const advice = page.getByRole('dialog');
+    await expect(advice).toContainText(
+        /Measure again.*contact a doctor.*call 119.*does not alert anyone/s,
+    );
+    await expect(button(advice, 'Call 119')).toBeVisible();
+    await expect.poll(() => storedReadings(patient)).toEqual(['spo2 88']);
+
+    await button(advice, 'Measure again').click();
+    await expect(field(page, 'Blood oxygen')).toHaveValue('');
+    await field(page, 'Blood oxygen').fill('95');
+    await save(page);
+    await expect
+        .poll(() => storedReadings(patient))
+        .toEqual(['spo2 88', 'spo2 95']);
+});
+
+test('a failed save keeps the values, and two presses store one reading, stamped at saving', async ({
+    openApp,
+    patient,
+    travelTo,
+}) => {
+    const page = await openApp(patient, 'home');
+    await button(page, 'Record heart rate').click();
+    await field(page, 'Heart rate').fill('72');
+    const mendStorage = await page.evaluateHandle(() => {
+        const { setItem } = Storage.prototype;
+        Storage.prototype.setItem = () => {
+            throw new DOMException('Full', 'QuotaExceededError');
+        };
+        return () => void (Storage.prototype.setItem = setItem);
+    });
+    await save(page);
+    await expect(alert(page, 'Not saved')).toBeVisible();
+    await expect(field(page, 'Heart rate')).toHaveValue('72');
+
+    await mendStorage.evaluate((mend) => mend());
+    await travelTo(taipei('2027-03-10 20:30'));
+    await button(page, 'Save').evaluate((element: HTMLElement) => {
+        element.click();
+        element.click();
+    });
+    await expect(button(page, /^Record heart rate/)).toContainText(
+        'Today 20:30',
+    );
+    await expect.poll(() => storedReadings(patient)).toEqual(['hr 72']);
+});
