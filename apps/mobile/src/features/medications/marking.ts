@@ -20,7 +20,10 @@ import { durationText, listText } from './wording';
 const MOST_NAMED = 3;
 
 function marked(dose: Dose, status: DoseMark, at: Date): RecordEdit {
-    return { table: 'dose-events', row: recordDose(dose, status, at) };
+    // An as-needed dose has no time but the one at which it was taken.
+    const scheduledAt = dose.asNeeded ? at.toISOString() : dose.scheduledAt;
+    const row = recordDose({ ...dose, scheduledAt }, status, at);
+    return { table: 'dose-events', row };
 }
 
 function unmarked({ id }: Pick<Dose, 'id'>): RecordEdit {

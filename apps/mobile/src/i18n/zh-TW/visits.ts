@@ -1,4 +1,46 @@
 import type { visits as english } from '../en/visits';
 import type { Translation } from '../translation';
 
-export const visits: Translation<typeof english> = {};
+export const visits: Translation<typeof english> = {
+    title: '回診',
+    next: '下次回診',
+    all: '所有回診',
+    add: '新增回診',
+    edit: '編輯回診',
+    gone: '這筆回診已經刪除',
+    upcoming: '即將回診',
+    past: '過去的回診',
+    showMore: '顯示更早的回診',
+    noneAhead: '目前沒有預定的回診。',
+    empty: {
+        title: '還沒有回診紀錄',
+        message: '新增下次的門診預約，快到時就會提醒您。',
+    },
+    inDays: '還有 {{days}} 天',
+    state: {
+        attended: '已就診',
+        missed: '未就診',
+        unconfirmed: '還沒記錄',
+        noWord: '尚未回報',
+    },
+    attend: '我有去看診',
+    unattend: '我沒有去看診',
+    marked: { attended: '已記錄就診', cleared: '已清除就診紀錄' },
+    hospital: '醫院或診所',
+    department: '科別（選填）',
+    notes: '備註（選填）',
+    notesHint: '例如看診號碼，或想問醫師的問題。',
+    remind: '提醒時間',
+    leads: { '1440': '1 天前', '180': '3 小時前', '60': '1 小時前' },
+    reminder: '提醒：{{when}}',
+    late: {
+        title: '提醒時間已經過了',
+        message: '提醒時間是{{when}}，已經過了，所以不會響。',
+        shorter: '改在 {{lead}}提醒',
+        without: '不提醒，直接儲存',
+        past: '已儲存。回診時間已經過了，所以不會提醒。',
+    },
+    delete: '刪除這筆回診',
+    deleteTitle: '要刪除這筆回診嗎？',
+    deleteMessage: '這次回診的提醒也會取消。',
+};

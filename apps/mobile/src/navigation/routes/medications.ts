@@ -1,1 +1,5 @@
-export const medicationRoutes = {};
+import { PlanEditorScreen } from '@/screens/medications/PlanEditorScreen';
+
+export const medicationRoutes = {
+    PlanEditor: { screen: PlanEditorScreen, linking: 'medications/plan' },
+};

@@ -1,11 +1,36 @@
 import { Notice, Text } from '@/components/ui';
-import { durationText } from '@/features/medications';
-import { useRecordOwner } from '@/features/records';
-import { formatMoment } from '@/i18n/dates';
-import { useNow } from '@/lib/useNow';
-import type { EditOutcome } from '@medication-reminder/core';
+import { durationText, useMomentText } from '@/features/medications';
+import type { Dose, EditOutcome, UnusualGap } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
+export function NextDose({ dose }: { dose?: Dose | null }): ReactNode {
+    const { t } = useTranslation();
+    const momentText = useMomentText();
+    return (
+        <Text variant="rowTitle">
+            {dose
+                ? t('medications.nextDose', {
+                      when: momentText(dose.scheduledAt),
+                  })
+                : t('medications.noNextDose')}
+        </Text>
+    );
+}
+
+export function GapWarning({ gap }: { gap: UnusualGap }): ReactNode {
+    const { t } = useTranslation();
+    const momentText = useMomentText();
+    return (
+        <Notice
+            tone="warning"
+            message={t(`medications.gap.${gap.kind}`, {
+                when: momentText(gap.doseAt),
+                gap: durationText(gap.milliseconds),
+            })}
+        />
+    );
+}
 
 interface Props {
     outcome: Pick<EditOutcome, 'nextDose' | 'gap'>;
@@ -15,31 +40,10 @@ interface Props {
 export function EditOutcomeNote({
     outcome: { nextDose, gap },
 }: Props): ReactNode {
-    const { t } = useTranslation();
-    const now = useNow();
-    const { timeZone } = useRecordOwner();
     return (
         <>
-            <Text variant="rowTitle">
-                {nextDose
-                    ? t('medications.nextDose', {
-                          when: formatMoment(
-                              nextDose.scheduledAt,
-                              now,
-                              timeZone,
-                          ),
-                      })
-                    : t('medications.noNextDose')}
-            </Text>
-            {gap && (
-                <Notice
-                    tone="warning"
-                    message={t(`medications.gap.${gap.kind}`, {
-                        when: formatMoment(gap.doseAt, now, timeZone),
-                        gap: durationText(gap.milliseconds),
-                    })}
-                />
-            )}
+            <NextDose dose={nextDose} />
+            {gap && <GapWarning gap={gap} />}
         </>
     );
 }

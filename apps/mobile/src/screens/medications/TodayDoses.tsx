@@ -1,5 +1,49 @@
+import { Card, Section, Text } from '@/components/ui';
+import { useToday, useTodaysDoses } from '@/features/medications';
+import { useNow } from '@/lib/useNow';
+import { planState } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AsNeededDoses } from './doses/AsNeededDoses';
+import { DoseGroups } from './doses/DoseGroups';
+import { LowSupplies } from './LowSupplies';
+import { NoPlans } from './NoPlans';
+import { WhenLoaded } from './WhenLoaded';
 
+/** Home's checklist. */
 export function TodayDoses(): ReactNode {
-    return null;
+    const { t } = useTranslation();
+    const now = useNow();
+    const today = useToday();
+    const { doses, carriedOver, plans, ...load } = useTodaysDoses();
+    const planned = [...carriedOver, ...doses].filter(
+        ({ asNeeded }) => !asNeeded,
+    );
+    const onDemand = plans.filter(
+        (plan) => plan.asNeeded && planState(plan, now) === 'active',
+    );
+    return (
+        <Section title={t('medications.today.title')}>
+            <WhenLoaded {...load}>
+                {planned.length > 0 ? (
+                    <DoseGroups doses={planned} date={today} unfold="toDo" />
+                ) : plans.every(({ removed }) => removed) ? (
+                    <NoPlans />
+                ) : (
+                    <Card>
+                        <Text color="textSecondary">
+                            {t('medications.today.nothing')}
+                        </Text>
+                    </Card>
+                )}
+                {planned.some(({ state }) => state === 'missed') && (
+                    <Text variant="detail">
+                        {t('medications.today.noCatchingUp')}
+                    </Text>
+                )}
+                {onDemand.length > 0 && <AsNeededDoses plans={onDemand} />}
+                <LowSupplies plans={plans} />
+            </WhenLoaded>
+        </Section>
+    );
 }

@@ -1,0 +1,83 @@
+import { formatDay } from '@/i18n/dates';
+import { useNow } from '@/lib/useNow';
+import {
+    CORRECTABLE_DAYS,
+    DAY,
+    supplyStatus,
+    toWallClock,
+    type MedPlan,
+    type Supply,
+    type SupplyStatus,
+} from '@medication-reminder/core';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRecordOwner, useRecords, type RecordEdit } from '../records';
+import { useDaysAround, useToday } from './useToday';
+
+/** An older count says little, and would have years of doses loaded. */
+const COUNT_LASTS = 366 * DAY;
+
+export type SupplyLevel = Supply & SupplyStatus;
+export type SupplyCount = Pick<Supply, 'count' | 'unitsPerDose'>;
+
+/** What is left, by plan id. Empty until the doses since the counts are loaded. */
+export function useSupplies(
+    plans: readonly MedPlan[],
+): Map<string, SupplyLevel> {
+    const now = useNow();
+    const { rows } = useRecords('supplies');
+    const counts = useMemo(
+        () =>
+            rows.flatMap((supply) => {
+                const plan = plans.find(({ id }) => id === supply.id);
+                const age = now.getTime() - Date.parse(supply.countedAt);
+                return plan && !plan.removed && age < COUNT_LASTS
+                    ? { plan, supply }
+                    : [];
+            }),
+        [rows, plans, now],
+    );
+    const near = useDaysAround(0, 1);
+    const earliest = Math.min(
+        near.from.getTime(),
+        ...counts.map(({ supply }) => Date.parse(supply.countedAt)),
+    );
+    const { rows: recorded, status } = useRecords('dose-events', {
+        from: new Date(earliest - CORRECTABLE_DAYS * DAY),
+        to: near.to,
+    });
+    return useMemo(
+        () =>
+            new Map(
+                (status === 'ready' ? counts : []).map(({ plan, supply }) => [
+                    plan.id,
+                    { ...supply, ...supplyStatus(plan, supply, recorded, now) },
+                ]),
+            ),
+        [counts, recorded, status, now],
+    );
+}
+
+/** Counts the supply as of now. Null stops counting it. */
+export function supplyEdit(
+    id: string,
+    counted: SupplyCount | null,
+): RecordEdit {
+    const countedAt = new Date().toISOString();
+    return counted
+        ? { table: 'supplies', row: { id, countedAt, ...counted } }
+        : { table: 'supplies', row: { id }, deleted: true };
+}
+
+/** Gives a function that words a level as "6 left · runs out Sat, Mar 13". */
+export function useSupplyText(): (level: SupplyLevel) => string {
+    const { t } = useTranslation();
+    const today = useToday();
+    const { timeZone } = useRecordOwner();
+    return ({ left, runsOutAt }) => {
+        if (left === 0) return t('medications.supply.none');
+        if (!runsOutAt) return t('medications.supply.left', { left });
+        const day = formatDay(toWallClock(runsOutAt, timeZone).date, today);
+        return t('medications.supply.runsOut', { left, day });
+    };
+}

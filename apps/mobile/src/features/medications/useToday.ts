@@ -1,0 +1,74 @@
+import { formatDay, formatMoment } from '@/i18n/dates';
+import { useNow } from '@/lib/useNow';
+import {
+    groupByInstant,
+    MISSED_AFTER,
+    rangeOfDates,
+    shiftDate,
+    toWallClock,
+    type InstantRange,
+} from '@medication-reminder/core';
+import { useRecordOwner } from '../records';
+import { useDoses, type Doses, type ShownDose } from './useDoses';
+
+/** The record owner's date. */
+export function useToday(): string {
+    return toWallClock(useNow(), useRecordOwner().timeZone).date;
+}
+
+/** The record owner's dates from `back` days ago to `ahead` days on. */
+export function useDaysAround(back: number, ahead = 0): InstantRange {
+    const today = useToday();
+    const { timeZone } = useRecordOwner();
+    return rangeOfDates(
+        shiftDate(today, -back),
+        shiftDate(today, ahead),
+        timeZone,
+    );
+}
+
+export interface TodaysDoses extends Doses {
+    /** Last night's doses, for as long as they can be pending. */
+    carriedOver: ShownDose[];
+}
+
+export function useTodaysDoses(): TodaysDoses {
+    const now = useNow();
+    const midnight = useDaysAround(0).from.getTime();
+    const { doses, ...rest } = useDoses(useDaysAround(1));
+    const dueAt = (dose: ShownDose): number => Date.parse(dose.scheduledAt);
+    return {
+        ...rest,
+        doses: doses.filter((dose) => dueAt(dose) >= midnight),
+        carriedOver: doses.filter(
+            (dose) =>
+                dueAt(dose) < midnight &&
+                dueAt(dose) > now.getTime() - MISSED_AFTER,
+        ),
+    };
+}
+
+/** Gives a function that words an instant as "Today 08:00", on the record owner's clock. */
+export function useMomentText(): (at: Date | string) => string {
+    const now = useNow();
+    const { timeZone } = useRecordOwner();
+    return (at) => formatMoment(at, now, timeZone);
+}
+
+export interface ShownGroup {
+    at: string;
+    time: string;
+    doses: ShownDose[];
+}
+
+/** Doses by their time. A time that is not on `date` says its day too. */
+export function useDoseGroups(doses: ShownDose[], date: string): ShownGroup[] {
+    const today = useToday();
+    const { timeZone } = useRecordOwner();
+    return groupByInstant(doses).map(({ at, doses }) => {
+        const clock = toWallClock(at, timeZone);
+        const day =
+            clock.date === date ? '' : `${formatDay(clock.date, today)} `;
+        return { at, time: day + clock.time, doses: doses as ShownDose[] };
+    });
+}

@@ -1,0 +1,75 @@
+import { Section, Stack, Text } from '@/components/ui';
+import { useDoses, useToday, type ShownDose } from '@/features/medications';
+import { useRecordOwner } from '@/features/records';
+import { formatDay } from '@/i18n/dates';
+import { rangeOfDates, toWallClock } from '@medication-reminder/core';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DoseGroups } from './doses/DoseGroups';
+import { AdherenceCard } from './history/AdherenceCard';
+import { MedicineFilter } from './history/MedicineFilter';
+import { datesOfMonth, MonthCalendar } from './history/MonthCalendar';
+import { WhenLoaded } from './WhenLoaded';
+
+function byDate(
+    doses: ShownDose[],
+    timeZone: string,
+): Map<string, ShownDose[]> {
+    const days = new Map<string, ShownDose[]>();
+    for (const dose of doses) {
+        const { date } = toWallClock(dose.scheduledAt, timeZone);
+        days.set(date, [...(days.get(date) ?? []), dose]);
+    }
+    return days;
+}
+
+/** The record owner's doses by date. It sits inside a scrolling screen. */
+export function DoseHistory(): ReactNode {
+    const { t } = useTranslation();
+    const { timeZone } = useRecordOwner();
+    const today = useToday();
+    const [planId, setPlanId] = useState<string>();
+    // Unset, it follows today across midnight.
+    const [chosen, setChosen] = useState<string>();
+    const date = chosen ?? today;
+    const month = datesOfMonth(date).filter((day) => day <= today);
+    const { doses, plans, ...load } = useDoses(
+        rangeOfDates(month[0] ?? date, month.at(-1) ?? date, timeZone),
+        planId,
+    );
+    const days = useMemo(() => byDate(doses, timeZone), [doses, timeZone]);
+    const ofDate = days.get(date);
+    return (
+        <Stack>
+            {plans.length > 1 && (
+                <MedicineFilter
+                    plans={plans}
+                    planId={planId}
+                    onChange={setPlanId}
+                />
+            )}
+            <MonthCalendar
+                date={date}
+                today={today}
+                days={days}
+                onChoose={(day) => setChosen(day < today ? day : undefined)}
+            />
+            <Section title={formatDay(date, today)}>
+                <WhenLoaded {...load}>
+                    {ofDate ? (
+                        <DoseGroups
+                            doses={ofDate}
+                            date={date}
+                            unfold="exceptions"
+                        />
+                    ) : (
+                        <Text color="textSecondary">
+                            {t('medications.history.nothing')}
+                        </Text>
+                    )}
+                </WhenLoaded>
+            </Section>
+            <AdherenceCard planId={planId} />
+        </Stack>
+    );
+}

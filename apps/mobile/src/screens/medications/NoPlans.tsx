@@ -1,0 +1,20 @@
+import { StatePanel } from '@/components/state';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export function NoPlans(): ReactNode {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    return (
+        <StatePanel
+            icon="medkit"
+            title={t('medications.empty.title')}
+            message={t('medications.empty.message')}
+            action={{
+                label: t('medications.add'),
+                onPress: () => navigation.navigate('PlanEditor'),
+            }}
+        />
+    );
+}

@@ -1,0 +1,38 @@
+import { Section } from '@/components/ui';
+import { usePlans, useSupplies } from '@/features/medications';
+import { pauseOrResume } from '@/features/medications/planActions';
+import { useNow } from '@/lib/useNow';
+import { planState, type MedPlan } from '@medication-reminder/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NoPlans } from './NoPlans';
+import { PlanCard } from './PlanCard';
+import { WhenLoaded } from './WhenLoaded';
+
+export function PlanList(): ReactNode {
+    const { t } = useTranslation();
+    const now = useNow();
+    const { plans, ...load } = usePlans();
+    const levels = useSupplies(plans);
+    const kept = plans.filter(({ removed }) => !removed);
+    const ended = kept.filter((plan) => planState(plan, now) === 'ended');
+    const card = (plan: MedPlan): ReactNode => (
+        <PlanCard
+            key={plan.id}
+            plan={plan}
+            level={levels.get(plan.id)}
+            onSwitch={() => pauseOrResume(plan, plans)}
+        />
+    );
+    return (
+        <WhenLoaded {...load}>
+            {kept.length === 0 && <NoPlans />}
+            {kept.filter((plan) => !ended.includes(plan)).map(card)}
+            {ended.length > 0 && (
+                <Section title={t('medications.plan.finished')}>
+                    {[...ended].reverse().map(card)}
+                </Section>
+            )}
+        </WhenLoaded>
+    );
+}

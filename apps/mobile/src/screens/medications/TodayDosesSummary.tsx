@@ -1,0 +1,33 @@
+import { Inline, Stack, Text } from '@/components/ui';
+import {
+    useDoseGroups,
+    useToday,
+    useTodaysDoses,
+} from '@/features/medications';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GroupLine } from './doses/GroupLine';
+import { WhenLoaded } from './WhenLoaded';
+
+/** Today's doses, a line for each time. It sits inside a viewer's card. */
+export function TodayDosesSummary(): ReactNode {
+    const { t } = useTranslation();
+    const { doses, carriedOver, status, retry } = useTodaysDoses();
+    const groups = useDoseGroups([...carriedOver, ...doses], useToday());
+    return (
+        <WhenLoaded brief status={status} retry={retry}>
+            <Stack gap="sm">
+                {groups.map(({ at, ...group }) => (
+                    <Inline key={at}>
+                        <GroupLine named {...group} />
+                    </Inline>
+                ))}
+                {groups.length === 0 && (
+                    <Text color="textSecondary">
+                        {t('medications.today.nothing')}
+                    </Text>
+                )}
+            </Stack>
+        </WhenLoaded>
+    );
+}

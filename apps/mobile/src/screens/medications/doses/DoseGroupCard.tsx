@@ -1,0 +1,114 @@
+import { Button, Divider, Icon, Touchable } from '@/components/ui';
+import {
+    leadingState,
+    markDosesNow,
+    type ShownDose,
+} from '@/features/medications';
+import { createStyles } from '@/styles/theme';
+import { radius, shadow, size, space } from '@/styles/tokens';
+import { isRecorded } from '@medication-reminder/core';
+import { Fragment, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CorrectionSheet } from './CorrectionSheet';
+import { DoseRow } from './DoseRow';
+import { GroupLine } from './GroupLine';
+import { memoByValue } from './memoByValue';
+
+interface Props {
+    time: string;
+    doses: ShownDose[];
+    editable: boolean;
+    startsOpen: boolean;
+}
+
+export const DoseGroupCard = memoByValue(function DoseGroupCard({
+    time,
+    doses,
+    editable,
+    startsOpen,
+}: Props): ReactNode {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const state = leadingState(doses);
+    // A choice holds until the state changes, so a finished group folds again.
+    const [choice, setChoice] = useState<{ state: string; open: boolean }>();
+    const open = choice?.state === state ? choice.open : startsOpen;
+    const [correcting, setCorrecting] = useState<ShownDose[]>();
+    const unmarked = doses.filter((dose) => !isRecorded(dose));
+    const late = state === 'missed';
+    return (
+        <View
+            role="group"
+            aria-label={time}
+            style={[styles.card, state === 'overdue' && styles.due]}
+        >
+            <Touchable
+                aria-expanded={open}
+                style={styles.head}
+                onPress={() => setChoice({ state, open: !open })}
+            >
+                <GroupLine time={time} doses={doses} named={!open} />
+                <Icon
+                    name={open ? 'chevron-up' : 'chevron-down'}
+                    color="hint"
+                />
+            </Touchable>
+            {open && editable && unmarked.length > 1 && (
+                <Button
+                    variant={state === 'overdue' ? 'primary' : 'tinted'}
+                    icon="checkmark-done"
+                    label={t(`medications.mark.${late ? 'late' : 'all'}`, {
+                        doses: unmarked.length,
+                    })}
+                    style={styles.all}
+                    onPress={() =>
+                        late
+                            ? setCorrecting(unmarked)
+                            : markDosesNow(unmarked, 'taken')
+                    }
+                />
+            )}
+            {open &&
+                doses.map((dose) => (
+                    <Fragment key={dose.id}>
+                        <Divider />
+                        <DoseRow
+                            dose={dose}
+                            editable={editable}
+                            onCorrect={setCorrecting}
+                        />
+                    </Fragment>
+                ))}
+            {correcting && (
+                <CorrectionSheet
+                    doses={correcting}
+                    onClose={() => setCorrecting(undefined)}
+                />
+            )}
+        </View>
+    );
+});
+
+const useStyles = createStyles((colors) => ({
+    card: {
+        borderRadius: radius.card,
+        borderWidth: size.border,
+        borderColor: colors.border,
+        backgroundColor: colors.card,
+        boxShadow: shadow.card,
+        overflow: 'hidden',
+    },
+    due: {
+        borderColor: colors.warning,
+        boxShadow: `0 0 0 ${size.border}px ${colors.warning}`,
+    },
+    head: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.sm,
+        minHeight: size.control,
+        padding: space.md,
+    },
+    all: { marginHorizontal: space.md, marginBottom: space.md },
+}));

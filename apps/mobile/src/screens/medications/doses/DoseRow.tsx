@@ -1,0 +1,131 @@
+import {
+    Button,
+    Icon,
+    Inline,
+    Pill,
+    Stack,
+    Text,
+    Touchable,
+} from '@/components/ui';
+import { markDosesNow, type ShownDose } from '@/features/medications';
+import { useRecordOwner } from '@/features/records';
+import { formatDate } from '@/i18n/dates';
+import { createStyles, useTextScale } from '@/styles/theme';
+import { size, space } from '@/styles/tokens';
+import { toWallClock, type DoseMark } from '@medication-reminder/core';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { memoByValue } from './memoByValue';
+import { STATE_LOOKS } from './stateLooks';
+import { SwipeToMark } from './SwipeToMark';
+
+interface Props {
+    dose: ShownDose;
+    editable: boolean;
+    onCorrect: (doses: ShownDose[]) => void;
+}
+
+export const DoseRow = memoByValue(function DoseRow({
+    dose,
+    editable,
+    onCorrect,
+}: Props): ReactNode {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const { name, doseText, state } = dose;
+    const medicine = (
+        <Stack
+            gap="xxs"
+            style={[
+                styles.medicine,
+                { flexBasis: size.target * 2.5 * useTextScale() },
+            ]}
+        >
+            <Text variant="rowTitle">{name}</Text>
+            <Text variant="detail">{doseText}</Text>
+        </Stack>
+    );
+
+    if (editable && (state === 'upcoming' || state === 'overdue')) {
+        const mark = (status: DoseMark): void =>
+            void markDosesNow([dose], status);
+        const propsFor = (status: DoseMark): ComponentProps<typeof Button> => {
+            const action = t(`medications.mark.${status}`);
+            return {
+                label: action,
+                'aria-label': t('medications.mark.named', {
+                    action,
+                    subject: name,
+                }),
+                onPress: () => mark(status),
+            };
+        };
+        return (
+            <SwipeToMark onMark={mark}>
+                <Inline wrap gap="sm" style={styles.row}>
+                    {medicine}
+                    <Inline wrap gap="sm" style={styles.end}>
+                        <Button
+                            compact
+                            variant="outline"
+                            {...propsFor('skipped')}
+                        />
+                        <Button
+                            compact
+                            variant={state === 'overdue' ? 'primary' : 'tinted'}
+                            {...propsFor('taken')}
+                        />
+                    </Inline>
+                </Inline>
+            </SwipeToMark>
+        );
+    }
+
+    const row = (
+        <Inline wrap gap="sm" style={styles.row}>
+            {medicine}
+            <Inline gap="xs" style={styles.end}>
+                <StatePill dose={dose} />
+                {editable && (
+                    <Icon
+                        name="chevron-forward"
+                        color="hint"
+                        size={size.smallIcon}
+                    />
+                )}
+            </Inline>
+        </Inline>
+    );
+    return editable ? (
+        <Touchable onPress={() => onCorrect([dose])}>{row}</Touchable>
+    ) : (
+        row
+    );
+});
+
+function StatePill({
+    dose: { state, actedAt, scheduledAt },
+}: Pick<Props, 'dose'>): ReactNode {
+    const { t } = useTranslation();
+    const { timeZone } = useRecordOwner();
+    let label: string = t(`medications.state.${state}`);
+    if (state === 'taken' && actedAt) {
+        const { date, time } = toWallClock(actedAt, timeZone);
+        const sameDay = date === toWallClock(scheduledAt, timeZone).date;
+        label = t('medications.takenAt', {
+            time: sameDay ? time : `${formatDate(date, 'numeric')} ${time}`,
+        });
+    }
+    return <Pill {...STATE_LOOKS[state]} label={label} />;
+}
+
+const useStyles = createStyles((colors) => ({
+    row: {
+        paddingHorizontal: space.md,
+        paddingVertical: space.sm,
+        backgroundColor: colors.card,
+    },
+    medicine: { flexGrow: 1, flexShrink: 1 },
+    // As high as the buttons, so that marking moves no other row under the finger.
+    end: { flexShrink: 1, marginLeft: 'auto', minHeight: size.target },
+}));

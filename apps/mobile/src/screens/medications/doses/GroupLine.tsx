@@ -1,0 +1,55 @@
+import { Icon, Inline, Stack, Text } from '@/components/ui';
+import {
+    leadingState,
+    tallyText,
+    type ShownDose,
+} from '@/features/medications';
+import { useColors } from '@/styles/theme';
+import { radius, space } from '@/styles/tokens';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { STATE_LOOKS } from './stateLooks';
+
+interface Props {
+    time: string;
+    doses: ShownDose[];
+    /** Names the medicine, if there is only one. */
+    named: boolean;
+}
+
+/** A time and how its doses stand. */
+export function GroupLine({ time, doses, named }: Props): ReactNode {
+    const { t } = useTranslation();
+    const state = leadingState(doses);
+    const { tone, icon } = STATE_LOOKS[state];
+    const backgroundColor = useColors()[`${tone}Tint`];
+    const only = doses.length === 1 ? doses[0] : undefined;
+    return (
+        <Inline wrap fill gap="sm">
+            <Inline gap="xs" style={[styles.time, { backgroundColor }]}>
+                <Icon name={icon} color={tone} />
+                <Text variant="panelTitle" color={tone} style={styles.digits}>
+                    {time}
+                </Text>
+            </Inline>
+            <Stack gap="xxs" style={styles.summary}>
+                <Text variant="rowTitle" color={tone}>
+                    {only ? t(`medications.state.${state}`) : tallyText(doses)}
+                </Text>
+                {only && named && <Text variant="detail">{only.name}</Text>}
+            </Stack>
+        </Inline>
+    );
+}
+
+const styles = StyleSheet.create({
+    time: {
+        flexShrink: 1,
+        paddingHorizontal: space.sm,
+        paddingVertical: space.xs,
+        borderRadius: radius.row,
+    },
+    digits: { fontVariant: ['tabular-nums'] },
+    summary: { flexShrink: 1 },
+});

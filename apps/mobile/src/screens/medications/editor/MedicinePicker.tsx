@@ -1,0 +1,103 @@
+import { TextField } from '@/components/form';
+import { Row, RowGroup, Section, Sheet, Text } from '@/components/ui';
+import { useProfile } from '@/features/account/useProfile';
+import { medicinesQuery } from '@/features/catalog/queries';
+import { searchCatalog } from '@/features/catalog/search';
+import type { PlanMedicine } from '@/features/medications';
+import { useLanguage } from '@/i18n';
+import { nameIn, type Medicine } from '@medication-reminder/core';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+/** Typing narrows a longer list. */
+const MOST_LISTED = 50;
+
+interface Props {
+    onPick: (medicine: PlanMedicine) => void;
+    onClose: () => void;
+}
+
+export function MedicinePicker({ onPick, onClose }: Props): ReactNode {
+    const { t } = useTranslation();
+    const [typed, setTyped] = useState('');
+    const { data: catalog, isFetching } = useQuery(medicinesQuery);
+    const prescribed = useProfile()?.medicineIds ?? [];
+    const found = searchCatalog(catalog ?? [], typed);
+    const customName = typed.trim();
+    return (
+        <Sheet title={t('medications.editor.choose')} onClose={onClose}>
+            <TextField
+                icon="search"
+                label={t('medications.editor.search')}
+                autoCorrect={false}
+                value={typed}
+                onChangeText={setTyped}
+            />
+            {!catalog && (
+                <Text variant="detail">
+                    {t(
+                        isFetching
+                            ? 'common.loading'
+                            : 'medications.editor.listUnavailable',
+                    )}
+                </Text>
+            )}
+            <Matches
+                title={t('medications.editor.prescribed')}
+                medicines={found.filter(({ id }) => prescribed.includes(id))}
+                onPick={onPick}
+            />
+            <Matches
+                title={t('medications.editor.others')}
+                medicines={found.filter(({ id }) => !prescribed.includes(id))}
+                onPick={onPick}
+            />
+            {!!customName && (
+                <Row
+                    icon="create"
+                    title={t('medications.editor.useOwn', { name: customName })}
+                    detail={t('medications.editor.useOwnHelp')}
+                    onPress={() =>
+                        onPick({
+                            medicineId: null,
+                            medicineName: null,
+                            customName,
+                        })
+                    }
+                />
+            )}
+        </Sheet>
+    );
+}
+
+interface MatchesProps extends Pick<Props, 'onPick'> {
+    title: string;
+    medicines: Medicine[];
+}
+
+function Matches({ title, medicines, onPick }: MatchesProps): ReactNode {
+    const language = useLanguage();
+    const otherLanguage = language === 'en' ? 'zh-TW' : 'en';
+    if (medicines.length === 0) return null;
+    return (
+        <Section title={title}>
+            <RowGroup>
+                {medicines.slice(0, MOST_LISTED).map(({ id, name, nameZh }) => (
+                    <Row
+                        key={id}
+                        title={nameIn(language, { name, nameZh })}
+                        detail={nameIn(otherLanguage, { name, nameZh })}
+                        onPress={() =>
+                            onPick({
+                                medicineId: id,
+                                medicineName: { name, nameZh },
+                                customName: null,
+                            })
+                        }
+                    />
+                ))}
+            </RowGroup>
+        </Section>
+    );
+}

@@ -1,0 +1,79 @@
+import { Field, PickerField } from '@/components/form';
+import { Button, Chip, IconButton, Inline, Stack } from '@/components/ui';
+import { USUAL_TIMES } from '@/features/medications/planForm';
+import type { PlanControl } from '@/features/medications/usePlanEditor';
+import { LIMITS } from '@medication-reminder/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { usePlanField } from './usePlanField';
+
+/** The sorted list with `item` added, or without it if it was there. */
+export function toggled<Item>(items: Item[], item: Item): Item[] {
+    return items.includes(item)
+        ? items.filter((other) => other !== item)
+        : [...items, item].sort();
+}
+
+export function TimesField({ control }: { control: PlanControl }): ReactNode {
+    const { t } = useTranslation();
+    const { value: times, onChange, error } = usePlanField(control, 'times');
+    return (
+        <Field label={t('medications.editor.times')} error={error}>
+            <Stack>
+                <Inline wrap gap="sm">
+                    {USUAL_TIMES.map(({ name, time }) => (
+                        <Chip
+                            key={name}
+                            label={t(`medications.editor.presets.${name}`)}
+                            selected={times.includes(time)}
+                            onPress={() => onChange(toggled(times, time))}
+                        />
+                    ))}
+                </Inline>
+                {times.map((time, index) => (
+                    <Inline key={index} gap="xs" style={styles.time}>
+                        <Stack fill>
+                            <PickerField
+                                mode="time"
+                                label={t('medications.editor.time', {
+                                    place: index + 1,
+                                })}
+                                value={time}
+                                onChange={(picked) =>
+                                    onChange(
+                                        times.map((old, at) =>
+                                            at === index ? picked : old,
+                                        ),
+                                    )
+                                }
+                            />
+                        </Stack>
+                        <IconButton
+                            bare
+                            icon="trash-outline"
+                            color="textSecondary"
+                            label={t('medications.editor.removeTime', {
+                                place: index + 1,
+                            })}
+                            onPress={() =>
+                                onChange(times.filter((_, at) => at !== index))
+                            }
+                        />
+                    </Inline>
+                ))}
+                {times.length < LIMITS.timesPerDay && (
+                    <Button
+                        compact
+                        variant="tinted"
+                        icon="add"
+                        label={t('medications.editor.addTime')}
+                        onPress={() => onChange([...times, ''])}
+                    />
+                )}
+            </Stack>
+        </Field>
+    );
+}
+
+const styles = StyleSheet.create({ time: { alignItems: 'flex-end' } });

@@ -1,0 +1,74 @@
+import {
+    Card,
+    Inline,
+    Pill,
+    ProgressBar,
+    Section,
+    Segments,
+    Text,
+} from '@/components/ui';
+import { useDaysAround, useDoses } from '@/features/medications';
+import { useRecordOwner } from '@/features/records';
+import { adherenceOf } from '@medication-reminder/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { STATE_LOOKS } from '../doses/stateLooks';
+import { WhenLoaded } from '../WhenLoaded';
+
+const PERIODS = [7, 30, 90];
+const COUNTED = ['taken', 'skipped', 'missed'] as const;
+
+export function AdherenceCard({
+    planId,
+}: {
+    planId: string | undefined;
+}): ReactNode {
+    const { t } = useTranslation();
+    const [days, setDays] = useState(7);
+    const { doses, status, retry } = useDoses(useDaysAround(days - 1), planId);
+    const { percent, ...counts } = adherenceOf(
+        doses,
+        useRecordOwner().lastSyncAt,
+    );
+    const title = t('medications.history.adherence');
+    return (
+        <Section title={title}>
+            <Segments
+                label={t('medications.history.period')}
+                options={PERIODS.map((value) => ({
+                    value,
+                    label: t('medications.history.days', { days: value }),
+                }))}
+                value={days}
+                onChange={setDays}
+            />
+            <WhenLoaded status={status} retry={retry}>
+                <Card>
+                    <Text variant="number">
+                        {percent === null ? '–' : `${percent}%`}
+                    </Text>
+                    {percent === null ? (
+                        <Text color="textSecondary">
+                            {t('medications.history.nothingDue')}
+                        </Text>
+                    ) : (
+                        <>
+                            <ProgressBar label={title} share={percent / 100} />
+                            <Inline wrap gap="sm">
+                                {COUNTED.map((state) => (
+                                    <Pill
+                                        key={state}
+                                        {...STATE_LOOKS[state]}
+                                        label={t(`medications.tally.${state}`, {
+                                            doses: counts[state],
+                                        })}
+                                    />
+                                ))}
+                            </Inline>
+                        </>
+                    )}
+                </Card>
+            </WhenLoaded>
+        </Section>
+    );
+}

@@ -1,0 +1,30 @@
+import { Row, Text } from '@/components/ui';
+import { useMomentText } from '@/features/medications';
+import { useVisits } from '@/features/visits/useVisits';
+import { placeText } from '@/features/visits/visitForm';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { WhenLoaded } from '../medications/WhenLoaded';
+
+/** The next visit alone. It sits inside a viewer's card. */
+export function NextVisitSummary(): ReactNode {
+    const { t } = useTranslation();
+    const momentText = useMomentText();
+    const { upcoming, status, retry } = useVisits();
+    const [next] = upcoming;
+    return (
+        <WhenLoaded brief status={status} retry={retry}>
+            {next ? (
+                <Row
+                    flush
+                    icon="calendar"
+                    tone="secondary"
+                    title={momentText(next.at)}
+                    detail={placeText(next)}
+                />
+            ) : (
+                <Text color="textSecondary">{t('visits.noneAhead')}</Text>
+            )}
+        </WhenLoaded>
+    );
+}

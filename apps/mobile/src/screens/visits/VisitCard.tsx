@@ -1,0 +1,107 @@
+import {
+    Button,
+    Card,
+    Inline,
+    Pill,
+    Row,
+    Text,
+    type IconName,
+} from '@/components/ui';
+import { useMomentText, useToday } from '@/features/medications';
+import { useRecordOwner } from '@/features/records';
+import { markAttended } from '@/features/visits/actions';
+import { visitState, type VisitState } from '@/features/visits/useVisits';
+import { placeText } from '@/features/visits/visitForm';
+import { useNow } from '@/lib/useNow';
+import type { Tone } from '@/styles/tokens';
+import {
+    daysBetween,
+    toWallClock,
+    visitReminderAt,
+    type Visit,
+} from '@medication-reminder/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+const LOOKS: Record<VisitState, { tone: Tone; icon: IconName }> = {
+    upcoming: { tone: 'secondary', icon: 'calendar' },
+    unconfirmed: { tone: 'warning', icon: 'help-circle' },
+    noWord: { tone: 'info', icon: 'help-circle' },
+    attended: { tone: 'success', icon: 'checkmark-circle' },
+    missed: { tone: 'danger', icon: 'close-circle' },
+};
+
+interface Props {
+    visit: Visit;
+    /** In place of opening the form. */
+    onPress?: () => void;
+}
+
+export function VisitCard({ visit, onPress }: Props): ReactNode {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const momentText = useMomentText();
+    const { readOnly, lastSyncAt } = useRecordOwner();
+    const state = visitState(visit, useNow(), lastSyncAt);
+    const { tone, icon } = LOOKS[state];
+    const edit = (): void =>
+        navigation.navigate('VisitForm', { visitId: visit.id });
+    return (
+        <Card stripe={tone} aria-label={visit.hospital}>
+            <Row
+                flush
+                icon="calendar"
+                tone={tone}
+                title={momentText(visit.at)}
+                detail={placeText(visit)}
+                onPress={readOnly ? undefined : (onPress ?? edit)}
+            />
+            {!!visit.notes && <Text>{visit.notes}</Text>}
+            {state === 'upcoming' ? (
+                <Countdown visit={visit} />
+            ) : (
+                <Inline wrap style={{ justifyContent: 'space-between' }}>
+                    <Pill
+                        tone={tone}
+                        icon={icon}
+                        label={t(`visits.state.${state}`)}
+                    />
+                    {!readOnly && state !== 'attended' && (
+                        <Button
+                            compact
+                            variant="tinted"
+                            icon="checkmark"
+                            label={t('visits.attend')}
+                            onPress={() => markAttended(visit, true)}
+                        />
+                    )}
+                </Inline>
+            )}
+        </Card>
+    );
+}
+
+function Countdown({ visit }: Pick<Props, 'visit'>): ReactNode {
+    const { t } = useTranslation();
+    const now = useNow();
+    const { readOnly, timeZone } = useRecordOwner();
+    const days = daysBetween(useToday(), toWallClock(visit.at, timeZone).date);
+    // Today and tomorrow are named in the title.
+    const farOff = days > 1;
+    const willRing = !readOnly && visitReminderAt(visit) > now;
+    if (!farOff && !willRing) return null;
+    return (
+        <Inline wrap gap="sm">
+            {farOff && (
+                <Pill tone="secondary" label={t('visits.inDays', { days })} />
+            )}
+            {willRing && (
+                <Pill
+                    icon="notifications"
+                    label={t(`visits.leads.${visit.leadMinutes}`)}
+                />
+            )}
+        </Inline>
+    );
+}

@@ -1,0 +1,57 @@
+import { StatePanel } from '@/components/state';
+import { Button, Section, Stack, Text } from '@/components/ui';
+import { useRecordOwner } from '@/features/records';
+import { useVisits } from '@/features/visits/useVisits';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { WhenLoaded } from '../medications/WhenLoaded';
+import { VisitCard } from './VisitCard';
+
+const PAGE = 10;
+
+/** The record owner's visits. It sits inside a scrolling screen. */
+export function VisitList(): ReactNode {
+    const { t } = useTranslation();
+    const { readOnly } = useRecordOwner();
+    const { rows, upcoming, past, ...load } = useVisits();
+    const [shown, setShown] = useState(PAGE);
+    return (
+        <WhenLoaded {...load}>
+            {rows.length === 0 ? (
+                <StatePanel
+                    icon="calendar"
+                    tone="secondary"
+                    title={t('visits.empty.title')}
+                    message={readOnly ? undefined : t('visits.empty.message')}
+                />
+            ) : (
+                <Stack>
+                    <Section title={t('visits.upcoming')}>
+                        {upcoming.length === 0 && (
+                            <Text color="textSecondary">
+                                {t('visits.noneAhead')}
+                            </Text>
+                        )}
+                        {upcoming.map((visit) => (
+                            <VisitCard key={visit.id} visit={visit} />
+                        ))}
+                    </Section>
+                    {past.length > 0 && (
+                        <Section title={t('visits.past')}>
+                            {past.slice(0, shown).map((visit) => (
+                                <VisitCard key={visit.id} visit={visit} />
+                            ))}
+                            {past.length > shown && (
+                                <Button
+                                    variant="outline"
+                                    label={t('visits.showMore')}
+                                    onPress={() => setShown(shown + PAGE)}
+                                />
+                            )}
+                        </Section>
+                    )}
+                </Stack>
+            )}
+        </WhenLoaded>
+    );
+}
