@@ -12,7 +12,7 @@ import {
 // for each month. A month is `YYYY-MM` in UTC, so that travel moves no row.
 
 export const FIRST_MONTH = `${LIMITS.earliestYear}-01`;
-const LAST_MONTH = `${LIMITS.latestYear}-12`;
+const MONTHS_IN_ALL = (LIMITS.latestYear - LIMITS.earliestYear + 1) * 12;
 
 export const MONTHLY_TABLES = TABLE_NAMES.filter(
     (table) => TABLES[table].monthly,
@@ -42,7 +42,13 @@ export function tableOfChunk(chunk: string): TableName {
 }
 
 export function monthOfChunk(chunk: string): string | undefined {
-    return chunk.split('/')[1];
+    const slash = chunk.indexOf('/');
+    return slash < 0 ? undefined : chunk.slice(slash + 1);
+}
+
+function monthNumber(date: Date): number {
+    const years = date.getUTCFullYear() - LIMITS.earliestYear;
+    return years * 12 + date.getUTCMonth();
 }
 
 /** Oldest first. Without a range, every chunk that the table can have. */
@@ -51,12 +57,14 @@ export function chunksOfRange(
     range?: InstantRange,
 ): string[] {
     if (!TABLES[table].monthly) return [table];
-    const last = range ? monthAt(range.to.getTime() - 1) : LAST_MONTH;
+    const first = range ? Math.max(0, monthNumber(range.from)) : 0;
+    const last = range ? monthNumber(new Date(+range.to - 1)) : Infinity;
     const chunks: string[] = [];
-    let month = range ? monthAt(range.from.getTime()) : FIRST_MONTH;
-    if (month < FIRST_MONTH) month = FIRST_MONTH;
-    for (; month <= last && month <= LAST_MONTH; month = shiftMonth(month, 1))
-        chunks.push(`${table}/${month}`);
+    for (let month = first; month <= last && month < MONTHS_IN_ALL; month++) {
+        const year = LIMITS.earliestYear + Math.floor(month / 12);
+        const ofYear = (month % 12) + 1;
+        chunks.push(`${table}/${year}-${ofYear < 10 ? '0' : ''}${ofYear}`);
+    }
     return chunks;
 }
 

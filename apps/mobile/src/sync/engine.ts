@@ -8,6 +8,7 @@ import {
 } from '@medication-reminder/core';
 import { FIRST_MONTH } from './chunks';
 import { isUsable } from './clock';
+import { keepDeletions } from './deletions';
 import { loadOlder, loadRange, loadRecent } from './history';
 import type { QueuedChange } from './outbox';
 import type { Transport } from './ports';
@@ -85,6 +86,7 @@ export class SyncEngine {
 
     private async run(): Promise<void> {
         try {
+            await this.store.retryDue();
             do await this.pushAndPull();
             while (this.store.outbox.waiting.length > 0);
         } catch (error) {
@@ -113,6 +115,7 @@ export class SyncEngine {
         await store.atCursor(answer.cursor, async () => {
             if (reloaded || batch.length === 0)
                 return store.manifest.note({ lastSyncAt });
+            await keepDeletions(store.storage, batch);
             await store.outbox.acknowledge(batch, refused);
             await store.manifest.commit({ lastSyncAt });
         });

@@ -1,8 +1,6 @@
 import {
-    isTableName,
     TABLE_NAMES,
     type AnyRow,
-    type Change,
     type PulledChange,
     type TableName,
 } from '@medication-reminder/core';
@@ -13,8 +11,9 @@ import {
     shiftMonth,
     tableOfChunk,
 } from './chunks';
+import { keepDeletions, readDeletions } from './deletions';
 import type { Manifest, ManifestData } from './manifest';
-import { identityOf, type QueuedChange } from './outbox';
+import type { QueuedChange } from './outbox';
 import type { KeyValueStorage } from './ports';
 
 export type Chunks = Map<string, AnyRow[]>;
@@ -22,10 +21,8 @@ export type Chunks = Map<string, AnyRow[]>;
 /** Characters. A browser gives about five million in all, and Android 6 MB. */
 export const STORAGE_BUDGET = 2_000_000;
 const MONTHS_ALWAYS_KEPT = 6;
-const DELETIONS_KEPT = 1000;
 
 const ROWS = 'rows/';
-const DELETIONS = 'deletions';
 
 /**
  * The rows that the server has confirmed. Recent months are stored and read
@@ -84,7 +81,7 @@ export class Replica {
         const rows = [...this.memory].flatMap(([chunk, rows]) =>
             rows.map((row) => ({ table: tableOfChunk(chunk), row })),
         );
-        return [...rows, ...(await this.deletions())];
+        return [...rows, ...(await readDeletions(this.storage))];
     }
 
     async apply(
@@ -111,7 +108,7 @@ export class Replica {
             for (const { row } of own.filter(({ deleted }) => !deleted))
                 (await open(chunkOfRow(table, row))).set(row.id, row);
         }
-        await this.keepDeletions(changes.filter(({ deleted }) => deleted));
+        await keepDeletions(this.storage, changes);
         const chunks: Chunks = new Map();
         for (const [chunk, rows] of edited)
             chunks.set(chunk, [...rows.values()]);
@@ -188,21 +185,5 @@ export class Replica {
                 isOwn(chunk) &&
                 this.rowsOf(chunk)?.some(({ id }) => ids.has(id)),
         );
-    }
-
-    private async deletions(): Promise<QueuedChange[]> {
-        return JSON.parse((await this.storage.getItem(DELETIONS)) ?? '[]');
-    }
-
-    /** Kept only so that a restored backup does not bring those rows back. */
-    private async keepDeletions(added: PulledChange[]): Promise<void> {
-        if (added.length === 0) return;
-        const markers = new Map<string, Change>();
-        for (const { table, row } of [...(await this.deletions()), ...added]) {
-            const marker = { table, row, deleted: true };
-            if (isTableName(table)) markers.set(identityOf(marker), marker);
-        }
-        const newest = [...markers.values()].slice(-DELETIONS_KEPT);
-        await this.storage.setItem(DELETIONS, JSON.stringify(newest));
     }
 }

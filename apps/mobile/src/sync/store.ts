@@ -1,5 +1,6 @@
 import {
     TABLE_NAMES,
+    timeOfRow,
     type AnyRow,
     type InstantRange,
     type TableName,
@@ -17,14 +18,16 @@ import { Stamper } from './stamper';
 /** A save is one stored value, and Android reads none over about 2 MB. */
 const MAX_ROWS_PER_SAVE = 2000;
 
+export type RefusalChoice = 'retry' | 'discard';
+
 /** One account's records: the server's rows, overlaid with the outbox. */
 export class RecordStore {
+    readonly storage: KeyValueStorage;
     readonly manifest: Manifest;
     readonly outbox: Outbox;
     readonly replica: Replica;
     readonly stamper: Stamper;
 
-    private readonly storage: KeyValueStorage;
     private readonly changed = new Set<TableName>();
     private closed = false;
     /** A task failed half-way, so memory may differ from storage. */
@@ -89,19 +92,21 @@ export class RecordStore {
     }
 
     /** Gives up the refused changes of one row, or queues them again. */
-    resolveRefusal(
-        refused: QueuedChange,
-        choice: 'retry' | 'discard',
-    ): Promise<void> {
-        return this.exclusively(async () => {
-            await this.outbox.rewrite((change) => {
-                const { refusal, ...queued } = change;
-                if (!refusal || identityOf(change) !== identityOf(refused))
-                    return change;
-                return choice === 'retry' ? queued : null;
-            });
-            await this.manifest.commit();
-        });
+    resolveRefusal(row: QueuedChange, choice: RefusalChoice): Promise<void> {
+        return this.resolveRefusals(
+            (change) => identityOf(change) === identityOf(row),
+            choice,
+        );
+    }
+
+    /** What a fast clock dated ahead is queued again when its time has come. */
+    retryDue(): Promise<void> {
+        return this.resolveRefusals(
+            ({ table, row, refusal }) =>
+                refusal === 'in_future' &&
+                Date.parse(timeOfRow(table, row) ?? '') <= this.now(),
+            'retry',
+        );
     }
 
     /** Every task that starts after this fails. */
@@ -143,6 +148,24 @@ export class RecordStore {
             if (this.manifest.data.cursor !== cursor)
                 throw new Error('The records were wiped');
             return task();
+        });
+    }
+
+    private resolveRefusals(
+        test: (change: QueuedChange) => boolean,
+        choice: RefusalChoice,
+    ): Promise<void> {
+        const isMeant = (change: QueuedChange): boolean =>
+            change.refusal !== undefined && test(change);
+        return this.exclusively(async () => {
+            if (!this.outbox.changes.some(isMeant)) return;
+            await this.outbox.rewrite((change) => {
+                if (!isMeant(change)) return change;
+                return choice === 'retry'
+                    ? { ...change, refusal: undefined }
+                    : null;
+            });
+            await this.manifest.commit();
         });
     }
 

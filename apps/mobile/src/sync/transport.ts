@@ -1,3 +1,4 @@
+import { deviceTimeZone } from '@/lib/timeZone';
 import { listRecords, postSync } from '@/services/records';
 import type { AxiosInstance } from 'axios';
 import type { Transport } from './ports';
@@ -8,7 +9,13 @@ export function createTransport(
     accountId: string,
 ): Transport {
     return {
-        sync: (request) => postSync(client, request, { accountId }),
+        sync(request) {
+            // The device that is written on is the one that is with the patient.
+            const timeZone = request.changes.length
+                ? deviceTimeZone()
+                : undefined;
+            return postSync(client, { ...request, timeZone }, { accountId });
+        },
         list: (table, range) =>
             listRecords(client, table, range, { accountId }),
     };

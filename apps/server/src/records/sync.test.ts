@@ -129,6 +129,14 @@ test('the last sync moves only when the device holds nothing more', async () => 
     ).toEqual([[{ last_sync_at: NOW }]]);
 });
 
+test("the device's zone becomes the patient's, and an unknown one blocks nothing", async () => {
+    for (const timeZone of ['Asia/Tokyo', 'Mars/Olympus'])
+        await succeeded(
+            patient.post('/sync', { cursor: null, changes: [], timeZone }),
+        );
+    expect((await patient.get('/profile')).body.timeZone).toBe('Asia/Tokyo');
+});
+
 // The embedded database has one connection, and so no concurrent writers.
 test.runIf(POSTGRES_URL)(
     'concurrent writers never make a cursor skip a row',

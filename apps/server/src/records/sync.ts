@@ -1,6 +1,7 @@
 import {
     definitionOf,
     isTableName,
+    isTimeZone,
     LIMITS,
     rowFields,
     type AnyRow,
@@ -43,6 +44,9 @@ const PULL = `
         ) as changed
     ) as page`;
 
+const SET_ZONE =
+    'update profiles set time_zone = $2 where id = $1 and time_zone <> $2';
+
 /** The change as it may be written, or the reason why not. */
 function admit({ table, row, deleted }: Change, now: Date): Write | string {
     if (!isTableName(table)) return 'unknown_table';
@@ -63,10 +67,10 @@ function parseCursor(
     return [epoch, Number(seq)];
 }
 
-/** Validates a request, and gives the two statements that answer it. */
+/** Validates a request, and gives the statements that answer it. */
 export function planSync(
     { ownerId, now }: Pick<Reading, 'ownerId' | 'now'>,
-    { cursor, changes, holdsMore }: SyncRequest,
+    { cursor, changes, holdsMore, timeZone }: SyncRequest,
 ): { statements: Statement[]; refused: SyncAnswer['refused'] } {
     const writes: Write[] = [];
     const refused: SyncAnswer['refused'] = [];
@@ -79,6 +83,8 @@ export function planSync(
         writeStatement(ownerId, writes, { now, caughtUp: !holdsMore }),
         { text: PULL, values: [ownerId, ...parseCursor(cursor)] },
     ];
+    if (timeZone && isTimeZone(timeZone))
+        statements.push({ text: SET_ZONE, values: [ownerId, timeZone] });
     return { statements, refused };
 }
 

@@ -30,6 +30,8 @@ export const syncRequestSchema = z.object({
         .max(LIMITS.batchRows, `too_many:${LIMITS.batchRows}`),
     /** The device has more to send, so viewers must not take it as caught up. */
     holdsMore: z.boolean().default(false),
+    /** Becomes the patient's zone. One that the server lacks is ignored. */
+    timeZone: z.string().max(100).optional(),
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 

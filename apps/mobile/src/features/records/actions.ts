@@ -1,6 +1,7 @@
 import { useRecordsState, type OpenRecords } from '@/stores/records';
 import type { Edit, RecordDraft } from '@/sync/drafts';
 import type { QueuedChange } from '@/sync/outbox';
+import type { RefusalChoice } from '@/sync/store';
 import {
     TABLE_NAMES,
     type InstantRange,
@@ -66,7 +67,7 @@ export async function offerRecords<Table extends TableName>(
 
 export async function resolveRefusal(
     refused: QueuedChange,
-    choice: 'retry' | 'discard',
+    choice: RefusalChoice,
 ): Promise<void> {
     await openRecords().store.resolveRefusal(refused, choice);
     await syncNow();

@@ -1,1 +1,49 @@
-export const sync = {};
+export const sync = {
+    title: 'Sync',
+    syncNow: 'Sync now',
+    details: 'See details',
+    upToDate: 'Everything is uploaded',
+    unreachable: 'Could not sync just now',
+    unreachableHelp:
+        'You can keep recording, and reminders still ring. The app tries again by itself.',
+    lastSync: 'Last synced: {{when}}',
+    neverSynced: 'Not synced on this device yet',
+    waiting_one: '{{count}} record is waiting to upload',
+    waiting_other: '{{count}} records are waiting to upload',
+    waitingHelp:
+        'Saved on this device, and sent once you are connected. Family see nothing new until then.',
+    waitingList: 'Waiting to upload',
+    more: 'and {{count}} more',
+    refused_one: '{{count}} record could not be uploaded',
+    refused_other: '{{count}} records could not be uploaded',
+    refusedHelp: 'Kept on this device only. Please take a look.',
+    refusedList: 'Could not be uploaded',
+    refusedInFuture:
+        'Its time is in the future, so this device’s clock may have been wrong. It is sent once that time has come.',
+    refusedOther:
+        'The server did not accept it. Try again, or discard it and enter it anew.',
+    discard: 'Discard',
+    discardTitle: 'Discard this change?',
+    discardMessage:
+        '{{record}}\nIt is on this device only, and cannot be brought back.',
+    deletion: 'Deleted',
+    clock: {
+        fast: 'This device’s clock is {{amount}} fast',
+        slow: 'This device’s clock is {{amount}} slow',
+        help: 'Reminders follow this clock, so they come at the wrong time. Turn on automatic date and time in the device’s settings.',
+        minutes: '{{count}} minutes',
+        hours: '{{count}} hours',
+        days: '{{count}} days',
+    },
+    tables: {
+        'plan-revisions': 'Medication plan',
+        'dose-events': 'Dose',
+        supplies: 'Medicine supply',
+        visits: 'Clinic visit',
+        vitals: 'Reading',
+        'vital-targets': 'Target',
+        'meal-logs': 'Meal',
+        'exercise-logs': 'Exercise',
+        bookmarks: 'Saved article',
+    },
+};

@@ -1,1 +1,5 @@
-export const syncRoutes = {};
+import { SyncStatusScreen } from '@/screens/sync/SyncStatusScreen';
+
+export const syncRoutes = {
+    SyncStatus: { screen: SyncStatusScreen, linking: 'sync' },
+};

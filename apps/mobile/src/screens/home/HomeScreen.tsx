@@ -8,7 +8,7 @@ import { TodayProgress } from '../medications/TodayProgress';
 import { PartnersLink } from '../partners/PartnersLink';
 import { ReminderNotices } from '../reminders/ReminderNotices';
 import { SharingNotices } from '../sharing/SharingNotices';
-import { SyncNotices } from '../sync/SyncNotices';
+import { SyncNotices, WaitingNotice } from '../sync/SyncNotices';
 import { NextVisit } from '../visits/NextVisit';
 import { VitalTiles } from '../vitals/VitalTiles';
 import { WeatherCard } from '../weather/WeatherCard';
@@ -26,6 +26,7 @@ export function HomeScreen(): ReactNode {
             <SharingNotices />
             <SyncNotices />
             <TodayDoses />
+            <WaitingNotice />
             <VitalTiles />
             <NextVisit />
             <WeatherCard />

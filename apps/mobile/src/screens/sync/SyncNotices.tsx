@@ -1,5 +1,46 @@
-import type { ReactNode } from 'react';
+import { Notice } from '@/components/ui';
+import { useSyncStatus } from '@/features/records';
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ClockNotice } from './ClockNotice';
 
+function LinkedNotice(props: ComponentProps<typeof Notice>): ReactNode {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const onPress = (): void => navigation.navigate('SyncStatus');
+    return <Notice {...props} action={{ label: t('sync.details'), onPress }} />;
+}
+
+/** What needs the patient's hand. */
 export function SyncNotices(): ReactNode {
-    return null;
+    const { t } = useTranslation();
+    const { refused } = useSyncStatus();
+    return (
+        <>
+            <ClockNotice />
+            {refused.length > 0 && (
+                <LinkedNotice
+                    tone="warning"
+                    icon="alert-circle"
+                    title={t('sync.refused', { count: refused.length })}
+                    message={t('sync.refusedHelp')}
+                />
+            )}
+        </>
+    );
+}
+
+/** Goes below the checklist, which it would otherwise move under a finger. */
+export function WaitingNotice(): ReactNode {
+    const { t } = useTranslation();
+    const { waiting, failing } = useSyncStatus();
+    if (!failing || waiting.length === 0) return null;
+    return (
+        <LinkedNotice
+            icon="cloud-upload"
+            title={t('sync.waiting', { count: waiting.length })}
+            message={t('sync.waitingHelp')}
+        />
+    );
 }

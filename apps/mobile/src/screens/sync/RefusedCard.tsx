@@ -1,0 +1,64 @@
+import {
+    Button,
+    Card,
+    confirm,
+    Inline,
+    Row,
+    showToast,
+    Text,
+} from '@/components/ui';
+import { resolveRefusal, type QueuedChange } from '@/features/records';
+import { errorText } from '@/i18n/reasons';
+import { useNow } from '@/lib/useNow';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeChange } from './describeChange';
+
+export function RefusedCard({ change }: { change: QueuedChange }): ReactNode {
+    const { t } = useTranslation();
+    const description = describeChange(change, useNow());
+    const { mutate, isPending } = useMutation({
+        mutationFn: (choice: 'retry' | 'discard') =>
+            resolveRefusal(change, choice),
+        onError: (error) => showToast(errorText(error), { failed: true }),
+    });
+
+    async function discard(): Promise<void> {
+        const record = `${description.title} · ${description.detail}`;
+        const agreed = await confirm({
+            title: t('sync.discardTitle'),
+            message: t('sync.discardMessage', { record }),
+            confirmLabel: t('sync.discard'),
+            destructive: true,
+        });
+        if (agreed) mutate('discard');
+    }
+
+    return (
+        <Card>
+            <Row flush tone="warning" {...description} />
+            <Text>
+                {change.refusal === 'in_future'
+                    ? t('sync.refusedInFuture')
+                    : t('sync.refusedOther')}
+            </Text>
+            <Inline wrap>
+                <Button
+                    grow
+                    compact
+                    variant="outline"
+                    label={t('sync.discard')}
+                    onPress={discard}
+                />
+                <Button
+                    grow
+                    compact
+                    label={t('common.retry')}
+                    busy={isPending}
+                    onPress={() => mutate('retry')}
+                />
+            </Inline>
+        </Card>
+    );
+}
