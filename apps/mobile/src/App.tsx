@@ -5,6 +5,7 @@ import { Platform, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppearanceProvider } from './components/AppearanceProvider';
+import { CrashBoundary } from './components/CrashBoundary';
 import { DialogHost, ToastHost } from './components/ui';
 import { useLanguage } from './i18n';
 import { queryClient } from './lib/queryClient';
@@ -37,7 +38,7 @@ function Frame(): ReactNode {
         <GestureHandlerRootView style={styles.page}>
             <StatusBar />
             <View role="main" style={styles.column}>
-                {restored && <Navigation />}
+                <CrashBoundary>{restored && <Navigation />}</CrashBoundary>
                 <DialogHost />
                 <ToastHost />
             </View>

@@ -1,12 +1,16 @@
+import { startCrashReports } from './device/crashReports';
 import { restoreSession } from './features/account/session';
 import { startInviteLinks } from './features/family/inviteLinks';
+import { startHealthImport } from './features/healthPlatform/link';
 import { startRecords } from './features/records';
 import { startReminders } from './features/reminders';
 
 /** Starts what runs without a screen, also when the system wakes the app. */
 export function launch(): void {
+    void startCrashReports();
     startRecords();
     startReminders();
     startInviteLinks();
+    startHealthImport();
     void restoreSession();
 }

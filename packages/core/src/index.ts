@@ -3,6 +3,7 @@ export * from './common';
 export * from './content';
 export * from './diary';
 export * from './doses';
+export * from './healthPlatform';
 export * from './records';
 export * from './reminders';
 export * from './sharing';

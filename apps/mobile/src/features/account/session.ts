@@ -1,36 +1,93 @@
 import { onSessionEnded } from '@/api/client';
+import { accountOf } from '@/api/createApiClient';
+import { onOtherTabWrite } from '@/device/tabs';
 import { tokenStore } from '@/device/tokens';
 import { queryClient } from '@/lib/queryClient';
 import { fetchAccount, logout } from '@/services/account';
 import { preferencesLoaded } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
-import type { Account, Tokens } from '@medication-reminder/core';
+import { SECOND, type Account, type Tokens } from '@medication-reminder/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { loadDeviceLinks } from '../settings/deviceLinks';
+import { confirmSignOut } from './confirmSignOut';
+import {
+    dropWipeNote,
+    noteWipe,
+    unfinishedWipes,
+    wipeAccountData,
+} from './wipe';
 
 const ACCOUNT_KEY = 'account';
+
+/** Settles once the last account's data is off the device. */
+let wiped: Promise<unknown> = Promise.resolve();
+
+async function storedAccount(): Promise<Account | null> {
+    const stored = await AsyncStorage.getItem(ACCOUNT_KEY);
+    try {
+        return JSON.parse(stored ?? 'null');
+    } catch {
+        // Its records stay, and are there again after signing in.
+        return null;
+    }
+}
+
+/** Offline, the server's half lapses by itself: nobody holds its token. */
+function revoke(tokens: Tokens | null): void {
+    if (tokens) logout(tokens.refreshToken).catch(() => undefined);
+}
+
+/** Records and reminders follow the session, so this stops both. */
+function closeSession(): void {
+    useSession.setState({ account: null, expired: false, locked: false });
+    queryClient.removeQueries({
+        predicate: (query) => !query.options.persister,
+    });
+}
 
 export async function rememberAccount(account: Account): Promise<void> {
     await AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(account));
     useSession.setState({ account });
 }
 
+/**
+ * Over another account that is locked or expired, it first asks to sign that
+ * one out, and changes nothing if the answer is no.
+ */
 export async function beginSession(tokens: Tokens): Promise<void> {
+    const previous = useSession.getState().account;
+    if (previous && previous.id !== accountOf(tokens)) {
+        if (!(await confirmSignOut(previous))) return revoke(tokens);
+        await forgetAccount();
+    }
+    await wiped;
+    const replaced = await tokenStore.read();
     await tokenStore.write(tokens);
-    await rememberAccount(await fetchAccount());
+    revoke(replaced);
+    const account = await fetchAccount();
+    await dropWipeNote(account.id);
+    await rememberAccount(account);
     useSession.setState({ expired: false, locked: false });
+}
+
+async function removeAccount(accountId: string): Promise<void> {
+    await noteWipe(accountId);
+    closeSession();
+    const tokens = await tokenStore.read().catch(() => null);
+    // What cannot be removed now goes at the next launch.
+    await Promise.allSettled([tokenStore.clear()]);
+    await AsyncStorage.removeItem(ACCOUNT_KEY);
+    revoke(tokens);
+    await wipeAccountData(accountId);
 }
 
 /** Removes all that the device holds of the account. Asks nothing. */
 export async function forgetAccount(): Promise<void> {
-    const tokens = await tokenStore.read();
-    await AsyncStorage.removeItem(ACCOUNT_KEY);
-    await tokenStore.clear();
-    useSession.setState({ account: null, expired: false, locked: false });
-    queryClient.removeQueries({
-        predicate: (query) => !query.options.persister,
-    });
-    // Offline, the server's half lapses by itself: nobody holds its token.
-    if (tokens) logout(tokens.refreshToken).catch(() => undefined);
+    const { account } = useSession.getState();
+    if (!account) return;
+    const removal = removeAccount(account.id);
+    wiped = Promise.allSettled([wiped, removal]);
+    await removal;
 }
 
 /** Picks up a profile that was changed on another device. */
@@ -40,19 +97,51 @@ async function refreshAccount(): Promise<void> {
         await rememberAccount(fresh);
 }
 
-/** Resumes the stored account at launch, without waiting for the network. */
-export async function restoreSession(): Promise<void> {
-    onSessionEnded((end) => {
-        if (end === 'account_deleted') void forgetAccount();
-        else useSession.setState({ expired: true });
-    });
-    const [stored] = await Promise.all([
-        AsyncStorage.getItem(ACCOUNT_KEY),
+async function followOtherTab(): Promise<void> {
+    const account = await storedAccount();
+    const previous = useSession.getState().account;
+    if (previous && previous.id !== account?.id) {
+        closeSession();
+        // This tab may have written something since the other one wiped.
+        await wipeAccountData(previous.id);
+    }
+    if (account) useSession.setState({ account, expired: false });
+}
+
+async function resume(): Promise<void> {
+    const [stored, leaving] = await Promise.all([
+        storedAccount(),
+        unfinishedWipes(),
         preferencesLoaded,
     ]);
-    const account = stored ? (JSON.parse(stored) as Account) : null;
-    // The iOS keychain outlives an uninstall.
-    if (!account) await tokenStore.clear();
-    useSession.setState({ restored: true, account });
+    const account = stored && !leaving.includes(stored.id) ? stored : null;
+    if (stored && !account) await AsyncStorage.removeItem(ACCOUNT_KEY);
+    // The iOS keychain also outlives an uninstall.
+    if (!account) await Promise.allSettled([tokenStore.clear()]);
+    await Promise.allSettled(leaving.map(wipeAccountData));
+    const links = account && (await loadDeviceLinks(account.id));
+    useSession.setState({
+        restored: true,
+        account,
+        locked: links?.biometrics ?? false,
+    });
     if (account) refreshAccount().catch(() => undefined);
+}
+
+/** An iPhone that has not been unlocked since it started cannot read storage. */
+function resumeOnceReadable(): Promise<void> {
+    return resume().catch(() => void setTimeout(resumeOnceReadable, SECOND));
+}
+
+/** Resumes the stored account at launch, without waiting for the network. */
+export function restoreSession(): Promise<void> {
+    onSessionEnded((end) => {
+        if (end === 'account_deleted') void forgetAccount();
+        else if (useSession.getState().account)
+            useSession.setState({ expired: true });
+    });
+    onOtherTabWrite((key) => {
+        if (key === ACCOUNT_KEY) void followOtherTab();
+    });
+    return resumeOnceReadable();
 }

@@ -1,1 +1,5 @@
-export const settingsRoutes = {};
+import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
+
+export const settingsRoutes = {
+    DeleteAccount: { screen: DeleteAccountScreen, linking: 'delete-account' },
+};

@@ -1,5 +1,72 @@
-import type { ReactNode } from 'react';
+import { Button, IconTile, Notice, Screen, Stack, Text } from '@/components/ui';
+import { tryUnlock, UNLOCK_TRIES } from '@/features/lock/biometrics';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState, StyleSheet } from 'react-native';
 
 export function LockScreen(): ReactNode {
-    return null;
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const [triesLeft, setTriesLeft] = useState(UNLOCK_TRIES);
+    const askPassword = (): void => navigation.navigate('SignIn');
+    const { mutate: unlock, isPending } = useMutation({
+        mutationFn: tryUnlock,
+        onSuccess: (left) => {
+            setTriesLeft(left);
+            if (left === 0) askPassword();
+        },
+    });
+    useEffect(() => {
+        // iOS also starts the app unseen, for its background task.
+        if (AppState.currentState !== 'background') unlock(UNLOCK_TRIES);
+    }, [unlock]);
+
+    return (
+        <Screen
+            gutter="xxl"
+            footer={
+                <>
+                    {triesLeft > 0 && (
+                        <Button
+                            icon="finger-print"
+                            label={t('lock.unlock')}
+                            busy={isPending}
+                            onPress={() => unlock(triesLeft)}
+                        />
+                    )}
+                    <Button
+                        variant={triesLeft > 0 ? 'outline' : 'primary'}
+                        label={t('lock.usePassword')}
+                        onPress={askPassword}
+                    />
+                </>
+            }
+        >
+            <Stack style={styles.middle}>
+                <IconTile large icon="lock-closed" />
+                <Text role="heading" variant="title" center>
+                    {t('lock.title')}
+                </Text>
+                <Text color="textSecondary" center>
+                    {t('lock.remindersGoOn')}
+                </Text>
+            </Stack>
+            {triesLeft < UNLOCK_TRIES && (
+                <Notice
+                    tone="danger"
+                    message={
+                        triesLeft > 0
+                            ? t('lock.triesLeft', { count: triesLeft })
+                            : t('lock.passwordNeeded')
+                    }
+                />
+            )}
+        </Screen>
+    );
 }
+
+const styles = StyleSheet.create({
+    middle: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,38 @@
+import { photoStore } from '@/device/photos/store';
+import { clearSharedFiles } from '@/device/shareFile';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { wipeRecords } from '../records';
+import { wipeDeviceLinks } from '../settings/deviceLinks';
+
+// A wipe is noted before it starts, so that the next launch can finish it.
+const NOTE = 'wiping/';
+
+/** A full disk must not stand in the way of emptying it. */
+export async function noteWipe(accountId: string): Promise<void> {
+    await AsyncStorage.setItem(NOTE + accountId, 'due').catch(() => undefined);
+}
+
+export function dropWipeNote(accountId: string): Promise<void> {
+    return AsyncStorage.removeItem(NOTE + accountId);
+}
+
+export async function unfinishedWipes(): Promise<string[]> {
+    return (await AsyncStorage.getAllKeys())
+        .filter((key) => key.startsWith(NOTE))
+        .map((key) => key.slice(NOTE.length));
+}
+
+/** If any part fails the others go ahead, and the note stays. */
+export async function wipeAccountData(accountId: string): Promise<void> {
+    const parts = [
+        wipeRecords,
+        photoStore.wipe,
+        wipeDeviceLinks,
+        clearSharedFiles,
+    ];
+    const results = await Promise.allSettled(
+        parts.map(async (wipe) => wipe(accountId)),
+    );
+    if (results.every(({ status }) => status === 'fulfilled'))
+        await dropWipeNote(accountId);
+}

@@ -1,0 +1,94 @@
+import { healthPlatform } from '@/device/healthPlatform';
+import { deviceTimeZone } from '@/lib/timeZone';
+import { useSession } from '@/stores/session';
+import { DAY, HOUR, readingsFromSamples } from '@medication-reminder/core';
+import { useQuery } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { offerRecords, readRecords, serverNow } from '../records';
+import { setDeviceLinks, useDeviceLinks } from '../settings/deviceLinks';
+
+/** As far back as Health Connect lets an app read. */
+export const IMPORT_DAYS = 30;
+/** A meter may hand its readings to the phone some time after measuring. */
+const OVERLAP = 2 * DAY;
+
+interface ImportState {
+    outcome: 'none' | 'running' | 'done' | 'denied' | 'failed';
+    /** The last import of this launch that went through. */
+    at: Date | null;
+}
+
+const NOT_YET: ImportState = { outcome: 'none', at: null };
+
+export const useHealthImport = create<ImportState>(() => NOT_YET);
+
+export function useHasHealthPlatform(): boolean | undefined {
+    const { data, isError } = useQuery({
+        queryKey: ['healthPlatform'],
+        queryFn: healthPlatform.isAvailable,
+    });
+    return isError ? false : data;
+}
+
+function linkedPatient(): string | undefined {
+    const { account } = useSession.getState();
+    return useDeviceLinks.getState().healthPlatform ? account?.id : undefined;
+}
+
+async function importReadings(
+    patientId: string,
+): Promise<Partial<ImportState>> {
+    const now = serverNow();
+    const lastAt = useHealthImport.getState().at?.getTime() ?? 0;
+    const since = Math.max(now.getTime() - IMPORT_DAYS * DAY, lastAt - OVERLAP);
+    // Whole hours, so that a stream is thinned the same way each time.
+    const range = { from: new Date(Math.ceil(since / HOUR) * HOUR), to: now };
+    const samples = await healthPlatform.read(range);
+    if (samples === 'denied') return { outcome: 'denied' };
+
+    const known = new Set(
+        (await readRecords('vitals', range)).rows.map(({ id }) => id),
+    );
+    const fresh = readingsFromSamples(samples, {
+        now,
+        timeZone: deviceTimeZone(),
+    }).filter(({ id }) => !known.has(id));
+    if (fresh.length > 0 && linkedPatient() === patientId)
+        await offerRecords('vitals', fresh);
+    return { outcome: 'done', at: now };
+}
+
+async function importIfLinked(): Promise<void> {
+    const patientId = linkedPatient();
+    if (!patientId || useHealthImport.getState().outcome === 'running') return;
+    useHealthImport.setState({ outcome: 'running' });
+    const result = await importReadings(patientId).catch(() => ({
+        outcome: 'failed' as const,
+    }));
+    if (linkedPatient() === patientId) useHealthImport.setState(result);
+}
+
+/** False if the person allowed nothing, which leaves the link off. */
+export async function switchHealthPlatform(on: boolean): Promise<boolean> {
+    if (on && !(await healthPlatform.requestAccess())) return false;
+    await setDeviceLinks({ healthPlatform: on });
+    return true;
+}
+
+/** Imports at launch, on linking, and each time the app is returned to. */
+export function startHealthImport(): void {
+    let linked: string | undefined;
+    const followLink = (): void => {
+        if (linked === linkedPatient()) return;
+        linked = linkedPatient();
+        useHealthImport.setState(NOT_YET);
+        // Neither platform can be read from the background.
+        if (AppState.currentState !== 'background') void importIfLinked();
+    };
+    useSession.subscribe(followLink);
+    useDeviceLinks.subscribe(followLink);
+    AppState.addEventListener('change', (state) => {
+        if (state === 'active') void importIfLinked();
+    });
+}

@@ -1,0 +1,63 @@
+import { Button, Row, RowGroup, Section, showToast } from '@/components/ui';
+import { downloadMyData, signOut } from '@/features/settings/accountActions';
+import { errorText } from '@/i18n/reasons';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+function onError(error: unknown): void {
+    showToast(errorText(error, 'settings'), { failed: true });
+}
+
+export function AccountSection(): ReactNode {
+    const { t } = useTranslation();
+    const { navigate } = useNavigation();
+    const leave = useMutation({ mutationFn: signOut, onError });
+    const download = useMutation({
+        mutationFn: downloadMyData,
+        onError,
+        onSuccess: (count) => {
+            if (count > 0)
+                showToast(t('settings.download.lacks', { count }), {
+                    failed: true,
+                });
+        },
+    });
+    return (
+        <Section title={t('settings.account')}>
+            <RowGroup>
+                <Row
+                    icon="shield-checkmark"
+                    title={t('settings.privacy.title')}
+                    onPress={() => navigate('PrivacyPolicy')}
+                />
+                <Row
+                    icon="download"
+                    tone="secondary"
+                    title={t('settings.download.title')}
+                    detail={t(
+                        download.isPending
+                            ? 'settings.download.busy'
+                            : 'settings.download.detail',
+                    )}
+                    disabled={download.isPending}
+                    onPress={() => download.mutate()}
+                />
+                <Row
+                    icon="trash"
+                    tone="danger"
+                    title={t('settings.deletion.title')}
+                    onPress={() => navigate('DeleteAccount')}
+                />
+            </RowGroup>
+            <Button
+                variant="danger"
+                icon="log-out-outline"
+                label={t('settings.signOut.action')}
+                busy={leave.isPending}
+                onPress={() => leave.mutate()}
+            />
+        </Section>
+    );
+}

@@ -1,0 +1,63 @@
+import { Avatar, Card, Hero, Inline, Row, Stack, Text } from '@/components/ui';
+import { conditionsQuery, medicinesQuery } from '@/features/catalog/queries';
+import { useLanguage } from '@/i18n';
+import { useSession } from '@/stores/session';
+import { radius, space } from '@/styles/tokens';
+import {
+    nameIn,
+    type Condition,
+    type Profile,
+} from '@medication-reminder/core';
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const language = useLanguage();
+    const identifier = useSession((session) => session.account?.identifier);
+    const medicines = useQuery(medicinesQuery).data ?? [];
+    const conditions = useQuery(conditionsQuery).data ?? [];
+    const namesOf = (catalog: Condition[], ids: string[]): string =>
+        catalog
+            .filter(({ id }) => ids.includes(id))
+            .map((entry) => nameIn(language, entry))
+            .join(t('common.listSeparator'));
+    const chosen = [
+        namesOf(medicines, profile.medicineIds),
+        namesOf(conditions, profile.conditionIds),
+    ];
+
+    return (
+        <Card style={styles.card}>
+            <Hero>
+                <Inline>
+                    <Avatar name={profile.displayName} />
+                    <Stack gap="xxs" fill>
+                        <Text variant="headline" color="onBrand">
+                            {profile.displayName}
+                        </Text>
+                        <Text variant="detail" color="onBrand">
+                            {identifier}
+                        </Text>
+                    </Stack>
+                </Inline>
+            </Hero>
+            <Row
+                icon="person"
+                title={t(`settings.profile.${profile.role}`)}
+                detail={chosen.filter(Boolean).join('\n')}
+                style={styles.row}
+                onPress={() => navigation.navigate('EditProfile', {})}
+            />
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { padding: space.xs, gap: 0, borderRadius: radius.sheet },
+    row: { paddingHorizontal: space.md },
+});
