@@ -83,10 +83,10 @@ function readable(
 }
 
 async function readType<Type extends RecordType>(
+    { readRecords }: typeof HealthConnect,
     type: Type,
     { from, to }: InstantRange,
 ): Promise<HealthSample[]> {
-    const { readRecords } = await library();
     const pages: HealthSample[][] = [];
     let pageToken: string | undefined;
     do {
@@ -120,12 +120,14 @@ export const healthPlatform: HealthPlatform = {
         return readable(granted).length > 0;
     },
     async read(range) {
-        const { getGrantedPermissions } = await connected();
+        const client = await connected();
         // Reading a type that is not allowed throws.
-        const types = readable(await getGrantedPermissions());
+        const types = readable(await client.getGrantedPermissions());
         if (types.length === 0) return 'denied';
         return (
-            await Promise.all(types.map((type) => readType(type, range)))
+            await Promise.all(
+                types.map((type) => readType(client, type, range)),
+            )
         ).flat();
     },
 };

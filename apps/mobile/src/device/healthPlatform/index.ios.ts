@@ -48,10 +48,10 @@ const within = ({ from, to }: InstantRange): HealthKit.GenericQueryOptions => ({
 });
 
 async function readQuantity(
+    { queryQuantitySamples }: typeof HealthKit,
     { id, asked, type, unit, scale }: (typeof QUANTITIES)[number],
     range: InstantRange,
 ): Promise<HealthSample[]> {
-    const { queryQuantitySamples } = await library();
     const samples = await queryQuantitySamples(id, {
         ...within(range),
         unit: asked,
@@ -70,8 +70,10 @@ async function readQuantity(
     }));
 }
 
-async function readPressures(range: InstantRange): Promise<HealthSample[]> {
-    const { queryCorrelationSamples } = await library();
+async function readPressures(
+    { queryCorrelationSamples }: typeof HealthKit,
+    range: InstantRange,
+): Promise<HealthSample[]> {
     const pairs = await queryCorrelationSamples(
         'HKCorrelationTypeIdentifierBloodPressure',
         within(range),
@@ -110,9 +112,10 @@ export const healthPlatform: HealthPlatform = {
             toRead: [...QUANTITIES.map(({ id }) => id), SYSTOLIC, DIASTOLIC],
         }),
     async read(range) {
+        const kit = await library();
         const found = await Promise.all([
-            readPressures(range),
-            ...QUANTITIES.map((quantity) => readQuantity(quantity, range)),
+            readPressures(kit, range),
+            ...QUANTITIES.map((quantity) => readQuantity(kit, quantity, range)),
         ]);
         return found.flat();
     },

@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import {
+    startTestServer,
+    type Person,
+    type TestServer,
+} from '../../../../server/src/testing';
+import { createPhone } from '../settings/testing/phone';
+
+let server: TestServer;
+beforeAll(async () => {
+    server = await startTestServer({ now: new Date() });
+});
+afterAll(() => server.close());
+
+/** Signed in, with a photo, the lock on, and one walk that has not synced. */
+async function phoneInUse(patient: Person) {
+    const phone = createPhone(server.url);
+    const app = await phone.launch();
+    await app.beginSession(await patient.signIn());
+    await app.syncNow();
+    await app.setDeviceLinks({ biometrics: true });
+    phone.photoOwners.add(patient.id);
+    phone.online = false;
+    await app.saveRecord('exercise-logs', {
+        id: randomUUID(),
+        activity: 'Walking',
+        minutes: 30,
+        intensity: 'light',
+        at: new Date().toISOString(),
+    });
+    await app.syncNow();
+    return { phone, app };
+}
+
+const traces = ({
+    storage,
+    tokens,
+    photoOwners,
+}: ReturnType<typeof createPhone>) => ({
+    keys: [...storage.keys()].filter((key) => key !== 'preferences'),
+    tokens,
+    photos: photoOwners.size,
+});
+const NO_TRACE = { keys: [], tokens: null, photos: 0 };
+
+test('killed at any write of a sign-out, the next launch finishes it', async () => {
+    const patient = await server.signUpPatient();
+    let kills = 0;
+    for (let finished = false; !finished; kills++) {
+        const { phone, app } = await phoneInUse(patient);
+        phone.writesLeft = kills + 1;
+        finished = await Promise.race([
+            app.forgetAccount().then(() => true),
+            phone.killed.then(() => false),
+        ]);
+        const next = await phone.launch();
+        expect(next.useSession.getState()).toMatchObject({
+            restored: true,
+            account: null,
+            locked: false,
+        });
+        expect(traces(phone)).toEqual(NO_TRACE);
+    }
+    expect(kills).toBeGreaterThan(6);
+});
+
+test('offline, a launch is locked from its first moment and keeps its records', async () => {
+    const patient = await server.signUpPatient();
+    const { phone } = await phoneInUse(patient);
+    const app = await phone.launch();
+    expect(app.useSession.getState()).toMatchObject({
+        locked: true,
+        account: { id: patient.id },
+    });
+    expect((await app.syncNow()).waiting).toHaveLength(1);
+
+    phone.online = true;
+    await app.beginSession(await patient.signIn());
+    expect(app.useSession.getState().locked).toBe(false);
+    expect(phone.confirm).not.toHaveBeenCalled();
+    await app.syncNow();
+    expect((await patient.get('/exercise-logs')).body.items).toHaveLength(1);
+});
+
+test('another account signs in over an expired one only after a question', async () => {
+    const [first, second] = [
+        await server.signUpPatient(),
+        await server.signUpPatient(),
+    ];
+    const { phone, app } = await phoneInUse(first);
+    app.useSession.setState({ expired: true });
+    phone.online = true;
+    const before = traces(phone);
+
+    phone.confirm.mockResolvedValueOnce(false);
+    await app.beginSession(await second.signIn());
+    expect(phone.confirm.mock.lastCall?.[0].message).toMatch(
+        /1 record has not reached[^]*photos/,
+    );
+    expect(app.useSession.getState().account?.id).toBe(first.id);
+    expect(traces(phone)).toEqual(before);
+
+    await app.beginSession(await second.signIn());
+    await app.syncNow();
+    expect(app.useSession.getState()).toMatchObject({
+        account: { id: second.id },
+        expired: false,
+    });
+    expect(app.useDeviceLinks.getState().biometrics).toBe(false);
+    expect(
+        JSON.stringify([...phone.storage, ...phone.photoOwners]),
+    ).not.toContain(first.id);
+    expect((await second.get('/exercise-logs')).body.items).toEqual([]);
+});
+
+test('a server that has never heard of the account wipes nothing', async () => {
+    const { phone } = await phoneInUse(await server.signUpPatient());
+    const stranger = await startTestServer();
+    const moved = Object.assign(createPhone(stranger.url), {
+        tokens: phone.tokens,
+    });
+    phone.storage.forEach((value, key) => moved.storage.set(key, value));
+    const app = await moved.launch();
+    await expect.poll(() => app.useSession.getState().expired).toBe(true);
+    expect((await app.syncNow()).waiting).toHaveLength(1);
+    await stranger.close();
+});
