@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import './install.js';
 import { bundleServer } from './lib/bundleServer.js';
+import { listOfflineFiles } from './lib/listOfflineFiles.js';
 import { precompress } from './lib/precompress.js';
 import { root, run } from './lib/run.js';
 import { whenChanged } from './lib/whenChanged.js';
@@ -19,6 +20,7 @@ await whenChanged(
             cwd: join(root, 'apps/mobile'),
             env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
         });
+        listOfflineFiles('dist/web');
         precompress('dist/web');
     },
 );

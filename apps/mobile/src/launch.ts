@@ -1,4 +1,5 @@
 import { startCrashReports } from './device/crashReports';
+import { keepFilesOffline } from './device/offlineFiles';
 import { restoreSession } from './features/account/session';
 import { startInviteLinks } from './features/family/inviteLinks';
 import { startHealthImport } from './features/healthPlatform/link';
@@ -8,6 +9,7 @@ import { startReminders } from './features/reminders';
 /** Starts what runs without a screen, also when the system wakes the app. */
 export function launch(): void {
     void startCrashReports();
+    keepFilesOffline();
     startRecords();
     startReminders();
     startInviteLinks();

@@ -1,0 +1,2 @@
+/** A phone app is installed whole. */
+export function keepFilesOffline(): void {}
