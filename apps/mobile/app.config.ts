@@ -54,8 +54,8 @@ const USAGE = {
         zh: '將體重、血壓、心跳、血糖與血氧加入您的健康紀錄。',
     },
     NSLocationWhenInUseUsageDescription: {
-        en: 'Show the weather and air quality where you are.',
-        zh: '顯示您所在地區的天氣與空氣品質。',
+        en: 'Your approximate location is used to show local weather and air quality.',
+        zh: '使用您的大概位置，顯示當地天氣與空氣品質。',
     },
 };
 
@@ -106,7 +106,7 @@ const config: ExpoConfig = {
     ios: {
         bundleIdentifier: appId,
         googleServicesFile: google?.ios,
-        infoPlist: usageIn('en'),
+        infoPlist: { ...usageIn('en'), NSLocationDefaultAccuracyReduced: true },
         entitlements: {
             // Lets a reminder through a Focus.
             'com.apple.developer.usernotifications.time-sensitive': true,

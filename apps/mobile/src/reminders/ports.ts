@@ -28,6 +28,7 @@ export interface ReminderSession {
     /** False until the stored account has been read. */
     restored: boolean;
     patientId: string | null;
+    /** Behind the lock, or running without a screen. Marks wait meanwhile. */
     locked: boolean;
 }
 

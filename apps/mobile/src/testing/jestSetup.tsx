@@ -30,3 +30,4 @@ jest.mock('sonner-native', () => ({
     Toaster: () => null,
     toast: { custom: jest.fn(), dismiss: jest.fn() },
 }));
+jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({}));

@@ -13,18 +13,26 @@ import { create } from 'zustand';
 import { readReminderRecords } from './readRecords';
 import { describeReminder, systemLabels } from './wording';
 
-/** A notification was tapped, and its screen is yet to be shown. */
-export const useTappedReminder = create<{ tapped: ReminderPayload | null }>(
-    () => ({ tapped: null }),
-);
+interface Stage {
+    /** The patient's screens are up, so a mark and its undo can be seen. */
+    shown: boolean;
+    /** A notification that was tapped, and whose screen is yet to open. */
+    tapped: ReminderPayload | null;
+}
+
+export const useStage = create<Stage>(() => ({ shown: false, tapped: null }));
 
 function session(): ReminderSession {
     const current = useSession.getState();
-    return { ...current, patientId: patientIdOf(current) ?? null };
+    return {
+        restored: current.restored,
+        patientId: patientIdOf(current) ?? null,
+        locked: current.locked || !useStage.getState().shown,
+    };
 }
 
 function announce(outcome: ActionOutcome, reminder: ReminderPayload): void {
-    if (outcome === 'opened') useTappedReminder.setState({ tapped: reminder });
+    if (outcome === 'opened') useStage.setState({ tapped: reminder });
     else
         showToast(i18n.t(`reminders.outcome.${outcome}`), {
             failed: outcome !== 'snoozed',

@@ -30,19 +30,21 @@ export function ReminderPrompt({
     return (
         <Card aria-label={t('reminders.prompt.label')} style={styles.card}>
             <ScrollView tabIndex={0}>
-                <Inline style={styles.head}>
-                    <IconTile icon="alarm" tone="warning" />
-                    <Stack role="alert" gap="xxs" fill>
-                        <Text variant="panelTitle">{prompt.title}</Text>
-                        <Text>{prompt.body}</Text>
-                    </Stack>
-                    <IconButton
-                        bare
-                        icon="close"
-                        label={t('common.close')}
-                        onPress={() => closePrompt(prompt)}
-                    />
-                </Inline>
+                <Stack role="alert" gap="sm">
+                    <Inline>
+                        <IconTile icon="alarm" tone="warning" />
+                        <Text variant="panelTitle" style={styles.title}>
+                            {prompt.title}
+                        </Text>
+                        <IconButton
+                            bare
+                            icon="close"
+                            label={t('common.close')}
+                            onPress={() => closePrompt(prompt)}
+                        />
+                    </Inline>
+                    <Text>{prompt.body}</Text>
+                </Stack>
             </ScrollView>
             <Inline wrap gap="sm">
                 {prompt.doseIds.length === 0 ? (
@@ -79,6 +81,6 @@ const useStyles = createStyles((colors) => ({
         borderColor: colors.primary,
         boxShadow: shadow.raised,
     },
-    head: { alignItems: 'flex-start' },
+    title: { flex: 1 },
     wholeLine: { flexBasis: '100%' },
 }));
