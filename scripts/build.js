@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import './install.js';
+import { bundleAdmin } from './lib/bundleAdmin.js';
 import { bundleServer } from './lib/bundleServer.js';
 import { listOfflineFiles } from './lib/listOfflineFiles.js';
 import { precompress } from './lib/precompress.js';
@@ -11,6 +12,11 @@ const common = ['package-lock.json', 'packages/core/src', 'scripts'];
 await whenChanged(
     { inputs: [...common, 'apps/server'], stamp: 'dist/server/.built' },
     bundleServer,
+);
+
+await whenChanged(
+    { inputs: [...common, 'apps/admin'], stamp: 'dist/admin/.built' },
+    bundleAdmin,
 );
 
 await whenChanged(
