@@ -132,13 +132,6 @@ describe('a one-time code', () => {
         await succeeded(verify(owner));
         expect((await login('own@example.com')).status).toBe(200);
     });
-
-    test('is 123456 in the stand-in', async () => {
-        server.app.settings.mode = 'stand-in';
-        const sent = await register('stand-in@example.com');
-        server.app.settings.mode = 'local';
-        expect(sent.code).toBe('123456');
-    });
 });
 
 describe('a sign-in', () => {

@@ -6,7 +6,7 @@ import {
     deletedAccounts,
     signIns,
 } from '../accounts/tables';
-import { editorSignIns } from '../admin/tables';
+import { editors } from '../admin/tables';
 import type { Queries } from '../db/access';
 import type { Database } from '../db/database';
 import { LOCK_SCHEMA } from '../db/migrate';
@@ -22,7 +22,7 @@ const ENDED_BY_RESTORE = [
     shareInvites,
     signIns,
     challenges,
-    editorSignIns,
+    editors,
 ];
 const LOGGED_DELETION = /deletedAccount\\?":\\?"([\da-f]{64})/;
 
@@ -88,6 +88,6 @@ export async function restore(
         return deleteAgain(tx, [...logged, ...known.map((row) => row.idHash)]);
     });
     console.log(
-        `Restored ${file}. Accounts deleted again: ${deleted}. Everybody must sign in and share again.`,
+        `Restored ${file}. Accounts deleted again: ${deleted}. Everybody must sign in and share again, and editors must be added again.`,
     );
 }
