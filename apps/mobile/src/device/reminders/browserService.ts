@@ -3,7 +3,7 @@ import {
     REMINDER_CAPACITY,
     SECOND,
 } from '@medication-reminder/core';
-import { onPromptAnswered, promptStore } from './prompts';
+import { closePrompt, onPromptAnswered, promptStore } from './prompts';
 import {
     isSettled,
     type ReminderAction,
@@ -20,6 +20,11 @@ function permission(): ReminderPermission {
     return Notification.permission === 'default'
         ? 'undetermined'
         : Notification.permission;
+}
+
+/** Hours later, a reminder must not go on asking for a missed dose. */
+function hasLapsed({ at }: ReminderEvent): boolean {
+    return Date.now() - Date.parse(at) >= MISSED_AFTER;
 }
 
 /** Rings while the page is open: a prompt, and a notification if allowed. */
@@ -66,7 +71,7 @@ export class BrowserReminderService implements ReminderService {
 
     async cancelAll(): Promise<void> {
         this.pending = [];
-        this.wait();
+        clearTimeout(this.timer);
         promptStore.setState({ prompts: [] });
     }
 
@@ -78,21 +83,26 @@ export class BrowserReminderService implements ReminderService {
     private wait(): void {
         clearTimeout(this.timer);
         const [next] = this.pending;
-        if (!next) return;
-        const delay = Math.min(LONGEST_WAIT, Date.parse(next.at) - Date.now());
-        this.timer = setTimeout(() => {
-            this.ringDue();
-            this.wait();
-        }, delay);
+        if (!next && promptStore.getState().prompts.length === 0) return;
+        const untilNext = next ? Date.parse(next.at) - Date.now() : Infinity;
+        this.timer = setTimeout(
+            () => {
+                this.ringDue();
+                promptStore
+                    .getState()
+                    .prompts.filter(hasLapsed)
+                    .forEach(closePrompt);
+                this.wait();
+            },
+            Math.min(LONGEST_WAIT, untilNext),
+        );
     }
 
     private ringDue(): ReminderEvent[] {
         const now = Date.now();
         const due = this.pending.filter(({ at }) => Date.parse(at) <= now);
         this.pending = this.pending.filter((event) => !due.includes(event));
-        // After a long sleep, a missed dose must not ask to be taken now.
-        for (const event of due)
-            if (now - Date.parse(event.at) < MISSED_AFTER) this.show(event);
+        for (const event of due) if (!hasLapsed(event)) this.show(event);
         return due;
     }
 
