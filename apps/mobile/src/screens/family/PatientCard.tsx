@@ -11,19 +11,21 @@ import {
 } from '@/components/ui';
 import type { Share } from '@/features/family/shares';
 import { useEndGrant } from '@/features/sharing/mutations';
-import { SCOPE_TILES } from '@/features/sharing/scopes';
 import { errorText } from '@/i18n/reasons';
 import type { Scope } from '@medication-reminder/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TodayDosesSummary } from '../medications/TodayDosesSummary';
+import { NextVisitSummary } from '../visits/NextVisitSummary';
+import { LatestReadings } from '../vitals/LatestReadings';
 import { PatientHeader, PatientRecords } from './PatientRecords';
 
 /** In the order in which a relative wants to know. */
 const PARTS: { scope: Scope; summary?: ReactNode }[] = [
-    { scope: 'meds' },
-    { scope: 'vitals' },
-    { scope: 'visits' },
+    { scope: 'meds', summary: <TodayDosesSummary /> },
+    { scope: 'vitals', summary: <LatestReadings /> },
+    { scope: 'visits', summary: <NextVisitSummary /> },
     { scope: 'dietExercise' },
 ];
 
@@ -47,7 +49,6 @@ export function PatientCard({ share }: { share: Share }): ReactNode {
                         <Divider />
                         <Row
                             flush
-                            {...SCOPE_TILES[scope]}
                             title={t(`family.card.${scope}`)}
                             onPress={() => open(scope)}
                         />

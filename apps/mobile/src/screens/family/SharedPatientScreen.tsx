@@ -3,10 +3,12 @@ import { receivedShares, usePreviewShare } from '@/features/family/shares';
 import { space } from '@/styles/tokens';
 import type { Grant, Scope } from '@medication-reminder/core';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { HealthLog } from '../health/HealthLog';
+import { DoseHistory } from '../medications/DoseHistory';
+import { VisitList } from '../visits/VisitList';
 import { CheckedGrants } from './CheckedGrants';
 import { PatientHeader, PatientRecords } from './PatientRecords';
 import { ShareEnded } from './ShareEnded';
@@ -21,8 +23,16 @@ type Params = {
 /** The patient's own screens, which hide their editing for a viewer. */
 const PAGES: Record<Scope, ReactNode> = {
     vitals: <HealthLog key="vitals" segments={['vitals']} />,
-    meds: null,
-    visits: null,
+    meds: (
+        <Scrolling key="meds">
+            <DoseHistory />
+        </Scrolling>
+    ),
+    visits: (
+        <Scrolling key="visits">
+            <VisitList />
+        </Scrolling>
+    ),
     dietExercise: <HealthLog key="diary" segments={['meals', 'exercise']} />,
 };
 
@@ -100,6 +110,15 @@ function Records({
     );
 }
 
+function Scrolling({ children }: PropsWithChildren): ReactNode {
+    return (
+        <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
+            {children}
+        </ScrollView>
+    );
+}
+
 const styles = StyleSheet.create({
+    page: { padding: space.xl, paddingTop: space.xs },
     head: { paddingHorizontal: space.xl, paddingBottom: space.sm },
 });
