@@ -29,7 +29,7 @@ test('acceptance check 7: Thursday 12:30 is closed and warns; 14:00 dials at onc
     await button(page, 'Call educator').click();
     for (const wanted of [
         'Closed now',
-        '09:00–12:00, 13:00–18:00',
+        '09:00–12:00 13:00–18:00',
         'Public holidays are not detected',
         'Sample number, which reaches nobody',
     ])

@@ -1,5 +1,13 @@
 import type { Page } from '@playwright/test';
-import { button, expect, taipei, test } from './support/fixtures';
+import { signInAsEditor } from '../apps/server/src/admin/testing/editor';
+import {
+    button,
+    expect,
+    succeeded,
+    taipei,
+    test,
+    text,
+} from './support/fixtures';
 
 const cardOf = (page: Page) =>
     page.getByRole('group', { name: 'Weather and air' });
@@ -77,4 +85,37 @@ test('location is read only after a press, and leaves the device rounded', async
     await travelTo(taipei('2027-03-10 08:30'));
     await expect(button(page, 'Choose a city')).toBeVisible();
     expect(queries).toHaveLength(1);
+});
+
+test.describe('in production', () => {
+    test.use({ serverOptions: { mode: 'production' } });
+
+    test('Home has no weather without a source, and no sample of any kind', async ({
+        openApp,
+        server,
+    }) => {
+        const editor = await signInAsEditor(server);
+        const { id } = await succeeded(
+            editor.post('/medicines', {
+                name: 'Amlodipine',
+                nameZh: '氨氯地平',
+                sponsorProduct: true,
+                conditionTags: [],
+                active: true,
+            }),
+        );
+        const patient = await server.signUpPatient({
+            medicineIds: [id],
+            conditionIds: [],
+        });
+        const page = await openApp(patient, 'home');
+        await button(page, 'Call educator').click();
+        await expect(text(page, 'Toll-free: +1 800 555 0100')).toBeVisible();
+        await button(page, 'Back').click();
+        await expect(button(page, /Partner services/)).toBeVisible();
+        await expect(cardOf(page)).toBeHidden();
+        await expect(text(page, 'Sample')).toBeHidden();
+        await button(page, /Partner services/).click();
+        await expect(text(page, 'No partner services yet')).toBeVisible();
+    });
 });

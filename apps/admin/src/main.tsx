@@ -3,7 +3,6 @@ import './withoutEval';
 import {
     Admin,
     defaultLightTheme,
-    Login,
     LoginWithEmail,
     Resource,
 } from 'react-admin';
@@ -32,11 +31,7 @@ createRoot(document.getElementById('root')!).render(
         requireAuth
         authProvider={authProvider}
         dataProvider={dataProvider}
-        loginPage={
-            <Login sx={{ background: TEAL.main }}>
-                <LoginWithEmail />
-            </Login>
-        }
+        loginPage={<LoginWithEmail sx={{ background: TEAL.main }} />}
         theme={theme}
         darkTheme={null}
     >

@@ -60,7 +60,7 @@ function ContentForm({ children }: PropsWithChildren): ReactNode {
             validate={validate}
             toolbar={
                 <Toolbar sx={{ justifyContent: 'space-between' }}>
-                    <SaveButton />
+                    <SaveButton alwaysEnable />
                     {deletable && exists && (
                         <DeleteButton mutationMode="pessimistic" />
                     )}

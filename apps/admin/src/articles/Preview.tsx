@@ -30,6 +30,7 @@ export function Preview({
                 borderRadius: 4,
                 lineHeight: 1.5,
                 overflowWrap: 'anywhere',
+                em: { fontStyle: 'normal', fontWeight: 'bold' },
             }}
         >
             <h1>{title}</h1>

@@ -1,6 +1,7 @@
 import { HOUR, MINUTE } from '@medication-reminder/core';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { httpClient, starterMedicine, startTestServer } from '../testing';
+import { addEditorCommand, removeEditorCommand } from './commands';
 import { removeEditor, setUpEditor } from './editors';
 import { EDITOR, signInAsEditor } from './testing/editor';
 
@@ -108,4 +109,21 @@ test('a partner needs an https page, and the catalogue loses no row', async () =
     await expect(
         server.db.asContentTeam().run({ text: 'delete from medicines' }),
     ).rejects.toThrow('permission denied');
+});
+
+test('the commands print a password that works until the editor is removed', async () => {
+    const print = vi.spyOn(console, 'log').mockImplementation(() => {});
+    await expect(addEditorCommand(server.db, ['nurse'])).rejects.toThrow(
+        'not an e-mail address',
+    );
+    await addEditorCommand(server.db, ['Nurse@Example.com']);
+    const password = print.mock.lastCall?.[0].split(' ').at(-1);
+    expect((await logIn('nurse@example.com', password)).status).toBe(200);
+
+    await removeEditorCommand(server.db, ['nurse@example.com']);
+    expect((await logIn('nurse@example.com', password)).status).toBe(401);
+    await expect(
+        removeEditorCommand(server.db, ['nurse@example.com']),
+    ).rejects.toThrow('no editor');
+    print.mockRestore();
 });

@@ -11,10 +11,8 @@ import { useQuery } from '@tanstack/react-query';
 import { openURL } from 'expo-linking';
 import { operatorConfigQuery } from '../catalog/queries';
 
-export function hoursText(): string {
-    return HOTLINE_HOURS.map(({ from, to }) => `${from}–${to}`).join(
-        i18n.t('common.listSeparator'),
-    );
+export function hoursText(separator: string): string {
+    return HOTLINE_HOURS.map(({ from, to }) => `${from}–${to}`).join(separator);
 }
 
 function confirmCallWhileClosed(): Promise<boolean> {
@@ -22,7 +20,9 @@ function confirmCallWhileClosed(): Promise<boolean> {
         icon: 'time',
         tone: 'warning',
         title: i18n.t('hotline.closedTitle'),
-        message: i18n.t('hotline.closedMessage', { hours: hoursText() }),
+        message: i18n.t('hotline.closedMessage', {
+            hours: hoursText(i18n.t('common.listSeparator')),
+        }),
         confirmLabel: i18n.t('hotline.callAnyway'),
     });
 }

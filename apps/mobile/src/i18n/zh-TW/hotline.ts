@@ -3,13 +3,13 @@ import type { Translation } from '../translation';
 
 export const hotline: Translation<typeof english> = {
     title: '撥打衛教專線',
-    pitch: '衛教師免費一對一解答疾病與用藥問題',
+    pitch: '衛教師免費一對一諮詢',
     open: '服務中',
     closed: '非服務時間',
     weekdays: '週一至週五（台灣時間）',
     holidays: '本程式無法判斷國定假日，假日即使顯示服務中，也可能無人接聽。',
     advice: '對用藥有疑問，請詢問醫師或撥打衛教專線，請勿自行停藥或調整劑量。',
-    emergency: '本專線不處理緊急狀況。情況緊急請撥 119。',
+    emergency: '這不是急救專線，緊急請撥 119。',
     call: '撥打專線',
     tollFree: '免付費專線：{{number}}',
     sampleNumber: '範例號碼，不會有人接聽：{{number}}',

@@ -9,6 +9,7 @@ import cjkFriendly from 'markdown-it-cjk-friendly';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Markdown, {
+    renderRules,
     type MarkdownProps,
     type RenderFunction,
     type RenderRules,
@@ -43,6 +44,9 @@ const rules: RenderRules = {
     ...forHeadings(heading),
     link,
     blocklink: link,
+    // Given all its parents, the library bullets a numbered list inside bullets.
+    list_item: (node, children, parents, ...rest) =>
+        renderRules.list_item?.(node, children, parents.slice(0, 1), ...rest),
     textgroup: ({ key }, children) => <Text key={key}>{children}</Text>,
     // Fetching a picture would tell its host who reads about which illness.
     image: ({ key, attributes }) => <Text key={key}>{attributes.alt}</Text>,
@@ -59,6 +63,8 @@ function useMarkdownStyles(): MarkdownProps['style'] {
         body: { ...useTextStyle('body'), color: colors.text, gap: space.md },
         paragraph: {},
         strong: { fontFamily, fontWeight },
+        // Neither the bundled font nor Chinese has italics.
+        em: { fontFamily, fontWeight },
         link: { color: colors.primary, textDecorationLine: 'underline' },
         bullet_list: { gap: space.sm },
         ordered_list: { gap: space.sm },

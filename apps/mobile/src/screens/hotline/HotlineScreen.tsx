@@ -32,7 +32,7 @@ export function HotlineScreen(): ReactNode {
                     flush
                     icon="calendar"
                     tone="secondary"
-                    title={hoursText()}
+                    title={hoursText('\n')}
                     detail={t('hotline.weekdays')}
                 />
                 <Text variant="detail">{t('hotline.holidays')}</Text>
