@@ -165,6 +165,8 @@ test('a dangerous reading is saved, then answered', async ({
     await expect(advice).toContainText(
         /Measure again.*contact a doctor.*call 119.*does not alert anyone/s,
     );
+    // Where the second tap of a double tap on Save would land.
+    await page.mouse.click(200, 820);
     await expect(button(advice, 'Call 119')).toBeVisible();
     await expect.poll(() => storedReadings(patient)).toEqual(['spo2 88']);
 
@@ -175,6 +177,14 @@ test('a dangerous reading is saved, then answered', async ({
     await expect
         .poll(() => storedReadings(patient))
         .toEqual(['spo2 88', 'spo2 95']);
+
+    await tab(page, 'Health log').click();
+    await button(page, /^Today, Evening, 95%/).click();
+    await button(page, 'Edit 88%').click();
+    await field(page, 'Blood oxygen').fill('86');
+    await save(page);
+    await button(advice, 'Measure again').click();
+    await expect(field(page, 'Blood oxygen')).toHaveValue('');
 });
 
 test('a failed save keeps the values, and two presses store one reading, stamped at saving', async ({

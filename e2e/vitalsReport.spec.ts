@@ -63,7 +63,7 @@ test('90 days of everything print offline on two pages, and users’ text stays 
         patient.profile.displayName,
         'Dec 11, 2026 – Mar 10, 2027',
         'Doses taken: 25% (8 taken, 0 skipped, 24 missed',
-        `Tablet ${MARKUP} 1 tablet, Every day 08:00`,
+        `Tablet ${MARKUP} 1 tablet · Every day 08:00`,
         'Very high or very low: 1 reading 185/110 (3/10 07:00)',
         `185/110 mmHg ${MARKUP}`,
     ])

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { share } from '../apps/server/src/sharing/testing/share';
 import {
     button,
@@ -22,6 +22,35 @@ test.use({ now: taipei('2027-03-10 20:00') });
 const group = (page: Page, name: string | RegExp) =>
     page.getByRole('group', { name, exact: true });
 const chart = (page: Page) => page.getByRole('img', { name: / chart, / });
+
+/** Reads the systolic markers off the value axis, as a person would. */
+async function expectDrawn(page: Page, systolics: number[]) {
+    const middleOf = async (mark: Locator) => {
+        const { y, height } = (await mark.boundingBox())!;
+        return y + height / 2;
+    };
+    const markers = chart(page).locator('circle');
+    await expect(markers).toHaveCount(systolics.length);
+    await expect(chart(page).locator('rect[fill^="#"]')).toHaveCount(
+        systolics.length,
+    );
+    const at100 = await middleOf(chart(page).getByText('100'));
+    const at140 = await middleOf(chart(page).getByText('140'));
+    for (const [index, systolic] of systolics.entries()) {
+        const y = await middleOf(markers.nth(index));
+        expect(100 + (40 * (y - at100)) / (at140 - at100)).toBeCloseTo(
+            systolic,
+            0,
+        );
+    }
+
+    // The line ends on the last marker.
+    const x = await markers.last().getAttribute('cx');
+    const y = await markers.last().getAttribute('cy');
+    await expect(chart(page).locator(`path[d*="${x} ${y}"]`)).not.toHaveCount(
+        0,
+    );
+}
 
 test('acceptance check 5: weights at 07:00 and 19:00 sit in the morning and evening columns of one row', async ({
     openApp,
@@ -48,7 +77,10 @@ test('acceptance check 5: weights at 07:00 and 19:00 sit in the morning and even
         'Afternoon',
         'Evening',
     ].entries()) {
-        const head = await text(page, column).last().boundingBox();
+        const head = await page
+            .getByText(column, { exact: true })
+            .first()
+            .boundingBox();
         const cell = await cells.nth(index).boundingBox();
         expect(Math.abs(cell!.x - head!.x)).toBeLessThan(10);
     }
@@ -143,9 +175,7 @@ test('the summary, the targets, the 722 week and the chart use every reading', a
     await expect(group(page, '722 home week')).toContainText(
         /3 of 28 readings.*Morning mean140\/85.*Evening mean110\/70.*week130\/80/,
     );
-    // One marker for each reading on each of the two lines, with no pulse.
-    await expect(chart(page).locator('circle')).toHaveCount(3);
-    await expect(chart(page).locator('rect[fill^="#"]')).toHaveCount(3);
+    await expectDrawn(page, [110, 150, 130]);
     await chart(page).click({ position: { x: 60, y: 60 } });
     await expect(group(page, 'Trend')).toContainText(
         /110\/70 mmHg.*Mar 4 · 21:00/,
@@ -166,6 +196,7 @@ test('the summary, the targets, the 722 week and the chart use every reading', a
     ).toBeVisible();
     await recordBloodPressure(page, 118, 76);
     await expect(text(page, '50% within target (2 of 4)')).toBeVisible();
+    await expectDrawn(page, [110, 150, 130, 118]);
 });
 
 test('90 days are drawn a few at a time, under a head that stays in view', async ({

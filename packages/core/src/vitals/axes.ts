@@ -7,7 +7,7 @@ export interface ValueAxis {
     ticks: number[];
 }
 
-const MOST_SECTIONS = 5;
+const MOST_SECTIONS = 7;
 const ROUND_STEPS = [1, 2, 5, 10, 20, 25, 50, 100];
 const WIDEST_STEP = 200;
 

@@ -66,6 +66,13 @@ test('weight change runs from the first reading to the last', () => {
     expect(change([first])).toBeNull();
 });
 
+test('a single period is not repeated as "all"', () => {
+    const rows = tableOf('bp', pressures.slice(0, 2));
+    expect(summariseVitals('bp', rows, []).groups).toMatchObject([
+        { name: 'morning' },
+    ]);
+});
+
 test('no reading and no target make no claim', () => {
     expect(summariseVitals('bp', tableOf('bp', []), [homeTarget])).toEqual({
         count: 0,

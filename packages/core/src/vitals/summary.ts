@@ -72,10 +72,14 @@ function groupsOf(type: VitalType, rows: readonly VitalsRow[]): SummaryGroup[] {
             readingsIn(rows, [period]),
         ]),
     ];
-    return members.flatMap(([name, readings]) => {
+    const groups = members.flatMap(([name, readings]) => {
         const stats = statsOf(readings);
         return stats ? [{ name, ...stats }] : [];
     });
+    // With a single period, "all" would only repeat it.
+    return groups.length > 2
+        ? groups
+        : groups.filter(({ name }) => name !== 'all');
 }
 
 function shareInTarget(

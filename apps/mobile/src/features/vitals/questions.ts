@@ -72,25 +72,29 @@ export async function answerDanger(
     const steps = (['measureAgain', 'contactDoctor', 'ifUnwell'] as const).map(
         (step, index) => `${index + 1}. ${i18n.t(`vitals.medical.${step}`)}`,
     );
-    const answer = await ask({
-        icon: 'warning',
-        tone: 'danger',
-        title: i18n.t('vitals.medical.dangerTitle'),
-        message: [
-            findings.join('\n'),
-            steps.join('\n'),
-            i18n.t('vitals.medical.nobodyWatches'),
-        ].join('\n\n'),
-        choices: [
-            { label: i18n.t('vitals.medical.again'), value: 'again' },
-            {
-                label: i18n.t('vitals.medical.call'),
-                value: 'call',
-                variant: 'danger',
-            },
-            { label: i18n.t('common.ok'), value: 'close' },
-        ],
-    });
+    const advise = (): Promise<'again' | 'call' | 'close' | undefined> =>
+        ask({
+            icon: 'warning',
+            tone: 'danger',
+            title: i18n.t('vitals.medical.dangerTitle'),
+            message: [
+                findings.join('\n'),
+                steps.join('\n'),
+                i18n.t('vitals.medical.nobodyWatches'),
+            ].join('\n\n'),
+            choices: [
+                { label: i18n.t('vitals.medical.again'), value: 'again' },
+                {
+                    label: i18n.t('vitals.medical.call'),
+                    value: 'call',
+                    variant: 'danger',
+                },
+                { label: i18n.t('common.ok'), value: 'close' },
+            ],
+        });
+    // The second tap of a double tap on Save lands on the scrim, and must not close it.
+    let answer = await advise();
+    while (!answer) answer = await advise();
     if (answer === 'call')
         await openURL(EMERGENCY_CALL).catch(() =>
             showToast(i18n.t('vitals.medical.cannotCall'), { failed: true }),

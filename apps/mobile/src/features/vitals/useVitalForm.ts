@@ -1,6 +1,7 @@
 import { useLeaveGuard } from '@/components/form';
 import { i18n } from '@/i18n';
 import { errorText } from '@/i18n/reasons';
+import { navigationRef } from '@/lib/navigationRef';
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
     formFor,
@@ -82,7 +83,8 @@ export function useVitalForm({
         await saveRecords(readings.map((row) => ({ table: 'vitals', row })));
         showType(type);
 
-        const measureAgain = await answerDanger(readings);
+        const changed = v1 !== editing?.v1 || entry.v2 !== editing.v2;
+        const measureAgain = changed && (await answerDanger(readings));
         const value = valueText(type, { v1, v2: entry.v2 });
         if (!editing && (another || measureAgain)) {
             const sameTime = measureAgain ? null : form.getValues('when');
@@ -91,6 +93,7 @@ export function useVitalForm({
         }
         stage.current = 'left';
         leave();
+        if (measureAgain) navigationRef.navigate('VitalEntry', { type });
         offerUndo(i18n.t('vitals.form.saved', { value }), readings, editing);
     }
 

@@ -74,10 +74,16 @@ export function refusalText(
     return reasonText(`${reason}:${withUnit(type, `${min}–${max}`)}`, 'vitals');
 }
 
-/** Dates carry their year unless the span lies within the year of `today`. */
+/** A date carries its year unless that is the year of `today`. */
 export function spanText({ first, last }: DateSpan, today?: string): string {
-    const style = first.slice(0, 4) === today?.slice(0, 4) ? 'short' : 'full';
-    return `${formatDate(first, style)} – ${formatDate(last, style)}`;
+    return [first, last]
+        .map((date) =>
+            formatDate(
+                date,
+                date.slice(0, 4) === today?.slice(0, 4) ? 'short' : 'full',
+            ),
+        )
+        .join(' – ');
 }
 
 export function groupText(type: VitalType, group: SummaryGroup): string {

@@ -169,7 +169,7 @@ export const vitals = {
         means: 'Line: daily mean',
         band: 'Shaded: target',
         periods: { morning: 'Morn.', afternoon: 'Aft.', evening: 'Eve.' },
-        contexts: { fasting: 'F', postMeal: 'P', random: 'O' },
+        contexts: { fasting: 'F', postMeal: 'P', random: 'R' },
         legend: 'Each cell shows its latest reading; a raised number counts them all.',
         hidden: 'hides a very high or low reading',
     },

@@ -2,7 +2,7 @@ import type { vitals as english } from '../en/vitals';
 import type { Translation } from '../translation';
 
 export const vitals: Translation<typeof english> = {
-    title: '量測紀錄',
+    title: '生理數值',
     kind: '量測項目',
     types: {
         bp: { name: '血壓', short: '血壓' },

@@ -36,8 +36,9 @@ export function VitalsPanel(): ReactNode {
     const hasReadings = readingsIn(table.rows).length > 0;
     // Empty cells would claim that nothing was measured on unloaded days.
     const showsTable = hasReadings || table.status === 'ready';
-    const showsHomeWeek =
-        showsTable && VITALS[type].homeWeek && range.days === HOME_WEEK.days;
+    // A week is read day by day. Below a longer table, the summary would be lost.
+    const isWeek = range.days === HOME_WEEK.days;
+    const summary = showsTable && <SummaryCard type={type} rows={table.rows} />;
 
     const above = (
         <Stack style={styles.above}>
@@ -51,8 +52,16 @@ export function VitalsPanel(): ReactNode {
             ) : (
                 <NoReadings type={type} table={table} />
             )}
-            {showsTable && <SummaryCard type={type} rows={table.rows} />}
+            {!isWeek && summary}
             {showsTable && <TableTitle withLegend={hasReadings} />}
+        </Stack>
+    );
+    const below = (
+        <Stack style={styles.below}>
+            {isWeek && summary}
+            {isWeek && showsTable && VITALS[type].homeWeek && (
+                <HomeWeekCard type={type} rows={table.rows} />
+            )}
         </Stack>
     );
     return (
@@ -64,11 +73,7 @@ export function VitalsPanel(): ReactNode {
                 type={type}
                 rows={showsTable ? table.rows : []}
                 above={above}
-                below={
-                    showsHomeWeek ? (
-                        <HomeWeekCard type={type} rows={table.rows} />
-                    ) : undefined
-                }
+                below={below}
             />
             {reporting && <ReportSheet onClose={() => setReporting(false)} />}
         </View>
@@ -110,6 +115,7 @@ function NoReadings({
 
 const styles = StyleSheet.create({
     panel: { flex: 1 },
-    tabs: { paddingHorizontal: space.md },
+    tabs: { paddingHorizontal: space.xl },
     above: { paddingVertical: space.md },
+    below: { paddingTop: space.xxl },
 });

@@ -65,6 +65,7 @@ function cell(
     const parts = [
         formatVital(latest.type, latest),
         mark && SYMBOLS[mark.kind === 'danger' ? 'danger' : mark.side],
+        html`<wbr />`,
         context &&
             html`<small>${i18n.t(`vitals.report.contexts.${context}`)}</small>`,
         readings.length > 1 && html`<sup>${readings.length}</sup>`,

@@ -47,7 +47,7 @@ function heading(
 
 function medicineLine({ name, plan, adherence }: ReportMedicine): Html {
     const times = plan.asNeeded ? '' : plan.times.join(' ');
-    const dosing = joinWords([plan.doseText, `${repeatText(plan)} ${times}`]);
+    const dosing = `${plan.doseText} · ${repeatText(plan)} ${times}`;
     const taken = adherence.percent === null ? '–' : `${adherence.percent}%`;
     return html`<li>
         <span><b>${name}</b> ${dosing}</span><span>${taken}</span>

@@ -10,7 +10,7 @@ export const REPORT_STYLES = new Html(`
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { print-color-adjust: exact; -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body {
-    font: 9pt/1.3 system-ui, -apple-system, Roboto, 'PingFang TC', 'Noto Sans CJK TC', sans-serif;
+    font: 9pt/1.3 Helvetica, Arial, Roboto, 'PingFang TC', 'Noto Sans CJK TC', sans-serif;
     font-variant-numeric: tabular-nums;
     color: ${PAPER.text};
     overflow-wrap: anywhere;
@@ -39,17 +39,19 @@ th:first-child { text-align: left; }
 tr { break-inside: avoid; }
 .vital { display: flex; gap: 6mm; break-inside: avoid; }
 .vital > * { flex: 1; min-width: 0; }
-.vital table { margin: 0.5mm 0; }
+.vital table { margin: 0.5mm 0 1mm; table-layout: fixed; }
 .vital p { font-size: 8.5pt; }
 svg { display: block; width: 100%; font-size: 10px; fill: ${PAPER.textSecondary}; }
 .legend { text-align: right; font-size: 7.5pt; }
-.legend span { margin-left: 3mm; }
+.legend span { margin-left: 2mm; white-space: nowrap; }
 .daily { break-inside: avoid; }
 .days { display: flex; align-items: start; gap: 2mm; margin: 1mm 0; }
+.days td { white-space: normal; overflow-wrap: normal; }
 .days th, .days td { text-align: center; padding: 0.3mm 0.2mm; border: 0.4pt solid ${PAPER.border}; }
 .days thead th { white-space: normal; background: ${PAPER.divider}; color: ${PAPER.text}; }
 .days .starts { border-left: 0.6pt solid ${PAPER.inputBorder}; }
-.days.halves { font-size: 7.5pt; }
-.days.halves.crowded { font-size: 6pt; line-height: 1.6; }
-.days sup, .days small { font-size: 80%; line-height: 0; }
+.days.halves { font-size: 8pt; }
+.days.halves.crowded { font-size: 6.5pt; }
+.days sup { font-size: 80%; line-height: 0; }
+.days small { margin-left: 0.3mm; font-size: 85%; color: ${PAPER.textSecondary}; }
 `);

@@ -28,7 +28,7 @@ import type { ReportVital } from './gather';
 import { html, type Html } from './html';
 
 const MOST_DANGERS = 3;
-const CHART_HEIGHT = { period: 130, level: 76, change: 76 };
+const CHART_HEIGHT = { period: 150, level: 92, change: 92 };
 
 export function shortMoment(reading: VitalReading): string {
     const { date, time } = measuredAt(reading);
@@ -104,7 +104,7 @@ export function vitalSection(
         findTarget(targets, type, context),
     );
     const facts = [
-        change && joinWords(Object.values(changeText(type, change))),
+        change && Object.values(changeText(type, change)).join(' · '),
         target && i18n.t('vitals.report.target', { target }),
         inTarget && i18n.t('vitals.summary.inTarget', inTarget),
         homeWeekText(vital),

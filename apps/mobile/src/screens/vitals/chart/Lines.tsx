@@ -16,8 +16,8 @@ export interface LinesProps {
     box: PlotBox;
 }
 
-/** The room that the library leaves above the highest value. */
-const LIBRARY_HEADROOM = 10;
+/** The library draws the highest value one point above the room it is given. */
+const HEADROOM = PLOT_INSET + 1;
 
 /**
  * The library spaces points by distance and joins them all. So each line
@@ -57,12 +57,15 @@ function toDataSet(
 export const Lines = memo(function Lines(props: LinesProps): ReactNode {
     const colors = useColors();
     const { chart, box } = props;
+    const dataSet = chart.series.map((series) =>
+        toDataSet(series, props, colors),
+    );
     return (
         <View style={styles.layer}>
             <LineChart
-                dataSet={chart.series.map((series) =>
-                    toDataSet(series, props, colors),
-                )}
+                // Given new data, it would move the markers and keep the old lines.
+                key={JSON.stringify(dataSet)}
+                dataSet={dataSet}
                 width={box.width}
                 height={box.height - 2 * PLOT_INSET}
                 maxValue={chart.axis.max - chart.axis.min}
@@ -70,7 +73,8 @@ export const Lines = memo(function Lines(props: LinesProps): ReactNode {
                 initialSpacing={PLOT_INSET}
                 endSpacing={PLOT_INSET}
                 spacing={0}
-                yAxisExtraHeight={0}
+                yAxisExtraHeight={HEADROOM}
+                overflowBottom={PLOT_INSET}
                 yAxisLabelWidth={0}
                 yAxisThickness={0}
                 xAxisThickness={0}
@@ -85,7 +89,7 @@ export const Lines = memo(function Lines(props: LinesProps): ReactNode {
 const styles = StyleSheet.create({
     layer: {
         position: 'absolute',
-        top: PLOT_INSET - LIBRARY_HEADROOM,
+        top: 0,
         left: 0,
         right: 0,
         pointerEvents: 'none',

@@ -25,7 +25,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { LinesProps } from './Lines';
 
-const HEIGHT = size.target * 3.5;
+const HEIGHT = size.target * 4.5;
 
 // A browser that is offline may lack the library. The dots still show.
 const Lines = lazy<ComponentType<LinesProps>>(() =>

@@ -1,7 +1,7 @@
 import { confirmLeaving, FormTextField } from '@/components/form';
 import { Button, Notice, Screen } from '@/components/ui';
 import { useVitalForm, type EntryStart } from '@/features/vitals/useVitalForm';
-import { joinWords } from '@/features/vitals/words';
+import { joinWords, vitalName } from '@/features/vitals/words';
 import { VITALS, type VitalType } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,9 +27,7 @@ export function VitalEntryForm({ onChangeType, ...start }: Props): ReactNode {
 
     return (
         <Screen
-            title={t(
-                editing ? 'vitals.form.editTitle' : `vitals.record.${type}`,
-            )}
+            title={editing ? t('vitals.form.editTitle') : vitalName(type)}
             footer={
                 <>
                     {failure && <Notice tone="danger" message={failure} />}

@@ -1,6 +1,6 @@
 import { Card, Icon, Inline, Section, Stack, Text } from '@/components/ui';
 import { formatDate } from '@/i18n/dates';
-import { space } from '@/styles/tokens';
+
 import {
     formatVital,
     HOME_WEEK,
@@ -33,27 +33,23 @@ export function HomeWeekCard({ type, rows }: Props): ReactNode {
     const { t } = useTranslation();
     const { days, done, needed, means } = homeWeekOf(rows);
     return (
-        <Stack style={styles.place}>
-            <Section title={t('vitals.homeWeek.title')}>
-                <Card>
-                    <Text variant="rowTitle">
-                        {t('vitals.homeWeek.progress', { done, needed })}
-                    </Text>
-                    <Sittings days={days} />
-                    {(['morning', 'evening', 'all'] as const).map((part) => (
-                        <Inline key={part} wrap style={styles.mean}>
-                            <Text>{t(`vitals.homeWeek.means.${part}`)}</Text>
-                            <Text variant="panelTitle">
-                                {means[part]
-                                    ? formatVital(type, means[part])
-                                    : '–'}
-                            </Text>
-                        </Inline>
-                    ))}
-                    <Text variant="detail">{t('vitals.medical.homeWeek')}</Text>
-                </Card>
-            </Section>
-        </Stack>
+        <Section title={t('vitals.homeWeek.title')}>
+            <Card>
+                <Text variant="rowTitle">
+                    {t('vitals.homeWeek.progress', { done, needed })}
+                </Text>
+                <Sittings days={days} />
+                {(['morning', 'evening', 'all'] as const).map((part) => (
+                    <Inline key={part} wrap style={styles.mean}>
+                        <Text>{t(`vitals.homeWeek.means.${part}`)}</Text>
+                        <Text variant="panelTitle">
+                            {means[part] ? formatVital(type, means[part]) : '–'}
+                        </Text>
+                    </Inline>
+                ))}
+                <Text variant="detail">{t('vitals.medical.homeWeek')}</Text>
+            </Card>
+        </Section>
     );
 }
 
@@ -98,7 +94,6 @@ function Sittings({ days }: Pick<HomeWeek, 'days'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    place: { marginTop: space.md },
     grid: { alignItems: 'flex-end' },
     day: { alignItems: 'center' },
     mean: { justifyContent: 'space-between', rowGap: 0 },

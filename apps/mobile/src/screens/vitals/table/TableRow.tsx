@@ -54,7 +54,11 @@ export function TableRow({
             aria-label={day}
             style={[styles.row, isLast && styles.lastRow]}
         >
-            <View style={roomy ? styles.dateAbove : styles.date}>
+            <View
+                style={
+                    roomy ? styles.dateAbove : [styles.date, styles.dateBeside]
+                }
+            >
                 <Text variant="label">{formatDate(row.date, 'numeric')}</Text>
                 <Text variant="caption" color="textSecondary">
                     {row.date === today
@@ -93,7 +97,7 @@ interface CellProps {
 function EmptyCell({ place, onPress }: Partial<CellProps>): ReactNode {
     const { t } = useTranslation();
     const styles = useTableStyles();
-    const look = [styles.column, styles.cell];
+    const look = [styles.column, styles.cell, styles.centred];
     if (!onPress) return <View style={look} />;
     return (
         <Touchable
@@ -149,7 +153,7 @@ function FilledCell({
             <Text center variant="rowTitle">
                 {roomy ? value.replace('/', '/\u200B') : value}
             </Text>
-            <Inline wrap gap="xxs" style={styles.marked}>
+            <Inline wrap gap="xxs" style={styles.centred}>
                 {mark && <MarkIcon mark={mark} />}
                 <Text variant="detail">{time}</Text>
             </Inline>

@@ -22,7 +22,7 @@ interface Props {
     type: VitalType;
     rows: VitalsRow[];
     above: ReactElement;
-    below: ReactElement | undefined;
+    below: ReactElement;
 }
 
 interface Cell {

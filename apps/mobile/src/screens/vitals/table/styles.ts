@@ -34,10 +34,10 @@ export const useTableStyles = createStyles((colors) => ({
         overflow: 'hidden',
     },
     date: {
-        width: size.control,
+        width: size.target - space.xxs,
         alignItems: 'center',
-        justifyContent: 'center',
     },
+    dateBeside: { paddingVertical: space.sm },
     dateAbove: {
         width: '100%',
         flexDirection: 'row',
@@ -50,12 +50,11 @@ export const useTableStyles = createStyles((colors) => ({
     cell: {
         minHeight: size.control + space.xs,
         alignItems: 'center',
-        justifyContent: 'center',
         paddingVertical: space.sm,
         borderLeftWidth: size.hairline,
         borderColor: colors.divider,
     },
     outside: { backgroundColor: colors.warningTint },
     danger: { backgroundColor: colors.dangerTint },
-    marked: { justifyContent: 'center' },
+    centred: { justifyContent: 'center' },
 }));

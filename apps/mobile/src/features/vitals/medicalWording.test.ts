@@ -1,0 +1,34 @@
+import { vitals as english } from '@/i18n/en/vitals';
+import { vitals as chinese } from '@/i18n/zh-TW/vitals';
+import { measuresOf, VITAL_TYPES, VITALS } from '@medication-reminder/core';
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+
+const page = readFileSync('docs/medical-wording.md', 'utf8').replace(
+    / +/g,
+    ' ',
+);
+
+test('the reviewers’ page has every medical text, word for word', () => {
+    for (const [key, text] of Object.entries(english.medical))
+        expect(page).toContain(
+            `| \`${key}\` | ${text} | ${chinese.medical[key]} |`,
+        );
+});
+
+test.each(VITAL_TYPES)('it has the thresholds and targets of %s', (type) => {
+    for (const [field, { danger }] of measuresOf(type)) {
+        const name = VITALS[type].v2
+            ? english.pair[field]
+            : english.types[type].name;
+        if (danger)
+            expect(page).toContain(
+                `| ${name} | ${danger.low ?? '–'} | ${danger.high ?? '–'} |`,
+            );
+        else expect(page).not.toContain(`| ${name} |`);
+    }
+    for (const { low, high, high2 } of VITALS[type].offeredTargets ?? [])
+        expect(page).toContain(
+            high2 ? `| under ${high}/${high2} |` : `| ${low}–${high} |`,
+        );
+});
