@@ -2,8 +2,10 @@ export class DatabaseUnavailableError extends Error {
     override name = 'DatabaseUnavailableError';
 }
 
-/** Lost connection, exhausted resources, shutdown or timeout, failed disk. */
-const UNAVAILABLE_CLASSES = /^(08|53|57|58)/;
+/** Lost connection, deadlock, exhausted resources, shutdown or timeout, failed disk. */
+const UNAVAILABLE_CLASSES = /^(08|40|53|57|58)/;
+
+export const INSUFFICIENT_PRIVILEGE = '42501';
 
 /** PostgreSQL's five-character code, if PostgreSQL raised the error. */
 export function sqlStateOf(error: unknown): string | undefined {

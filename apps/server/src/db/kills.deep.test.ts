@@ -80,3 +80,38 @@ test(`${KILLS} kills during writes lose no acknowledged write, and split no batc
     expect(rows.length).toBeGreaterThan(KILLS);
     console.log(`${rows.length} acknowledged rows survived ${KILLS} kills`);
 });
+
+test('when the disk fails, nothing is acknowledged and the server stops', async () => {
+    const database = await embeddedTestDatabase();
+    onTestFinished(database.remove);
+    const breakDiskOnSignal = `data:text/javascript,
+            import fs from 'node:fs';
+            process.on('SIGUSR2', () => {
+                console.log('disk broken');
+                fs.fsyncSync = () => { throw Object.assign(new Error(), { code: 'EIO' }); };
+            });`;
+    const server = await serving(
+        command.toSpliced(1, 0, '--import', breakDiskOnSignal),
+        database.env,
+    );
+    const patient = await server.signInAsSample();
+    const [kept, lost] = [
+        rowFor('vitals', new Date()),
+        rowFor('vitals', new Date()),
+    ];
+    await succeeded(patient.put(`/vitals/${kept.id}`, kept));
+
+    server.child.kill('SIGUSR2');
+    await server.printed(/disk broken/);
+    await expect(patient.put(`/vitals/${lost.id}`, lost)).rejects.toThrow(
+        'fetch failed',
+    );
+    expect(await server.exited).toEqual({
+        code: 1,
+        output: expect.stringContaining('its disk may be full or failing'),
+    });
+    const next = await serving(command, database.env);
+    await expectKept(await next.signInAsSample(), [
+        { ids: [kept.id], acknowledged: true },
+    ]);
+});

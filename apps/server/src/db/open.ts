@@ -1,7 +1,7 @@
 import type { Settings } from '../settings';
 import { StartupError } from '../startupError';
 import { connect, type Database, type Engine } from './database';
-import { isUnavailable } from './failures';
+import { INSUFFICIENT_PRIVILEGE, isUnavailable, sqlStateOf } from './failures';
 
 function postgresEngine(settings: Settings): Engine {
     return {
@@ -26,6 +26,10 @@ async function engineFor(settings: Settings): Promise<Engine> {
 
 export async function openDatabase(settings: Settings): Promise<Database> {
     return connect(await engineFor(settings)).catch((error: unknown) => {
+        if (sqlStateOf(error) === INSUFFICIENT_PRIVILEGE)
+            throw new StartupError(
+                `The login in DATABASE_URL lacks a right (${(error as Error).message}). See "Database roles" in docs/operations.md.`,
+            );
         if (!isUnavailable(error)) throw error;
         const { message, code } = error.cause as NodeJS.ErrnoException;
         throw new StartupError(

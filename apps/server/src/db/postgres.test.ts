@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { readSettings } from '../settings';
 import {
+    asSuperuser,
     createTestDatabase,
     POSTGRES_URL,
     succeeded,
@@ -10,6 +11,7 @@ import {
 import { relayTo } from '../testing/relay';
 import { bearer, refusal, serverForTest } from '../testing/suite';
 import { openDatabase } from './open';
+import { ROLES } from './roles';
 
 async function newDatabase() {
     const database = await createTestDatabase();
@@ -78,6 +80,26 @@ describe.runIf(POSTGRES_URL)('on a PostgreSQL server', () => {
         await expect(
             openDatabase(readSettings({ DATABASE_URL: relay.url })),
         ).rejects.toThrow('Check DATABASE_URL');
+    });
+
+    test('a login that cannot take the roles is told so, and starts once it can', async () => {
+        const { env } = await newDatabase();
+        const login = new URL(readSettings(env).databaseUrl!).username;
+        const roles = ROLES.map(({ name }) => name).join();
+        await asSuperuser(
+            POSTGRES_URL!,
+            `revoke ${roles} from ${login}`,
+            `alter database ${login} owner to ${login}`,
+        );
+        await expect(openDatabase(readSettings(env))).rejects.toThrow(
+            'Database roles',
+        );
+        await asSuperuser(
+            POSTGRES_URL!,
+            `alter role ${login} inherit`,
+            `grant ${roles} to ${login}`,
+        );
+        await (await openDatabase(readSettings(env))).close();
     });
 
     test('servers that start together migrate once and behave as one', async () => {

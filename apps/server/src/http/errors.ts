@@ -1,6 +1,10 @@
 import type { ErrorBody } from '@medication-reminder/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isUnavailable, sqlStateOf } from '../db/failures';
+import {
+    INSUFFICIENT_PRIVILEGE,
+    isUnavailable,
+    sqlStateOf,
+} from '../db/failures';
 
 export const MAX_BODY_BYTES = 4 * 1024 * 1024;
 
@@ -27,7 +31,8 @@ const BY_SQL_STATE: Record<string, () => HttpError> = {
     MR001: signedOut,
     MR002: accountDeleted,
     // Row-level security refused a write.
-    '42501': () => new HttpError(403, 'forbidden', 'You may not do this.'),
+    [INSUFFICIENT_PRIVILEGE]: () =>
+        new HttpError(403, 'forbidden', 'You may not do this.'),
 };
 
 /** The core's schemas word a refusal as `reason` or `reason:limit`. */

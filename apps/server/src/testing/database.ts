@@ -57,7 +57,7 @@ export async function embeddedTestDatabase(): Promise<TestDatabase> {
     };
 }
 
-async function asSuperuser(url: string, ...statements: string[]) {
+export async function asSuperuser(url: string, ...statements: string[]) {
     const client = new pg.Client(url);
     await client.connect();
     try {
