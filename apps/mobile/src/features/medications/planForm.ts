@@ -43,11 +43,11 @@ export interface PlanEntry {
     supply: SupplyCount | null;
 }
 
-const AMOUNT = /^(\d+(?:[.,]\d{1,2})?|\.\d{1,2})\s*(?:顆|粒|錠|包|天)?$/;
+const AMOUNT = /^(\d+(?:[.,]\d{1,2})?|\.\d{1,2})\s*(?:顆|粒|錠|包)?$/;
 
 /** NaN unless it is plainly one number, so that `1,200` is never 1.2. */
 function readAmount(typed: string): number {
-    const text = toHalfWidth(typed).replace(/^(?:半|½|1\/2)/, '0.5');
+    const text = toHalfWidth(typed).replace(/^(?:半|½|1\/2)(?!\d)/, '0.5');
     return Number(AMOUNT.exec(text)?.[1]?.replace(',', '.'));
 }
 

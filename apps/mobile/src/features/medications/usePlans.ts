@@ -1,4 +1,10 @@
-import { assemblePlans, type MedPlan } from '@medication-reminder/core';
+import {
+    assemblePlans,
+    MINUTE,
+    planAt,
+    type MedPlan,
+    type PlanFields,
+} from '@medication-reminder/core';
 import { useMemo } from 'react';
 import { useRecords, type RecordsStatus } from '../records';
 
@@ -13,4 +19,9 @@ export function usePlans(): Plans {
     const { rows, status, retry } = useRecords('plan-revisions');
     const plans = useMemo(() => assemblePlans(rows), [rows]);
     return { plans, status, retry };
+}
+
+/** Without an edit that waits for tomorrow, but with one saved since `useNow` last ticked. */
+export function planInEffect(plan: MedPlan, now: Date): PlanFields {
+    return planAt(plan, new Date(now.getTime() + MINUTE));
 }

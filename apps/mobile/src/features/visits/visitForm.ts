@@ -1,27 +1,10 @@
+import { clockSchema } from '@/lib/wallClock';
 import {
-    dateSchema,
-    fromWallClock,
-    timeOfDaySchema,
     toWallClock,
     visitSchema,
     type Visit,
-    type WallClock,
 } from '@medication-reminder/core';
 import { z } from 'zod';
-
-/** One field, so that it has one message. */
-export const clockSchema = z
-    .custom<WallClock>()
-    .superRefine(({ date, time }, context) => {
-        const error =
-            dateSchema.safeParse(date).error ??
-            timeOfDaySchema.safeParse(time).error;
-        if (error)
-            context.addIssue({
-                code: 'custom',
-                message: error.issues[0]?.message,
-            });
-    });
 
 export const visitFormSchema = visitSchema
     .pick({ hospital: true, department: true, leadMinutes: true, notes: true })
@@ -41,13 +24,6 @@ export function visitValuesOf(
             visitSchema.shape.leadMinutes.parse(undefined),
         notes: visit?.notes ?? '',
     };
-}
-
-/** Null while the date or the time is incomplete. */
-export function instantOf(clock: WallClock, timeZone: string): string | null {
-    return clockSchema.safeParse(clock).success
-        ? fromWallClock(clock, timeZone).toISOString()
-        : null;
 }
 
 const MOST_SUGGESTED = 3;

@@ -20,7 +20,7 @@ export const medications = {
     repeat: {
         label: 'How often',
         daily: 'Every day',
-        weekdays: 'On some weekdays',
+        weekdays: 'Certain days',
         interval: 'Every few days',
         asNeeded: 'As needed',
     },
@@ -44,8 +44,10 @@ export const medications = {
     mark: {
         taken: 'Taken',
         skipped: 'Skip',
-        all: 'All {{doses}} taken',
-        late: 'I did take these {{doses}}',
+        all_one: 'Mark the last one as taken',
+        all_other: 'Mark all {{count}} as taken',
+        late_one: 'I did take this one',
+        late_other: 'I did take these {{count}}',
         named: '{{action}}: {{subject}}',
     },
     marked: {
@@ -159,7 +161,7 @@ export const medications = {
         start: {
             title: 'From today or tomorrow?',
             message:
-                'A dose of today is already due or recorded. Starting tomorrow avoids taking it twice.',
+                'A dose of today is already due or recorded. Starting tomorrow avoids taking it twice; today then keeps its old times and dose.',
             today: 'From today',
             tomorrow: 'From tomorrow',
         },
@@ -170,8 +172,8 @@ export const medications = {
     },
     gap: {
         label: { short: 'Sooner than usual', long: 'Later than usual' },
-        short: 'The dose at {{when}} comes only {{gap}} after the one before it. If unsure, ask your doctor or pharmacist.',
-        long: 'The dose at {{when}} comes {{gap}} after the one before it, longer than usual. If unsure, ask your doctor or pharmacist.',
+        short: '{{when}} is only {{gap}} after the dose before. If unsure, ask your doctor or pharmacist.',
+        long: '{{when}} is {{gap}} after the dose before, longer than usual. If unsure, ask your doctor or pharmacist.',
     },
     history: {
         filter: 'Filter by medicine',

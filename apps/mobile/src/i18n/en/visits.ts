@@ -36,8 +36,7 @@ export const visits = {
     reminder: 'Reminder: {{when}}',
     late: {
         title: 'The reminder time has passed',
-        message:
-            'The reminder would have been at {{when}}, so it will not ring.',
+        message: '{{when}} has passed, so this reminder will not ring.',
         shorter: 'Remind me {{lead}}',
         without: 'Save without a reminder',
         past: 'Saved. This visit is in the past, so there is no reminder.',

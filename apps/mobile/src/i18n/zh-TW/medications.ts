@@ -45,8 +45,8 @@ export const medications: Translation<typeof english> = {
     mark: {
         taken: '吃了',
         skipped: '略過',
-        all: '這 {{doses}} 種都吃了',
-        late: '這 {{doses}} 種其實有吃',
+        all_other: '這 {{count}} 種都吃了，請按這裡',
+        late_other: '這 {{count}} 種其實有吃',
         named: '{{action}}：{{subject}}',
     },
     marked: {
@@ -155,7 +155,7 @@ export const medications: Translation<typeof english> = {
         start: {
             title: '從今天還是明天開始？',
             message:
-                '今天已經有一次到了時間或已經記錄。從明天開始，可以避免重複服藥。',
+                '今天已經有一次到了時間或已經記錄。從明天開始，可以避免重複服藥；今天仍照原本的時間和用量。',
             today: '從今天開始',
             tomorrow: '從明天開始',
         },

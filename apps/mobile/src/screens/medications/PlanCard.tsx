@@ -11,6 +11,7 @@ import {
 } from '@/components/ui';
 import {
     listText,
+    planInEffect,
     repeatText,
     useMedicineName,
     useSupplyText,
@@ -20,8 +21,6 @@ import { formatDate } from '@/i18n/dates';
 import { useNow } from '@/lib/useNow';
 import {
     changedFields,
-    MINUTE,
-    planAt,
     planState,
     type MedPlan,
 } from '@medication-reminder/core';
@@ -88,8 +87,7 @@ function PlanPills({ plan, low }: { plan: MedPlan; low: boolean }): ReactNode {
     const { t } = useTranslation();
     const now = useNow();
     const state = planState(plan, now);
-    // `now` can be up to a minute old, and an edit just saved is in effect already.
-    const inEffect = planAt(plan, new Date(now.getTime() + MINUTE));
+    const inEffect = planInEffect(plan, now);
     const changeWaits = Object.keys(changedFields(plan, inEffect)).length > 0;
     const dated = (
         key: 'notStarted' | 'until' | 'ended',

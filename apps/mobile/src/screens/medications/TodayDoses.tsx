@@ -1,5 +1,5 @@
 import { Card, Section, Text } from '@/components/ui';
-import { useToday, useTodaysDoses } from '@/features/medications';
+import { planInEffect, useToday, useTodaysDoses } from '@/features/medications';
 import { useNow } from '@/lib/useNow';
 import { planState } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
@@ -19,9 +19,9 @@ export function TodayDoses(): ReactNode {
     const planned = [...carriedOver, ...doses].filter(
         ({ asNeeded }) => !asNeeded,
     );
-    const onDemand = plans.filter(
-        (plan) => plan.asNeeded && planState(plan, now) === 'active',
-    );
+    const onDemand = plans
+        .map((plan) => ({ ...plan, ...planInEffect(plan, now) }))
+        .filter((plan) => plan.asNeeded && planState(plan, now) === 'active');
     return (
         <Section title={t('medications.today.title')}>
             <WhenLoaded {...load}>

@@ -9,13 +9,10 @@ import {
     type VisitForm,
 } from '@/features/visits/useVisitEditor';
 import { useVisits } from '@/features/visits/useVisits';
-import {
-    instantOf,
-    placeText,
-    recentPlaces,
-} from '@/features/visits/visitForm';
+import { placeText, recentPlaces } from '@/features/visits/visitForm';
 import { reasonText } from '@/i18n/reasons';
 import { useNow } from '@/lib/useNow';
+import { instantOf } from '@/lib/wallClock';
 import {
     VISIT_LEAD_MINUTES,
     visitReminderAt,

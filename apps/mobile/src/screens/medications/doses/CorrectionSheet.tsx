@@ -10,9 +10,9 @@ import {
 } from '@/features/medications';
 import { useRecordOwner } from '@/features/records';
 import { reasonText } from '@/i18n/reasons';
+import { instantOf } from '@/lib/wallClock';
 import {
     checkTakenAt,
-    fromWallClock,
     isRecorded,
     toWallClock,
 } from '@medication-reminder/core';
@@ -45,9 +45,9 @@ export function CorrectionSheet({ doses, onClose }: Props): ReactNode {
     const finish = (saved: boolean): void =>
         saved ? onClose() : setProblem('not_saved');
     const saveTaken = async (): Promise<void> => {
-        if (!/^\d{4}-/.test(clock.date) || !clock.time)
-            return setProblem('invalid_instant');
-        const takenAt = fromWallClock(clock, timeZone);
+        const instant = instantOf(clock, timeZone);
+        if (!instant) return setProblem('invalid_instant');
+        const takenAt = new Date(instant);
         const reason = checkTakenAt(dose, takenAt, new Date());
         if (reason) setProblem(reason);
         else finish(await markDoses(doses, 'taken', takenAt));

@@ -54,12 +54,11 @@ export const DoseGroupCard = memoByValue(function DoseGroupCard({
                     color="hint"
                 />
             </Touchable>
-            {open && editable && unmarked.length > 1 && (
+            {open && editable && doses.length > 1 && unmarked.length > 0 && (
                 <Button
                     variant={state === 'overdue' ? 'primary' : 'tinted'}
-                    icon="checkmark-done"
                     label={t(`medications.mark.${late ? 'late' : 'all'}`, {
-                        doses: unmarked.length,
+                        count: unmarked.length,
                     })}
                     style={styles.all}
                     onPress={() =>
@@ -107,8 +106,8 @@ const useStyles = createStyles((colors) => ({
         flexDirection: 'row',
         alignItems: 'center',
         gap: space.sm,
-        minHeight: size.control,
-        padding: space.md,
+        paddingHorizontal: space.md,
+        paddingVertical: space.sm,
     },
     all: { marginHorizontal: space.md, marginBottom: space.md },
 }));

@@ -38,7 +38,7 @@ export const DoseRow = memoByValue(function DoseRow({
             gap="xxs"
             style={[
                 styles.medicine,
-                { flexBasis: size.target * 2.5 * useTextScale() },
+                { flexBasis: size.target * 2.3 * useTextScale() },
             ]}
         >
             <Text variant="rowTitle">{name}</Text>

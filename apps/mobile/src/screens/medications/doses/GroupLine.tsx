@@ -4,8 +4,8 @@ import {
     tallyText,
     type ShownDose,
 } from '@/features/medications';
-import { useColors } from '@/styles/theme';
-import { radius, space } from '@/styles/tokens';
+import { useColors, useTextScale } from '@/styles/theme';
+import { radius, size, space } from '@/styles/tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -24,6 +24,7 @@ export function GroupLine({ time, doses, named }: Props): ReactNode {
     const state = leadingState(doses);
     const { tone, icon } = STATE_LOOKS[state];
     const backgroundColor = useColors()[`${tone}Tint`];
+    const scale = useTextScale();
     const only = doses.length === 1 ? doses[0] : undefined;
     return (
         <Inline wrap fill gap="sm">
@@ -33,7 +34,10 @@ export function GroupLine({ time, doses, named }: Props): ReactNode {
                     {time}
                 </Text>
             </Inline>
-            <Stack gap="xxs" style={styles.summary}>
+            <Stack
+                gap="xxs"
+                style={[styles.summary, { flexBasis: size.target * 2 * scale }]}
+            >
                 <Text variant="rowTitle" color={tone}>
                     {only ? t(`medications.state.${state}`) : tallyText(doses)}
                 </Text>
@@ -51,5 +55,11 @@ const styles = StyleSheet.create({
         borderRadius: radius.row,
     },
     digits: { fontVariant: ['tabular-nums'] },
-    summary: { flexShrink: 1 },
+    // Two lines high, so that a longer tally moves no button under the finger.
+    summary: {
+        flexGrow: 1,
+        flexShrink: 1,
+        minHeight: size.target,
+        justifyContent: 'center',
+    },
 });

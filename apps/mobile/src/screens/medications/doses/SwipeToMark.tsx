@@ -2,7 +2,12 @@ import { Icon, Inline, Text } from '@/components/ui';
 import { useColors } from '@/styles/theme';
 import { size, space } from '@/styles/tokens';
 import type { DoseMark } from '@medication-reminder/core';
-import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import {
+    useRef,
+    useState,
+    type PropsWithChildren,
+    type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Swipeable, {
@@ -22,6 +27,7 @@ interface Props extends PropsWithChildren {
 /** To the right takes a dose, to the left skips it. */
 export function SwipeToMark({ onMark, children }: Props): ReactNode {
     const swipeable = useRef<SwipeableMethods>(null);
+    const [dragged, setDragged] = useState(false);
     return (
         <Swipeable
             ref={swipeable}
@@ -31,8 +37,14 @@ export function SwipeToMark({ onMark, children }: Props): ReactNode {
             rightThreshold={MARK_AFTER}
             overshootLeft={false}
             overshootRight={false}
-            renderLeftActions={() => <Underlay status="taken" />}
-            renderRightActions={() => <Underlay status="skipped" />}
+            renderLeftActions={() => (
+                <Underlay status="taken" shown={dragged} />
+            )}
+            renderRightActions={() => (
+                <Underlay status="skipped" shown={dragged} />
+            )}
+            onSwipeableOpenStartDrag={() => setDragged(true)}
+            onSwipeableClose={() => setDragged(false)}
             onSwipeableWillOpen={(direction) => {
                 onMark(
                     direction === SwipeDirection.RIGHT ? 'taken' : 'skipped',
@@ -45,7 +57,13 @@ export function SwipeToMark({ onMark, children }: Props): ReactNode {
     );
 }
 
-function Underlay({ status }: { status: DoseMark }): ReactNode {
+function Underlay({
+    status,
+    shown,
+}: {
+    status: DoseMark;
+    shown: boolean;
+}): ReactNode {
     const { t } = useTranslation();
     const { tone, icon } = STATE_LOOKS[status];
     const backgroundColor = useColors()[tone];
@@ -56,9 +74,11 @@ function Underlay({ status }: { status: DoseMark }): ReactNode {
             style={[styles.underlay, { backgroundColor }]}
         >
             <Icon name={icon} color="onSolid" />
-            <Text variant="rowTitle" color="onSolid">
-                {t(`medications.mark.${status}`)}
-            </Text>
+            {shown && (
+                <Text variant="rowTitle" color="onSolid">
+                    {t(`medications.mark.${status}`)}
+                </Text>
+            )}
         </Inline>
     );
 }

@@ -20,6 +20,11 @@ export function ScheduleFields({ form, timeZone }: Props): ReactNode {
     const { control } = form;
     const repeat = usePlanField(control, 'repeat');
     const weekdays = usePlanField(control, 'weekdays');
+    // The API also allows an interval that is limited to some weekdays.
+    const byWeekday =
+        repeat.value === 'weekdays' ||
+        (repeat.value === 'interval' &&
+            weekdays.value.length < EVERY_WEEKDAY.length);
     const label = t('medications.repeat.label');
     return (
         <>
@@ -42,8 +47,7 @@ export function ScheduleFields({ form, timeZone }: Props): ReactNode {
                     }}
                 />
             </Field>
-            {(repeat.value === 'weekdays' ||
-                weekdays.value.length < EVERY_WEEKDAY.length) && (
+            {byWeekday && (
                 <Field
                     label={t('medications.editor.weekdays')}
                     error={weekdays.error}

@@ -13,7 +13,7 @@ import {
     type ShownDose,
 } from '@/features/medications';
 import { formatDate, formatWeekday } from '@/i18n/dates';
-import { createStyles } from '@/styles/theme';
+import { createStyles, useColors } from '@/styles/theme';
 import { radius, size, space } from '@/styles/tokens';
 import { shiftDate, weekdayOf } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
@@ -141,6 +141,7 @@ interface DayProps extends Pick<Props, 'date' | 'onChoose'> {
 
 function Day({ date, doses, chosen, disabled, onChoose }: DayProps): ReactNode {
     const styles = useStyles();
+    const colors = useColors();
     const look = doses && STATE_LOOKS[leadingState(doses)];
     return (
         <Touchable
@@ -151,7 +152,12 @@ function Day({ date, doses, chosen, disabled, onChoose }: DayProps): ReactNode {
                 (doses ? `: ${tallyText(doses)}` : '')
             }
             disabled={disabled}
-            style={[styles.column, styles.day, chosen && styles.chosen]}
+            style={[
+                styles.column,
+                styles.day,
+                look && { backgroundColor: colors[`${look.tone}Tint`] },
+                chosen && styles.chosen,
+            ]}
             onPress={() => onChoose(date)}
         >
             <Text variant="rowTitle" maxFontSizeMultiplier={LARGEST_DIGITS}>
@@ -179,11 +185,10 @@ const useStyles = createStyles((colors) => ({
         alignItems: 'center',
         borderRadius: radius.row,
         borderWidth: size.border,
-        borderColor: 'transparent',
+        borderColor: colors.card,
     },
     chosen: {
         borderColor: colors.primary,
-        backgroundColor: colors.primaryTint,
     },
     legend: { justifyContent: 'center', padding: space.xs },
 }));

@@ -1,0 +1,73 @@
+import '@/i18n';
+import { expect, jest, test } from '@jest/globals';
+import { render, screen } from '@testing-library/react-native';
+import { DoseGroups } from './DoseGroups';
+
+const mockDrawn: string[] = [];
+
+// Every line of text is drawn by this component, so it sees every redraw.
+jest.mock('@/components/ui/Text', () => {
+    const { Text } = jest.requireActual<any>('@/components/ui/Text');
+    return {
+        Text: (props) => {
+            mockDrawn.push(props.children);
+            return <Text {...props} />;
+        },
+    };
+});
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => ({
+    __esModule: true,
+    default: ({ children }) => children,
+}));
+jest.mock('@react-native-community/datetimepicker', () => () => null);
+jest.mock('@/lib/timeZone', () => ({ deviceTimeZone: () => 'UTC' }));
+
+jest.useFakeTimers({ now: new Date('2027-03-10T08:05:00Z') });
+
+/** Listed afresh each time, as they are after every mark. */
+const day = (taken?: string) => (
+    <DoseGroups
+        date="2027-03-10"
+        unfold="toDo"
+        doses={['08:00', '20:00'].flatMap((time) =>
+            ['Alpha', 'Beta', 'Gamma'].map((name) => {
+                const id = `${name} ${time}`;
+                const open = time === '08:00' ? 'overdue' : 'upcoming';
+                const scheduledAt = `2027-03-10T${time}:00.000Z`;
+                return {
+                    id,
+                    name,
+                    scheduledAt,
+                    planId: name,
+                    doseText: '1 tablet',
+                    asNeeded: false,
+                    ...(id === taken
+                        ? {
+                              status: 'taken',
+                              state: 'taken',
+                              actedAt: scheduledAt,
+                          }
+                        : { status: 'pending', state: open, actedAt: null }),
+                };
+            }),
+        )}
+    />
+);
+
+test('marking a dose redraws its row and its group’s head, and nothing else', () => {
+    render(day());
+    expect(mockDrawn).toEqual(
+        expect.arrayContaining(['Alpha', 'Beta', '20:00']),
+    );
+    mockDrawn.length = 0;
+
+    screen.rerender(day('Beta 08:00'));
+    expect(mockDrawn).toEqual([
+        '08:00',
+        '2 due now, 1 taken',
+        'Mark all 2 as taken',
+        'Beta',
+        '1 tablet',
+        'Taken 08:00',
+    ]);
+});

@@ -1,0 +1,160 @@
+import type { Locator, Page } from '@playwright/test';
+import {
+    button,
+    expect,
+    field,
+    tab,
+    taipei,
+    test,
+    text,
+} from './support/fixtures';
+import {
+    breakStorage,
+    doseRow,
+    group,
+    recordedDoses,
+    seedPlan,
+    seedRows,
+} from './support/medications';
+
+const MEDICINES = ['Alpha', 'Beta', 'Gamma', 'Delta', 'Epsilon', 'Zeta'];
+
+async function swipe(page: Page, start: Locator, distance: number) {
+    await start.hover({ position: { x: 20, y: 10 } });
+    const { x, y } = (await start.boundingBox())!;
+    const from = distance > 0 ? x + 20 : x + 150;
+    await page.mouse.move(from, y + 10);
+    await page.mouse.down();
+    await page.mouse.move(from + distance, y + 10, { steps: 8 });
+    await page.mouse.up();
+}
+
+test.describe('six medicines, four times a day', () => {
+    test.use({ now: taipei('2027-03-10 08:05') });
+
+    test('the due group stands open, takes a press, a swipe or one for all, and folds when done', async ({
+        patient,
+        openApp,
+    }) => {
+        for (const name of MEDICINES)
+            await seedPlan(patient, name, {
+                times: ['08:00', '13:00', '19:00', '22:00'],
+            });
+        const page = await openApp(patient, 'home');
+        const morning = group(page, '08:00');
+        const takenButtons = button(page, /^Taken: /);
+        await expect(morning).toContainText('6 due now');
+        await expect(group(page, '13:00')).toContainText('6 to come');
+        await expect(takenButtons).toHaveCount(6);
+        await page.evaluate(
+            'window.taps = 0; navigator.vibrate = () => ++window.taps; undefined',
+        );
+
+        await button(page, 'Taken: Alpha').click();
+        await expect(button(morning, /^Alpha/)).toContainText(/Taken 08:0\d/);
+        await expect(text(page, '1 of 24 doses taken')).toBeVisible();
+        await expect(text(page, 'Marked as taken: Alpha')).toBeVisible();
+        expect(await page.evaluate('taps')).toBe(1);
+        await button(page, 'Undo').click();
+        await expect(takenButtons).toHaveCount(6);
+
+        await swipe(page, text(morning, 'Beta'), 200);
+        await expect(button(morning, /^Beta/)).toContainText('Taken');
+        await swipe(page, text(morning, 'Gamma'), -160);
+        await expect(button(morning, /^Gamma/)).toContainText('Skipped');
+
+        await button(morning, 'Mark all 4 as taken').click();
+        await expect(morning).toContainText('1 skipped, 5 taken');
+        await expect(morning).not.toContainText('Alpha');
+        await expect(text(page, 'Next at 13:00')).toBeVisible();
+
+        const early = button(group(page, '13:00'), 'Mark all 6 as taken');
+        await early.click();
+        await expect(text(page, /due in about 5 hours/)).toBeVisible();
+        await button(page, 'Cancel').click();
+        await expect(group(page, '13:00')).toContainText('6 to come');
+        await early.click();
+        await button(page, 'I have taken it').click();
+        await expect(group(page, '13:00')).toContainText('6 taken');
+        await expect.poll(() => recordedDoses(patient)).toHaveLength(12);
+    });
+});
+
+test('an untouched dose turns overdue, then missed, and can be given the time it was really taken', async ({
+    patient,
+    openApp,
+    travelTo,
+}) => {
+    await seedPlan(patient, 'Alpha', { times: ['08:00', '23:30'] });
+    const page = await openApp(patient, 'home');
+    const morning = group(page, '08:00');
+    await expect(morning).toContainText('Not due yet');
+    await travelTo(taipei('2027-03-10 09:58'));
+    await expect(morning).toContainText('Due now');
+    await travelTo(taipei('2027-03-10 10:00'));
+    await expect(morning).toContainText('Missed');
+    await expect(text(page, /^Do not take extra/)).toBeVisible();
+
+    await travelTo(taipei('2027-03-10 11:00'));
+    await button(morning, /^Alpha/).click();
+    await field(page, 'Time').fill('11:30');
+    await button(page, 'Taken at this time').click();
+    await expect(text(page, 'This time is in the future.')).toBeVisible();
+    await field(page, 'Time').fill('08:10');
+    const mend = await breakStorage(page);
+    await button(page, 'Taken at this time').click();
+    await expect(text(page.getByRole('dialog'), /^Not saved/)).toBeVisible();
+    await mend();
+    await button(page, 'Taken at this time').click();
+    await expect(morning).toContainText('Taken');
+    await expect
+        .poll(() => recordedDoses(patient))
+        .toMatchObject([
+            {
+                status: 'taken',
+                actedAt: taipei('2027-03-10 08:10').toISOString(),
+            },
+        ]);
+
+    await travelTo(taipei('2027-03-11 01:20'));
+    await expect(group(page, 'Yesterday 23:30')).toContainText('Due now');
+    await expect(text(page, '0 of 2 doses taken')).toBeVisible();
+    await travelTo(taipei('2027-03-11 01:30'));
+    await expect(group(page, 'Yesterday 23:30')).toHaveCount(0);
+});
+
+test('an as-needed dose says when it was last taken, and a low supply is recounted', async ({
+    patient,
+    openApp,
+}) => {
+    await seedPlan(patient, 'Painkiller', { asNeeded: true, times: [] });
+    const id = await seedPlan(patient, 'Alpha', { since: '2027-03-08' });
+    const countedAt = taipei('2027-03-08 00:00').toISOString();
+    await seedRows(patient, 'supplies', [
+        { id, count: 10, unitsPerDose: 2, countedAt, updatedAt: countedAt },
+    ]);
+    await seedRows(patient, 'dose-events', [
+        doseRow(id, '2027-03-08 08:00'),
+        doseRow(id, '2027-03-09 08:00', 'skipped'),
+    ]);
+    const page = await openApp(patient, 'home');
+
+    const painkiller = group(page, 'Painkiller');
+    await expect(painkiller).toContainText('Not taken in the last 30 days');
+    await button(painkiller, 'Took one now').click();
+    await expect(painkiller).toContainText(/Last taken: Today 07:5\d/);
+    await expect(text(page, '0 of 1 doses taken')).toBeVisible();
+    await button(painkiller, 'Took one now').click();
+    await expect(text(page, 'Record another dose?')).toBeVisible();
+    await button(page, 'Cancel').click();
+
+    await expect(text(page, '8 left · runs out Sun, Mar 14')).toBeVisible();
+    await button(page, 'Taken: Alpha').click();
+    await text(page, '6 left · runs out Sun, Mar 14').click();
+    await field(page, 'How many you have now').fill('６２');
+    await button(page, 'Save').click();
+    await expect(text(page, 'Running low')).toHaveCount(0);
+    await tab(page, 'Medicines').click();
+    await expect(group(page, 'Alpha')).toContainText('62 left');
+    await expect.poll(() => recordedDoses(patient)).toHaveLength(4);
+});
