@@ -10,7 +10,7 @@ import { root } from './run.js';
  */
 export async function bundleServer(folder = join(root, 'dist/server')) {
     // Imported late: on a fresh clone it has only just been installed.
-    const { build } = await import('esbuild');
+    const { build, stop } = await import('esbuild');
     const manifest = JSON.parse(
         readFileSync(join(root, 'package.json'), 'utf8'),
     );
@@ -28,6 +28,7 @@ export async function bundleServer(folder = join(root, 'dist/server')) {
             js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
         },
     });
+    await stop();
     cpSync(
         join(root, 'apps/server/src/db/migrations'),
         join(folder, 'migrations'),
