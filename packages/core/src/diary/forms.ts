@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { dateSchema, noteSchema, timeOfDaySchema } from '../common';
+import {
+    dateSchema,
+    noteSchema,
+    timeOfDaySchema,
+    toHalfWidth,
+} from '../common';
 import { fromWallClock, type WallClock } from '../time';
 import {
     exerciseLogSchema,
@@ -51,13 +56,13 @@ function momentSchema({
     });
 }
 
-const MINUTES = /^([\d０-９]+)\s*(?:m|mins?|minutes?|分鐘?)?$/i;
+const MINUTES = /^(\d+)\s*(?:m|mins?|minutes?|分鐘?)?$/i;
 
 const typedMinutesSchema = z
     .string()
     .trim()
     .min(1, 'required')
-    .transform((text) => Number(MINUTES.exec(text)?.[1]?.normalize('NFKC')))
+    .transform((text) => Number(MINUTES.exec(toHalfWidth(text))?.[1]))
     .pipe(exerciseLogSchema.shape.minutes);
 
 export function mealFormSchema(

@@ -114,6 +114,15 @@ test('another account signs in over an expired one only after a question', async
     expect((await second.get('/exercise-logs')).body.items).toEqual([]);
 });
 
+test('an answer that comes after signing out does not sign in again', async () => {
+    const { phone, app } = await phoneInUse(await server.signUpPatient());
+    const { account } = app.useSession.getState();
+    await Promise.all([app.rememberAccount(account!), app.forgetAccount()]);
+    await app.rememberAccount(account!);
+    expect(app.useSession.getState().account).toBeNull();
+    expect(traces(phone)).toEqual(NO_TRACE);
+});
+
 test('a server that has never heard of the account wipes nothing', async () => {
     const { phone } = await phoneInUse(await server.signUpPatient());
     const stranger = await startTestServer();

@@ -45,9 +45,16 @@ function closeSession(): void {
     });
 }
 
+function storeAccount(account: Account): Promise<void> {
+    return AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(account));
+}
+
+/** An answer that comes after a sign-out must not bring the account back. */
 export async function rememberAccount(account: Account): Promise<void> {
-    await AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(account));
-    useSession.setState({ account });
+    const isCurrent = (): boolean =>
+        useSession.getState().account?.id === account.id;
+    if (isCurrent()) await storeAccount(account);
+    if (isCurrent()) useSession.setState({ account });
 }
 
 /**
@@ -66,8 +73,8 @@ export async function beginSession(tokens: Tokens): Promise<void> {
     revoke(replaced);
     const account = await fetchAccount();
     await dropWipeNote(account.id);
-    await rememberAccount(account);
-    useSession.setState({ expired: false, locked: false });
+    await storeAccount(account);
+    useSession.setState({ account, expired: false, locked: false });
 }
 
 async function removeAccount(accountId: string): Promise<void> {
@@ -75,8 +82,10 @@ async function removeAccount(accountId: string): Promise<void> {
     closeSession();
     const tokens = await tokenStore.read().catch(() => null);
     // What cannot be removed now goes at the next launch.
-    await Promise.allSettled([tokenStore.clear()]);
-    await AsyncStorage.removeItem(ACCOUNT_KEY);
+    await Promise.allSettled([
+        tokenStore.clear(),
+        AsyncStorage.removeItem(ACCOUNT_KEY),
+    ]);
     revoke(tokens);
     await wipeAccountData(accountId);
 }
@@ -88,13 +97,6 @@ export async function forgetAccount(): Promise<void> {
     const removal = removeAccount(account.id);
     wiped = Promise.allSettled([wiped, removal]);
     await removal;
-}
-
-/** Picks up a profile that was changed on another device. */
-async function refreshAccount(): Promise<void> {
-    const fresh = await fetchAccount();
-    if (fresh.id === useSession.getState().account?.id)
-        await rememberAccount(fresh);
 }
 
 async function followOtherTab(): Promise<void> {
@@ -125,7 +127,11 @@ async function resume(): Promise<void> {
         account,
         locked: links?.biometrics ?? false,
     });
-    if (account) refreshAccount().catch(() => undefined);
+    // Picks up a profile that was changed on another device.
+    if (account)
+        fetchAccount()
+            .then(rememberAccount)
+            .catch(() => undefined);
 }
 
 /** An iPhone that has not been unlocked since it started cannot read storage. */

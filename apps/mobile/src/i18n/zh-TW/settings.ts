@@ -2,7 +2,7 @@ import type { settings as english } from '../en/settings';
 import type { Translation } from '../translation';
 
 export const settings: Translation<typeof english> = {
-    profile: { patient: '個人資料、藥品與疾病', viewer: '修改姓名' },
+    profile: { patient: '個人與用藥資料', viewer: '修改姓名' },
     enrol: '以病友身分加入',
     enrolDetail: '使用自己的用藥提醒與健康紀錄。',
     reminders: '通知提醒',

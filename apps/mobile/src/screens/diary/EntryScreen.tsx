@@ -21,6 +21,8 @@ interface Props<Form extends TimedForm, Entry> extends PropsWithChildren {
     title: string;
     form: UseFormReturn<Form, unknown, Entry>;
     onSave: (entry: Entry) => Promise<void>;
+    /** Follows the time, which it would otherwise push out of sight. */
+    attachment?: ReactNode;
     /** Left out for a new entry. */
     saved?: { at: string; onDelete: () => Promise<Undo> };
 }
@@ -36,6 +38,7 @@ export function EntryScreen<Form extends TimedForm, Entry>({
     title,
     form: { control, handleSubmit },
     onSave,
+    attachment,
     saved,
     children,
 }: Props<Form, Entry>): ReactNode {
@@ -94,6 +97,7 @@ export function EntryScreen<Form extends TimedForm, Entry>({
                     reasonText(fieldState.error.message ?? '')
                 }
             />
+            {attachment}
             {saved && (
                 <Button
                     variant="danger"

@@ -80,6 +80,15 @@ function MealEditor({ title, saved, savedPhoto }: Props): ReactNode {
         <EntryScreen
             title={title}
             form={form}
+            attachment={
+                <Controller
+                    control={form.control}
+                    name="photo"
+                    render={({ field: { value, onChange } }) => (
+                        <PhotoField uri={value} onChange={onChange} />
+                    )}
+                />
+            }
             onSave={(entry) =>
                 saveMeal(accountId, { id, ...entry }, savedPhoto)
             }
@@ -114,13 +123,6 @@ function MealEditor({ title, saved, savedPhoto }: Props): ReactNode {
                 label={t('diary.meal.description')}
                 placeholder={t('diary.meal.descriptionExample')}
                 multiline
-            />
-            <Controller
-                control={form.control}
-                name="photo"
-                render={({ field: { value, onChange } }) => (
-                    <PhotoField uri={value} onChange={onChange} />
-                )}
             />
         </EntryScreen>
     );

@@ -1,0 +1,341 @@
+import { api } from '@/api/client';
+import { ApiError } from '@/api/errors';
+import { App } from '@/App';
+import { CrashBoundary } from '@/components/CrashBoundary';
+import { reportCrash } from '@/device/crashReports';
+import { healthPlatform } from '@/device/healthPlatform';
+import { photoStore } from '@/device/photos/store';
+import type { NotificationCentre } from '@/device/reminders/testing/notificationCentre';
+import { forgetAccount, restoreSession } from '@/features/account/session';
+import { launch } from '@/launch';
+import { queryClient } from '@/lib/queryClient';
+import { useSession } from '@/stores/session';
+import {
+    afterAll,
+    afterEach,
+    beforeEach,
+    describe,
+    expect,
+    test,
+} from '@jest/globals';
+import { firstRevision } from '@medication-reminder/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+    act,
+    fireEvent,
+    render,
+    screen,
+    waitFor,
+} from '@testing-library/react-native';
+import * as ImagePicker from 'expo-image-picker';
+import * as Biometrics from 'expo-local-authentication';
+import * as Notifications from 'expo-notifications';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+    aPlan,
+    taipei,
+} from '../../../../../packages/core/src/doses/testing/builders';
+
+jest.mock('expo-notifications', () => {
+    const { NotificationCentre } = jest.requireActual<any>(
+        '@/device/reminders/testing/notificationCentre',
+    );
+    const { OS } = jest.requireActual<any>('react-native').Platform;
+    const system = new NotificationCentre(OS, new Date(0));
+    return { ...system.launchApp(), system };
+});
+jest.mock('@/device/reminders/background');
+jest.mock('@/device/crashReports');
+jest.mock('@/device/healthPlatform');
+jest.mock('@/device/photos/store');
+jest.mock('@/device/shareFile');
+jest.mock('@/device/tokens', () => ({
+    tokenStore: {
+        read: async () => null,
+        write: async () => {},
+        clear: async () => {},
+    },
+}));
+jest.mock('@/lib/timeZone', () => ({ deviceTimeZone: () => 'Asia/Taipei' }));
+jest.mock('@/screens/home/HomeScreen', () => ({ HomeScreen: () => null }));
+jest.mock('react-native-screens', () => ({
+    ...jest.requireActual<object>('react-native-screens'),
+    enableScreens: () => {},
+}));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-image-picker');
+jest.mock('@react-native-community/datetimepicker', () => () => null);
+jest.mock('expo-local-authentication');
+
+const id = '7b1c2a90-5d34-4e1f-8a6b-0c9d8e7f6a5b';
+const account = {
+    id,
+    identifier: 'patient@example.com',
+    profile: {
+        id,
+        role: 'patient',
+        displayName: 'Test Patient',
+        medicineIds: [],
+        conditionIds: [],
+    },
+};
+const tokens = {
+    accessToken: `.${btoa(JSON.stringify({ sub: id }))}.`,
+    refreshToken: 'refresh',
+};
+let uploaded: { table: string; row: object }[] = [];
+
+// The browser tests use the real server. Here it only echoes what it is sent.
+api.defaults.adapter = async (config) => {
+    const { changes = [], cursor } = JSON.parse(config.data ?? '{}');
+    uploaded.push(...changes);
+    const data = {
+        '/account': account,
+        '/auth/login': tokens,
+        '/sync': {
+            cursor: String(uploaded.length),
+            changes: cursor
+                ? changes
+                : [{ table: 'plan-revisions', row: firstRevision(aPlan()) }],
+            refused: [],
+            more: false,
+            reload: null,
+            serverTime: new Date().toISOString(),
+        },
+    }[config.url];
+    if (!data) throw new ApiError(0, 'unreachable');
+    return { data, status: 200, statusText: '', headers: {}, config };
+};
+
+const { system } = Notifications as unknown as { system: NotificationCentre };
+const biometrics = jest.mocked(Biometrics);
+const picker = jest.mocked(ImagePicker);
+const platform = jest.mocked(healthPlatform);
+const SLOW = { timeout: 30_000 };
+
+const see = (text: string | RegExp) => screen.findByText(text, {}, SLOW);
+async function press(name: string | RegExp, role = 'button') {
+    const control = await screen.findByRole(
+        role,
+        { name, disabled: false },
+        SLOW,
+    );
+    await act(async () => fireEvent.press(control));
+}
+const prompts = (...errors: (Biometrics.LocalAuthenticationError | null)[]) =>
+    errors.forEach((error) =>
+        biometrics.authenticateAsync.mockResolvedValueOnce(
+            error ? { success: false, error } : { success: true },
+        ),
+    );
+
+async function openApp(links = {}) {
+    await AsyncStorage.setItem('account', JSON.stringify(account));
+    await AsyncStorage.setItem(`links/${id}`, JSON.stringify(links));
+    await restoreSession();
+    render(<App />);
+}
+
+jest.useFakeTimers({ now: taipei('03-10 07:00'), advanceTimers: true });
+launch();
+
+beforeEach(() => {
+    uploaded = [];
+    for (const mock of [biometrics.authenticateAsync, platform.read])
+        mock.mockReset();
+    biometrics.hasHardwareAsync.mockResolvedValue(true);
+    biometrics.isEnrolledAsync.mockResolvedValue(true);
+    platform.isAvailable.mockResolvedValue(true);
+    picker.getPendingResultAsync.mockResolvedValue(null);
+    jest.mocked(photoStore.find).mockResolvedValue(null);
+    jest.mocked(photoStore.hasAny).mockResolvedValue(false);
+    jest.mocked(photoStore.keep).mockReset().mockResolvedValue();
+});
+afterEach(async () => {
+    await forgetAccount();
+    queryClient.clear();
+});
+afterAll(() => void jest.useRealTimers());
+
+describe('the lock', () => {
+    test('falls back to the password after three failures, and stops no reminder', async () => {
+        const failure = 'authentication_failed';
+        prompts(failure, 'user_cancel', failure, failure);
+        await openApp({ biometrics: true });
+        await see('Not recognised. 2 tries are left.');
+        await waitFor(
+            () => expect(system.alarms.size).toBeGreaterThan(7),
+            SLOW,
+        );
+        expect(screen.queryAllByRole('tab')).toEqual([]);
+
+        await press('Unlock');
+        await see('Not recognised. 2 tries are left.');
+        await press('Unlock');
+        await see('Not recognised. 1 try is left.');
+        await press('Unlock');
+        fireEvent.changeText(
+            await screen.findByLabelText('Password', {}, SLOW),
+            'the password',
+        );
+        expect(
+            screen.queryByText('Unlock', { includeHiddenElements: true }),
+        ).toBeNull();
+        expect(useSession.getState().locked).toBe(true);
+        await press('Sign in');
+
+        await press('Settings', 'tab');
+        await press('Sign out');
+        await see('Stay signed in');
+        await act(async () =>
+            fireEvent.press(
+                screen.getAllByRole('button', {
+                    name: 'Sign out',
+                    disabled: false,
+                })[0],
+            ),
+        );
+        await see('Create an account');
+        await waitFor(() => expect(system.alarms.size).toBe(0), SLOW);
+    });
+
+    test('goes straight to the password when the phone has locked biometrics out', async () => {
+        prompts('lockout');
+        await openApp({ biometrics: true });
+        await screen.findByLabelText('Password', {}, SLOW);
+        expect(useSession.getState().locked).toBe(true);
+    });
+
+    test("is switched on only by a good check, and never opens with the phone's PIN", async () => {
+        await openApp();
+        await press('Settings', 'tab');
+        const offer = /Face or fingerprint/;
+        prompts('not_available', null, null);
+        await press(offer, 'switch');
+        expect(await AsyncStorage.getItem(`links/${id}`)).toBe('{}');
+        await press(offer, 'switch');
+        await screen.findByRole('switch', { name: offer, checked: true }, SLOW);
+
+        screen.unmount();
+        await restoreSession();
+        expect(useSession.getState().locked).toBe(true);
+        render(<App />);
+        await screen.findByRole('tab', { name: 'Home' }, SLOW);
+        expect(biometrics.authenticateAsync).toHaveBeenLastCalledWith(
+            expect.objectContaining({ disableDeviceFallback: true }),
+        );
+    });
+});
+
+test('Settings says so where the phone has no biometrics and no health platform', async () => {
+    biometrics.isEnrolledAsync.mockResolvedValue(false);
+    platform.isAvailable.mockResolvedValue(false);
+    await openApp();
+    await press('Settings', 'tab');
+    await see(/^Not available/);
+    await see(/^Needs a phone with a face/);
+    expect(screen.getAllByRole('switch')).toHaveLength(1);
+});
+
+test('the health switch stays off when refused, imports when allowed, and stops when off', async () => {
+    const name = /Apple Health|Health Connect/;
+    platform.requestAccess
+        .mockResolvedValueOnce(false)
+        .mockResolvedValueOnce(true);
+    platform.read.mockResolvedValue([
+        { type: 'weight', v1: 175.4, unit: 'lb', at: taipei('03-10 06:00') },
+    ]);
+    await openApp();
+    await press('Settings', 'tab');
+    await press(name, 'switch');
+    await see(/^Not allowed/);
+    expect(platform.read).not.toHaveBeenCalled();
+
+    await press(name, 'switch');
+    await see(/^Checked for new readings/);
+    expect(uploaded).toMatchObject([
+        { table: 'vitals', row: { v1: 79.56, source: 'healthPlatform' } },
+    ]);
+    await press(name, 'switch');
+    await screen.findByRole('switch', { name, checked: false }, SLOW);
+    expect(platform.read).toHaveBeenCalledTimes(1);
+});
+
+describe("a meal's photo", () => {
+    const taken = {
+        canceled: false,
+        assets: [{ type: 'image', uri: 'file:///cache/lunch.jpg' }],
+    } as any;
+    async function openForm() {
+        await openApp();
+        await press('Health log', 'tab');
+        await press('Meals', 'tab');
+        await press('Add a meal');
+    }
+    const allowCamera = (granted: boolean) =>
+        picker.requestCameraPermissionsAsync.mockResolvedValue({
+            granted,
+        } as any);
+
+    test('with the camera denied or missing, the meal still saves', async () => {
+        await openForm();
+        allowCamera(false);
+        await press('Camera');
+        await see(/^The camera is not allowed/);
+        expect(picker.launchCameraAsync).not.toHaveBeenCalled();
+        allowCamera(true);
+        picker.launchCameraAsync.mockRejectedValueOnce(new Error('No camera'));
+        await press('Camera');
+        await see(/^No photo could be added/);
+
+        fireEvent.changeText(screen.getByLabelText('What you ate'), 'Congee');
+        await press('Save');
+        await screen.findByRole('button', { name: /Congee/ }, SLOW);
+        expect(photoStore.keep).not.toHaveBeenCalled();
+    });
+
+    test('one that cannot be stored is told of, and saving again makes no second meal', async () => {
+        await openForm();
+        allowCamera(true);
+        picker.launchCameraAsync.mockResolvedValueOnce(taken);
+        jest.mocked(photoStore.keep).mockRejectedValueOnce(new Error('Full'));
+        await press('Camera');
+        await press('Save');
+        await see(/^The meal is saved, but/);
+        await press('Save');
+        expect(
+            await screen.findAllByRole('button', { name: /Breakfast ·/ }, SLOW),
+        ).toHaveLength(1);
+        expect(photoStore.keep).toHaveBeenLastCalledWith(
+            { accountId: id, mealId: expect.any(String) },
+            taken.assets[0].uri,
+        );
+    });
+
+    test('one taken while the app was killed is offered in the next form', async () => {
+        picker.getPendingResultAsync.mockResolvedValueOnce(taken);
+        await openForm();
+        await screen.findByRole('button', { name: 'Remove the photo' }, SLOW);
+    });
+});
+
+test('a screen that crashes is reported, and can be tried again', async () => {
+    let broken = true;
+    const Fragile = () => {
+        if (broken) throw new Error('Broken');
+        return null;
+    };
+    const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+    render(
+        <SafeAreaProvider>
+            <CrashBoundary>
+                <Fragile />
+            </CrashBoundary>
+        </SafeAreaProvider>,
+    );
+    logged.mockRestore();
+    expect(reportCrash).toHaveBeenCalledWith(new Error('Broken'));
+    broken = false;
+    await press('Try again');
+    expect(screen.queryByText('Something went wrong')).toBeNull();
+});
