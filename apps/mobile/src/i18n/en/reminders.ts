@@ -79,7 +79,7 @@ export const reminders = {
             'Reminders are set once your plans have reached this device. Check your connection.',
         next: 'Next reminder',
         nothing: 'Nothing is coming up. Add a medicine or a visit.',
-        until: 'Reminders are set until {{when}}',
+        until: 'Reminders are set until\n{{when}}',
         untilHelp:
             'Each time you open the app, more are set. A notice tells you before they run out.',
         allSet: 'That covers everything you have planned.',

@@ -76,7 +76,7 @@ export const reminders: Translation<typeof english> = {
         waitingHelp: '用藥計畫下載到這台裝置後，就會排定提醒。請確認網路連線。',
         next: '下一個提醒',
         nothing: '目前沒有提醒。請新增用藥或回診。',
-        until: '提醒已排到 {{when}}',
+        until: '提醒已排到\n{{when}}',
         untilHelp: '每次開啟 App 都會自動往後排；用完之前會先通知您。',
         allSet: '您安排的用藥和回診都已排定。',
         browser:
