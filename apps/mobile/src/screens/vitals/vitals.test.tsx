@@ -1,6 +1,6 @@
 import { saveRecords } from '@/features/records';
 import '@/i18n';
-import { expect, jest, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import { buildVitalsChart } from '@medication-reminder/core';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
