@@ -31,3 +31,4 @@ jest.mock('sonner-native', () => ({
     toast: { custom: jest.fn(), dismiss: jest.fn() },
 }));
 jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => () => null);

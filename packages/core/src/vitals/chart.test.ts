@@ -63,6 +63,7 @@ test('a long range follows daily means and still shows every extreme', () => {
             context: 'fasting',
             runs: [[{ value: 96 }]],
             scatter: [{ value: 52 }, { value: 140 }],
+            dangers: [{ value: 52 }],
         },
         { context: 'random', runs: [[{ value: 180 }]] },
     ]);

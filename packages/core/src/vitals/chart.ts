@@ -15,6 +15,7 @@ import {
     type VitalType,
     type VitalValues,
 } from './definitions';
+import { dangerSide } from './safety';
 import type { VitalReading, VitalTarget } from './schemas';
 import { statsOf } from './summary';
 import { measuredAt, readingsIn, type VitalsRow } from './table';
@@ -47,6 +48,8 @@ export interface ChartSeries {
     runs: ChartPoint[][];
     /** Every reading, so that no extreme hides behind a mean. */
     scatter: ChartPoint[];
+    /** Those of them that are dangerous. */
+    dangers: ChartPoint[];
     /** The target, cut to the axis. `edges` are its limits that are in view. */
     band: { low: number; high: number; edges: number[] } | null;
 }
@@ -143,11 +146,11 @@ export function buildVitalsChart(
     const lines = contextsOf(type)
         .filter((context) => every.some((stop) => stop.context === context))
         .flatMap((context) =>
-            measuresOf(type).map(([field]) => {
+            measuresOf(type).map(([field, measure]) => {
                 const target = findTarget(targets, type, context);
                 const low = target?.[LIMITS_OF_FIELD[field].low] ?? null;
                 const high = target?.[LIMITS_OF_FIELD[field].high] ?? null;
-                return { field, context, low, high };
+                return { field, measure, context, low, high };
             }),
         );
     const axis = fitValueAxis(
@@ -156,12 +159,14 @@ export function buildVitalsChart(
         lines.flatMap(({ low, high }) => [low ?? [], high ?? []].flat()),
     );
 
-    const series = lines.map(({ field, context, low, high }): ChartSeries => {
+    const series = lines.map((line): ChartSeries => {
+        const { field, measure, context, low, high } = line;
         const own = (stop: ChartStop): boolean => stop.context === context;
         const point = ({ x, values }: ChartStop): ChartPoint => ({
             x,
             value: values[field] ?? values.v1,
         });
+        const scatter = every.filter(own).map(point);
         return {
             field,
             context,
@@ -169,7 +174,8 @@ export function buildVitalsChart(
                 stops.filter(own),
                 VITALS[type].chart.joinDays,
             ).map((run) => run.map(point)),
-            scatter: every.filter(own).map(point),
+            scatter,
+            dangers: scatter.filter(({ value }) => dangerSide(measure, value)),
             band: bandWithin(axis, low, high),
         };
     });

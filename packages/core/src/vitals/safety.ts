@@ -1,6 +1,7 @@
 import {
     measuresOf,
     VITALS,
+    type Measure,
     type Side,
     type VitalField,
     type VitalType,
@@ -11,14 +12,18 @@ import type { VitalReading, VitalTarget } from './schemas';
 import { standingOf } from './targets';
 import { checkNumber, convertVital } from './values';
 
+export function dangerSide({ danger }: Measure, value: number): Side | null {
+    if (value <= (danger?.low ?? -Infinity)) return 'low';
+    return value >= (danger?.high ?? Infinity) ? 'high' : null;
+}
+
 /** The side on which a reading calls for action now, if any. */
 export function dangerOf(
     reading: { type: VitalType } & VitalValues,
 ): Side | null {
-    for (const [field, { danger }] of measuresOf(reading.type)) {
-        const value = reading[field] ?? NaN;
-        if (value <= (danger?.low ?? -Infinity)) return 'low';
-        if (value >= (danger?.high ?? Infinity)) return 'high';
+    for (const [field, measure] of measuresOf(reading.type)) {
+        const side = dangerSide(measure, reading[field] ?? NaN);
+        if (side) return side;
     }
     return null;
 }

@@ -31,6 +31,7 @@ interface SeriesLook {
     dash?: number[];
 }
 
+export const RING = space.md + space.xxs;
 const DASH = [space.xs, space.xs];
 
 /** Lines differ in shape too, for colour-blind eyes and a printer without ink. */
@@ -89,7 +90,7 @@ function dots(points: ChartPoint[]): ChartPoint[][] {
     return points.map((point) => [point]);
 }
 
-/** The grid, the targets and a pale dot for every reading. */
+/** The grid, the targets, a pale dot for every reading and a ring for danger. */
 export function backdropLayers(
     chart: VitalsChart,
     box: PlotBox,
@@ -99,7 +100,7 @@ export function backdropLayers(
     const grid = path(chart.axis.ticks.map(across));
     const layers = [stroked(grid, colors.border, size.hairline)];
     for (const series of chart.series) {
-        const { band, scatter } = series;
+        const { band, scatter, dangers } = series;
         const ink = colors[lookOfSeries(series).color];
         if (band) {
             const outline = [
@@ -118,11 +119,20 @@ export function backdropLayers(
                 },
             );
         }
-        layers.push({
-            ...stroked(path(dots(scatter)), ink, 2 * size.border),
+        const spots = (
+            points: ChartPoint[],
+            color: string,
+            width: number,
+        ): Layer => ({
+            ...stroked(path(dots(points)), color, width),
             strokeLinecap: 'round',
-            opacity: 0.3,
         });
+        // A ring is a dot with a smaller, blank one on it.
+        layers.push(
+            spots(dangers, colors.danger, RING),
+            spots(dangers, colors.card, RING - 2 * size.border),
+            { ...spots(scatter, ink, 2 * size.border), opacity: 0.3 },
+        );
     }
     return layers.filter((layer) => layer.d);
 }

@@ -55,6 +55,8 @@ function legend(type: VitalType, { series, showsMeans }: VitalsChart): Html {
         >`;
     });
     const notes = [
+        series.some((line) => line.dangers.length > 0) &&
+            `○ ${i18n.t('vitals.marks.legend')}`,
         showsMeans && i18n.t('vitals.report.means'),
         series.some((line) => line.band) && i18n.t('vitals.report.band'),
     ];

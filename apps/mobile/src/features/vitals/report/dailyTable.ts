@@ -142,8 +142,12 @@ function legend(groups: ColumnGroup[]): string {
     ].join('\u2003');
 }
 
-/** All vitals in one table, with a row for each day that has a reading. */
+/**
+ * All vitals in one table, with a row for each day that has a reading. It
+ * names the patient, since it may be a page of its own.
+ */
 export function dailyTable(
+    patientName: string,
     vitals: ReportVital[],
     targets: VitalTarget[],
 ): Html | null {
@@ -163,7 +167,10 @@ export function dailyTable(
     const crowded =
         groups.flatMap((group) => group.columns).length > MOST_ROOMY_COLUMNS;
     return html`<section class="daily">
-        <h2>${i18n.t('vitals.table.title')}</h2>
+        <h2>
+            ${i18n.t('vitals.table.title')}
+            <small class="quiet">${patientName}</small>
+        </h2>
         <div class="days ${halved && 'halves'} ${crowded && 'crowded'}">
             ${parts.map((part) => table(groups, part, targets))}
         </div>

@@ -109,7 +109,7 @@ export function reportPage(
     made: WallClock,
 ): string {
     const { vitals, targets, medicines, adherence } = records;
-    const table = dailyTable(vitals, targets);
+    const table = dailyTable(patient.displayName, vitals, targets);
     return html`<!doctype html>
         <html lang="${i18n.language}">
             <head>

@@ -42,8 +42,7 @@ tr { break-inside: avoid; }
 .vital table { margin: 0.5mm 0 1mm; table-layout: fixed; }
 .vital p { font-size: 8.5pt; }
 svg { display: block; width: 100%; font-size: 10px; fill: ${PAPER.textSecondary}; }
-.legend { text-align: right; font-size: 7.5pt; }
-.legend span { margin-left: 2mm; white-space: nowrap; }
+.legend { display: flex; flex-wrap: wrap; justify-content: flex-end; column-gap: 2mm; font-size: 7.5pt; }
 .daily { break-inside: avoid; }
 .days { display: flex; align-items: start; gap: 2mm; margin: 1mm 0; }
 .days td { white-space: normal; overflow-wrap: normal; }

@@ -1,5 +1,5 @@
 import { Card, Inline, Stack, Text } from '@/components/ui';
-import { lookOfSeries } from '@/features/vitals/chartLayers';
+import { lookOfSeries, RING } from '@/features/vitals/chartLayers';
 import { useTargets, type VitalsTable } from '@/features/vitals/useReadings';
 import {
     groupName,
@@ -132,6 +132,12 @@ function Legend({
                     <Text variant="detail">{t('vitals.chart.target')}</Text>
                 </Inline>
             )}
+            {chart.series.some((series) => series.dangers.length > 0) && (
+                <Inline gap="xs">
+                    <View style={[styles.ring, styles.round]} />
+                    <Text variant="detail">{t('vitals.marks.legend')}</Text>
+                </Inline>
+            )}
         </Inline>
     );
 }
@@ -141,6 +147,12 @@ const useStyles = createStyles((colors) => ({
     legend: { rowGap: space.xs },
     marker: { borderWidth: space.md / 2 },
     round: { borderRadius: radius.pill },
+    ring: {
+        width: RING,
+        height: RING,
+        borderWidth: size.border,
+        borderColor: colors.danger,
+    },
     dashed: {
         width: size.smallIcon,
         borderWidth: size.border,

@@ -1,0 +1,47 @@
+import { TAIPEI } from '@medication-reminder/core';
+import { expect, test, vi } from 'vitest';
+import { readRecords } from '../../records';
+import { gatherReport, readEveryReading } from './gather';
+
+vi.mock('@/i18n', () => ({}));
+vi.mock('../../medications', () => ({}));
+vi.mock('../../records', () => ({ readRecords: vi.fn() }));
+
+const recent = {
+    days: 90,
+    now: new Date('2027-03-10T12:00Z'),
+    timeZone: TAIPEI,
+};
+
+function withUnloaded(unloaded: string) {
+    vi.mocked(readRecords).mockImplementation(async (table) => ({
+        rows: [],
+        status: table === unloaded ? 'unavailable' : 'ready',
+    }));
+}
+
+test.each(['vitals', 'vital-targets', 'plan-revisions', 'dose-events'])(
+    'no report is made while %s have not loaded',
+    async (table) => {
+        withUnloaded(table);
+        await expect(gatherReport(recent)).rejects.toMatchObject({
+            reason: 'not_loaded',
+        });
+    },
+);
+
+test('"all readings" is never a part of them', async () => {
+    withUnloaded('vitals');
+    await expect(readEveryReading('2027-03-10')).rejects.toMatchObject({
+        reason: 'not_loaded',
+    });
+});
+
+test('a patient with no records gets an empty report', async () => {
+    withUnloaded('visits');
+    expect(await gatherReport(recent)).toMatchObject({
+        span: { first: '2026-12-11', last: '2027-03-10' },
+        medicines: [],
+        adherence: { percent: null },
+    });
+});
