@@ -32,6 +32,7 @@ async function makeInvite(page: Page, scope: RegExp) {
     await button(page, 'Create invite code').click();
     const code = await text(page, CODE).innerText();
     await button(page, 'Done').click();
+    await expect(text(page, 'Open invites')).toBeVisible();
     return code;
 }
 
@@ -189,9 +190,7 @@ test('the patient is told who joined, sees what they see, and finds their reads 
     const page = await openApp(patient, 'home');
     const notice = text(page, 'Test Viewer can now see your records');
     await expect(notice).toBeVisible();
-    await expect(
-        text(page, '0912•••678. Shared: Vitals, Visits'),
-    ).toBeVisible();
+    await expect(text(page, '0912•••678 Shared: Vitals, Visits')).toBeVisible();
     await expect(tab(page, 'Family')).toBeHidden();
 
     await button(page, 'Review').click();

@@ -18,6 +18,7 @@ export const family = {
         back: 'Go back',
     },
     localTime: 'Their time: {{date}} {{time}}',
+    nameAndTime: '{{name}} · {{time}} there',
     lastSync: 'Last synced: {{when}}',
     neverSynced: 'Has not synced yet',
     readOnly: "Read-only. All times are {{name}}'s local time.",
@@ -68,7 +69,8 @@ export const family = {
         code_too_short: 'An invite code has {{limit}} characters.',
         unknown_code:
             'There is no such code. Check each character, or ask whether it was cancelled.',
-        already_used: 'This code is already used. Ask for a new one.',
+        already_used:
+            'This code is already used. If that was you, look under Family; otherwise ask for a new one.',
         expired: 'This code has expired. Ask for a new one.',
         own_code:
             'This is your own code. Give it to the person you are inviting; it still works.',

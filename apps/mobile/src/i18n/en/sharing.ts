@@ -71,7 +71,7 @@ export const sharing = {
     },
     notice: {
         title: '{{name}} can now see your records',
-        message: 'Joined as {{contact}}. Shared: {{scopes}}.',
+        message: '{{contact}}\nShared: {{scopes}}',
         review: 'Review',
         known: 'I know them',
     },

@@ -7,7 +7,7 @@ export const family: Translation<typeof english> = {
     enterCodeHelp: '查看親友的紀錄',
     empty: {
         title: '還沒有人與您分享',
-        message: '請親友在首頁點「分享」，再把邀請傳給您。',
+        message: '請親友在首頁點「家人分享」，再把邀請傳給您。',
     },
     offline: {
         title: '需要連線才能查看',
@@ -19,6 +19,7 @@ export const family: Translation<typeof english> = {
         back: '回上一頁',
     },
     localTime: '當地時間：{{date}} {{time}}',
+    nameAndTime: '{{name}} · 當地 {{time}}',
     lastSync: '上次同步：{{when}}',
     neverSynced: '尚未同步',
     readOnly: '僅供查看。所有時間都是{{name}}的當地時間。',
@@ -66,7 +67,8 @@ export const family: Translation<typeof english> = {
     errors: {
         code_too_short: '邀請碼共有 {{limit}} 個字。',
         unknown_code: '查無這組邀請碼。請逐字確認，或詢問對方是否已取消。',
-        already_used: '這組邀請碼已被使用，請對方重新邀請。',
+        already_used:
+            '這組邀請碼已被使用。如果是您用的，請到「家人」查看；否則請對方重新邀請。',
         expired: '這組邀請碼已過期，請對方重新邀請。',
         own_code: '這是您自己的邀請碼，仍然有效，請交給您要邀請的人。',
         too_many_attempts: '輸入錯誤太多次了，請等 15 分鐘後再試。',

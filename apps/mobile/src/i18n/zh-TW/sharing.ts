@@ -11,10 +11,10 @@ export const sharing: Translation<typeof english> = {
         dietExercise: '飲食與運動',
     },
     scopeHelp: {
-        vitals: '血壓、血糖等量測紀錄與目標值',
-        meds: '用藥計畫、服藥紀錄與剩餘藥量',
-        visits: '醫院、科別、時間與備註',
-        dietExercise: '飲食與運動紀錄，不含照片',
+        vitals: '血壓、血糖等與目標值',
+        meds: '藥品、服藥紀錄與藥量',
+        visits: '醫院、時間與備註',
+        dietExercise: '文字紀錄，不含照片',
     },
     intro: {
         title: '讓家人放心',
@@ -70,13 +70,13 @@ export const sharing: Translation<typeof english> = {
     },
     notice: {
         title: '{{name}}現在看得到您的紀錄',
-        message: '對方帳號：{{contact}}。分享項目：{{scopes}}。',
+        message: '{{contact}}\n分享項目：{{scopes}}',
         review: '查看設定',
         known: '是我邀請的',
     },
     history: {
-        title: '查看紀錄',
-        summary: '誰在什麼時候看了哪些項目',
+        title: '誰看過我的紀錄',
+        summary: '查看的時間與項目',
         help: '有人查看時，系統會記下來；同一人看同一項目，每小時只記第一次。',
         empty: '還沒有人查看過',
     },

@@ -9,7 +9,14 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { OpenInApp } from './InviteWaiting';
+
+/** Keeps a Zhuyin keyboard from composing the letters. */
+const LATIN_KEYBOARD = Platform.select({
+    ios: 'ascii-capable',
+    android: 'visible-password',
+} as const);
 
 export function JoinScreen(): ReactNode {
     const joining = useJoin();
@@ -46,7 +53,7 @@ function CodeEntry({ code, error, busy, enter, submit }: Joining): ReactNode {
                 autoFocus={!code}
                 autoCapitalize="characters"
                 autoComplete="off"
-                keyboardType="ascii-capable"
+                keyboardType={LATIN_KEYBOARD}
                 returnKeyType="go"
                 onChangeText={enter}
                 onSubmitEditing={submit}

@@ -6,16 +6,17 @@ import {
     Notice,
     Row,
     showToast,
-    Stack,
     Text,
 } from '@/components/ui';
 import type { Share } from '@/features/family/shares';
 import { useEndGrant } from '@/features/sharing/mutations';
 import { errorText } from '@/i18n/reasons';
+import { space } from '@/styles/tokens';
 import type { Scope } from '@medication-reminder/core';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { TodayDosesSummary } from '../medications/TodayDosesSummary';
 import { NextVisitSummary } from '../visits/NextVisitSummary';
 import { LatestReadings } from '../vitals/LatestReadings';
@@ -44,19 +45,23 @@ export function PatientCard({ share }: { share: Share }): ReactNode {
         <Card aria-label={patient.name}>
             <PatientHeader patient={patient} />
             <PatientRecords patient={patient}>
-                {parts.map(({ scope, summary }) => (
-                    <Stack key={scope} gap="sm">
-                        <Divider />
-                        <Row
-                            flush
-                            title={t(`family.card.${scope}`)}
-                            onPress={() => open(scope)}
-                        />
-                        {summary}
-                    </Stack>
-                ))}
+                <View>
+                    {parts.map(({ scope, summary }) => (
+                        <Fragment key={scope}>
+                            <Divider />
+                            <Row
+                                flush
+                                title={t(`family.card.${scope}`)}
+                                onPress={() => open(scope)}
+                            />
+                            {summary && (
+                                <View style={styles.summary}>{summary}</View>
+                            )}
+                        </Fragment>
+                    ))}
+                    <Divider />
+                </View>
             </PatientRecords>
-            <Divider />
             <Text variant="detail">
                 {t(parts.length > 0 ? 'family.readOnly' : 'family.paused', {
                     name: patient.name,
@@ -101,3 +106,7 @@ function Leave({ share }: { share: Share }): ReactNode {
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    summary: { paddingBottom: space.md },
+});

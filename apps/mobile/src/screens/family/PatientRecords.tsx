@@ -3,13 +3,19 @@ import { useCaughtUp, type SharedPatient } from '@/features/family/shares';
 import { SharedRecords } from '@/features/records';
 import { formatDate, formatMoment } from '@/i18n/dates';
 import { useNow } from '@/lib/useNow';
-import { size } from '@/styles/tokens';
+import { useTextScale } from '@/styles/theme';
+import { LARGE_TEXT_SCALE, size } from '@/styles/tokens';
 import { DAY, toWallClock } from '@medication-reminder/core';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 interface Props {
     patient: SharedPatient;
+}
+
+interface HeaderProps extends Props {
+    /** It never scrolls away, so with very large text it says less. */
+    pinned?: boolean;
 }
 
 export function PatientRecords({
@@ -22,12 +28,23 @@ export function PatientRecords({
 }
 
 /** Whose records these are, what time it is there, and how fresh they are. */
-export function PatientHeader({ patient }: Props): ReactNode {
+export function PatientHeader({ patient, pinned }: HeaderProps): ReactNode {
     const { t } = useTranslation();
     const now = useNow();
     const { name, timeZone, lastSyncAt } = patient;
     const { date, time } = toWallClock(now, timeZone);
     const isStale = !lastSyncAt || +now - Date.parse(lastSyncAt) > DAY;
+    if (useTextScale() > LARGE_TEXT_SCALE && pinned)
+        return (
+            <Text
+                role="heading"
+                aria-level={2}
+                variant="label"
+                numberOfLines={2}
+            >
+                {t('family.nameAndTime', { name, time })}
+            </Text>
+        );
     return (
         <Inline>
             <Avatar name={name} />

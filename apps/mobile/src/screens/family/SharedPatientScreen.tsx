@@ -92,7 +92,7 @@ function Records({
                         })}
                     </Text>
                 )}
-                <PatientHeader patient={share.patient} />
+                <PatientHeader pinned patient={share.patient} />
                 {share.scopes.length > 1 && (
                     <Segments
                         label={t('family.recordsTitle')}

@@ -1,5 +1,5 @@
 import { FailedPanel, LoadingPanel, StatePanel } from '@/components/state';
-import { Row, Screen, Text } from '@/components/ui';
+import { Card, Row, Screen, Text } from '@/components/ui';
 import { useAccessHistory } from '@/features/sharing/queries';
 import { SCOPE_TILES, scopeName } from '@/features/sharing/scopes';
 import { formatMoment } from '@/i18n/dates';
@@ -40,12 +40,14 @@ export function AccessHistoryScreen(): ReactNode {
 function Line({ line }: { line: AccessLine }): ReactNode {
     const when = formatMoment(line.at, useNow(), deviceTimeZone());
     return (
-        <Row
-            flush
-            {...SCOPE_TILES[line.scope]}
-            title={line.viewerName}
-            detail={`${scopeName(line.scope)} · ${when}`}
-        />
+        <Card>
+            <Row
+                flush
+                {...SCOPE_TILES[line.scope]}
+                title={line.viewerName}
+                detail={`${scopeName(line.scope)} · ${when}`}
+            />
+        </Card>
     );
 }
 
