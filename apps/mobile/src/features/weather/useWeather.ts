@@ -5,14 +5,12 @@ import {
 } from '@/device/location';
 import { useLanguage } from '@/i18n';
 import { keptOffline } from '@/lib/keptOffline';
+import { useNow } from '@/lib/useNow';
 import { fetchWeather } from '@/services/weather';
-import {
-    MINUTE,
-    WEATHER_FRESH_FOR,
-    type Weather,
-} from '@medication-reminder/core';
+import { WEATHER_FRESH_FOR, type Weather } from '@medication-reminder/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { focusManager, useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { operatorConfigQuery } from '../catalog/queries';
@@ -48,6 +46,7 @@ export function useWeather(): LocalWeather {
     const language = useLanguage();
     const { place } = usePlace();
     const hidden = useQuery(operatorConfigQuery).data?.hasWeather === false;
+    const enabled = place !== null && !hidden;
     const city = place === HERE ? null : place;
 
     const { data, dataUpdatedAt, error, refetch } = useQuery({
@@ -55,14 +54,18 @@ export function useWeather(): LocalWeather {
         queryFn: async () =>
             fetchWeather(city ? { city } : await roughLocation(), language),
         ...keptOffline,
-        enabled: place !== null && !hidden,
+        enabled,
         staleTime: WEATHER_FRESH_FOR,
-        refetchInterval: ({ state }) =>
-            Math.max(
-                MINUTE,
-                state.dataUpdatedAt + WEATHER_FRESH_FOR - Date.now(),
-            ),
     });
+
+    // By the clock, once a minute: a long timer misses a phone that slept.
+    const now = useNow();
+    const due = enabled && +now - dataUpdatedAt >= WEATHER_FRESH_FOR;
+    useEffect(() => {
+        if (due && focusManager.isFocused())
+            void refetch({ cancelRefetch: false });
+    }, [due, now, refetch]);
+
     const permission = useMutation({
         mutationFn: askForLocation,
         onSuccess: () =>
