@@ -158,3 +158,14 @@ test('an as-needed dose says when it was last taken, and a low supply is recount
     await expect(group(page, 'Alpha')).toContainText('62 left');
     await expect.poll(() => recordedDoses(patient)).toHaveLength(4);
 });
+
+test('abroad, a plan that keeps its home zone says so and falls due on the local clock', async ({
+    patient,
+    openApp,
+}) => {
+    await seedPlan(patient, 'Alpha');
+    const page = await openApp(patient, 'home', { timezoneId: 'Asia/Tokyo' });
+    await expect(group(page, '09:00')).toContainText('Alpha');
+    await tab(page, 'Medicines').click();
+    await expect(group(page, 'Alpha')).toContainText(/08:00.*On Taiwan time/);
+});

@@ -114,14 +114,17 @@ export function usePlanEditor(plan: MedPlan | undefined): PlanEditor {
             return [revisionEdit(id, first, { id })];
         }
         if (Object.keys(changes).length === 0) return [];
-        const review = reviewEdit(plan, changes, recorded, new Date());
+        const reviewNow = (): EditReview =>
+            reviewEdit(plan, changes, recorded, new Date());
+        const review = reviewNow();
         const start = review.mustAsk
             ? await new Promise<EditStart | null>((answer) =>
                   setQuestion({ review, answer }),
               ).finally(() => setQuestion(null))
             : review.suggested;
         if (!start) return null;
-        const { effectiveAt } = review[start];
+        // Read the clock again: the question may have stood open for long.
+        const { effectiveAt } = reviewNow()[start];
         return [revisionEdit(id, changes, { effectiveAt })];
     }
 

@@ -27,7 +27,7 @@ export function useDaysAround(back: number, ahead = 0): InstantRange {
     );
 }
 
-export interface TodaysDoses extends Doses {
+interface TodaysDoses extends Doses {
     /** Last night's doses, for as long as they can be pending. */
     carriedOver: ShownDose[];
 }
@@ -55,7 +55,7 @@ export function useMomentText(): (at: Date | string) => string {
     return (at) => formatMoment(at, now, timeZone);
 }
 
-export interface ShownGroup {
+interface ShownGroup {
     at: string;
     time: string;
     doses: ShownDose[];

@@ -27,7 +27,7 @@ export interface Travel {
     answer(choice: TravelAnswer): Promise<boolean>;
 }
 
-function placeOf(timeZone: string): string {
+export function placeOf(timeZone: string): string {
     return timeZone === TAIPEI
         ? i18n.t('reminders.travel.taiwan')
         : timeZone.replace(/.*\//, '').replace(/_/g, ' ');

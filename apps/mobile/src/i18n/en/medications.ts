@@ -94,7 +94,7 @@ export const medications = {
         notStarted: 'Starts {{date}}',
         until: 'Until {{date}}',
         changeWaits: 'The change has not started yet',
-        zone: 'Times are in {{zone}}',
+        zone: 'On {{zone}} time',
         finished: 'Finished',
         wasPaused: 'Paused: {{name}}',
         wasResumed: 'Resumed: {{name}}',
@@ -157,7 +157,7 @@ export const medications = {
         endDate: 'End date',
         endDateHint: 'The last day on which you take it.',
         preview: 'Next doses',
-        checkFields: 'Not saved yet. Please check: {{fields}}',
+        checkField: 'Not saved yet. Please check: {{field}}',
         start: {
             title: 'From today or tomorrow?',
             message:
@@ -172,8 +172,8 @@ export const medications = {
     },
     gap: {
         label: { short: 'Sooner than usual', long: 'Later than usual' },
-        short: '{{when}} is only {{gap}} after the dose before. If unsure, ask your doctor or pharmacist.',
-        long: '{{when}} is {{gap}} after the dose before, longer than usual. If unsure, ask your doctor or pharmacist.',
+        short: '{{when}} comes only {{gap}} after the dose before. If unsure, ask your doctor or pharmacist.',
+        long: '{{when}} comes {{gap}} after the dose before, longer than usual. If unsure, ask your doctor or pharmacist.',
     },
     history: {
         filter: 'Filter by medicine',

@@ -92,7 +92,7 @@ export const medications: Translation<typeof english> = {
         notStarted: '{{date}} 開始',
         until: '服用到 {{date}}',
         changeWaits: '這次的修改還沒開始生效',
-        zone: '時間以 {{zone}} 為準',
+        zone: '依照{{zone}}時間',
         finished: '已結束的藥品',
         wasPaused: '已暫停：{{name}}',
         wasResumed: '已恢復：{{name}}',
@@ -151,7 +151,7 @@ export const medications: Translation<typeof english> = {
         endDate: '結束日期',
         endDateHint: '這一天是服藥的最後一天。',
         preview: '接下來的服藥時間',
-        checkFields: '還沒有儲存，請檢查：{{fields}}',
+        checkField: '還沒有儲存，請檢查：{{field}}',
         start: {
             title: '從今天還是明天開始？',
             message:

@@ -1,6 +1,5 @@
 import { FieldError } from '@/components/form';
 import { Button, Inline, Pill } from '@/components/ui';
-import { listText } from '@/features/medications';
 import type { PlanValues } from '@/features/medications/planForm';
 import type {
     PlanControl,
@@ -29,20 +28,18 @@ interface Props {
     onSave: () => void;
 }
 
-/** Says beside Save what may have scrolled away: the next dose, or what is wrong. */
+/** Says beside Save what may have scrolled away: the next dose, or the first field to mend. */
 export function EditorFooter({ control, preview, onSave }: Props): ReactNode {
     const { t } = useTranslation();
     const { errors, isSubmitting } = useFormState({ control });
-    const fields = listText(
-        LABELS.filter(([field]) => errors[field]).map(([, label]) =>
-            t(`medications.${label}`),
-        ),
-    );
+    const [, wrong] = LABELS.find(([field]) => errors[field]) ?? [];
     return (
         <>
-            {fields ? (
+            {wrong ? (
                 <FieldError
-                    error={t('medications.editor.checkFields', { fields })}
+                    error={t('medications.editor.checkField', {
+                        field: t(`medications.${wrong}`),
+                    })}
                 />
             ) : (
                 preview && (

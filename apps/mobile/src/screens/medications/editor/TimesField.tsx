@@ -2,6 +2,8 @@ import { Field, PickerField } from '@/components/form';
 import { Button, Chip, IconButton, Inline, Stack } from '@/components/ui';
 import { USUAL_TIMES } from '@/features/medications/planForm';
 import type { PlanControl } from '@/features/medications/usePlanEditor';
+import { useTextScale } from '@/styles/theme';
+import { size, space } from '@/styles/tokens';
 import { LIMITS } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +20,8 @@ export function toggled<Item>(items: Item[], item: Item): Item[] {
 export function TimesField({ control }: { control: PlanControl }): ReactNode {
     const { t } = useTranslation();
     const { value: times, onChange, error } = usePlanField(control, 'times');
+    // Columns, so that a tick moves no other preset.
+    const flexBasis = size.control * 2.5 * useTextScale();
     return (
         <Field label={t('medications.editor.times')} error={error}>
             <Stack>
@@ -27,6 +31,7 @@ export function TimesField({ control }: { control: PlanControl }): ReactNode {
                             key={name}
                             label={t(`medications.editor.presets.${name}`)}
                             selected={times.includes(time)}
+                            style={[styles.preset, { flexBasis }]}
                             onPress={() => onChange(toggled(times, time))}
                         />
                     ))}
@@ -76,4 +81,7 @@ export function TimesField({ control }: { control: PlanControl }): ReactNode {
     );
 }
 
-const styles = StyleSheet.create({ time: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+    preset: { flexGrow: 1, paddingHorizontal: space.sm },
+    time: { alignItems: 'flex-end' },
+});
