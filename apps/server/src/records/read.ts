@@ -1,20 +1,15 @@
 import {
     HOUR,
     LIMITS,
-    SCOPES,
     TABLES,
     timeOfRow,
     type AnyRow,
     type Row,
-    type Scope,
     type TableName,
 } from '@medication-reminder/core';
-import { sql } from 'drizzle-orm';
 import type { Queries } from '../db/access';
-import { prepare, type Statement } from '../db/statements';
 import { HttpError } from '../http/errors';
-import { patientsSharing } from '../sharing/tables';
-import { NO_TIME } from './write';
+import { NO_TIME, type PlainStatement } from './write';
 
 /** Who reads whose records, and when. */
 export interface Reading {
@@ -53,20 +48,16 @@ const PAGE = `
     ) as page`;
 
 /** The same page, with the grant checked and the read written down. */
-function sharedPage(scope: Scope): string {
-    return prepare(sql`
-        with granted as (select where $1::uuid in ${patientsSharing(scope)}),
-        logged as (
-            insert into access_log (patient_id, viewer_id, scope, hour, read_at)
-            select $1, $7, $8, $9, $10 from granted on conflict do nothing
-        )
-        select page.* from granted, (${sql.raw(PAGE)}) as page`).text;
-}
-
-const SHARED_PAGE = new Map(SCOPES.map((scope) => [scope, sharedPage(scope)]));
+const SHARED_PAGE = `
+    with granted as (select where $1::uuid = any (patients_sharing($8))),
+    logged as (
+        insert into access_log (patient_id, viewer_id, scope, hour, read_at)
+        select $1, $7, $8, $9, $10 from granted on conflict do nothing
+    )
+    select page.* from granted, (${PAGE}) as page`;
 
 /** A patient who does not exist gets the same answer. */
-export function notShared(): HttpError {
+function notShared(): HttpError {
     return new HttpError(403, 'not_shared', 'This is not shared with you.');
 }
 
@@ -79,7 +70,7 @@ export function pageStatement(
     { userId, ownerId, now }: Omit<Reading, 'db'>,
     table: TableName,
     filter: RowFilter,
-): Statement {
+): PlainStatement {
     const { scope, timeField } = TABLES[table];
     const { from = NO_TIME, to = 'infinity' } = timeField ? filter : {};
     const first = `${from}_${FIRST_ID}`;
@@ -89,11 +80,10 @@ export function pageStatement(
     const values = [ownerId, table, ...start.split('_'), to, limit];
     if (ownerId === userId) return { text: PAGE, values };
 
-    const text = scope && SHARED_PAGE.get(scope);
-    if (!text) throw notShared();
+    if (!scope) throw notShared();
     const hour = new Date(Math.floor(now.getTime() / HOUR) * HOUR);
     const line = [userId, scope, hour.toISOString(), now.toISOString()];
-    return { text, values: [...values, ...line] };
+    return { text: SHARED_PAGE, values: [...values, ...line] };
 }
 
 /** A page of each table, all in one round trip. */

@@ -291,13 +291,11 @@ describe('plans and doses', () => {
         expect(doses).toHaveLength(2400);
         await seed(
             'dose-events',
-            doses
-                .slice(0, 1500)
-                .map((dose) => ({
-                    ...dose,
-                    status: 'taken',
-                    updatedAt: at(0),
-                })),
+            doses.slice(0, 1500).map((dose) => ({
+                ...dose,
+                status: 'taken',
+                updatedAt: at(0),
+            })),
         );
         const marked = (await pagesOf(path)).flat();
         expect(marked.map(({ id }) => id)).toEqual(doses.map(({ id }) => id));
@@ -362,11 +360,9 @@ describe('viewers', () => {
                 await viewer.get(`/${table}?patientId=${patient.id}`);
         }
         await patient.get('/vitals');
-        const [lines] = await server.db
-            .asUser(patient.user)
-            .run({
-                text: 'select viewer_id, scope, read_at from access_log order by hour',
-            });
+        const [lines] = await server.db.asUser(patient.user).run({
+            text: 'select viewer_id, scope, read_at from access_log order by hour',
+        });
         expect(lines).toEqual(
             [at(0), at(HOUR)].map((read_at) => ({
                 viewer_id: viewer.id,

@@ -5,14 +5,17 @@ import {
     LIMITS,
     rowFields,
     type AnyRow,
-    type Change,
     type SyncAnswer,
     type SyncRequest,
 } from '@medication-reminder/core';
 import { z } from 'zod';
-import type { Statement } from '../db/statements';
 import { ROW_OR_MARKER, type Reading } from './read';
-import { refusalOf, writeStatement, type Write } from './write';
+import {
+    refusalOf,
+    writeStatement,
+    type PlainStatement,
+    type Write,
+} from './write';
 
 const markerSchema = z.object(rowFields);
 
@@ -48,7 +51,10 @@ const SET_ZONE =
     'update profiles set time_zone = $2 where id = $1 and time_zone <> $2';
 
 /** The change as it may be written, or the reason why not. */
-function admit({ table, row, deleted }: Change, now: Date): Write | string {
+function admit(
+    { table, row, deleted }: SyncRequest['changes'][number],
+    now: Date,
+): Write | string {
     if (!isTableName(table)) return 'unknown_table';
     const schema = deleted ? markerSchema : definitionOf(table).schema;
     const { data, error } = schema.safeParse(row);
@@ -71,7 +77,7 @@ function parseCursor(
 export function planSync(
     { ownerId, now }: Pick<Reading, 'ownerId' | 'now'>,
     { cursor, changes, holdsMore, timeZone }: SyncRequest,
-): { statements: Statement[]; refused: SyncAnswer['refused'] } {
+): { statements: PlainStatement[]; refused: SyncAnswer['refused'] } {
     const writes: Write[] = [];
     const refused: SyncAnswer['refused'] = [];
     changes.forEach((change, index) => {

@@ -2,7 +2,6 @@ import {
     SCOPES,
     TABLE_NAMES,
     TABLES,
-    type Scope,
     type TableDefinition,
 } from '@medication-reminder/core';
 import { sql, type SQL } from 'drizzle-orm';
@@ -20,10 +19,10 @@ import {
 import { toAccount, userIsPatient } from '../accounts/tables';
 import { instant } from '../db/columns';
 import { currentUserId, userRole as to } from '../db/roles';
-import { patientsSharing } from '../sharing/tables';
 
 const isOwn = sql`owner_id = ${currentUserId}`;
-const mayWrite = sql`${isOwn} and ${userIsPatient}`;
+/** A patient stays one, so only adding a row needs the check. */
+const mayAdd = sql`${isOwn} and ${userIsPatient}`;
 
 /**
  * A write raises `seq` first and holds this row's lock until it commits, so
@@ -40,14 +39,10 @@ export const syncStates = pgTable(
     },
     () => [
         pgPolicy('read_own', { for: 'select', to, using: isOwn }),
-        pgPolicy('add_own', { for: 'insert', to, withCheck: mayWrite }),
-        pgPolicy('edit_own', { for: 'update', to, using: mayWrite }),
+        pgPolicy('add_own', { for: 'insert', to, withCheck: mayAdd }),
+        pgPolicy('edit_own', { for: 'update', to, using: isOwn }),
     ],
 );
-
-function anyScope(condition: (scope: Scope) => SQL): SQL {
-    return sql`(${sql.join(SCOPES.map(condition), sql` or `)})`;
-}
 
 /** A SQL list of the registry's tables that meet the test. */
 export function tablesWhere(test: (table: TableDefinition) => boolean): SQL {
@@ -55,9 +50,13 @@ export function tablesWhere(test: (table: TableDefinition) => boolean): SQL {
     return sql.raw(`(${names.map((name) => `'${name}'`).join(', ')})`);
 }
 
-const isShared = anyScope(
-    (scope) =>
-        sql`table_name in ${tablesWhere((table) => table.scope === scope)} and owner_id in ${patientsSharing(scope)}`,
+// The subquery makes each scope one look-up per statement, and only if needed.
+const isShared = sql.join(
+    SCOPES.map(
+        (scope) =>
+            sql`table_name in ${tablesWhere((table) => table.scope === scope)} and owner_id = any ((select patients_sharing(${sql.raw(`'${scope}'`)}))::uuid[])`,
+    ),
+    sql` or `,
 );
 
 /**
@@ -88,10 +87,10 @@ export const records = pgTable(
         pgPolicy('read', {
             for: 'select',
             to,
-            using: sql`${isOwn} or (data is not null and ${isShared})`,
+            using: sql`${isOwn} or (data is not null and (${isShared}))`,
         }),
-        pgPolicy('add_own', { for: 'insert', to, withCheck: mayWrite }),
-        pgPolicy('edit_own', { for: 'update', to, using: mayWrite }),
+        pgPolicy('add_own', { for: 'insert', to, withCheck: mayAdd }),
+        pgPolicy('edit_own', { for: 'update', to, using: isOwn }),
     ],
 );
 
@@ -121,10 +120,7 @@ export const accessLog = pgTable(
         pgPolicy('add_own_reads', {
             for: 'insert',
             to,
-            withCheck: sql`viewer_id = ${currentUserId} and ${anyScope(
-                (shared) =>
-                    sql`scope = ${sql.raw(`'${shared}'`)} and patient_id in ${patientsSharing(shared)}`,
-            )}`,
+            withCheck: sql`viewer_id = ${currentUserId} and patient_id = any (patients_sharing(scope))`,
         }),
     ],
 );

@@ -8,7 +8,7 @@ import {
 } from '@medication-reminder/core';
 import { sql } from 'drizzle-orm';
 import type { Queries } from '../db/access';
-import { prepare, type Statement } from '../db/statements';
+import { prepare } from '../db/statements';
 import { tablesWhere } from './tables';
 
 /** A change whose row has passed its table's schema. */
@@ -16,6 +16,12 @@ export interface Write {
     table: TableName;
     row: AnyRow;
     deleted?: boolean;
+}
+
+/** Its text is built once, which spares each request the query builder. */
+export interface PlainStatement {
+    text: string;
+    values: unknown[];
 }
 
 export const NO_TIME = new Date(0).toISOString();
@@ -76,7 +82,7 @@ export function writeStatement(
     ownerId: string,
     writes: Write[],
     { now, caughtUp = true }: { now: Date; caughtUp?: boolean },
-): Statement {
+): PlainStatement {
     const sent = writes.map(({ table, row, deleted }, index) => {
         const updatedAt = honestStamp(row.updatedAt, now);
         return {

@@ -1,5 +1,5 @@
-import { SCOPES, type Scope } from '@medication-reminder/core';
-import { sql, type SQL } from 'drizzle-orm';
+import { SCOPES } from '@medication-reminder/core';
+import { sql } from 'drizzle-orm';
 import {
     boolean,
     index,
@@ -81,8 +81,3 @@ export const shareGrants = pgTable(
         }),
     ],
 );
-
-/** For policies: who shares `scope` with the signed-in person. */
-export function patientsSharing(scope: Scope): SQL {
-    return sql`(select patient_id from share_grants where viewer_id = ${currentUserId} and revoked_at is null and ${sql.raw(`'${scope}'`)} = any (scopes))`;
-}

@@ -10,7 +10,6 @@ export const STAMP_SLACK = 5 * SECOND;
 const anyRowSchema = z.looseObject({ id: z.string(), updatedAt: z.string() });
 export type AnyRow = z.infer<typeof anyRowSchema>;
 
-/** Loose, so that one bad row is refused alone and not with its batch. */
 const changeSchema = z.object({
     table: z.string(),
     row: anyRowSchema,
@@ -25,8 +24,9 @@ export const syncRequestSchema = z.object({
         .string()
         .regex(/^[\da-f]{32}\.\d{1,15}$/, 'invalid_cursor')
         .nullable(),
+    // Each row meets its table's schema later, so a bad one is refused alone.
     changes: z
-        .array(changeSchema)
+        .array(changeSchema.extend({ row: z.unknown() }))
         .max(LIMITS.batchRows, `too_many:${LIMITS.batchRows}`),
     /** The device has more to send, so viewers must not take it as caught up. */
     holdsMore: z.boolean().default(false),

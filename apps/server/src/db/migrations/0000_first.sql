@@ -298,6 +298,16 @@ end $$;
 create or replace trigger keep_review_honest before insert or update on articles
 for each row execute function keep_review_honest();
 insert into cursor_epoch select where not exists (select from cursor_epoch);
+-- Who shares `scope` with the signed-in person. A function keeps its own plan;
+-- written into the policies, this is set up afresh, many times, per statement.
+create or replace function patients_sharing(scope text) returns uuid[]
+language plpgsql stable as $$
+begin
+    return array(
+        select patient_id from public.share_grants
+        where viewer_id = nullif(current_setting('app.user_id', true), '')::uuid
+            and revoked_at is null and scope = any (scopes));
+end $$;
 -- A policy cannot compare a row with what it was, so this does.
 create or replace function guard_grant() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
@@ -336,7 +346,7 @@ language sql stable security definer set search_path = public, pg_temp as $$
         where patient_id = nullif(current_setting('app.user_id', true), '')::uuid)
 $$;
 CREATE POLICY "read_own" ON "access_log" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid));
-CREATE POLICY "add_own_reads" ON "access_log" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (scope = 'vitals' and patient_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'vitals' = any (scopes)) or scope = 'meds' and patient_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'meds' = any (scopes)) or scope = 'visits' and patient_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'visits' = any (scopes)) or scope = 'dietExercise' and patient_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'dietExercise' = any (scopes))));
+CREATE POLICY "add_own_reads" ON "access_log" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and patient_id = any (patients_sharing(scope)));
 CREATE POLICY "read_own" ON "accounts" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (id = (select nullif(current_setting('app.user_id', true), '')::uuid));
 CREATE POLICY "read" ON "articles" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (review_status = 'approved' and published_at <= (select nullif(current_setting('app.now', true), '')::timestamptz) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
 CREATE POLICY "maintain" ON "articles" AS PERMISSIVE FOR ALL TO "medrem_content" USING (true);
@@ -354,9 +364,9 @@ CREATE POLICY "maintain" ON "partner_services" AS PERMISSIVE FOR ALL TO "medrem_
 CREATE POLICY "read_own" ON "profiles" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (id = (select nullif(current_setting('app.user_id', true), '')::uuid));
 CREATE POLICY "add_own" ON "profiles" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (id = (select nullif(current_setting('app.user_id', true), '')::uuid));
 CREATE POLICY "edit_own" ON "profiles" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING (id = (select nullif(current_setting('app.user_id', true), '')::uuid));
-CREATE POLICY "read" ON "records" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (data is not null and (table_name in ('vitals', 'vital-targets') and owner_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'vitals' = any (scopes)) or table_name in ('plan-revisions', 'dose-events', 'supplies') and owner_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'meds' = any (scopes)) or table_name in ('visits') and owner_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'visits' = any (scopes)) or table_name in ('meal-logs', 'exercise-logs') and owner_id in (select patient_id from share_grants where viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and revoked_at is null and 'dietExercise' = any (scopes)))));
+CREATE POLICY "read" ON "records" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (data is not null and (table_name in ('vitals', 'vital-targets') and owner_id = any ((select patients_sharing('vitals'))::uuid[]) or table_name in ('plan-revisions', 'dose-events', 'supplies') and owner_id = any ((select patients_sharing('meds'))::uuid[]) or table_name in ('visits') and owner_id = any ((select patients_sharing('visits'))::uuid[]) or table_name in ('meal-logs', 'exercise-logs') and owner_id = any ((select patients_sharing('dietExercise'))::uuid[]))));
 CREATE POLICY "add_own" ON "records" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
-CREATE POLICY "edit_own" ON "records" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
+CREATE POLICY "edit_own" ON "records" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid));
 CREATE POLICY "read" ON "share_grants" AS PERMISSIVE FOR SELECT TO "medrem_user" USING ((patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid)));
 CREATE POLICY "edit_active" ON "share_grants" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING ((patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid)) and revoked_at is null) WITH CHECK (patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or revoked_at is not null);
 CREATE POLICY "read_own" ON "share_invites" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid));
@@ -364,6 +374,6 @@ CREATE POLICY "add_own" ON "share_invites" AS PERMISSIVE FOR INSERT TO "medrem_u
 CREATE POLICY "cancel_unused" ON "share_invites" AS PERMISSIVE FOR DELETE TO "medrem_user" USING (patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and used_at is null);
 CREATE POLICY "read_own" ON "sync_states" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid));
 CREATE POLICY "add_own" ON "sync_states" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
-CREATE POLICY "edit_own" ON "sync_states" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and (select exists (select from profiles where profiles.id = (select nullif(current_setting('app.user_id', true), '')::uuid) and profiles.role = 'patient')));
+CREATE POLICY "edit_own" ON "sync_states" AS PERMISSIVE FOR UPDATE TO "medrem_user" USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid));
 REVOKE ALL ON ALL FUNCTIONS IN SCHEMA public FROM PUBLIC;
 GRANT EXECUTE ON ALL FUNCTIONS IN SCHEMA public TO medrem_user;
