@@ -94,6 +94,7 @@ const KNOWN_BY_PATH: Record<string, object> = {
         high2: 80,
     },
     '/dose-events/{id}': { id: doseIdFor(ID, NOW) },
+    '/share/access-history': { cursor: `${NOW}_${ID}_vitals` },
     '/sync': {
         cursor,
         changes: TABLE_NAMES.map((table) => ({
@@ -195,6 +196,7 @@ test.each(routes)(
             ? editor.token
             : patient.tokens.accessToken;
         const untouched = await send(method, path, valid, token);
+        // A new route whose input the schema cannot tell needs a line in KNOWN.
         expect(untouched.statusCode, untouched.body).not.toBe(422);
 
         const places = pathsIn(valid).filter(

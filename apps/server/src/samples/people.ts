@@ -22,7 +22,7 @@ export interface SamplePatient {
 export const SAMPLE_PATIENTS: SamplePatient[] = [
     {
         identifier: 'dad@example.com',
-        displayName: '爸爸 Dad (範例 sample)',
+        displayName: '爸爸 Dad (sample)',
         birthYear: 1951,
         sex: 'male',
         conditionIds: [
@@ -47,7 +47,7 @@ export const SAMPLE_PATIENTS: SamplePatient[] = [
     },
     {
         identifier: 'mum@example.com',
-        displayName: '媽媽 Mum (範例 sample)',
+        displayName: '媽媽 Mum (sample)',
         birthYear: 1954,
         sex: 'female',
         conditionIds: [
@@ -74,7 +74,7 @@ export const SAMPLE_PATIENTS: SamplePatient[] = [
 
 export const SAMPLE_RELATIVE = {
     identifier: 'daughter@example.com',
-    displayName: '女兒 Daughter (範例 sample)',
+    displayName: '女兒 Daughter (sample)',
     timeZone: 'America/Vancouver',
 };
 
