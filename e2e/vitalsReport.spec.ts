@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { planRow } from '../apps/server/src/records/testing/rows';
 import { doseIdFor } from '../packages/core/src';
@@ -13,14 +12,6 @@ import {
 test.use({ now: taipei('2027-03-10 20:00') });
 
 const MARKUP = '<img src=x onerror=alert(1)>';
-
-/** Waits for all 90 days to reach the device, then cuts the network. */
-async function goOffline(page: Page, count: RegExp) {
-    await page.getByRole('tab', { name: /^90/ }).click();
-    await expect(page.getByRole('group', { name: count })).toBeVisible();
-    await page.waitForLoadState('networkidle');
-    await page.context().setOffline(true);
-}
 
 test('90 days of everything print offline on two pages, and users’ text stays text', async ({
     openApp,
@@ -49,13 +40,17 @@ test('90 days of everything print offline on two pages, and users’ text stays 
         reading('bp', '185/110', '2027-03-10 07:00', { note: MARKUP }),
     ]);
     const page = await openApp(patient, 'health');
-    await goOffline(page, /^All: 357 readings/);
-
     await button(page, 'Report').click();
     await page
         .getByRole('dialog')
         .getByRole('tab', { name: '90 days' })
         .click();
+    // A new device fetches its history for the first report, and keeps it.
+    await button(page, 'Print or save as PDF').click();
+    await expect(page.frameLocator('iframe').locator('h1')).toHaveCount(1);
+    await expect(button(page, 'Print or save as PDF')).toBeEnabled();
+    await page.locator('iframe').evaluate((frame) => frame.remove());
+    await page.context().setOffline(true);
     await button(page, 'Print or save as PDF').click();
 
     const report = page.frameLocator('iframe').locator('body');

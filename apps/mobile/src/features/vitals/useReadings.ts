@@ -5,7 +5,6 @@ import {
     shiftDate,
     spanEnding,
     tabulateVitals,
-    toWallClock,
     type DateSpan,
     type VitalReading,
     type VitalsRow,
@@ -13,14 +12,11 @@ import {
     type VitalType,
 } from '@medication-reminder/core';
 import { useMemo } from 'react';
+import { useToday } from '../medications/useToday';
 import { useRecordOwner, useRecords, type RecordsResult } from '../records';
 
 /** How far back the latest reading of a type is looked for. */
 const RECENT_DAYS = 90;
-
-function useToday(): string {
-    return toWallClock(useNow(), useRecordOwner().timeZone).date;
-}
 
 export function useRecentReadings(
     days = RECENT_DAYS,

@@ -28,6 +28,7 @@ export const vitals: Translation<typeof english> = {
         postMeal: '飯後',
         random: '其他時間',
     },
+    shortPeriods: { morning: '早', afternoon: '午', evening: '晚' },
     sources: { manual: '手動輸入', healthPlatform: '來自手機的健康 App' },
     readings_other: '{{count}} 筆',
     latest: {
@@ -165,7 +166,6 @@ export const vitals: Translation<typeof english> = {
             '722（最近 7 天，{{needed}} 次中已量 {{done}} 次）：平均 {{all}}，早上 {{morning}}，晚上 {{evening}}',
         means: '折線：每日平均',
         band: '底色：目標範圍',
-        periods: { morning: '早', afternoon: '午', evening: '晚' },
         contexts: { fasting: '空', postMeal: '後', random: '他' },
         legend: '每格為最新一筆，上標數字為該格筆數。',
         hidden: '該格另有過高或過低的紀錄',

@@ -1,16 +1,14 @@
 import { Inline, Pill, Text } from '@/components/ui';
-import { useRecordOwner } from '@/features/records';
+import { useToday } from '@/features/medications';
 import { useTargets } from '@/features/vitals/useReadings';
 import { groupName, markText } from '@/features/vitals/words';
 import { formatDay } from '@/i18n/dates';
-import { useNow } from '@/lib/useNow';
 import type { TextVariant } from '@/styles/tokens';
 import {
     contextOf,
     formatVital,
     markOf,
     measuredAt,
-    toWallClock,
     VITALS,
     type VitalReading,
 } from '@medication-reminder/core';
@@ -39,7 +37,7 @@ export function ReadingValue({
 
 /** "Today 07:00 · Fasting", by the clock where it was measured. */
 export function ReadingMoment({ reading }: Props): ReactNode {
-    const today = toWallClock(useNow(), useRecordOwner().timeZone).date;
+    const today = useToday();
     const { date, time } = measuredAt(reading);
     const context = contextOf(reading);
     return (

@@ -23,6 +23,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { VITAL_LOOKS } from './look';
 import { MarkPill, ReadingMoment, ReadingValue } from './ReadingParts';
+import { useTextRoom } from './textRoom';
 
 /** Home's latest readings. A press on one opens its form. */
 export function VitalTiles(): ReactNode {
@@ -64,13 +65,15 @@ function Tile({ type, wide, reading, loaded }: TileProps): ReactNode {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const minWidth = size.control * 2.5 * useTextScale();
+    const { large } = useTextRoom();
+    const inOneRow = wide && !large;
     const record = t(`vitals.record.${type}`);
     const tile = <IconTile {...VITAL_LOOKS[type]} />;
     const plus = (
         <Icon name="add-circle" color="primary" size={size.largeIcon} />
     );
     const latest = (
-        <Stack gap="xxs" fill={wide}>
+        <Stack gap="xxs" fill={inOneRow}>
             <Text variant={wide ? 'rowTitle' : 'label'}>
                 {wide ? record : vitalName(type)}
             </Text>
@@ -99,10 +102,10 @@ function Tile({ type, wide, reading, loaded }: TileProps): ReactNode {
         >
             <Inline style={styles.head}>
                 {tile}
-                {wide && latest}
+                {inOneRow && latest}
                 {plus}
             </Inline>
-            {!wide && latest}
+            {!inOneRow && latest}
         </Card>
     );
 }

@@ -25,6 +25,7 @@ import { HomeWeekCard } from './summary/HomeWeekCard';
 import { SummaryCard } from './summary/SummaryCard';
 import { TableTitle } from './table/TableHead';
 import { VitalsList } from './table/VitalsList';
+import { useTextRoom } from './textRoom';
 import { TypeTabs } from './TypeTabs';
 
 /** The vitals of the record owner. It fills its space and scrolls by itself. */
@@ -40,8 +41,13 @@ export function VitalsPanel(): ReactNode {
     const isWeek = range.days === HOME_WEEK.days;
     const summary = showsTable && <SummaryCard type={type} rows={table.rows} />;
 
+    // With large text the tabs scroll away, or little of the page would show.
+    const { large } = useTextRoom();
+    const tabs = <TypeTabs value={type} onChange={showType} />;
+
     const above = (
         <Stack style={styles.above}>
+            {large && tabs}
             <LatestCard type={type} onReport={() => setReporting(true)} />
             <RangePicker table={table} range={range} onChange={setRange} />
             {hasReadings ? (
@@ -66,9 +72,7 @@ export function VitalsPanel(): ReactNode {
     );
     return (
         <View style={styles.panel}>
-            <View style={styles.tabs}>
-                <TypeTabs value={type} onChange={showType} />
-            </View>
+            {!large && <View style={styles.tabs}>{tabs}</View>}
             <VitalsList
                 type={type}
                 rows={showsTable ? table.rows : []}

@@ -86,7 +86,7 @@ function head(groups: ColumnGroup[]): Html {
     const periods = groups.map(({ type, columns }) =>
         columns.map((period, index) => {
             const word = period
-                ? i18n.t(`vitals.report.periods.${period}`)
+                ? i18n.t(`vitals.shortPeriods.${period}`)
                 : VITALS[type].unit;
             return html`<th class="${index === 0 && 'starts'}">${word}</th>`;
         }),

@@ -133,7 +133,7 @@ function Legend({
                 </Inline>
             )}
             {chart.series.some((series) => series.dangers.length > 0) && (
-                <Inline gap="xs">
+                <Inline gap="xs" style={styles.longEntry}>
                     <View style={[styles.ring, styles.round]} />
                     <Text variant="detail">{t('vitals.marks.legend')}</Text>
                 </Inline>
@@ -145,6 +145,7 @@ function Legend({
 const useStyles = createStyles((colors) => ({
     head: { justifyContent: 'space-between' },
     legend: { rowGap: space.xs },
+    longEntry: { maxWidth: '100%' },
     marker: { borderWidth: space.md / 2 },
     round: { borderRadius: radius.pill },
     ring: {

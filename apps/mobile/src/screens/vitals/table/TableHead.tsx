@@ -6,7 +6,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { lookOfMark } from '../look';
-import { useRoomyTable, useTableStyles } from './styles';
+import { useTextRoom } from '../textRoom';
+import { useTableStyles } from './styles';
 
 const MARKS: ReadingMark[] = [
     { kind: 'outside', side: 'high' },
@@ -21,12 +22,17 @@ export function MarkIcon({ mark }: { mark: ReadingMark }): ReactNode {
 
 export function TableTitle({ withLegend }: { withLegend: boolean }): ReactNode {
     const { t } = useTranslation();
+    const styles = useTableStyles();
     return (
         <Section title={t('vitals.table.title')}>
             {withLegend && (
                 <Inline wrap style={{ rowGap: 0 }}>
                     {MARKS.map((mark) => (
-                        <Inline key={mark.kind + mark.side} gap="xs">
+                        <Inline
+                            key={mark.kind + mark.side}
+                            gap="xs"
+                            style={styles.words}
+                        >
                             <MarkIcon mark={mark} />
                             <Text variant="detail">
                                 {mark.kind === 'danger'
@@ -44,7 +50,7 @@ export function TableTitle({ withLegend }: { withLegend: boolean }): ReactNode {
 export function TableHead(): ReactNode {
     const { t } = useTranslation();
     const styles = useTableStyles();
-    const roomy = useRoomyTable();
+    const { large, huge } = useTextRoom();
     const heading = (text: string): ReactNode => (
         <Text center variant="caption" color="textSecondary">
             {text}
@@ -53,12 +59,16 @@ export function TableHead(): ReactNode {
     return (
         <View style={styles.headBacking}>
             <View style={styles.head}>
-                {!roomy && (
+                {!large && (
                     <View style={styles.date}>{heading(t('common.date'))}</View>
                 )}
                 {DAY_PERIODS.map((period) => (
                     <View key={period} style={styles.column}>
-                        {heading(groupName(period))}
+                        {heading(
+                            huge
+                                ? t(`vitals.shortPeriods.${period}`)
+                                : groupName(period),
+                        )}
                     </View>
                 ))}
             </View>

@@ -23,7 +23,8 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useRoomyTable, useTableStyles } from './styles';
+import { useTextRoom } from '../textRoom';
+import { useTableStyles } from './styles';
 import { MarkIcon } from './TableHead';
 
 interface Props {
@@ -46,7 +47,7 @@ export function TableRow({
 }: Props): ReactNode {
     const { t } = useTranslation();
     const styles = useTableStyles();
-    const roomy = useRoomyTable();
+    const { large } = useTextRoom();
     const day = formatDay(row.date, today);
     return (
         <View
@@ -56,7 +57,7 @@ export function TableRow({
         >
             <View
                 style={
-                    roomy ? styles.dateAbove : [styles.date, styles.dateBeside]
+                    large ? styles.dateAbove : [styles.date, styles.dateBeside]
                 }
             >
                 <Text variant="label">{formatDate(row.date, 'numeric')}</Text>
@@ -121,17 +122,19 @@ function FilledCell({
 }): ReactNode {
     const { t } = useTranslation();
     const styles = useTableStyles();
-    const roomy = useRoomyTable();
+    const { large, huge } = useTextRoom();
     const [latest] = readings;
     if (!latest) return null;
 
     const mark = markOf(latest, targets);
     const context = contextOf(latest);
     const { time } = measuredAt(latest);
-    const details = [
-        context && groupName(context),
-        readings.length > 1 && readingsText(readings.length),
-    ].filter((detail) => typeof detail === 'string');
+    const count = readings.length;
+    const details = (brief: boolean): string[] =>
+        [
+            context && groupName(context),
+            count > 1 && (brief ? `(${count})` : readingsText(count)),
+        ].filter((detail) => typeof detail === 'string');
     const hidden = hiddenDangers(readings).map(({ side, count }) =>
         t(`vitals.marks.hidden.${side}`, { count }),
     );
@@ -144,21 +147,21 @@ function FilledCell({
                 valueText(latest.type, latest),
                 mark && markText(mark),
                 time,
-                ...details,
+                ...details(false),
                 ...hidden,
             ])}
             style={[styles.column, styles.cell, tint && styles[tint]]}
             onPress={onPress}
         >
             <Text center variant="rowTitle">
-                {roomy ? value.replace('/', '/\u200B') : value}
+                {large ? value.replace('/', '/\u200B') : value}
             </Text>
             <Inline wrap gap="xxs" style={styles.centred}>
                 {mark && <MarkIcon mark={mark} />}
                 <Text variant="detail">{time}</Text>
             </Inline>
-            {details.map((detail) => (
-                <Text key={detail} center variant="detail">
+            {details(huge).map((detail) => (
+                <Text key={detail} center variant="detail" style={styles.words}>
                     {detail}
                 </Text>
             ))}

@@ -1,10 +1,5 @@
-import { createStyles, useTextScale } from '@/styles/theme';
-import { LARGE_TEXT_SCALE, radius, size, space } from '@/styles/tokens';
-
-/** With large text the date moves above its cells, to leave them the width. */
-export function useRoomyTable(): boolean {
-    return useTextScale() >= LARGE_TEXT_SCALE;
-}
+import { createStyles } from '@/styles/theme';
+import { radius, size, space } from '@/styles/tokens';
 
 export const useTableStyles = createStyles((colors) => ({
     // Page-coloured, so that rows do not show behind the round corners.
@@ -34,7 +29,7 @@ export const useTableStyles = createStyles((colors) => ({
         overflow: 'hidden',
     },
     date: {
-        width: size.target - space.xxs,
+        width: size.target,
         alignItems: 'center',
     },
     dateBeside: { paddingVertical: space.sm },
@@ -54,6 +49,7 @@ export const useTableStyles = createStyles((colors) => ({
         borderLeftWidth: size.hairline,
         borderColor: colors.divider,
     },
+    words: { maxWidth: '100%' },
     outside: { backgroundColor: colors.warningTint },
     danger: { backgroundColor: colors.dangerTint },
     centred: { justifyContent: 'center' },
