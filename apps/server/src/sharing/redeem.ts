@@ -69,7 +69,7 @@ async function requireUsable(
 }
 
 /** Uses the code and makes the grant, or does neither. Gives the grant's id. */
-export function redeemInvite(
+function redeemInvite(
     { db, clock, keys }: Pick<Services, 'db' | 'clock' | 'keys'>,
     viewerId: string,
     code: string,
