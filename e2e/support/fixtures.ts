@@ -33,7 +33,7 @@ interface Fixtures {
     devices: BrowserContext[];
     /** A new device, signed in as `person` or signed out, at `/app/<path>`. */
     openApp(
-        person: Person | null,
+        person: Pick<Person, 'signIn' | 'get'> | null,
         path?: string,
         device?: BrowserContextOptions,
     ): Promise<Page>;

@@ -1,6 +1,6 @@
 import { Icon, Text, Touchable, type IconName } from '@/components/ui';
 import { createStyles } from '@/styles/theme';
-import { radius, shadow, size, space, typeScale } from '@/styles/tokens';
+import { radius, shadow, size, space } from '@/styles/tokens';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -64,7 +64,8 @@ export function TabBar({
                             variant="caption"
                             color={color}
                             center
-                            allowFontScaling={false}
+                            // As in the system's tab bars, so that five fit.
+                            maxScale={1}
                             style={styles.label}
                         >
                             {t(`common.tabs.${name}`)}
@@ -105,12 +106,7 @@ const useStyles = createStyles((colors) => ({
         backgroundColor: colors.primary,
         boxShadow: shadow.glow,
     },
-    // Like the system's tab bars, five labels keep their size so that they fit.
-    label: {
-        fontSize: typeScale.caption.size,
-        lineHeight: typeScale.caption.line,
-        letterSpacing: -0.3,
-    },
+    label: { letterSpacing: -0.3 },
     marker: { width: space.xl, height: space.xxs, borderRadius: radius.pill },
     markerOn: { backgroundColor: colors.primary },
 }));

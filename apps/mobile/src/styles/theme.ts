@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { palettes, type Colors } from './tokens';
 
 export type Scheme = keyof typeof palettes;
@@ -29,6 +29,13 @@ export function useColors(): Colors {
 export function useTextScale(): number {
     const { appScale, systemScale } = use(AppearanceContext);
     return appScale * systemScale;
+}
+
+const CRAMPED_WIDTH = 230;
+
+/** Text is so large for the screen that words need the room of decorations. */
+export function useIsCramped(): boolean {
+    return useWindowDimensions().width / useTextScale() < CRAMPED_WIDTH;
 }
 
 /** Gives a hook for the styles, which are built once for each scheme. */

@@ -1,7 +1,12 @@
 import { use } from 'react';
 import { Platform, type TextStyle } from 'react-native';
 import { AppearanceContext, type Appearance } from './theme';
-import { interFamily, typeScale, type TextVariant } from './tokens';
+import {
+    interFamily,
+    MAX_TEXT_SCALE,
+    typeScale,
+    type TextVariant,
+} from './tokens';
 
 function face(variant: TextVariant, { systemFont }: Appearance): TextStyle {
     const { weight } = typeScale[variant];
@@ -15,12 +20,28 @@ function face(variant: TextVariant, { systemFont }: Appearance): TextStyle {
         : { fontFamily: interFamily[weight] };
 }
 
-export function useTextStyle(variant: TextVariant): TextStyle {
+/** As on the phones, text that is large already grows less than the rest. */
+const HEADLINE_SCALES: Partial<Record<TextVariant, number>> = {
+    title: 1.35,
+    headline: 1.5,
+    barTitle: 1.5,
+};
+
+export function maxScaleOf(variant: TextVariant): number {
+    return HEADLINE_SCALES[variant] ?? MAX_TEXT_SCALE;
+}
+
+export function useTextStyle(
+    variant: TextVariant,
+    maxScale = maxScaleOf(variant),
+): TextStyle {
     const appearance = use(AppearanceContext);
     const { size, line } = typeScale[variant];
+    const room = Math.max(1, maxScale / appearance.systemScale);
+    const scale = Math.min(appearance.appScale, room);
     return {
         ...face(variant, appearance),
-        fontSize: size * appearance.appScale,
-        lineHeight: line * appearance.appScale,
+        fontSize: size * scale,
+        lineHeight: line * scale,
     };
 }

@@ -14,7 +14,9 @@ export const idSchema = z.guid('invalid_id').toLowerCase();
 /** Normalised to UTC with milliseconds, so that instants compare as text. */
 export const instantSchema = z.iso
     .datetime({ offset: true, error: 'invalid_instant', abort: true })
-    .overwrite((text) => new Date(text).toISOString())
+    .overwrite((text) =>
+        /\.\d{3}Z$/.test(text) ? text : new Date(text).toISOString(),
+    )
     .refine(inSupportedYears, { error: 'year_out_of_range', abort: true });
 
 export const dateSchema = z.iso

@@ -37,11 +37,7 @@ export function CodeField({
                                 !!error && box.invalid,
                             ]}
                         >
-                            <Text
-                                variant="headline"
-                                allowFontScaling={false}
-                                style={styles.character}
-                            >
+                            <Text variant="headline" maxScale={1}>
                                 {value[index]}
                             </Text>
                         </View>
@@ -71,8 +67,6 @@ const useStyles = createStyles(() => ({
         paddingLeft: 0,
         borderRadius: radius.small,
     },
-    // Fixed, since eight boxes leave no room for larger text.
-    character: { fontSize: typeScale.headline.size },
     // iOS gives no touches to a view under 0.01 opacity.
     input: {
         opacity: 0.02,

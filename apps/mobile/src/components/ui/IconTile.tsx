@@ -61,7 +61,7 @@ export function Avatar({
             <Text
                 variant={large ? 'title' : 'panelTitle'}
                 color={tone}
-                allowFontScaling={false}
+                maxScale={1}
             >
                 {name.match(/[\p{L}\p{N}]/u)?.[0].toUpperCase()}
             </Text>

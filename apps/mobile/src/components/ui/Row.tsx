@@ -1,3 +1,4 @@
+import { useIsCramped } from '@/styles/theme';
 import { size, space, type Tone } from '@/styles/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -32,10 +33,12 @@ export function Row({
     style,
     ...rest
 }: RowProps): ReactNode {
+    const cramped = useIsCramped();
     const look = [styles.row, !flush && styles.padded, style];
     const content = (
         <>
-            {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+            {leading ??
+                (icon && !cramped && <IconTile icon={icon} tone={tone} />)}
             <Stack gap="xxs" fill>
                 <Text variant="rowTitle">{title}</Text>
                 {!!detail && <Text variant="detail">{detail}</Text>}

@@ -26,7 +26,11 @@ export function Inline({
     return (
         <Stack
             style={[
-                { flexDirection: 'row', alignItems: 'center' },
+                {
+                    flexDirection: 'row',
+                    alignItems: 'center',
+                    maxWidth: '100%',
+                },
                 wrap && { flexWrap: 'wrap' },
                 style,
             ]}

@@ -1,10 +1,6 @@
 import { useColors } from '@/styles/theme';
-import {
-    MAX_TEXT_SCALE,
-    type ColorName,
-    type TextVariant,
-} from '@/styles/tokens';
-import { useTextStyle } from '@/styles/typography';
+import { type ColorName, type TextVariant } from '@/styles/tokens';
+import { maxScaleOf, useTextStyle } from '@/styles/typography';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
@@ -12,20 +8,23 @@ interface Props extends TextProps {
     variant?: TextVariant;
     color?: ColorName;
     center?: boolean;
+    /** For text in a box that cannot grow, such as a day of the calendar. */
+    maxScale?: number;
 }
 
 export function Text({
     variant = 'body',
     color = variant === 'detail' ? 'textSecondary' : 'text',
     center,
+    maxScale = maxScaleOf(variant),
     style,
     ...rest
 }: Props): ReactNode {
-    const face = useTextStyle(variant);
+    const face = useTextStyle(variant, maxScale);
     const colors = useColors();
     return (
         <NativeText
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            maxFontSizeMultiplier={maxScale}
             style={[
                 face,
                 { color: colors[color], flexShrink: 1 },

@@ -18,7 +18,11 @@ export function TopBar({ title, root, actions }: Props): ReactNode {
     const { t } = useTranslation();
     const navigation = useNavigation();
     return (
-        <Inline gap="sm" style={[styles.bar, root && styles.rootBar]}>
+        <Inline
+            gap="sm"
+            wrap={root}
+            style={[styles.bar, root && styles.rootBar]}
+        >
             {!root && (
                 <Inline style={styles.side}>
                     {navigation.canGoBack() && (
@@ -35,7 +39,7 @@ export function TopBar({ title, root, actions }: Props): ReactNode {
                 role={title ? 'heading' : undefined}
                 variant={root ? 'title' : 'barTitle'}
                 center={!root}
-                style={styles.title}
+                style={root ? styles.rootTitle : styles.title}
             >
                 {title}
             </Text>
@@ -50,5 +54,6 @@ const styles = StyleSheet.create({
     bar: { minHeight: size.target + space.lg, padding: space.sm },
     rootBar: { paddingHorizontal: space.xl },
     side: { minWidth: size.target },
-    title: { flex: 1 },
+    rootTitle: { flexGrow: 1 },
+    title: { flex: 1, minWidth: 0 },
 });

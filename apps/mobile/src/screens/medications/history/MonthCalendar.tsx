@@ -13,8 +13,8 @@ import {
     type ShownDose,
 } from '@/features/medications';
 import { formatDate, formatWeekday } from '@/i18n/dates';
-import { createStyles, useColors, useTextScale } from '@/styles/theme';
-import { radius, size, space, typeScale } from '@/styles/tokens';
+import { createStyles, useColors } from '@/styles/theme';
+import { radius, size, space } from '@/styles/tokens';
 import { shiftDate, weekdayOf } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -142,11 +142,6 @@ interface DayProps extends Pick<Props, 'date' | 'onChoose'> {
 function Day({ date, doses, chosen, disabled, onChoose }: DayProps): ReactNode {
     const styles = useStyles();
     const colors = useColors();
-    const scale = Math.min(useTextScale(), LARGEST_DIGITS);
-    const digits = {
-        fontSize: typeScale.rowTitle.size * scale,
-        lineHeight: typeScale.rowTitle.line * scale,
-    };
     const look = doses && STATE_LOOKS[leadingState(doses)];
     return (
         <Touchable
@@ -165,7 +160,7 @@ function Day({ date, doses, chosen, disabled, onChoose }: DayProps): ReactNode {
             ]}
             onPress={() => onChoose(date)}
         >
-            <Text variant="rowTitle" allowFontScaling={false} style={digits}>
+            <Text variant="rowTitle" maxScale={LARGEST_DIGITS}>
                 {Number(date.slice(8))}
             </Text>
             {look && (
