@@ -53,14 +53,13 @@ export class Outbox {
     /** Picks up the saves of another tab, or of the last launch. */
     async refresh({ rewritten }: { rewritten: boolean }): Promise<void> {
         const keys = await this.storage.getAllKeys();
-        const saves = new Map<string, QueuedChange[]>();
-        for (const key of keys.filter((k) => k.startsWith(PREFIX)).sort()) {
-            const known = rewritten ? undefined : this.saves.get(key);
-            saves.set(
-                key,
-                known ?? JSON.parse((await this.storage.getItem(key)) ?? '[]'),
-            );
-        }
+        const read = async (key: string): Promise<[string, QueuedChange[]]> => [
+            key,
+            (rewritten ? undefined : this.saves.get(key)) ??
+                JSON.parse((await this.storage.getItem(key)) ?? '[]'),
+        ];
+        const own = keys.filter((key) => key.startsWith(PREFIX)).sort();
+        const saves = new Map(await Promise.all(own.map(read)));
         for (const key of new Set([...this.saves.keys(), ...saves.keys()])) {
             if (this.saves.get(key) === saves.get(key)) continue;
             this.announce(this.saves.get(key));

@@ -182,6 +182,9 @@ class Schedule {
         const accountId = this.accounts.find((id) => id !== old.accountId)!;
         this.count('account switches');
         old.device.tokens = await this.signIn(accountId);
+        old.tabs[0]!.sync().catch(ignore);
+        for (let steps = this.dice.below(60); steps > 0; steps--)
+            await this.scheduler.step();
         for (const { store } of old.tabs) store.close();
         const faults = this.scheduler.faultsFor(old.process);
         const tabs = old.tabs.map(() => old.device.openTab(accountId, faults));
