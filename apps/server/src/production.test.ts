@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { json, text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { medicines } from './content/tables';
 import { sendersFor } from './messages/senders';
 import { startTestServer, succeeded, TEST_PASSWORD } from './testing';
 import { refusal, serverForFile } from './testing/suite';
@@ -134,4 +135,16 @@ test('a database that has held samples is refused', async () => {
             ).rejects.toThrow('holds sample data'),
     });
     await local.close();
+});
+
+test("a start without MODE puts no samples into production's database", async () => {
+    await server.db
+        .privileged('operate')
+        .orm.insert(medicines)
+        .values({ name: 'Test tablets', nameZh: '測試錠' });
+    const local = () => startTestServer({ database: server.database });
+    await server.restart({
+        meanwhile: () => expect(local()).rejects.toThrow('MODE=production'),
+    });
+    expect((await server.get('/medicines')).body.items).toHaveLength(1);
 });

@@ -8,6 +8,7 @@ import {
     tokensSchema,
     verifyCodeSchema,
 } from '@medication-reminder/core';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { addressOf } from '../http/guards';
 import type { Routes } from '../http/routes';
@@ -19,6 +20,18 @@ import { endSignIn, refreshSignIn, startSignIn } from './signIns';
 import { guessingCodes, guessingPassword, sendingCodes } from './throttleRules';
 
 const config = { public: true };
+
+/** The identifier that a code may go to, once counted against its limits. */
+async function admitRecipient(
+    request: FastifyRequest<{ Body: { identifier: string } }>,
+): Promise<string> {
+    const { throttles, settings } = request.server;
+    const identifier = normalizeIdentifier(request.body.identifier);
+    await throttles.count(
+        sendingCodes(identifier, addressOf(request), settings.mode),
+    );
+    return identifier;
+}
 
 export const authRoutes: Routes = async (app) => {
     const { throttles } = app;
@@ -35,8 +48,7 @@ export const authRoutes: Routes = async (app) => {
         },
         async (request, reply) => {
             const { language, password } = request.body;
-            const identifier = normalizeIdentifier(request.body.identifier);
-            await throttles.count(sendingCodes(identifier, addressOf(request)));
+            const identifier = await admitRecipient(request);
             reply.code(202);
             return sendCode(app, {
                 purpose: 'register',
@@ -130,8 +142,7 @@ export const authRoutes: Routes = async (app) => {
         },
         async (request, reply) => {
             const { language } = request.body;
-            const identifier = normalizeIdentifier(request.body.identifier);
-            await throttles.count(sendingCodes(identifier, addressOf(request)));
+            const identifier = await admitRecipient(request);
             reply.code(202);
             return sendCode(app, { purpose: 'reset', identifier, language });
         },

@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE } from '@medication-reminder/core';
+import type { Settings } from '../settings';
 import type { Counter, ThrottleRule } from '../throttles/throttles';
 
 function rule(name: string, limit: number, window: number): ThrottleRule {
@@ -7,12 +8,18 @@ function rule(name: string, limit: number, window: number): ThrottleRule {
 
 // Limits on an address are wide, because a whole clinic may share one.
 
-export function sendingCodes(identifier: string, address: string): Counter[] {
-    return [
+export function sendingCodes(
+    identifier: string,
+    address: string,
+    mode: Settings['mode'],
+): Counter[] {
+    const byIdentifier: Counter[] = [
         [rule('codes', 5, 15 * MINUTE), identifier],
         [rule('codes a day', 15, DAY), identifier],
-        [rule('codes from address', 300, HOUR), address],
     ];
+    // The stand-in sends nothing, and all its callers have one address.
+    if (mode === 'stand-in') return byIdentifier;
+    return [...byIdentifier, [rule('codes from address', 300, HOUR), address]];
 }
 
 export function guessingCodes(address: string): Counter[] {

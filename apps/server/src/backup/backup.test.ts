@@ -1,4 +1,5 @@
 import {
+    existsSync,
     mkdtempSync,
     readFileSync,
     rmSync,
@@ -98,6 +99,18 @@ async function expectRestored(on: TestServer) {
 test('a backup is private, and overwrites nothing', async () => {
     expect(statSync(file).mode & 0o077).toBe(0);
     await expect(backUp(server.db, [file])).rejects.toThrow('exists');
+});
+
+test('an empty database, as a missing DATABASE_URL gives, is not backed up', async () => {
+    const empty = await serverForTest({ mode: 'production' });
+    const target = join(folder, 'empty.gz');
+    await expect(backUp(empty.db, [target])).rejects.toThrow('is empty');
+    expect(existsSync(target)).toBe(false);
+});
+
+test('a backup holds nothing that a later Node reads as the end of a line', () => {
+    const text = gunzipSync(readFileSync(file)).toString();
+    expect(/[\r\u2028\u2029]/.test(text)).toBe(false);
 });
 
 test('a damaged or foreign backup changes nothing', async () => {

@@ -11,6 +11,7 @@ import type { Queries } from '../db/access';
 import type { Database } from '../db/database';
 import { LOCK_SCHEMA } from '../db/migrate';
 import { cursorEpoch } from '../db/tables';
+import { isUnused } from '../db/unused';
 import { shareGrants, shareInvites } from '../sharing/tables';
 import { StartupError } from '../startupError';
 import { dumpLines, loadDump } from './dump';
@@ -36,6 +37,11 @@ export async function backUp(
         await tx.script(
             'set transaction isolation level repeatable read, read only',
         );
+        // A scheduled job that lacks its settings would save a new database.
+        if (await isUnused(tx))
+            throw new StartupError(
+                'This database is empty, so nothing was saved. Check DATABASE_URL or DATA_DIR.',
+            );
         await writeLines(file, dumpLines(tx));
     });
     console.log(`Saved ${file}`);

@@ -42,6 +42,15 @@ async function tablesInOrder(tx: Queries): Promise<string[]> {
     return [...ordered];
 }
 
+/** Node 24 also ends a line at Unicode's separators, which a note may hold. */
+function onOneLine(json: string): string {
+    // In JSON a raw line break can only be spacing.
+    return json
+        .replace(/[\r\n]/g, ' ')
+        .replaceAll('\u2028', '\\u2028')
+        .replaceAll('\u2029', '\\u2029');
+}
+
 /** `tx` must be a snapshot, so that all tables are of one moment. */
 export async function* dumpLines(tx: Queries): AsyncGenerator<string> {
     const header: Header = {
@@ -56,9 +65,8 @@ export async function* dumpLines(tx: Queries): AsyncGenerator<string> {
         for (;;) {
             const rows = await tx.script(`fetch ${ROWS_PER_LINE} from dumped`);
             if (rows.length === 0) break;
-            // In JSON a raw line break can only be spacing.
-            const json = rows.map(({ row }) => row.replace(/[\r\n]/g, ' '));
-            yield `${table} [${json.join()}]\n`;
+            const json = rows.map(({ row }) => row).join();
+            yield `${table} [${onOneLine(json)}]\n`;
         }
         await tx.script('close dumped');
     }

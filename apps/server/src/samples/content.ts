@@ -1,5 +1,6 @@
 import { loadSampleContent } from '../content/samples';
 import type { Queries } from '../db/access';
+import { isUnused } from '../db/unused';
 import type { Services } from '../http/routes';
 import { StartupError } from '../startupError';
 import { loadedSamples } from './tables';
@@ -17,15 +18,26 @@ export async function claimSample(
     return claimed.length > 0;
 }
 
-/** Loads sample content once, or in production makes sure there is none. */
+async function refuseSamples({ orm }: Queries): Promise<void> {
+    if ((await orm.select().from(loadedSamples)).length > 0)
+        throw new StartupError(
+            'This database holds sample data. Give production a DATABASE_URL of its own.',
+        );
+}
+
+/** Only production leaves a database that is in use and has no samples. */
+async function loadSamplesOnce(tx: Queries): Promise<void> {
+    if (!(await claimSample(tx, 'content'))) return;
+    if (!(await isUnused(tx)))
+        throw new StartupError(
+            'This database has been used in production, and takes no sample data. Set MODE=production.',
+        );
+    await loadSampleContent(tx);
+}
+
+/** Keeps sample data and production's database apart, whichever came first. */
 export function settleSampleContent({ db, settings }: Services): Promise<void> {
-    return db.privileged('operate').transaction(async (tx) => {
-        if (settings.mode !== 'production') {
-            if (await claimSample(tx, 'content')) await loadSampleContent(tx);
-        } else if ((await tx.orm.select().from(loadedSamples)).length > 0) {
-            throw new StartupError(
-                'This database holds sample data. Give production a DATABASE_URL of its own.',
-            );
-        }
-    });
+    const settle =
+        settings.mode === 'production' ? refuseSamples : loadSamplesOnce;
+    return db.privileged('operate').transaction(settle);
 }

@@ -1,5 +1,6 @@
 import { MINUTE } from '@medication-reminder/core';
 import { expect, test } from 'vitest';
+import { sendingCodes } from '../accounts/throttleRules';
 import { keepHouse } from '../housekeeping';
 import { httpClient, TEST_PASSWORD, type Client } from '../testing';
 import { refusal, serverForFile } from '../testing/suite';
@@ -91,6 +92,17 @@ test('one number gets five codes in a quarter hour; a clinic gets a hundred', as
             ask('192.0.2.99', `patient${i}@example.org`),
         ),
     ).toEqual({ 202: 100 });
+});
+
+test('only the stand-in, which sends nothing, does not count codes by address', () => {
+    const counted = (['production', 'local', 'stand-in'] as const).map((mode) =>
+        sendingCodes('number', 'address', mode).map(([, subject]) => subject),
+    );
+    expect(counted).toEqual([
+        ['number', 'number', 'address'],
+        ['number', 'number', 'address'],
+        ['number', 'number'],
+    ]);
 });
 
 test('counters name nobody, and go once they have expired', async () => {
