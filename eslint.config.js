@@ -34,6 +34,64 @@ const from = (...folders) =>
 const ui = from('screens', 'navigation');
 const state = from('features', 'components');
 
+const names = (list, message) =>
+    list.map((property) => ({ property, message }));
+
+/** What works in a browser and in the tests, and not under Hermes on a phone. */
+const onPhones = {
+    files: ['apps/mobile/src/**', 'packages/core/src/**'],
+    ignores: [...tests, '**/*.web.*', '**/browserService.ts'],
+    rules: {
+        'no-restricted-globals': [
+            'error',
+            ...[
+                'window',
+                'document',
+                'navigator',
+                'location',
+                'history',
+                'localStorage',
+                'sessionStorage',
+                'indexedDB',
+                'Notification',
+                'crypto',
+            ].map((name) => ({
+                name,
+                message: 'Put it in a .web file under device/.',
+            })),
+        ],
+        'no-restricted-properties': [
+            'error',
+            ...names(
+                [
+                    'toSorted',
+                    'groupBy',
+                    'withResolvers',
+                    'fromAsync',
+                    'Segmenter',
+                    'ListFormat',
+                    'RelativeTimeFormat',
+                    'DisplayNames',
+                    'DurationFormat',
+                    'supportedValuesOf',
+                    'formatRange',
+                ],
+                'Hermes lacks it.',
+            ),
+            ...names(
+                [
+                    'getTimezoneOffset',
+                    'getDate',
+                    'getDay',
+                    'getHours',
+                    'getMinutes',
+                ],
+                'Under Hermes, Date keeps the zone in which the app started. Use toWallClock.',
+            ),
+        ],
+    },
+};
+
 export default defineConfig([
     globalIgnores(['**/dist/', '**/.expo/', '.data/', 'test-results/']),
     expo,
@@ -65,6 +123,7 @@ export default defineConfig([
         files: ['**/*.config.js'],
         languageOptions: { globals: { __dirname: 'readonly' } },
     },
+    onPhones,
     // Playwright's fixtures call a `use` that is no React hook.
     { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
     layer(

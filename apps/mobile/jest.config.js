@@ -1,5 +1,5 @@
 const needsTransform =
-    '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|@kingstinct|sonner-native|gifted-charts-core|uuid|markdown-it|get-east-asian-width|standard-navigation';
+    '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@kingstinct|sonner-native|gifted-charts-core|uuid|markdown-it|get-east-asian-width|standard-navigation';
 
 /** @param {'ios' | 'android'} platform */
 function project(platform) {
@@ -8,6 +8,8 @@ function project(platform) {
         'babel-jest',
         {
             presets: ['babel-preset-expo'],
+            // Jest cannot run import(), so charts and articles would stay undrawn.
+            plugins: ['dynamic-import-node'],
             caller: { name: 'metro', bundler: 'metro', platform },
         },
     ];

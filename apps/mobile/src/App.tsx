@@ -1,12 +1,13 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppearanceProvider } from './components/AppearanceProvider';
 import { CrashBoundary } from './components/CrashBoundary';
 import { DialogHost, ToastHost } from './components/ui';
+import { setPageLanguage } from './device/pageLanguage';
 import { useLanguage } from './i18n';
 import { queryClient } from './lib/queryClient';
 import { Navigation } from './navigation/Navigation';
@@ -30,10 +31,7 @@ function Frame(): ReactNode {
     const styles = useStyles();
     const restored = useSession((session) => session.restored);
     const language = useLanguage();
-    useEffect(() => {
-        if (Platform.OS === 'web') document.documentElement.lang = language;
-    }, [language]);
-
+    useEffect(() => setPageLanguage(language), [language]);
     return (
         <GestureHandlerRootView style={styles.page}>
             <StatusBar />

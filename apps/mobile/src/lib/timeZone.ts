@@ -1,11 +1,16 @@
-let known: { offset: number; name: string } | undefined;
+import { SECOND } from '@medication-reminder/core';
 
-/** Intl is slow, so it is asked again only when the offset has changed. */
+let known: { second: number; name: string } | undefined;
+
+/**
+ * Intl is slow, so its answer serves for a second. `getTimezoneOffset` cannot
+ * tell when to ask: under Hermes, Date keeps the zone in which the app started.
+ */
 export function deviceTimeZone(): string {
-    const offset = new Date().getTimezoneOffset();
-    if (known?.offset !== offset)
+    const second = Math.floor(Date.now() / SECOND);
+    if (known?.second !== second)
         known = {
-            offset,
+            second,
             name: Intl.DateTimeFormat().resolvedOptions().timeZone,
         };
     return known.name;

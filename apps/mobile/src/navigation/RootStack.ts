@@ -1,7 +1,9 @@
+import { AboveKeyboard } from '@/components/ui/keyboard';
 import { JoinScreen } from '@/screens/family/JoinScreen';
 import { LockScreen } from '@/screens/lock/LockScreen';
 import { PrivacyPolicyScreen } from '@/screens/settings/PrivacyPolicyScreen';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createElement } from 'react';
 import {
     useCanSignIn,
     useHasProfile,
@@ -27,6 +29,8 @@ import { Tabs } from './Tabs';
 // A stage opens on the first screen that its guard lets through.
 export const RootStack = createNativeStackNavigator({
     screenOptions: { headerShown: false },
+    screenLayout: ({ children }) =>
+        createElement(AboveKeyboard, null, children),
     groups: {
         SignedOut: { if: useIsSignedOut, screens: welcomeRoutes },
         Locked: { if: useIsLocked, screens: { Lock: LockScreen } },

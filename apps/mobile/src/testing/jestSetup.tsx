@@ -32,3 +32,12 @@ jest.mock('sonner-native', () => ({
 }));
 jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => () => null);
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-notifications', () => {
+    const { NotificationCentre } = jest.requireActual<any>(
+        '@/device/reminders/testing/notificationCentre',
+    );
+    const { OS } = jest.requireActual<any>('react-native').Platform;
+    const system = new NotificationCentre(OS, new Date(0));
+    return { ...system.launchApp(), system };
+});

@@ -50,7 +50,10 @@ function toReading(
 function thin(hour: VitalReading[]): VitalReading[] {
     if (hour.length <= MOST_PER_HOUR) return hour;
     return hour
-        .sort((a, b) => a.v1 - b.v1 || a.takenAt.localeCompare(b.takenAt))
+        .sort(
+            (a, b) =>
+                a.v1 - b.v1 || Date.parse(a.takenAt) - Date.parse(b.takenAt),
+        )
         .filter((_, index) => index === 0 || index === hour.length - 1);
 }
 

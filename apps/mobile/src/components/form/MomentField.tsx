@@ -13,18 +13,11 @@ interface Props {
     value: WallClock;
     onChange: (value: WallClock) => void;
     error?: string;
-    min?: string;
     max?: string;
 }
 
 /** A date and a time, side by side where they fit. */
-export function MomentField({
-    value,
-    onChange,
-    error,
-    min,
-    max,
-}: Props): ReactNode {
+export function MomentField({ value, onChange, error, max }: Props): ReactNode {
     const { t } = useTranslation();
     const half = {
         flexGrow: 1,
@@ -39,7 +32,6 @@ export function MomentField({
                         mode="date"
                         label={t('common.date')}
                         value={value.date}
-                        min={min}
                         max={max}
                         onChange={(date) => onChange({ ...value, date })}
                     />

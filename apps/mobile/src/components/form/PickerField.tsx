@@ -1,7 +1,10 @@
 import { useLanguage } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
+import { deviceTimeZone } from '@/lib/timeZone';
+import { fromWallClock, toWallClock } from '@medication-reminder/core';
+import DateTimePicker, {
+    DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
@@ -9,27 +12,18 @@ import { Button, Icon, Sheet, Text, Touchable } from '../ui';
 import { Field, useBoxStyles } from './Field';
 import type { PickerFieldProps } from './pickerProps';
 
-// The pickers work in the device's zone. Noon, and a day in mid-January, keep
-// the value clear of daylight saving's gaps.
-const MODES = {
-    date: {
-        icon: 'calendar-outline',
-        pattern: 'yyyy-MM-dd',
-        toDate: (date: string) => new Date(`${date}T12:00:00`),
-    },
-    time: {
-        icon: 'time-outline',
-        pattern: 'HH:mm',
-        toDate: (time: string) => new Date(`2024-01-15T${time}:00`),
-    },
-} as const;
+// Noon, and a day in mid-January, keep the value clear of daylight saving's gaps.
+const NEUTRAL = { date: '2024-01-15', time: '12:00' };
+
+// The pickers work in the device's zone, which Hermes's Date may lag behind.
+const toDate = (clock: Partial<typeof NEUTRAL>): Date =>
+    fromWallClock({ ...NEUTRAL, ...clock }, deviceTimeZone());
 
 /** A date or a time of day, chosen with the platform's own picker. */
 export function PickerField({
     mode,
     value,
     onChange,
-    min,
     max,
     ...field
 }: PickerFieldProps): ReactNode {
@@ -37,21 +31,26 @@ export function PickerField({
     const language = useLanguage();
     const box = useBoxStyles();
     const [draft, setDraft] = useState<Date | null>(null);
-    const { icon, pattern, toDate } = MODES[mode];
     const shown = value && mode === 'date' ? formatDate(value, 'full') : value;
+    const maximumDate = max ? toDate({ date: max, time: '23:59' }) : undefined;
 
     const close = (): void => setDraft(null);
     const choose = (date: Date): void => {
         close();
-        onChange(format(date, pattern));
+        onChange(toWallClock(date, deviceTimeZone())[mode]);
     };
     const open = (): void => {
         Keyboard.dismiss();
-        setDraft(value ? toDate(value) : new Date());
-    };
-    const bounds = {
-        minimumDate: min ? new Date(`${min}T00:00:00`) : undefined,
-        maximumDate: max ? new Date(`${max}T23:59:59`) : undefined,
+        const start = value ? toDate({ [mode]: value }) : new Date();
+        if (Platform.OS === 'ios') return setDraft(start);
+        // As a component, it would jump back to `start` each time the form drew.
+        DateTimePickerAndroid.open({
+            mode,
+            value: start,
+            maximumDate,
+            is24Hour: true,
+            onValueChange: (_, date) => choose(date),
+        });
     };
 
     return (
@@ -62,22 +61,15 @@ export function PickerField({
                 style={[box.box, !!field.error && box.invalid]}
                 onPress={open}
             >
-                <Icon name={icon} color="hint" />
+                <Icon
+                    name={mode === 'date' ? 'calendar-outline' : 'time-outline'}
+                    color="hint"
+                />
                 <Text color={value ? 'text' : 'hint'}>
                     {shown || t('common.choose')}
                 </Text>
             </Touchable>
-            {draft && Platform.OS === 'android' && (
-                <DateTimePicker
-                    mode={mode}
-                    value={draft}
-                    is24Hour
-                    {...bounds}
-                    onValueChange={(_, date) => choose(date)}
-                    onDismiss={close}
-                />
-            )}
-            {draft && Platform.OS === 'ios' && (
+            {draft && (
                 <Sheet
                     title={field.label}
                     onClose={close}
@@ -94,7 +86,8 @@ export function PickerField({
                         value={draft}
                         display="spinner"
                         locale={language}
-                        {...bounds}
+                        maximumDate={maximumDate}
+                        style={{ alignSelf: 'center' }}
                         onValueChange={(_, date) => setDraft(date)}
                     />
                 </Sheet>

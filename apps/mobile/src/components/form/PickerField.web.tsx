@@ -10,7 +10,6 @@ export function PickerField({
     mode,
     value,
     onChange,
-    min,
     max,
     ...field
 }: PickerFieldProps): ReactNode {
@@ -33,7 +32,6 @@ export function PickerField({
                     aria-label={field.label}
                     aria-invalid={!!field.error}
                     value={value}
-                    min={min}
                     max={max}
                     onChange={(event) => onChange(event.target.value)}
                     onFocus={() => setFocused(true)}

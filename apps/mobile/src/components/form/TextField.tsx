@@ -52,6 +52,8 @@ export function TextField({
                     aria-invalid={!!error}
                     accessibilityHint={error ?? hint}
                     maxFontSizeMultiplier={MAX_TEXT_SCALE}
+                    // An iPhone's number pads have no key that closes them.
+                    inputAccessoryViewButtonLabel={t('common.done')}
                     placeholderTextColor={colors.hint}
                     secureTextEntry={secureTextEntry && !revealed}
                     onFocus={(event) => {

@@ -5,7 +5,6 @@ export interface PickerFieldProps extends FieldProps {
     /** `YYYY-MM-DD` or `HH:mm`, in no zone. Empty while unset or incomplete. */
     value: string;
     onChange: (value: string) => void;
-    /** The earliest and latest date offered. The form must still check. */
-    min?: string;
+    /** The latest date offered. The form must still check. */
     max?: string;
 }

@@ -1,14 +1,17 @@
 import { createStyles } from '@/styles/theme';
 import { size } from '@/styles/tokens';
-import type { PropsWithChildren, ReactNode } from 'react';
 import {
-    KeyboardAvoidingView,
-    Modal,
-    Pressable,
-    StyleSheet,
-    View,
-} from 'react-native';
+    createContext,
+    use,
+    useId,
+    useLayoutEffect,
+    type PropsWithChildren,
+    type ReactNode,
+} from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { AboveKeyboard } from './keyboard';
 
 interface Props extends PropsWithChildren {
     label: string;
@@ -16,10 +19,38 @@ interface Props extends PropsWithChildren {
     onClose: () => void;
 }
 
+/** The id of the overlay around this point, if any. */
+const Around = createContext('');
+const useWaiting = create<{ id: string; around: string }[]>(() => []);
+
+/** iOS never shows a second modal beside an open one, so siblings take turns. */
+function useHasTurn(id: string): boolean {
+    const around = use(Around);
+    useLayoutEffect(() => {
+        useWaiting.setState((all) => [...all, { id, around }], true);
+        return () =>
+            useWaiting.setState(
+                (all) => all.filter((other) => other.id !== id),
+                true,
+            );
+    }, [id, around]);
+    return useWaiting(
+        (all) => all.find((other) => other.around === around)?.id === id,
+    );
+}
+
 /** The dark scrim under sheets and dialogs. */
 export function Overlay({ label, align, onClose, children }: Props): ReactNode {
+    const id = useId();
     const styles = useStyles();
-    const { top } = useSafeAreaInsets();
+    const { top, bottom } = useSafeAreaInsets();
+    const room = {
+        justifyContent: align,
+        paddingTop: top + size.tick,
+        // A sheet reaches the edge, and keeps its own content off the home bar.
+        paddingBottom: align === 'center' ? bottom : 0,
+    };
+    if (!useHasTurn(id)) return null;
     // Not animated: iOS drops a modal that opens while another is closing.
     return (
         <Modal
@@ -29,23 +60,20 @@ export function Overlay({ label, align, onClose, children }: Props): ReactNode {
             aria-label={label}
             onRequestClose={onClose}
         >
-            <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-                <View
-                    style={[
-                        styles.column,
-                        { justifyContent: align, paddingTop: top + size.tick },
-                    ]}
-                >
-                    <Pressable
-                        aria-hidden
-                        accessible={false}
-                        tabIndex={-1}
-                        style={StyleSheet.absoluteFill}
-                        onPress={onClose}
-                    />
-                    {children}
-                </View>
-            </KeyboardAvoidingView>
+            <View style={styles.scrim} onAccessibilityEscape={onClose}>
+                <AboveKeyboard>
+                    <View style={[styles.column, room]}>
+                        <Pressable
+                            aria-hidden
+                            accessible={false}
+                            tabIndex={-1}
+                            style={StyleSheet.absoluteFill}
+                            onPress={onClose}
+                        />
+                        <Around value={id}>{children}</Around>
+                    </View>
+                </AboveKeyboard>
+            </View>
         </Modal>
     );
 }

@@ -2,8 +2,9 @@ import { createStyles } from '@/styles/theme';
 import { size, space, type Space } from '@/styles/tokens';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScroll } from './keyboard';
 import { TopBar } from './TopBar';
 
 interface Props extends PropsWithChildren {
@@ -19,7 +20,7 @@ interface Props extends PropsWithChildren {
     gutter?: Space;
 }
 
-/** The frame of every screen: safe areas, top bar, scrolling and keyboard. */
+/** The frame of every screen: safe areas, top bar and scrolling. */
 export function Screen({
     title,
     actions,
@@ -43,24 +44,18 @@ export function Screen({
                 },
             ]}
         >
-            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-                {header ??
-                    (title !== undefined && (
-                        <TopBar title={title} root={inTabs} actions={actions} />
-                    ))}
-                {scroll ? (
-                    <ScrollView
-                        tabIndex={0}
-                        keyboardShouldPersistTaps="handled"
-                        contentContainerStyle={[styles.content, sides]}
-                    >
-                        {children}
-                    </ScrollView>
-                ) : (
-                    <View style={styles.fill}>{children}</View>
-                )}
-                {footer && <View style={[styles.footer, sides]}>{footer}</View>}
-            </KeyboardAvoidingView>
+            {header ??
+                (title !== undefined && (
+                    <TopBar title={title} root={inTabs} actions={actions} />
+                ))}
+            {scroll ? (
+                <FormScroll contentContainerStyle={[styles.content, sides]}>
+                    {children}
+                </FormScroll>
+            ) : (
+                <View style={styles.fill}>{children}</View>
+            )}
+            {footer && <View style={[styles.footer, sides]}>{footer}</View>}
         </View>
     );
 }

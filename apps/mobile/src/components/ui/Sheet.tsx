@@ -2,10 +2,11 @@ import { createStyles } from '@/styles/theme';
 import { radius, size, space } from '@/styles/tokens';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DialogHost } from './Dialog';
 import { IconButton } from './IconButton';
+import { FormScroll } from './keyboard';
 import { Overlay } from './Overlay';
 import { Inline } from './Stack';
 import { Text } from './Text';
@@ -37,13 +38,9 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
                         onPress={onClose}
                     />
                 </Inline>
-                <ScrollView
-                    tabIndex={0}
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={styles.body}
-                >
+                <FormScroll contentContainerStyle={styles.body}>
                     {children}
-                </ScrollView>
+                </FormScroll>
                 {footer && (
                     <Inline wrap style={styles.footer}>
                         {footer}

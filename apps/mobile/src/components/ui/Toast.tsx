@@ -2,8 +2,10 @@ import { i18n } from '@/i18n';
 import { createStyles } from '@/styles/theme';
 import { radius, shadow, size, space } from '@/styles/tokens';
 import { SECOND } from '@medication-reminder/core';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { toast, Toaster } from 'sonner-native';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -18,6 +20,8 @@ interface Options {
 
 /** Shows one toast at a time, long enough for a slow reader to undo. */
 export function showToast(message: string, options: Options = {}): void {
+    // A phone's keyboard would cover it.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
     toast.dismiss();
     toast.custom(<Toast message={message} {...options} />, {
         duration: (options.onUndo || options.failed ? 10 : 4) * SECOND,
@@ -55,6 +59,15 @@ function Toast({
     );
 }
 
+/** With the library's own, VoiceOver reaches nothing else while a toast shows. */
+function OverEverything({ children }: PropsWithChildren): ReactNode {
+    return (
+        <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+            {children}
+        </FullWindowOverlay>
+    );
+}
+
 export function ToastHost(): ReactNode {
     // Clear of the tab bar and of a form's Save button.
     const offset = useSafeAreaInsets().bottom + size.largeTile + space.lg;
@@ -62,6 +75,9 @@ export function ToastHost(): ReactNode {
         <Toaster
             position="bottom-center"
             offset={offset}
+            ToasterOverlayWrapper={
+                Platform.OS === 'ios' ? OverEverything : undefined
+            }
             visibleToasts={1}
             swipeToDismissDirection="left"
         />

@@ -7,6 +7,7 @@ import {
 } from '@/features/account/useAuth';
 import { errorText } from '@/i18n/reasons';
 import { CODE_LENGTH } from '@medication-reminder/core';
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Refusal } from './Refusal';
@@ -22,6 +23,8 @@ export function CodeStep({ first, onBack }: Props): ReactNode {
     const [code, setCode] = useState('');
     const answer = useAnswerCode(sent);
     const resend = useSendCode();
+    // Going back, by any means, returns to the form with what was typed.
+    usePreventRemove(true, onBack);
 
     function type(typed: string): void {
         const digits = typed

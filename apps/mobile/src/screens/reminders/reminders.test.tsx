@@ -29,14 +29,6 @@ import { ReminderCheckScreen } from './ReminderCheckScreen';
 import { ReminderHost } from './ReminderHost';
 import { ReminderNotices } from './ReminderNotices';
 
-jest.mock('expo-notifications', () => {
-    const { NotificationCentre } = jest.requireActual<any>(
-        '@/device/reminders/testing/notificationCentre',
-    );
-    const { OS } = jest.requireActual<any>('react-native').Platform;
-    const system = new NotificationCentre(OS, new Date(0));
-    return { ...system.launchApp(), system };
-});
 jest.mock('@/device/reminders/systemPages', () => {
     const { Platform } = jest.requireActual<any>('react-native');
     Object.defineProperty(Platform, 'Version', { value: 34 });

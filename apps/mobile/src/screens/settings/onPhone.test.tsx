@@ -36,14 +36,6 @@ import {
     taipei,
 } from '../../../../../packages/core/src/doses/testing/builders';
 
-jest.mock('expo-notifications', () => {
-    const { NotificationCentre } = jest.requireActual<any>(
-        '@/device/reminders/testing/notificationCentre',
-    );
-    const { OS } = jest.requireActual<any>('react-native').Platform;
-    const system = new NotificationCentre(OS, new Date(0));
-    return { ...system.launchApp(), system };
-});
 jest.mock('@/device/reminders/background');
 jest.mock('@/device/crashReports');
 jest.mock('@/device/healthPlatform');
@@ -62,9 +54,7 @@ jest.mock('react-native-screens', () => ({
     ...jest.requireActual<object>('react-native-screens'),
     enableScreens: () => {},
 }));
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-image-picker');
-jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('expo-local-authentication');
 
 const id = '7b1c2a90-5d34-4e1f-8a6b-0c9d8e7f6a5b';
