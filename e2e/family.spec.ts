@@ -100,6 +100,10 @@ test('a patient abroad looks after both parents, in their time, and can leave', 
     await expect(hers).toContainText(/Mar 18 09:30.*Harbour Hospital/);
     await expect(hers).toContainText(/no word yet/i);
     await expect(hers).not.toContainText(/missed/i);
+    await expect(page.getByRole('heading', { name: /ther$/ })).toHaveText([
+        'Father',
+        'Mother',
+    ]);
     await expect(card(page, 'Father')).toContainText('Has not synced yet');
     await expect(card(page, 'Father')).not.toContainText(/147|doses/);
 

@@ -37,7 +37,7 @@ test.describe('a new plan', () => {
             medicineIds: [starterMedicine('valsartan').id],
         });
         const page = await openApp(patient, 'home');
-        await button(page, 'Add a medicine').click();
+        await button(page, 'Add another medicine').click();
         await choice(page, 'Certain days').click();
         await page.getByRole('switch', { name: 'Has an end date' }).click();
         await field(page, 'End date').fill('2027-03-09');
@@ -91,6 +91,7 @@ test.describe('a new plan', () => {
         );
         await mend();
         await button(page, 'Save').click();
+        await tab(page, 'Home').click();
         await expect(group(page, '20:00')).toContainText('Metformin');
         await expect(group(page, '08:00')).toHaveCount(0);
         await expect
@@ -223,4 +224,33 @@ test.describe('an edit', () => {
             /1 tablet.*Taken 08:00/,
         );
     });
+});
+
+test('a new patient is led from each prescribed medicine to its plan, by the name on its bag', async ({
+    server,
+    openApp,
+}) => {
+    const patient = await server.signUpPatient({
+        medicineIds: [
+            starterMedicine('amlodipine').id,
+            starterMedicine('metformin').id,
+        ],
+    });
+    const page = await openApp(patient, 'home', { locale: 'zh-TW' });
+    for (const [left, name] of [
+        [2, 'Amlodipine 氨氯地平'],
+        [1, 'Metformin 二甲雙胍'],
+    ] as const) {
+        await expect(
+            text(page, `有 ${left} 種藥還沒設定提醒`).last(),
+        ).toBeInViewport();
+        await button(page, `設定「${name}」的服藥時間`).click();
+        await button(page, '1 顆').click();
+        await check(page, '早餐後');
+        await button(page, '儲存').click();
+        await expect(group(page, name)).toContainText('08:00');
+    }
+    await expect(text(page, '還沒設定提醒')).toHaveCount(0);
+    await tab(page, '首頁').click();
+    await expect(group(page, '08:00')).toContainText('Metformin 二甲雙胍');
 });

@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { signIn } from './support/account';
 import {
     button,
     expect,
@@ -68,6 +69,9 @@ test.describe('six medicines, four times a day', () => {
         await expect(morning).not.toContainText('Alpha');
         await expect(text(page, 'Next at 13:00')).toBeVisible();
 
+        // An open list in the same place would look like the one just marked.
+        await expect(takenButtons).toHaveCount(0);
+        await button(page, /^13:00/).click();
         const early = button(group(page, '13:00'), 'Mark all 6 as taken');
         await early.click();
         await expect(text(page, /due in about 5 hours/)).toBeVisible();
@@ -77,6 +81,43 @@ test.describe('six medicines, four times a day', () => {
         await button(page, 'I have taken it').click();
         await expect(group(page, '13:00')).toContainText('6 taken');
         await expect.poll(() => recordedDoses(patient)).toHaveLength(12);
+    });
+
+    test('the due group is in view above missed ones, and shows an edit made since it fell due', async ({
+        patient,
+        openApp,
+        travelTo,
+    }) => {
+        for (const name of MEDICINES)
+            await seedPlan(patient, name, {
+                times: ['08:00', '13:00', '19:00', '22:00'],
+            });
+        await travelTo(taipei('2027-03-10 22:05'));
+        const page = await openApp(patient, 'home');
+        const night = group(page, '22:00');
+        await expect(text(page, /^Show medicine and hospital/)).toBeVisible();
+        await expect(button(night, /^Taken: /).nth(2)).toBeInViewport();
+        await expect(group(page, '08:00')).toContainText('6 missed');
+
+        await tab(page, 'Medicines').click();
+        await group(page, 'Beta').getByRole('switch').click();
+        await expect(text(page, 'Paused: Beta')).toBeVisible();
+        await button(page, /^Alpha/).click();
+        await button(page, 'Half a tablet').click();
+        await button(page, 'Save').click();
+        await tab(page, 'Home').click();
+        await expect(night).toContainText(
+            /Alpha1 tabletJust changed to Half a tablet/,
+        );
+        await expect(night).toContainText(/Beta1 tabletJust paused or removed/);
+        await expect(text(night, /^Just /)).toHaveCount(2);
+
+        await tab(page, 'Health log').click();
+        await button(page, 'Report').click();
+        await button(page, 'Print or save as PDF').click();
+        await expect(
+            page.frameLocator('iframe').getByRole('listitem').filter({ hasText: 'Alpha' }),
+        ).toContainText(/Alpha Half a tablet.*\(1 tablet until 3\/10\)/);
     });
 });
 
@@ -168,4 +209,21 @@ test('abroad, a plan that keeps its home zone says so and falls due on the local
     await expect(group(page, '09:00')).toContainText('Alpha');
     await tab(page, 'Medicines').click();
     await expect(group(page, 'Alpha')).toContainText(/08:00.*On Taiwan time/);
+});
+
+test('a new device that cannot load the medicines says that it cannot remind', async ({
+    patient,
+    openApp,
+}) => {
+    await seedPlan(patient, 'Alpha');
+    const page = await openApp(null);
+    const isSync = (url: URL) => url.pathname === '/sync';
+    await page.route(isSync, (route) => route.fulfill({ status: 502 }));
+    await button(page, 'I already have an account').click();
+    await signIn(page, patient.identifier);
+    const today = group(page, 'Today’s medicines');
+    await expect(today).toContainText('This device cannot remind you');
+    await page.unrouteAll();
+    await page.clock.fastForward('05:00');
+    await expect(today).toContainText('Alpha');
 });

@@ -239,7 +239,7 @@ test('the primer comes with the first plan; after a refusal Home says so and the
     await expect(primer).toBeHidden();
 
     await travelTo(taipei('2027-03-10 08:00'));
-    await expect(prompt(page)).toContainText('該用藥了');
+    await expect(prompt(page)).toContainText('該吃藥了');
     await expect(prompt(page)).toContainText('Aspirin · 1 tablet');
 });
 

@@ -67,7 +67,7 @@ test("a patient's settings lead everywhere, and say what a browser lacks", async
     await page.getByRole('radio', { name: '繁體中文' }).click();
     await page.reload();
     await expect(heading(page, '設定')).toHaveCSS('font-size', '35px');
-    await page.getByRole('radio', { name: '跟隨手機' }).click();
+    await page.getByRole('radio', { name: '依手機設定' }).click();
     await expect(heading(page, 'Settings')).toBeVisible();
 });
 

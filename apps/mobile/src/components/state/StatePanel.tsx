@@ -58,14 +58,20 @@ export function LoadingPanel(): ReactNode {
     return <StatePanel title={useTranslation().t('common.loading')} />;
 }
 
-export function FailedPanel({ onRetry }: { onRetry: () => void }): ReactNode {
+interface FailedProps {
+    onRetry: () => void;
+    /** What the failure means for the user, and what to do meanwhile. */
+    advice?: string;
+}
+
+export function FailedPanel({ onRetry, advice }: FailedProps): ReactNode {
     const { t } = useTranslation();
     return (
         <StatePanel
             icon="cloud-offline"
             tone="warning"
             title={t('common.loadFailed')}
-            message={t('common.loadFailedHelp')}
+            message={advice ?? t('common.loadFailedHelp')}
             action={{ label: t('common.retry'), onPress: onRetry }}
         />
     );

@@ -15,9 +15,11 @@ export interface Share {
     previewFor?: string;
 }
 
+/** Newest first, so that somebody who has just joined lands on that patient. */
 export function receivedShares(grants: Grant[]): Share[] {
     return grants
         .filter((grant) => grant.side === 'received')
+        .sort((a, b) => b.createdAt.localeCompare(a.createdAt))
         .map(({ id, patientId, patient, scopes }) => ({
             grantId: id,
             patient: { ...patient, id: patientId },

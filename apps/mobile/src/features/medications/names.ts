@@ -1,7 +1,6 @@
 import { i18n, useLanguage } from '@/i18n';
 import { queryClient } from '@/lib/queryClient';
 import {
-    nameIn,
     type Language,
     type Medicine,
     type PlanFields,
@@ -15,6 +14,10 @@ export type PlanMedicine = Pick<
     'medicineId' | 'medicineName' | 'customName'
 >;
 
+export function planMedicineOf({ id, name, nameZh }: Medicine): PlanMedicine {
+    return { medicineId: id, medicineName: { name, nameZh }, customName: null };
+}
+
 /** The catalogue's name, else the one stored with the plan, else the patient's own. */
 export function medicineNameOf(
     { medicineId, medicineName, customName }: PlanMedicine,
@@ -24,7 +27,11 @@ export function medicineNameOf(
     ),
 ): string {
     const entry = catalog?.find(({ id }) => id === medicineId) ?? medicineName;
-    if (entry) return nameIn(language, entry);
+    // Medicine bags in Taiwan print the generic name in English, so it always leads.
+    if (entry)
+        return language === 'en' || entry.nameZh === entry.name
+            ? entry.name
+            : `${entry.name} ${entry.nameZh}`;
     return customName ?? i18n.t('medications.unnamed', { lng: language });
 }
 

@@ -79,9 +79,17 @@ export function supplyValuesOf(
     };
 }
 
-export function blankValues(now: Date, timeZone: string): PlanValues {
+export function blankValues(
+    now: Date,
+    timeZone: string,
+    medicine: PlanMedicine = {
+        medicineId: null,
+        medicineName: null,
+        customName: null,
+    },
+): PlanValues {
     return {
-        medicine: { medicineId: null, medicineName: null, customName: null },
+        medicine,
         doseText: '',
         repeat: 'daily',
         weekdays: EVERY_WEEKDAY,

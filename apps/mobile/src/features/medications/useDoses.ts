@@ -1,3 +1,4 @@
+import { i18n } from '@/i18n';
 import { useNow } from '@/lib/useNow';
 import {
     doseState,
@@ -6,21 +7,37 @@ import {
     type Dose,
     type DoseState,
     type InstantRange,
+    type PlanFields,
 } from '@medication-reminder/core';
 import { useMemo } from 'react';
 import { useRecordOwner, useRecords } from '../records';
 import { useMedicineName } from './names';
-import { usePlans, type Plans } from './usePlans';
+import { planInEffect, usePlans, type Plans } from './usePlans';
 
 /** A dose with what a screen says of it. */
 export interface ShownDose extends Dose {
     name: string;
     state: DoseState;
+    /** On a due dose whose plan was changed or stopped after it fell due. */
+    caution?: string;
 }
 
 export interface Doses extends Plans {
     /** Empty until `ready`: a dose whose record has not arrived would read as missed. */
     doses: ShownDose[];
+}
+
+/** An edit never rewrites a dose that is already due, so the list must not hide the edit. */
+function cautionFor(
+    dose: ShownDose,
+    { active, removed, doseText }: PlanFields,
+    name: string,
+): string | undefined {
+    if (removed || !active) return i18n.t('medications.caution.stopped');
+    if (name === dose.name && doseText === dose.doseText) return undefined;
+    return i18n.t('medications.caution.changed', {
+        to: name === dose.name ? doseText : `${name} · ${doseText}`,
+    });
 }
 
 /** The record owner's doses, of one plan or of all, kept up with the clock. */
@@ -38,11 +55,21 @@ export function useDoses(range: InstantRange, planId?: string): Doses {
         const chosen = plans.filter(({ id }) => !planId || id === planId);
         const byId = new Map(chosen.map((plan) => [plan.id, plan]));
         const span = { from: new Date(from), to: new Date(to), now };
-        return listDoses(chosen, rows, span).map((dose) => ({
-            ...dose,
-            name: nameOf(planAt(byId.get(dose.planId)!, dose.scheduledAt)),
-            state: doseState(dose, now, lastSyncAt),
-        }));
+        return listDoses(chosen, rows, span).map((dose): ShownDose => {
+            const plan = byId.get(dose.planId)!;
+            const name = nameOf(planAt(plan, dose.scheduledAt));
+            const shown = {
+                ...dose,
+                name,
+                state: doseState(dose, now, lastSyncAt),
+            };
+            if (shown.state !== 'overdue') return shown;
+            const current = planInEffect(plan, now);
+            return {
+                ...shown,
+                caution: cautionFor(shown, current, nameOf(current)),
+            };
+        });
     }, [status, plans, planId, rows, from, to, now, nameOf, lastSyncAt]);
 
     const retry = (): void => {

@@ -9,6 +9,7 @@ import {
     type Dose,
     type EditReview,
     type EditStart,
+    type Medicine,
     type MedPlan,
     type PlanChanges,
     type UnusualGap,
@@ -23,6 +24,7 @@ import {
 } from 'react-hook-form';
 import { useRecordOwner, useRecords, type RecordEdit } from '../records';
 import { saveAndTell } from '../records/saveAndTell';
+import { planMedicineOf } from './names';
 import { allowsDuplicate, removePlan, revisionEdit } from './planActions';
 import {
     blankValues,
@@ -61,8 +63,11 @@ interface PlanEditor {
     remove: () => void;
 }
 
-/** The editor of `plan`, or of a new one. */
-export function usePlanEditor(plan: MedPlan | undefined): PlanEditor {
+/** The editor of `plan`, or of a new one, which may start with `medicine` chosen. */
+export function usePlanEditor(
+    plan: MedPlan | undefined,
+    medicine?: Medicine,
+): PlanEditor {
     const now = useNow();
     const { timeZone } = useRecordOwner();
     const { plans } = usePlans();
@@ -73,7 +78,9 @@ export function usePlanEditor(plan: MedPlan | undefined): PlanEditor {
     const [opened] = useState(() => ({
         plan,
         id: plan?.id ?? randomUUID(),
-        values: plan ? valuesOf(plan, level) : blankValues(now, timeZone),
+        values: plan
+            ? valuesOf(plan, level)
+            : blankValues(now, timeZone, medicine && planMedicineOf(medicine)),
     }));
     const form = useForm({
         resolver: zodResolver(planFormSchema),

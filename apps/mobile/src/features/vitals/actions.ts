@@ -19,7 +19,7 @@ export function offerUndo(
         ? [{ table: 'vitals', row: before }]
         : saved.map(removalOf);
     showToast(message, {
-        onUndo: () => void saveAndTell(undo, i18n.t('vitals.form.undone')),
+        onUndo: () => void saveAndTell(undo, i18n.t('common.undone')),
     });
 }
 

@@ -15,6 +15,7 @@ export const common = {
     saved: 'Saved',
     seeAll: 'See all',
     undo: 'Undo',
+    undone: 'Undone',
     date: 'Date',
     time: 'Time',
     choose: 'Choose',
@@ -24,7 +25,8 @@ export const common = {
     listSeparator: ', ',
     loading: 'Loading…',
     loadFailed: 'This could not be loaded',
-    loadFailedHelp: 'Check your connection, then try again.',
+    loadFailedHelp:
+        'Check your connection, then try again. If you are online, wait a few minutes.',
     showPassword: 'Show password',
     hidePassword: 'Hide password',
     tabs: {

@@ -11,6 +11,19 @@ export const medications = {
         title: 'No medicines yet',
         message: 'Add a medicine, and the app reminds you when it is due.',
     },
+    unplanned: {
+        title_one: '{{count}} medicine has no reminder yet',
+        title_other: '{{count}} medicines have no reminders yet',
+        help: 'Tap a name, then enter the dose and times from its bag.',
+        set: 'Set times for {{name}}',
+        other: 'Add another medicine',
+    },
+    caution: {
+        changed:
+            'Just changed to {{to}}. For this dose, follow your doctor’s advice.',
+        stopped:
+            'Just paused or removed. For this dose, follow your doctor’s advice.',
+    },
     duration: {
         minutes_one: '{{count}} minute',
         minutes_other: '{{count}} minutes',
@@ -66,6 +79,9 @@ export const medications = {
         progress: '{{taken}} of {{doses}} doses taken',
         progressBar: 'Doses taken today',
         next: 'Next at {{time}}',
+        notLoaded:
+            'This device cannot remind you until your medicines have loaded. Follow your medicine bags for now, and check your connection.',
+        otherTimes: 'Other times',
         allTaken: 'All done for today',
         nothing: 'No doses are planned for today.',
         noCatchingUp:
@@ -122,6 +138,7 @@ export const medications = {
         name: 'Medicine name',
         choose: 'Choose a medicine',
         search: 'Search, or type a name',
+        searchHint: 'Type the first letters of the generic name on the bag.',
         prescribed: 'Your prescribed medicines',
         others: 'Other medicines',
         useOwn: 'Use “{{name}}”',

@@ -43,7 +43,6 @@ export const vitals = {
         zone: 'Time in {{zone}}, where it was measured.',
         second: 'Add a second reading',
         saved: 'Saved {{value}}',
-        undone: 'Undone',
         convert: 'My meter shows {{unit}}: use {{value}}',
         gone: 'This reading no longer exists',
         goneHelp: 'It may have been deleted on another device.',
@@ -158,6 +157,7 @@ export const vitals = {
         born: 'born {{year}}',
         made: 'Made {{moment}} from the patient’s own entries. It is not a diagnosis.',
         medicines: 'Current medicines',
+        earlierDose: '({{dose}} until {{date}})',
         noMedicines: 'None recorded.',
         adherence:
             'Doses taken: {{percent}}% ({{taken}} taken, {{skipped}} skipped, {{missed}} missed or not recorded)',

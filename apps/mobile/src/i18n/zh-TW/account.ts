@@ -26,7 +26,7 @@ export const account: Translation<typeof english> = {
     identifier: '手機號碼或電子郵件',
     password: '密碼',
     newPassword: '新密碼',
-    passwordHint: '至少 {{limit}} 個字元。',
+    passwordHint: '至少 {{limit}} 個字。',
     consent: '我同意隱私權政策',
     readPolicy: '閱讀隱私權政策',
     forgotPassword: '忘記密碼？',
@@ -45,13 +45,13 @@ export const account: Translation<typeof english> = {
     expired: {
         title: '請重新登入',
         message:
-            '提醒與記錄功能照常運作，但重新登入前不會備份，家人也看不到新紀錄。',
+            '提醒照常，也可以繼續記錄；但重新登入前不會上傳，家人也看不到新紀錄。',
     },
     role: {
         title: '您要怎麼使用？',
-        help: '之後兩種都可以使用。',
+        help: '請先選一種，之後也能使用另一種。',
         patient: '我是病友',
-        patientHelp: '接收提醒，記錄自己的健康狀況',
+        patientHelp: '收到用藥提醒，記錄自己的健康狀況',
         viewer: '我有邀請碼',
         viewerHelp: '查看家人分享給我的紀錄',
         otherAccount: '改用其他帳號',
@@ -59,7 +59,7 @@ export const account: Translation<typeof english> = {
     profile: {
         title: '個人資料',
         name: '姓名或稱呼',
-        nameHint: '您分享的家人會看到這個名字。',
+        nameHint: '您邀請的家人會看到這個名字。',
         viewerNameHint: '邀請您的人會看到這個名字。',
         birthYear: '出生年',
         birthYearHint: '例如 1954，或民國年 43。',
@@ -68,7 +68,7 @@ export const account: Translation<typeof english> = {
         sexes: { female: '女', male: '男', other: '其他' },
         medicineIds: { label: '醫師開立的藥品', choose: '選擇藥品' },
         conditionIds: { label: '疾病（選填）', choose: '選擇疾病' },
-        sampleSponsors: '範例清單：以{{names}}代表贊助藥廠的藥品。',
+        sampleSponsors: '範例清單：以 {{names}} 代表贊助藥廠的藥品。',
         search: '搜尋',
         nothingFound: '找不到符合的項目，請改用部分中文或英文名稱搜尋。',
         declaration: '我確認以上藥品是醫師依核准的適應症開給我的',
@@ -83,7 +83,7 @@ export const account: Translation<typeof english> = {
     errors: {
         invalid_identifier:
             '請輸入手機號碼（例如 0912-345-678）或電子郵件。國外號碼請以 + 和國碼開頭。',
-        password_too_short: '請輸入至少 {{limit}} 個字元。',
+        password_too_short: '請輸入至少 {{limit}} 個字。',
         consent_required: '請先同意隱私權政策。',
         declaration_required: '請先勾選確認。',
         sex_required: '請選擇一項。',

@@ -18,6 +18,7 @@ export const common: Translation<typeof english> = {
     saved: '已儲存',
     seeAll: '查看全部',
     undo: '復原',
+    undone: '已復原',
     date: '日期',
     time: '時間',
     choose: '請選擇',
@@ -27,7 +28,7 @@ export const common: Translation<typeof english> = {
     listSeparator: '、',
     loading: '載入中…',
     loadFailed: '無法載入',
-    loadFailedHelp: '請確認網路連線後再試一次。',
+    loadFailedHelp: '請確認網路連線後再試一次。如果網路正常，請過幾分鐘再試。',
     showPassword: '顯示密碼',
     hidePassword: '隱藏密碼',
     tabs: {

@@ -22,7 +22,7 @@ export const diary: Translation<typeof english> = {
         descriptionExample: '例如：半碗飯、清蒸魚、燙青菜',
     },
     photo: {
-        label: '照片（可不加）',
+        label: '照片（選填）',
         private: '照片只留在這台裝置，不會上傳或分享。',
         alt: '餐點照片',
         camera: '拍照',

@@ -13,7 +13,7 @@ export const education: Translation<typeof english> = {
         disease: '認識疾病',
         sideEffects: '副作用',
         care: '照護',
-        comorbidity: '共病',
+        comorbidity: '相關疾病',
         diet: '飲食',
         exercise: '運動',
     },

@@ -4,14 +4,14 @@ import type { Translation } from '../translation';
 export const family: Translation<typeof english> = {
     audience: { label: '要看誰的紀錄', Home: '我自己', Family: '家人' },
     enterCode: '輸入邀請碼',
-    enterCodeHelp: '查看親友的紀錄',
+    enterCodeHelp: '查看家人的紀錄',
     empty: {
         title: '還沒有人與您分享',
-        message: '請親友在首頁點「家人分享」，再把邀請傳給您。',
+        message: '請家人在首頁點「與家人分享」，再把邀請傳給您。',
     },
     offline: {
         title: '需要連線才能查看',
-        message: '親友的紀錄不會存在這台裝置上，連線恢復後就會顯示。',
+        message: '家人的紀錄不會存在這台裝置上，連線恢復後就會顯示。',
     },
     ended: {
         title: '目前沒有分享的紀錄',
@@ -25,14 +25,14 @@ export const family: Translation<typeof english> = {
     readOnly: '僅供查看。所有時間都是{{name}}的當地時間。',
     paused: '{{name}}目前沒有分享任何項目。',
     card: {
-        meds: '今日用藥',
-        vitals: '最新量測',
+        meds: '今天的藥',
+        vitals: '最新生理數值',
         visits: '下次回診',
         dietExercise: '飲食與運動',
     },
-    recordsTitle: '親友的紀錄',
+    recordsTitle: '家人的紀錄',
     pages: {
-        vitals: '量測',
+        vitals: '數值',
         meds: '用藥',
         visits: '回診',
         dietExercise: '生活',
@@ -46,7 +46,7 @@ export const family: Translation<typeof english> = {
         failed: '尚未退出',
     },
     waiting: {
-        title: '親友邀請您查看健康紀錄',
+        title: '家人邀請您查看健康紀錄',
         message: '請先註冊或登入，邀請碼會自動幫您填好。',
     },
     join: {
@@ -68,7 +68,7 @@ export const family: Translation<typeof english> = {
         code_too_short: '邀請碼共有 {{limit}} 個字。',
         unknown_code: '查無這組邀請碼。請逐字確認，或詢問對方是否已取消。',
         already_used:
-            '這組邀請碼已被使用。如果是您用的，請到「家人」查看；否則請對方重新邀請。',
+            '這組邀請碼已經用過了。如果是您用的，請到「家人」查看；否則請對方重新邀請。',
         expired: '這組邀請碼已過期，請對方重新邀請。',
         own_code: '這是您自己的邀請碼，仍然有效，請交給您要邀請的人。',
         too_many_attempts: '輸入錯誤太多次了，請等 15 分鐘後再試。',

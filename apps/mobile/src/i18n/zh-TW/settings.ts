@@ -13,7 +13,7 @@ export const settings: Translation<typeof english> = {
     syncDetail: '查看紀錄是否已上傳。',
     display: '顯示',
     language: '語言 Language',
-    languages: { 'zh-TW': '繁體中文', en: 'English', phone: '跟隨手機' },
+    languages: { 'zh-TW': '繁體中文', en: 'English', phone: '依手機設定' },
     largeText: '大字體',
     links: '解鎖與連結',
     messaging: '加入官方帳號',

@@ -5,7 +5,7 @@ export const sharing: Translation<typeof english> = {
     title: '與家人分享',
     nothing: '目前沒有項目',
     scopes: {
-        vitals: '量測數值',
+        vitals: '生理數值',
         meds: '用藥',
         visits: '回診',
         dietExercise: '飲食與運動',
@@ -18,10 +18,11 @@ export const sharing: Translation<typeof english> = {
     },
     intro: {
         title: '讓家人放心',
-        message: '每個人能看什麼，由您決定。對方不能修改，您也能隨時停止分享。',
+        message:
+            '家人或朋友能看什麼，由您決定。對方不能修改，您也能隨時停止分享。',
     },
     invite: {
-        title: '邀請親友',
+        title: '邀請家人',
         question: '要讓對方看哪些紀錄？',
         pastToo: '勾選的項目包含過去與之後的紀錄。',
         never: '對方也會看到您的名字、當地時間與上次同步時間，但看不到您的聯絡方式、疾病、照片、收藏的文章，以及您還分享給誰。',
@@ -75,7 +76,7 @@ export const sharing: Translation<typeof english> = {
         known: '是我邀請的',
     },
     history: {
-        title: '誰看過我的紀錄',
+        title: '誰看過您的紀錄',
         summary: '查看的時間與項目',
         help: '有人查看時，系統會記下來；同一人看同一項目，每小時只記第一次。',
         empty: '還沒有人查看過',

@@ -15,7 +15,7 @@ export const sync: Translation<typeof english> = {
     waitingList: '等待上傳',
     more: '還有 {{count}} 筆',
     refused_other: '{{count}} 筆紀錄無法上傳',
-    refusedHelp: '目前只存在這台裝置，請查看處理。',
+    refusedHelp: '目前只存在這台裝置，請點下方按鈕處理。',
     refusedList: '無法上傳',
     refusedInFuture:
         '這筆紀錄的時間還沒到，可能是裝置的時間不準。時間到了會自動上傳。',
@@ -33,11 +33,11 @@ export const sync: Translation<typeof english> = {
         days: '{{count}} 天',
     },
     tables: {
-        'plan-revisions': '用藥計畫',
+        'plan-revisions': '藥品設定',
         'dose-events': '服藥紀錄',
         supplies: '剩餘藥量',
         visits: '回診',
-        vitals: '量測紀錄',
+        vitals: '生理數值',
         'vital-targets': '目標值',
         'meal-logs': '飲食',
         'exercise-logs': '運動',

@@ -6,7 +6,10 @@ import { HotlineBanner } from '../hotline/HotlineBanner';
 import { TodayDoses } from '../medications/TodayDoses';
 import { TodayProgress } from '../medications/TodayProgress';
 import { PartnersLink } from '../partners/PartnersLink';
-import { ReminderNotices } from '../reminders/ReminderNotices';
+import {
+    ReminderNotices,
+    ReminderQuestion,
+} from '../reminders/ReminderNotices';
 import { SharingNotices } from '../sharing/SharingNotices';
 import { SyncNotices, WaitingNotice } from '../sync/SyncNotices';
 import { NextVisit } from '../visits/NextVisit';
@@ -23,9 +26,11 @@ export function HomeScreen(): ReactNode {
             </Greeting>
             <SignInAgainNotice />
             <ReminderNotices />
-            <SharingNotices />
             <SyncNotices />
             <TodayDoses />
+            {/* What can wait stays below, so that the due dose is in view. */}
+            <SharingNotices />
+            <ReminderQuestion />
             <WaitingNotice />
             <VitalTiles />
             <NextVisit />

@@ -1,9 +1,11 @@
 import { StatePanel } from '@/components/state';
 import { Button, Screen } from '@/components/ui';
+import { medicinesQuery } from '@/features/catalog/queries';
 import { usePlans } from '@/features/medications';
 import { usePlanEditor } from '@/features/medications/usePlanEditor';
-import type { MedPlan } from '@medication-reminder/core';
+import type { Medicine, MedPlan } from '@medication-reminder/core';
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorCard } from './editor/EditorCard';
@@ -15,7 +17,9 @@ import { StartSheet } from './editor/StartSheet';
 import { SupplyFields } from './editor/SupplyFields';
 import { WhenLoaded } from './WhenLoaded';
 
-type Props = StaticScreenProps<{ planId?: string } | undefined>;
+type Props = StaticScreenProps<
+    { planId?: string; medicineId?: string } | undefined
+>;
 
 export function PlanEditorScreen({ route: { params } }: Props): ReactNode {
     const { t } = useTranslation();
@@ -23,8 +27,17 @@ export function PlanEditorScreen({ route: { params } }: Props): ReactNode {
     const plan = plans.find(
         ({ id, removed }) => id === params?.planId && !removed,
     );
+    const medicine = useQuery(medicinesQuery).data?.find(
+        ({ id }) => id === params?.medicineId,
+    );
     if (plan || !params?.planId)
-        return <PlanEditor key={plan?.id} plan={plan} />;
+        return (
+            <PlanEditor
+                key={plan?.id ?? medicine?.id}
+                plan={plan}
+                medicine={medicine}
+            />
+        );
     return (
         <Screen title={t('medications.editor.editTitle')}>
             <WhenLoaded {...load}>
@@ -37,9 +50,17 @@ export function PlanEditorScreen({ route: { params } }: Props): ReactNode {
     );
 }
 
-function PlanEditor({ plan }: { plan: MedPlan | undefined }): ReactNode {
+interface EditorProps {
+    plan: MedPlan | undefined;
+    medicine: Medicine | undefined;
+}
+
+function PlanEditor({ plan, medicine }: EditorProps): ReactNode {
     const { t } = useTranslation();
-    const { form, preview, question, save, remove } = usePlanEditor(plan);
+    const { form, preview, question, save, remove } = usePlanEditor(
+        plan,
+        medicine,
+    );
     return (
         <Screen
             title={t(plan ? 'medications.editor.editTitle' : 'medications.add')}

@@ -1,12 +1,14 @@
 import { Section } from '@/components/ui';
 import { usePlans, useSupplies } from '@/features/medications';
 import { pauseOrResume } from '@/features/medications/planActions';
+import { useUnplanned } from '@/features/medications/useUnplanned';
 import { useNow } from '@/lib/useNow';
 import { planState, type MedPlan } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoPlans } from './NoPlans';
 import { PlanCard } from './PlanCard';
+import { Unplanned } from './Unplanned';
 import { WhenLoaded } from './WhenLoaded';
 
 export function PlanList(): ReactNode {
@@ -14,6 +16,7 @@ export function PlanList(): ReactNode {
     const now = useNow();
     const { plans, ...load } = usePlans();
     const levels = useSupplies(plans);
+    const unplanned = useUnplanned(plans);
     const kept = plans.filter(({ removed }) => !removed);
     const ended = kept.filter((plan) => planState(plan, now) === 'ended');
     const card = (plan: MedPlan): ReactNode => (
@@ -26,7 +29,8 @@ export function PlanList(): ReactNode {
     );
     return (
         <WhenLoaded {...load}>
-            {kept.length === 0 && <NoPlans />}
+            <Unplanned medicines={unplanned} />
+            {kept.length === 0 && unplanned.length === 0 && <NoPlans />}
             {kept.filter((plan) => !ended.includes(plan)).map(card)}
             {ended.length > 0 && (
                 <Section title={t('medications.plan.finished')}>

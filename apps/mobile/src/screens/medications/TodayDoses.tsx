@@ -1,5 +1,6 @@
 import { Card, Section, Text } from '@/components/ui';
 import { planInEffect, useToday, useTodaysDoses } from '@/features/medications';
+import { useUnplanned } from '@/features/medications/useUnplanned';
 import { useNow } from '@/lib/useNow';
 import { planState } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
@@ -8,6 +9,7 @@ import { AsNeededDoses } from './doses/AsNeededDoses';
 import { DoseGroups } from './doses/DoseGroups';
 import { LowSupplies } from './LowSupplies';
 import { NoPlans } from './NoPlans';
+import { Unplanned } from './Unplanned';
 import { WhenLoaded } from './WhenLoaded';
 
 /** Home's checklist. */
@@ -16,6 +18,7 @@ export function TodayDoses(): ReactNode {
     const now = useNow();
     const today = useToday();
     const { doses, carriedOver, plans, ...load } = useTodaysDoses();
+    const unplanned = useUnplanned(plans);
     const planned = [...carriedOver, ...doses].filter(
         ({ asNeeded }) => !asNeeded,
     );
@@ -24,11 +27,11 @@ export function TodayDoses(): ReactNode {
         .filter((plan) => plan.asNeeded && planState(plan, now) === 'active');
     return (
         <Section title={t('medications.today.title')}>
-            <WhenLoaded {...load}>
+            <WhenLoaded {...load} advice={t('medications.today.notLoaded')}>
                 {planned.length > 0 ? (
                     <DoseGroups doses={planned} date={today} unfold="toDo" />
                 ) : plans.every(({ removed }) => removed) ? (
-                    <NoPlans />
+                    unplanned.length === 0 && <NoPlans />
                 ) : (
                     <Card>
                         <Text color="textSecondary">
@@ -42,6 +45,7 @@ export function TodayDoses(): ReactNode {
                     </Text>
                 )}
                 {onDemand.length > 0 && <AsNeededDoses plans={onDemand} />}
+                <Unplanned medicines={unplanned} />
                 <LowSupplies plans={plans} />
             </WhenLoaded>
         </Section>

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { TravelSheet } from './TravelSheet';
 import { TroubleNotice } from './TroubleNotice';
 
-/** Home's word on reminders: what is wrong, or else one open question. */
+/** Home's word on reminders: what is wrong, or bears on when to take a dose. */
 export function ReminderNotices(): ReactNode {
     const { off, failed, needed, permission, choices } = useReminders();
     if (!permission && !failed) return null;
@@ -20,7 +20,6 @@ export function ReminderNotices(): ReactNode {
         <>
             {!notAskedYet && <TroubleNotice />}
             <TravelQuestion answeredIn={choices.keptHomeTimeIn} />
-            {needed && !off && <SetupQuestion />}
         </>
     );
 }
@@ -60,9 +59,11 @@ function TravelQuestion({
 }
 
 /** What the primer asks, for a device that allowed notifications without it. */
-function SetupQuestion(): ReactNode {
+export function ReminderQuestion(): ReactNode {
     const { t } = useTranslation();
-    const { exactAlarmsSeen, showNames } = useReminders().choices;
+    const { off, needed, permission, choices } = useReminders();
+    const { exactAlarmsSeen, showNames } = choices;
+    if (!permission || !needed || off) return null;
     if (!exactAlarmsSeen && systemPages.includes('exactAlarms'))
         return (
             <Notice

@@ -6,6 +6,7 @@ import { radius, space } from '@/styles/tokens';
 import {
     nameIn,
     type Condition,
+    type Language,
     type Profile,
 } from '@medication-reminder/core';
 import { useNavigation } from '@react-navigation/native';
@@ -21,14 +22,18 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
     const identifier = useSession((session) => session.account?.identifier);
     const medicines = useQuery(medicinesQuery).data ?? [];
     const conditions = useQuery(conditionsQuery).data ?? [];
-    const namesOf = (catalog: Condition[], ids: string[]): string =>
+    const namesOf = (
+        catalog: Condition[],
+        ids: string[],
+        shownIn: Language,
+    ): string =>
         catalog
             .filter(({ id }) => ids.includes(id))
-            .map((entry) => nameIn(language, entry))
+            .map((entry) => nameIn(shownIn, entry))
             .join(t('common.listSeparator'));
     const chosen = [
-        namesOf(medicines, profile.medicineIds),
-        namesOf(conditions, profile.conditionIds),
+        namesOf(medicines, profile.medicineIds, 'en'),
+        namesOf(conditions, profile.conditionIds, language),
     ];
 
     return (

@@ -26,7 +26,10 @@ interface Props {
 /** Picks any number of medicines or conditions, in the enclosing form. */
 export function CatalogField({ name, catalog, hint }: Props): ReactNode {
     const { t } = useTranslation();
-    const language = useLanguage();
+    const appLanguage = useLanguage();
+    const ofMedicines = name === 'medicineIds';
+    // Medicine bags print the generic name in English.
+    const language = ofMedicines ? 'en' : appLanguage;
     const { field } = useController<
         Record<Props['name'], string[]>,
         Props['name']
@@ -74,6 +77,11 @@ export function CatalogField({ name, catalog, hint }: Props): ReactNode {
                     <TextField
                         icon="search"
                         label={t('account.profile.search')}
+                        hint={
+                            ofMedicines
+                                ? t('medications.editor.searchHint')
+                                : undefined
+                        }
                         value={search}
                         onChangeText={setSearch}
                         autoCorrect={false}

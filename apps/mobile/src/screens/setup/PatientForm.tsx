@@ -8,10 +8,9 @@ import {
     medicinesQuery,
     operatorConfigQuery,
 } from '@/features/catalog/queries';
-import { useLanguage } from '@/i18n';
 import { reasonText } from '@/i18n/reasons';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { nameIn, SEXES } from '@medication-reminder/core';
+import { SEXES } from '@medication-reminder/core';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
@@ -145,12 +144,11 @@ function SexField(): ReactNode {
 /** Which medicines qualify is told only for the sample list. */
 function MedicinesField(): ReactNode {
     const { t } = useTranslation();
-    const language = useLanguage();
     const medicines = useQuery(medicinesQuery);
     const sample = useQuery(operatorConfigQuery).data?.sample;
     const names = medicines.data
         ?.filter((medicine) => medicine.sponsorProduct)
-        .map((medicine) => nameIn(language, medicine));
+        .map((medicine) => medicine.name);
     const hint =
         sample && names
             ? t('account.profile.sampleSponsors', {

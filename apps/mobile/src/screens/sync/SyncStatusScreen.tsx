@@ -50,7 +50,15 @@ function StatusCard(): ReactNode {
                     when ? t('sync.lastSync', { when }) : t('sync.neverSynced')
                 }
             />
-            {failing && <Text>{t('sync.unreachableHelp')}</Text>}
+            {failing && (
+                <Text>
+                    {t(
+                        when
+                            ? 'sync.unreachableHelp'
+                            : 'reminders.check.waitingHelp',
+                    )}
+                </Text>
+            )}
             <Button
                 icon="sync"
                 label={t('sync.syncNow')}

@@ -14,6 +14,7 @@ import {
     VITAL_TYPES,
     type Adherence,
     type DateSpan,
+    type Dose,
     type InstantRange,
     type MedPlan,
     type RecentDays,
@@ -32,9 +33,17 @@ export interface ReportVital {
     rows: VitalsRow[];
 }
 
+interface EarlierDose {
+    doseText: string;
+    /** The date of the last dose of that size. */
+    until: string;
+}
+
 export interface ReportMedicine {
     name: string;
     plan: MedPlan;
+    /** The dose before its latest change, if that fell within the report. */
+    earlierDose: EarlierDose | undefined;
     adherence: Adherence;
 }
 
@@ -81,6 +90,18 @@ export async function readRecentVitals(
     return { span, vitals };
 }
 
+function earlierDoseOf(plan: MedPlan, doses: Dose[]): EarlierDose | undefined {
+    const last = doses
+        .filter(({ doseText }) => doseText !== plan.doseText)
+        .at(-1);
+    return (
+        last && {
+            doseText: last.doseText,
+            until: toWallClock(last.scheduledAt, plan.timeZone).date,
+        }
+    );
+}
+
 export async function gatherReport(recent: RecentDays): Promise<ReportRecords> {
     const { now, timeZone } = recent;
     const { span, vitals } = await readRecentVitals(recent);
@@ -94,12 +115,14 @@ export async function gatherReport(recent: RecentDays): Promise<ReportRecords> {
     const doses = listDoses(plans, recorded, { ...range, now });
     const medicines = plans
         .filter((plan) => planState(plan, now) === 'active')
-        .map((plan) => ({
-            name: medicineNameOf(plan, currentLanguage()),
-            plan,
-            adherence: adherenceOf(
-                doses.filter((dose) => dose.planId === plan.id),
-            ),
-        }));
+        .map((plan) => {
+            const own = doses.filter((dose) => dose.planId === plan.id);
+            return {
+                name: medicineNameOf(plan, currentLanguage()),
+                plan,
+                earlierDose: earlierDoseOf(plan, own),
+                adherence: adherenceOf(own),
+            };
+        });
     return { span, vitals, targets, medicines, adherence: adherenceOf(doses) };
 }

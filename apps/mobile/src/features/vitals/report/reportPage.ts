@@ -45,12 +45,24 @@ function heading(
     </header>`;
 }
 
-function medicineLine({ name, plan, adherence }: ReportMedicine): Html {
+function medicineLine({
+    name,
+    plan,
+    earlierDose,
+    adherence,
+}: ReportMedicine): Html {
     const times = plan.asNeeded ? '' : plan.times.join(' ');
     const dosing = `${plan.doseText} · ${repeatText(plan)} ${times}`;
+    const before =
+        earlierDose &&
+        i18n.t('vitals.report.earlierDose', {
+            dose: earlierDose.doseText,
+            date: formatDate(earlierDose.until, 'numeric'),
+        });
     const taken = adherence.percent === null ? '–' : `${adherence.percent}%`;
     return html`<li>
-        <span><b>${name}</b> ${dosing}</span><span>${taken}</span>
+        <span><b>${name}</b> ${dosing} ${before ?? ''}</span
+        ><span>${taken}</span>
     </li>`;
 }
 

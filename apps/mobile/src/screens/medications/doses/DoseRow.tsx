@@ -32,7 +32,7 @@ export const DoseRow = memoByValue(function DoseRow({
 }: Props): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
-    const { name, doseText, state } = dose;
+    const { name, doseText, state, caution } = dose;
     const medicine = (
         <Stack
             gap="xxs"
@@ -42,7 +42,12 @@ export const DoseRow = memoByValue(function DoseRow({
             ]}
         >
             <Text variant="rowTitle">{name}</Text>
-            <Text variant="detail">{doseText}</Text>
+            <Text>{doseText}</Text>
+            {!!caution && (
+                <Text variant="label" color="warning">
+                    {caution}
+                </Text>
+            )}
         </Stack>
     );
 

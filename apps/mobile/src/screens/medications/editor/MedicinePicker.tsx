@@ -3,9 +3,8 @@ import { Row, RowGroup, Section, Sheet, Text } from '@/components/ui';
 import { useProfile } from '@/features/account/useProfile';
 import { medicinesQuery } from '@/features/catalog/queries';
 import { searchCatalog } from '@/features/catalog/search';
-import type { PlanMedicine } from '@/features/medications';
-import { useLanguage } from '@/i18n';
-import { nameIn, type Medicine } from '@medication-reminder/core';
+import { planMedicineOf, type PlanMedicine } from '@/features/medications';
+import { type Medicine } from '@medication-reminder/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,6 +29,7 @@ export function MedicinePicker({ onPick, onClose }: Props): ReactNode {
             <TextField
                 icon="search"
                 label={t('medications.editor.search')}
+                hint={t('medications.editor.searchHint')}
                 autoCorrect={false}
                 value={typed}
                 onChangeText={setTyped}
@@ -77,24 +77,16 @@ interface MatchesProps extends Pick<Props, 'onPick'> {
 }
 
 function Matches({ title, medicines, onPick }: MatchesProps): ReactNode {
-    const language = useLanguage();
-    const otherLanguage = language === 'en' ? 'zh-TW' : 'en';
     if (medicines.length === 0) return null;
     return (
         <Section title={title}>
             <RowGroup>
-                {medicines.slice(0, MOST_LISTED).map(({ id, name, nameZh }) => (
+                {medicines.slice(0, MOST_LISTED).map((medicine) => (
                     <Row
-                        key={id}
-                        title={nameIn(language, { name, nameZh })}
-                        detail={nameIn(otherLanguage, { name, nameZh })}
-                        onPress={() =>
-                            onPick({
-                                medicineId: id,
-                                medicineName: { name, nameZh },
-                                customName: null,
-                            })
-                        }
+                        key={medicine.id}
+                        title={medicine.name}
+                        detail={medicine.nameZh}
+                        onPress={() => onPick(planMedicineOf(medicine))}
                     />
                 ))}
             </RowGroup>
