@@ -8,6 +8,8 @@ import {
     timeOfDaySchema,
     timeZoneSchema,
 } from './fields';
+import { pageSchema } from './http';
+import { LANGUAGES, nameIn } from './language';
 
 const outcome = (schema, value) => {
     const { data, error } = schema.safeParse(value);
@@ -16,6 +18,9 @@ const outcome = (schema, value) => {
 
 test.each([
     ['2027-03-10T08:00:00+08:00', '2027-03-10T00:00:00.000Z'],
+    ['2027-03-10T08:00+08:00', '2027-03-10T00:00:00.000Z'],
+    ['2027-03-10T08:00Z', '2027-03-10T08:00:00.000Z'],
+    ['2027-03-10T08:00:00.5Z', '2027-03-10T08:00:00.500Z'],
     ['2000-01-01T00:00:00Z', '2000-01-01T00:00:00.000Z'],
     ['2099-12-31T23:59:59Z', '2099-12-31T23:59:59.000Z'],
     ['2000-01-01T00:00:00+08:00', 'year_out_of_range'],
@@ -64,4 +69,21 @@ test('text is trimmed and bounded, and refused if a database could not hold it',
         'invalid_text',
     ]);
     expect(noteSchema.parse(undefined)).toBe('');
+});
+
+test('a page checks each of its items', () => {
+    const page = pageSchema(nameSchema);
+    expect(outcome(page, { items: [' a '], nextCursor: null })).toEqual({
+        items: ['a'],
+        nextCursor: null,
+    });
+    expect(outcome(page, { items: [''], nextCursor: null })).toBe('required');
+});
+
+test('a catalogue entry is named in either language', () => {
+    const entry = { name: 'Gout', nameZh: '痛風' };
+    expect(LANGUAGES.map((language) => nameIn(language, entry))).toEqual([
+        '痛風',
+        'Gout',
+    ]);
 });

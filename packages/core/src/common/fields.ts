@@ -12,8 +12,13 @@ function inSupportedYears(iso: string): boolean {
 export const idSchema = z.guid('invalid_id').toLowerCase();
 
 /** Normalised to UTC with milliseconds, so that instants compare as text. */
-export const instantSchema = z.iso
-    .datetime({ offset: true, error: 'invalid_instant', abort: true })
+export const instantSchema = z
+    .string('invalid_instant')
+    // ISO 8601 lets the seconds be left out, and zod does not.
+    .overwrite((text) => text.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00'))
+    .check(
+        z.iso.datetime({ offset: true, error: 'invalid_instant', abort: true }),
+    )
     .overwrite((text) =>
         /\.\d{3}Z$/.test(text) ? text : new Date(text).toISOString(),
     )

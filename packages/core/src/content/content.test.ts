@@ -49,6 +49,7 @@ test('articles rank by medicine, then condition, then general; others drop out',
         about('condition', ['warfarin'], ['diabetes']),
         about('both', ['metformin'], ['diabetes']),
         about('another condition', [], ['gout']),
+        about('another of each', ['warfarin'], ['gout']),
         about('medicine', ['warfarin', 'metformin'], []),
     ];
     const patient = { medicineIds: ['metformin'], conditionIds: ['diabetes'] };

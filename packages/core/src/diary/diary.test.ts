@@ -115,9 +115,15 @@ test("days follow the patient's midnight, latest day first", () => {
 });
 
 test('the meal offered follows the clock', () => {
-    expect(
-        ['04:59', '07:00', '12:00', '15:30', '18:30', '22:00'].map(
-            likelyMealType,
-        ),
-    ).toEqual(['snack', 'breakfast', 'lunch', 'snack', 'dinner', 'snack']);
+    const offers = {
+        '04:59': 'snack',
+        '05:00': 'breakfast',
+        '10:30': 'lunch',
+        '14:30': 'snack',
+        '17:00': 'dinner',
+        '21:00': 'snack',
+    };
+    expect(Object.keys(offers).map(likelyMealType)).toEqual(
+        Object.values(offers),
+    );
 });

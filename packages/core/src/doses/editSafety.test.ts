@@ -119,3 +119,42 @@ describe('a switch to Bangkok', () => {
         ]);
     });
 });
+
+describe('a gap', () => {
+    const gapAfter = (fields, changes, now = '03-10 21:00') =>
+        reviewEdit(aPlan(fields), changes, [], taipei(now)).tomorrow.gap?.kind;
+
+    it('is unusual under 75 % or over 125 % of the usual one', () => {
+        expect(
+            ['01:59', '02:00', '14:00', '14:01'].map((time) =>
+                gapAfter({}, { times: [time] }),
+            ),
+        ).toEqual(['short', undefined, undefined, 'long']);
+    });
+
+    it('is usual anywhere between the shortest and the longest', () => {
+        const uneven = { times: ['08:00', '12:00'] };
+        expect(gapAfter(uneven, { times: ['00:00', '04:00'] })).toBeUndefined();
+    });
+
+    it('is measured against whole cycles of a plan that rings rarely', () => {
+        const monthly = { everyDays: 30 };
+        expect(gapAfter(monthly, { times: ['09:00'] })).toBeUndefined();
+        expect(gapAfter(monthly, { startDate: '2027-03-12' })).toBe('short');
+    });
+
+    it('needs a dose on either side', () => {
+        const moved = { times: ['20:00'] };
+        expect(gapAfter({ startDate: '2027-04-01' }, moved)).toBeUndefined();
+        expect(gapAfter({ endDate: '2027-03-10' }, moved)).toBeUndefined();
+    });
+
+    it('runs from when a skipped dose was due, not from the press', () => {
+        const plan = aPlan();
+        const skipped = [marked(plan, '03-10 08:00', 'skipped', '03-10 20:00')];
+        expect(
+            review(plan, { times: ['07:00'] }, '03-10 21:00', skipped).outcome
+                .gap,
+        ).toBeNull();
+    });
+});

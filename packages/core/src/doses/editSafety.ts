@@ -129,14 +129,8 @@ function outcomeFrom(edit: Edit, effectiveAt: Date): EditOutcome {
  */
 function outcomeFromTomorrow(edit: Edit, midnight: Date): EditOutcome {
     const plain = outcomeFrom(edit, midnight);
-    if (!edit.changes.timeZone) return plain;
-    let outcome = plain;
-    for (let tries = 0; outcome.gap?.kind === 'short'; tries++) {
-        if (tries > edit.plan.times.length) return plain;
-        const after = Date.parse(outcome.gap.doseAt) + MINUTE;
-        outcome = outcomeFrom(edit, new Date(after));
-    }
-    return outcome;
+    if (!edit.changes.timeZone || plain.gap?.kind !== 'short') return plain;
+    return outcomeFrom(edit, new Date(Date.parse(plain.gap.doseAt) + MINUTE));
 }
 
 /**

@@ -213,3 +213,41 @@ describe("a dose's id", () => {
         expect(reasons({ planId: '\uD800' })).toEqual(['invalid_id']);
     });
 });
+
+describe('a recorded dose', () => {
+    const plan = aPlan();
+    const recorded = ['03-09', '03-10', '03-11'].map((day) =>
+        marked(plan, `${day} 08:00`),
+    );
+
+    it('shows in its own half-open range, under its own plan', () => {
+        const stranger = marked(aPlan(), '03-10 08:00');
+        const plans = [aPlan({ active: false }), plan];
+        expect(
+            dosesOf(plans, '03-10 08:00', '03-11 08:00', '03-12 00:00', [
+                ...recorded,
+                stranger,
+            ]),
+        ).toEqual([recorded[1]]);
+    });
+
+    it('is not next, even when it is due this instant', () => {
+        const now = taipei('03-10 08:00');
+        expect(timesOf(nextDoses([plan], recorded, { now, count: 1 }))).toEqual(
+            ['03-12 08:00'],
+        );
+    });
+
+    it("keeps its plan's place after that plan is removed", () => {
+        const plans = [{ ...plan, removed: true }, aPlan()];
+        expect(
+            dosesOf(
+                plans,
+                '03-10 00:00',
+                '03-11 00:00',
+                '03-10 00:00',
+                recorded,
+            ).map(({ planId }) => planId),
+        ).toEqual(plans.map(({ id }) => id));
+    });
+});

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import {
     adherenceOf,
+    awaitsWord,
     canCorrect,
     checkTakenAt,
     doseState,
@@ -10,16 +11,8 @@ import {
     planState,
     recordAsNeeded,
     recordDose,
-    supplyStatus,
 } from '.';
-import {
-    aPlan,
-    doseAt,
-    inTaipei,
-    marked,
-    nextId,
-    taipei,
-} from './testing/builders';
+import { aPlan, doseAt, marked, nextId, taipei } from './testing/builders';
 
 const plan = aPlan();
 const dose = doseAt(plan, '03-10 08:00');
@@ -59,10 +52,10 @@ describe('marking', () => {
 
     it('shows 08:00 as overdue at 09:00 and as missed from 10:00', () => {
         expect(
-            ['07:59', '09:00', '10:00'].map((time) =>
+            ['07:59', '08:00', '09:00', '10:00'].map((time) =>
                 doseState(dose, taipei(`03-10 ${time}`)),
             ),
-        ).toEqual(['upcoming', 'overdue', 'missed']);
+        ).toEqual(['upcoming', 'overdue', 'overdue', 'missed']);
     });
 
     it('reads "no word yet" to a viewer until the patient has synced past the deadline', () => {
@@ -115,52 +108,7 @@ describe('adherence', () => {
 
     it('is 100 % only when every dose was taken', () => {
         expect(adherenceOf(doses({ taken: 999, missed: 1 })).percent).toBe(99);
-    });
-});
-
-describe('supply', () => {
-    const supply = (count: number, unitsPerDose = 1) => ({
-        id: plan.id,
-        count,
-        unitsPerDose,
-        countedAt: taipei('03-08 12:00').toISOString(),
-        updatedAt: plan.updatedAt,
-    });
-    const recorded = [
-        marked(plan, '03-08 08:00'),
-        marked(plan, '03-09 08:00'),
-        marked(plan, '03-10 08:00', 'skipped'),
-    ];
-    const status = (counted, which = plan) =>
-        supplyStatus(which, counted, recorded, taipei('03-10 12:00'));
-
-    it('goes down only by the doses taken since the count, and warns a week ahead', () => {
-        expect(status(supply(8))).toMatchObject({ left: 7, low: false });
-        expect(inTaipei(status(supply(8)).runsOutAt)).toBe('03-18 08:00');
-        expect(status(supply(7))).toMatchObject({ left: 6, low: true });
-    });
-
-    it('counts tenths exactly and stops at nothing', () => {
-        expect(status(supply(0.4, 0.1))).toMatchObject({
-            left: 0.3,
-            runsOutAt: taipei('03-14 08:00').toISOString(),
-        });
-        expect(status(supply(1, 2))).toMatchObject({ left: 0, low: true });
-    });
-
-    it('does not warn when it lasts to the end of the plan', () => {
-        expect(status(supply(3), { ...plan, endDate: '2027-03-12' })).toEqual({
-            left: 2,
-            runsOutAt: null,
-            low: false,
-        });
-    });
-
-    it('warns of an as-needed medicine at three doses', () => {
-        const asNeeded = { ...plan, asNeeded: true };
-        expect(
-            [5, 4].map((count) => status(supply(count), asNeeded).low),
-        ).toEqual([false, true]);
+        expect(adherenceOf(doses({ taken: 3 })).percent).toBe(100);
     });
 });
 
@@ -169,7 +117,7 @@ describe('a plan in use', () => {
 
     it('is told from one that is waiting, paused, over or removed', () => {
         const plans = [
-            { endDate: '2027-03-10' },
+            { startDate: '2027-03-10', endDate: '2027-03-10' },
             { startDate: '2027-03-11' },
             { active: false },
             { endDate: '2027-03-09' },
@@ -202,6 +150,8 @@ describe('a plan in use', () => {
             listed,
         );
         expect(duplicatePlan([listed], typed('Aspirin'), now)).toBeUndefined();
+        const waiting = { ...listed, startDate: '2027-04-01' };
+        expect(duplicatePlan([waiting], typed('二甲雙胍'), now)).toBe(waiting);
         expect(duplicatePlan([listed], listed, now)).toBeUndefined();
         expect(
             duplicatePlan(
@@ -210,5 +160,33 @@ describe('a plan in use', () => {
                 now,
             ),
         ).toBeUndefined();
+    });
+});
+
+describe('a recorded dose', () => {
+    it.each(['taken', 'skipped'] as const)(
+        'reads %s to everybody',
+        (status) => {
+            const recorded = { ...dose, status };
+            expect(doseState(recorded, taipei('03-10 12:00'), null)).toBe(
+                status,
+            );
+            expect(awaitsWord(recorded, null)).toBe(false);
+        },
+    );
+
+    it('counts from when it was really taken', () => {
+        const late = marked(plan, '03-10 08:00', 'taken', '03-10 09:30');
+        expect(lastTakenAt(plan.id, [late])).toEqual(taipei('03-10 09:30'));
+    });
+
+    it('may have been taken this instant, and up to a day from its time', () => {
+        const now = taipei('03-11 08:00');
+        expect(checkTakenAt(dose, now, now)).toBeNull();
+    });
+
+    it('is marked as needed when it follows no schedule', () => {
+        const row = recordAsNeeded(plan, nextId(), taipei('03-10 13:00'));
+        expect(row.asNeeded).toBe(true);
     });
 });

@@ -50,7 +50,7 @@ function indexAt(timeline: Period[], at: number): number {
     return low;
 }
 
-/** The plan's periods, cut to [from, to). */
+/** The plan's periods, cut to [from, to). One may be left empty. */
 export function periodsIn(plan: MedPlan, from: number, to: number): Period[] {
     const timeline = timelineOf(plan);
     return timeline
@@ -59,8 +59,7 @@ export function periodsIn(plan: MedPlan, from: number, to: number): Period[] {
             from: Math.max(from, period.from),
             to: Math.min(to, period.to),
             fields: period.fields,
-        }))
-        .filter((period) => period.from < period.to);
+        }));
 }
 
 /** Each field from the last-written revision among those in effect at `at`. */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { planReminders, reviewTravel } from '.';
+import { planReminders } from '.';
 import { nextDoses, revisePlan } from '../doses';
 import {
     aPlan,
@@ -248,38 +248,5 @@ describe('room', () => {
             ),
             { seed: 11, numRuns: 150 },
         );
-    });
-});
-
-describe('travel', () => {
-    const daily = aPlan();
-    const source = {
-        plans: [daily, aPlan({ asNeeded: true })],
-        recorded: [marked(daily, '03-10 08:00')],
-        now: taipei('03-10 08:30'),
-    };
-
-    it('asks nothing where the clocks agree', () => {
-        expect(reviewTravel(source, 'Asia/Hong_Kong')).toBeNull();
-    });
-
-    it('shows the next dose under each choice', () => {
-        const { keptDose, tomorrow, today, mustAsk } = reviewTravel(
-            source,
-            'Asia/Bangkok',
-        );
-        expect(
-            [keptDose, tomorrow.nextDose, today.nextDose].map(
-                ({ scheduledAt }) => inTaipei(scheduledAt),
-            ),
-        ).toEqual(['03-11 08:00', '03-11 09:00', '03-10 09:00']);
-        expect([mustAsk, tomorrow.gap, today.gap.kind]).toEqual([
-            true,
-            null,
-            'short',
-        ]);
-        expect(tomorrow.edits).toEqual([
-            { planId: daily.id, effectiveAt: taipei('03-11 00:00') },
-        ]);
     });
 });

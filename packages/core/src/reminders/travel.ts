@@ -29,7 +29,7 @@ export interface TravelReview extends Record<EditStart, TravelSwitch> {
 }
 
 /** Plans still in use whose clocks differ from those of `timeZone`. */
-export function plansAwayFrom(
+function plansAwayFrom(
     plans: readonly MedPlan[],
     timeZone: string,
     now: Date,

@@ -50,6 +50,10 @@ describe('invite codes', () => {
         );
     });
 
+    it('are printed in two halves', () => {
+        expect(formatInviteCode('K7MP2X85')).toBe('K7MP-2X85');
+    });
+
     it('finds no code in other links', () => {
         expect(
             codeInInviteLink('https://example.com/app/join'),

@@ -54,7 +54,7 @@ const grantFields = {
     createdAt: instantSchema,
 };
 
-export const givenGrantSchema = z.object({
+const givenGrantSchema = z.object({
     ...grantFields,
     side: z.literal('given'),
     viewer: z.object({ name: z.string(), maskedContact: z.string() }),
@@ -64,7 +64,7 @@ export const givenGrantSchema = z.object({
 export type GivenGrant = z.infer<typeof givenGrantSchema>;
 
 /** All that a viewer learns of the patient, beside the granted rows. */
-export const receivedGrantSchema = z.object({
+const receivedGrantSchema = z.object({
     ...grantFields,
     side: z.literal('received'),
     patient: z.object({

@@ -63,6 +63,13 @@ test('calendar dates step across months, and weeks start on Monday', () => {
 
 test('only named zones are zones', () => {
     expect(
-        ['Asia/Taipei', 'UTC', 'Mars/Olympus', '+08:00', ''].map(isTimeZone),
-    ).toEqual([true, true, false, false, false]);
+        [
+            'Asia/Taipei',
+            'UTC',
+            'Mars/Olympus',
+            '+08:00',
+            'asia/Taipei',
+            '',
+        ].filter(isTimeZone),
+    ).toEqual(['Asia/Taipei', 'UTC']);
 });

@@ -30,3 +30,15 @@ it('lists coming visits soonest first, and past ones latest first', () => {
         past: [second, first],
     });
 });
+
+it('counts a visit as past from its time on, or once attended', () => {
+    const visits = [
+        aVisit(taipei('03-11 09:00'), { status: 'attended' }),
+        aVisit(at),
+    ];
+    expect(splitVisits(visits, at)).toEqual({ upcoming: [], past: visits });
+});
+
+it('never stores "missed", so moving such a visit opens it again', () => {
+    expect(aVisit(at, { status: 'missed' }).status).toBe('upcoming');
+});

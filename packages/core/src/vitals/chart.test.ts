@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { fitValueAxis } from './axes';
+import { fitValueAxis, pickDateTicks } from './axes';
 import { buildVitalsChart, nearestStop } from './chart';
 import { VITAL_TYPES, VITALS, type VitalType } from './definitions';
 import type { VitalReading, VitalTarget } from './schemas';
@@ -120,4 +120,75 @@ test('the axis holds every value, in a few round steps', () => {
         }),
         { seed: 4, numRuns: 2000 },
     );
+});
+
+test('means stand in for readings only beyond 14 days, midway between them', () => {
+    const day = [
+        reading('hr', '60', '03-10 06:00'),
+        reading('hr', '80', '03-10 18:00'),
+    ];
+    expect(chartOf('hr', day, { days: 14 })).toMatchObject({
+        showsMeans: false,
+        stops: [{ time: '06:00' }, { time: '18:00' }],
+    });
+    const long = chartOf('hr', [reading('hr', '90', '03-09 12:00'), ...day], {
+        days: 15,
+    });
+    expect(long).toMatchObject({
+        showsMeans: true,
+        stops: [
+            { values: { v1: 90 } },
+            { values: { v1: 70 }, x: expect.closeTo(14.5 / 15) },
+        ],
+    });
+});
+
+test('after a flight west, points follow the clocks where they were measured', () => {
+    const { stops } = chartOf('hr', [
+        reading('hr', '60', '03-09 20:00'),
+        reading('hr', '80', '03-09 15:00', { timeZone: 'America/Los_Angeles' }),
+    ]);
+    expect(stops.map(({ time }) => time)).toEqual(['15:00', '20:00']);
+});
+
+test.each([
+    [{}, null],
+    [
+        { low: 60, high: 80 },
+        { low: 60, high: 80, edges: [60, 80] },
+    ],
+    [{ low: 60 }, { low: 60, high: 80, edges: [60] }],
+    [
+        { low: 30, high: 200 },
+        { low: 55, high: 85, edges: [] },
+    ],
+    [
+        { low: 55, high: 85 },
+        { low: 55, high: 85, edges: [55, 85] },
+    ],
+])('about a pulse of 70, the target %j is the band %j', (limits, band) => {
+    const { series } = chartOf('hr', [reading('hr', '70', '03-10 07:00')], {
+        targets: [target('hr', limits)],
+    });
+    expect(series[0]?.band).toEqual(band);
+});
+
+test('a limit comes into view when it is at most one least span away', () => {
+    const ticks = (limit: number) =>
+        fitValueAxis('weight', [70], [limit]).ticks;
+    expect([65.9, 66, 74, 74.1].map(ticks)).toEqual([
+        [68, 69, 70, 71, 72],
+        [65, 66, 67, 68, 69, 70, 71],
+        [69, 70, 71, 72, 73, 74, 75],
+        [68, 69, 70, 71, 72],
+    ]);
+});
+
+test('dates are marked at their middle, evenly, ending on the last', () => {
+    expect(pickDateTicks([...'abcdefgh'])).toEqual([
+        { date: 'b', x: 1.5 / 8 },
+        { date: 'd', x: 3.5 / 8 },
+        { date: 'f', x: 5.5 / 8 },
+        { date: 'h', x: 7.5 / 8 },
+    ]);
 });

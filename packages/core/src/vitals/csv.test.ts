@@ -10,7 +10,7 @@ const toCsv = (readings: VitalReading[]) =>
         column: same,
         type: same,
         period: same,
-        context: same,
+        context: (context) => `at ${context}`,
         source: same,
     });
 const readBack = (csv: string) =>
@@ -29,7 +29,7 @@ test('rows run oldest first, after a byte order mark, with bare numbers', () => 
         ]).split('\r\n'),
     ).toEqual([
         '\uFEFF"date","time","period","type","v1","v2","unit","context","note","source","timeZone"',
-        '"2027-03-09","07:00","morning","glucose",99,,"mg/dL","fasting","","manual","Asia/Taipei"',
+        '"2027-03-09","07:00","morning","glucose",99,,"mg/dL","at fasting","","manual","Asia/Taipei"',
         '"2027-03-10","01:00","evening","bp",120,80,"mmHg",,"","manual","Asia/Taipei"',
         '',
     ]);

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { VITAL_TYPES, VITALS } from './definitions';
-import { isCompleteNumber, parseVital } from './parse';
+import { isCompleteNumber, parseVital, splitPair } from './parse';
 import { vitalReadingSchema } from './schemas';
 import { EDGES, reading } from './testing/readings';
-import { convertVital } from './values';
+import { convertVital, formatVital } from './values';
 
 describe.each(EDGES)('%s %s: %j, not %j', (type, field, allowed, refused) => {
     const typed = ({ v1, v2 }: typeof allowed) => ({
@@ -181,4 +181,41 @@ test('the health platform’s units are converted and rounded', () => {
     expect(convertVital('glucose', 5.5, 'mmol/L')).toBe(99);
     expect(convertVital('hr', 71.6, 'bpm')).toBe(72);
     expect(() => convertVital('hr', 72, 'lb')).toThrow('not measured in lb');
+    expect(() => convertVital('weight', 10, 'st')).toThrow(
+        'not measured in st',
+    );
+});
+
+test('zeros after the number change nothing, and a blank field is no second number', () => {
+    for (const v1 of ['65.500', '65.50000000'])
+        expect(parseVital('weight', { v1 })).toEqual({ ok: true, v1: 65.5 });
+    expect(parseVital('bp', { v1: '120/80', v2: ' ' }).ok).toBe(true);
+    expect(splitPair('bp', '120 / 80')).toEqual({ v1: '120', v2: '80' });
+});
+
+test('a second number is refused for a type that has only one', () => {
+    expect(parseVital('hr', { v1: '72', v2: '60' })).toEqual({
+        ok: false,
+        field: 'v2',
+        reason: 'not_expected',
+    });
+});
+
+test('a number out of range is named before the order of the two', () => {
+    expect(parseVital('bp', { v1: '12', v2: '80' })).toEqual({
+        ok: false,
+        field: 'v1',
+        reason: 'out_of_range',
+    });
+});
+
+test('focus stays while a digit may follow, or the text is not plain digits', () => {
+    for (const typed of ['20', '60', '+99', '99.'])
+        expect(isCompleteNumber('glucose', 'v1', typed)).toBe(false);
+    expect(isCompleteNumber('glucose', 'v1', '61')).toBe(true);
+});
+
+test('values are written as a meter shows them', () => {
+    expect(formatVital('bp', { v1: 120, v2: 80 })).toBe('120/80');
+    expect(formatVital('weight', { v1: 65.5, v2: null })).toBe('65.5');
 });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { adviseOnRefusal, dangerOf, findSlip } from './safety';
-import { reading } from './testing/readings';
+import { adviseOnRefusal, dangerOf, findSlip, markOf } from './safety';
+import { reading, target } from './testing/readings';
 
 test.each([
     ['bp', '180/100', '179/100', 'high'],
@@ -57,3 +57,32 @@ test.each([
         expect([advice.offer?.value, advice.urgent]).toEqual([offered, urgent]);
     },
 );
+
+test.each(['5.0', '６。０', '7,0'])(
+    'glucose "%s" is plainly mmol/L, and raises no alarm',
+    (typed) => {
+        expect(adviseOnRefusal('glucose', 'v1', typed)).toMatchObject({
+            offer: { unit: 'mmol/L' },
+            urgent: false,
+        });
+    },
+);
+
+test('a value on the edge of the range is not beyond it', () => {
+    for (const typed of ['30', '220'])
+        expect(adviseOnRefusal('hr', 'v1', typed).urgent).toBe(false);
+    expect(adviseOnRefusal('glucose', 'v1', '33.3').offer?.value).toBe(600);
+});
+
+test('danger outranks the target, and a reading within it has no mark', () => {
+    const targets = [target('hr', { low: 60, high: 100 })];
+    const mark = (value: string, against = targets) =>
+        markOf(reading('hr', value, '03-10 07:00'), against);
+    expect(['40', '59', '100', '101'].map((value) => mark(value))).toEqual([
+        { kind: 'danger', side: 'low' },
+        { kind: 'outside', side: 'low' },
+        null,
+        { kind: 'outside', side: 'high' },
+    ]);
+    expect(mark('101', [])).toBeNull();
+});

@@ -1,3 +1,4 @@
+import { toHalfWidth } from '../common';
 import {
     measuresOf,
     VITALS,
@@ -86,9 +87,10 @@ export function adviseOnRefusal(
 
     const unit = otherUnit?.unit ?? mistakableUnit(type, value);
     const offer = conversion(type, value, unit);
-    // A meter in mg/dL shows no decimals, so 5.5 cannot be its reading.
+    // A meter in mg/dL shows no decimals, so neither 5.5 nor 5.0 is its reading.
+    const hasDecimals = /[.,]\d/.test(toHalfWidth(typed));
     const meant =
-        unit && (otherUnit || !Number.isInteger(value))
+        unit && (otherUnit || hasDecimals)
             ? convertVital(type, value, unit)
             : value;
     const urgent = urgentBeyond.some((side) =>

@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
 import { homeWeekOf, summariseVitals } from './summary';
-import { findTarget, offeredTarget, standingOf, targetIdFor } from './targets';
+import {
+    checkTarget,
+    findTarget,
+    offeredTarget,
+    standingOf,
+    targetIdFor,
+} from './targets';
 import { reading, tableOf, target } from './testing/readings';
 
 const pressures = [
@@ -152,4 +158,50 @@ test('the 722 week counts two a sitting, and leaves afternoons out', () => {
             evening: { v1: 110, v2: 70 },
         },
     });
+});
+
+test('every reading in the target is 100 %', () => {
+    const rows = tableOf('bp', [pressures[2]!]);
+    expect(summariseVitals('bp', rows, [homeTarget]).inTarget?.percent).toBe(
+        100,
+    );
+});
+
+test('a 722 week without readings has no means', () => {
+    expect(homeWeekOf(tableOf('bp', [])).means).toEqual({
+        all: null,
+        morning: null,
+        evening: null,
+    });
+});
+
+test('starting targets are offered for pressure, and for glucose by context', () => {
+    const none = { low: null, high: null, low2: null, high2: null };
+    expect(offeredTarget('bp', null)).toEqual({
+        ...none,
+        high: 130,
+        high2: 80,
+    });
+    expect(
+        (['fasting', 'postMeal', 'random'] as const).map((context) =>
+            offeredTarget('glucose', context),
+        ),
+    ).toEqual([
+        { ...none, low: 80, high: 130 },
+        { ...none, low: 80, high: 160 },
+        null,
+    ]);
+    expect(offeredTarget('weight', null)).toBeNull();
+});
+
+test('one limit makes a target, for its own type alone', () => {
+    const floor = target('spo2', { low: 94 });
+    expect(findTarget([floor], 'spo2', null)).toBe(floor);
+    expect(findTarget([floor], 'hr', null)).toBeNull();
+});
+
+test('a diastolic limit equal to the systolic one is refused in its own field', () => {
+    expect(checkTarget('bp', { ...homeTarget, high2: 130 })).toEqual([
+        { field: 'high2', reason: 'diastolic_not_below_systolic' },
+    ]);
 });

@@ -8,7 +8,9 @@ import {
     hiddenDangers,
     instantsAround,
     latestReading,
+    readingsIn,
     spanEnding,
+    tabulateVitals,
     timeForCell,
 } from './table';
 import { NOW, reading, tableOf } from './testing/readings';
@@ -155,4 +157,45 @@ test('every reading in range lands in exactly one cell, in any pair of zones', (
         ),
         { seed: 18, numRuns: 600 },
     );
+});
+
+test('readings of one instant are ordered by writing, then by id, on every device', () => {
+    const made = reading('hr', '72', '03-10 07:00');
+    const ordered = [
+        { ...made, id: 'a', updatedAt: NOW.toISOString() },
+        { ...made, id: 'c' },
+        { ...made, id: 'b' },
+    ];
+    for (const given of [ordered, ordered.toReversed()]) {
+        expect(tableOf('hr', given)[0]?.morning).toEqual(ordered);
+        expect(latestReading(given, 'hr')).toBe(ordered[0]);
+    }
+});
+
+test('a table holds its own type alone, and lists it latest first', () => {
+    const pulses = ['19:00', '07:00'].map((time) =>
+        reading('hr', '72', `03-10 ${time}`),
+    );
+    const mixed = [
+        ...pulses,
+        reading('weight', '70', '03-10 07:00'),
+        reading('weight', '70', '03-11 02:00', {
+            timeZone: 'Pacific/Auckland',
+        }),
+    ];
+    const rows = tableOf('hr', mixed);
+    expect(rows).toEqual(
+        tabulateVitals(mixed, 'hr', spanEnding('2027-03-10', 7)),
+    );
+    expect(readingsIn(rows)).toEqual(pulses);
+});
+
+test('a reading from a clock five minutes fast still adds its row', () => {
+    const ahead = (time: string) =>
+        tableOf('hr', [
+            reading('hr', '72', `03-11 ${time}`, {
+                timeZone: 'Pacific/Auckland',
+            }),
+        ]).length;
+    expect(['03:05', '03:06'].map(ahead)).toEqual([8, 7]);
 });

@@ -15,7 +15,6 @@ export const DAY_PERIODS = ['morning', 'afternoon', 'evening'] as const;
 export type DayPeriod = (typeof DAY_PERIODS)[number];
 
 export const TABLE_DAYS = [7, 30, 90] as const;
-export type TableDays = (typeof TABLE_DAYS)[number];
 
 /** A cell is its readings, latest first. */
 export type VitalsRow = { date: string } & Record<DayPeriod, VitalReading[]>;

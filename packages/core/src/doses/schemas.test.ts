@@ -1,0 +1,27 @@
+import { expect, it } from 'vitest';
+import { medPlanSchema } from '.';
+import { refusalsOf } from '../common/testing/refusals';
+import { aPlan } from './testing/builders';
+
+const refusals = (fields: object) =>
+    refusalsOf(medPlanSchema, { ...aPlan(), ...fields });
+
+it.each([
+    [{ customName: null }, 'medicineId: medicine_required'],
+    [{ times: [] }, 'times: times_required'],
+    [{ times: Array(25).fill('08:00') }, 'times: too_many:24'],
+    [{ weekdays: [] }, 'weekdays: weekdays_required'],
+    [{ endDate: '2027-02-28' }, 'endDate: end_before_start'],
+])('refuses a plan with %j', (fields, refusal) => {
+    expect(refusals(fields)).toEqual([refusal]);
+});
+
+it('asks no times or weekdays of an as-needed plan', () => {
+    expect(refusals({ asNeeded: true, times: [], weekdays: [] })).toEqual([]);
+});
+
+it('puts times and weekdays in order, each once', () => {
+    expect(
+        aPlan({ times: ['20:00', '08:00', '20:00'], weekdays: [7, 1, 7] }),
+    ).toMatchObject({ times: ['08:00', '20:00'], weekdays: [1, 7] });
+});

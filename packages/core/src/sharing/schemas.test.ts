@@ -1,0 +1,42 @@
+import { expect, test } from 'vitest';
+import { grantSchema, inviteInputSchema, scopeChangeSchema } from '.';
+import { refusalsOf } from '../common/testing/refusals';
+
+test('scopes come without repeats, in one order', () => {
+    expect(
+        inviteInputSchema.parse({
+            scopes: ['visits', 'dietExercise', 'vitals', 'meds', 'vitals'],
+        }).scopes,
+    ).toEqual(['vitals', 'meds', 'visits', 'dietExercise']);
+});
+
+test('an invite needs a known scope, while a grant may be left with none', () => {
+    expect(refusalsOf(inviteInputSchema, { scopes: [] })).toEqual([
+        'scopes: no_scope',
+    ]);
+    expect(refusalsOf(inviteInputSchema, { scopes: ['bookmarks'] })).toEqual([
+        'scopes,0: unknown_scope',
+    ]);
+    expect(scopeChangeSchema.parse({ scopes: [] })).toEqual({ scopes: [] });
+});
+
+test("a received grant holds the patient's name, zone and last sync, and no more", () => {
+    const id = '00000000-0000-4000-8000-000000000001';
+    const patient = { name: 'Sample', timeZone: 'UTC', lastSyncAt: null };
+    const grant = {
+        id,
+        patientId: id,
+        viewerId: id,
+        scopes: ['vitals'],
+        createdAt: '2027-03-10T00:00:00.000Z',
+        side: 'received',
+        patient,
+    };
+    expect(
+        grantSchema.parse({
+            ...grant,
+            patient: { ...patient, identifier: 'patient@example.com' },
+            viewer: { name: 'Another', maskedContact: '0912•••678' },
+        }),
+    ).toEqual(grant);
+});
