@@ -1,6 +1,7 @@
 import {
     assemblePlans,
     DAY,
+    doseEventSchema,
     LIMITS,
     listDoses,
     rangeOfDates,
@@ -9,6 +10,7 @@ import {
     type Dose,
     type Page,
 } from '@medication-reminder/core';
+import { z } from 'zod';
 import { HttpError } from '../http/errors';
 import { timeZoneOf } from './lists';
 import {
@@ -24,7 +26,13 @@ const DEFAULT_DAYS = 90;
 /** Doses are derived this much at a time, until a page is full. */
 const STRIDE = 14 * DAY;
 
-type ListedDose = Dose & { profileId: string; updatedAt: string | null };
+export const listedDoseSchema = z.object({
+    ...doseEventSchema.shape,
+    status: z.enum(['pending', 'taken', 'skipped', 'missed']),
+    actedAt: doseEventSchema.shape.actedAt.nullable(),
+});
+
+type ListedDose = Dose & { profileId: string; updatedAt: string };
 
 async function boundsOf(
     reading: Reading,
@@ -72,7 +80,10 @@ export async function listAllDoses(
     );
     const plans = assemblePlans(rowsOf<'plan-revisions'>(revisions));
     const recorded = rowsOf<'dose-events'>(page);
-    const stamps = new Map(recorded.map((row) => [row.id, row.updatedAt]));
+    // A dose that nobody has recorded is as new as its plan.
+    const stamps = new Map(
+        [...plans, ...recorded].map((row) => [row.id, row.updatedAt]),
+    );
 
     // Beyond the recorded rows that were read, a taken dose would seem missed.
     const end = page.nextCursor;
@@ -95,7 +106,7 @@ export async function listAllDoses(
         items: found.slice(0, LIMITS.pageRows).map(([, dose]) => ({
             ...dose,
             profileId: reading.ownerId,
-            updatedAt: stamps.get(dose.id) ?? null,
+            updatedAt: stamps.get(dose.id) ?? stamps.get(dose.planId)!,
         })),
         nextCursor: found[LIMITS.pageRows]?.[0] ?? end,
     };

@@ -1,7 +1,6 @@
 import {
-    dateSchema,
     idSchema,
-    instantSchema,
+    LIMITS,
     pageSchema,
     shiftDate,
     startOfDate,
@@ -15,7 +14,22 @@ import { readTimeZone, type Reading, type RowFilter } from './read';
 
 // What every list of records takes and gives.
 
-const boundSchema = z.union([instantSchema, dateSchema], 'invalid_instant');
+function isDate(bound?: string): bound is string {
+    return bound?.length === 'YYYY-MM-DD'.length;
+}
+
+/** No row lies outside the supported years, so a bound beyond them is moved in. */
+function withinYears(bound: string): string {
+    const { earliestYear, latestYear } = LIMITS;
+    const year = Number(bound.slice(0, 4));
+    if (year < earliestYear) return `${earliestYear}-01-01T00:00:00.000Z`;
+    if (year > latestYear) return `${latestYear + 1}-01-01T00:00:00.000Z`;
+    return isDate(bound) ? bound : new Date(bound).toISOString();
+}
+
+const boundSchema = z
+    .union([z.iso.datetime({ offset: true }), z.iso.date()], 'invalid_instant')
+    .transform(withinYears);
 const positionSchema = z.tuple([z.iso.datetime({ precision: 3 }), idSchema]);
 
 export const listQuerySchema = z.object({
@@ -62,10 +76,6 @@ export function readingOf(
 /** Where the zone is hidden so are the rows, and any zone will do. */
 export async function timeZoneOf(reading: Reading): Promise<string> {
     return (await readTimeZone(reading)) ?? TAIPEI;
-}
-
-function isDate(bound?: string): bound is string {
-    return bound?.length === 'YYYY-MM-DD'.length;
 }
 
 /** The query's range in instants. Only dates cost a round trip. */

@@ -3,13 +3,14 @@ import {
     changedFields,
     DAY,
     derivedId,
-    firstRevision,
     reviewEdit,
+    revisionsOf,
     type MedPlan,
     type PlanChanges,
     type PlanRevision,
 } from '@medication-reminder/core';
 import type { Access } from '../db/access';
+import { HttpError } from '../http/errors';
 import { readPages, rowsOf, type Reading } from './read';
 import { honestStamp, writeRecords } from './write';
 
@@ -72,19 +73,52 @@ function revise(
     });
 }
 
-/** The fields that differ from the plan as it stood at the stamp are the edit. */
+/**
+ * A plan's revisions say which version its writer read, so a stale copy changes
+ * only what was edited in it. Otherwise every field that differs is the edit.
+ */
+function editIn(plan: MedPlan, current: MedPlan): PlanChanges {
+    const [read] = assemblePlans(plan.revisions);
+    const edited = read ? changedFields(read, plan) : {};
+    const changes = changedFields(
+        current,
+        Object.keys(edited).length > 0 ? edited : plan,
+    );
+    const keepsOldName =
+        'medicineId' in changes && !('medicineName' in changes);
+    return keepsOldName ? { ...changes, medicineName: null } : changes;
+}
+
+/** Stores the revisions that the plan brings, and then its edit as one more. */
 export function putPlan(
     reading: Reading & { db: Access },
-    plan: MedPlan,
+    sent: MedPlan,
+    { keepsEveryDays }: { keepsEveryDays: boolean },
 ): Promise<OwnedPlan | undefined> {
-    const updatedAt = honestStamp(plan.updatedAt, reading.now);
+    const updatedAt = honestStamp(sent.updatedAt, reading.now);
+    const revisions = sent.revisions.filter(({ planId }) => planId === sent.id);
+    const plan = { ...sent, revisions };
     return revise(reading, plan.id, async (inside, stored) => {
-        if (!stored) return [firstRevision({ ...plan, revisions: [] })];
+        const known = stored?.revisions ?? [];
+        const knownIds = new Set(known.map(({ id }) => id));
+        const brought = revisionsOf(plan).filter(({ id }) => !knownIds.has(id));
+        const all = [...known, ...brought];
+        if (assemblePlans(all).length === 0)
+            throw new HttpError(
+                422,
+                'invalid_revisions',
+                'The first revision must hold every field.',
+            );
         const [then] = assemblePlans(
-            stored.revisions.filter((row) => row.updatedAt <= updatedAt),
+            all.filter((row) => row.updatedAt <= updatedAt),
         );
-        if (!then) return [];
-        return revisionOf(inside, then, changedFields(then, plan), updatedAt);
+        if (!then) return brought;
+        const changes = editIn(plan, then);
+        if (keepsEveryDays) delete changes.everyDays;
+        return [
+            ...brought,
+            ...(await revisionOf(inside, then, changes, updatedAt)),
+        ];
     });
 }
 

@@ -1,8 +1,5 @@
 import {
     definitionOf,
-    idSchema,
-    instantSchema,
-    medPlanSchema,
     syncAnswerSchema,
     syncRequestSchema,
     TABLE_NAMES,
@@ -10,11 +7,8 @@ import {
     type AnyRow,
     type TableName,
 } from '@medication-reminder/core';
-import type { FastifyRequest } from 'fastify';
-import { z } from 'zod';
-import { HttpError } from '../http/errors';
 import type { Routes } from '../http/routes';
-import { listAllDoses } from './doses';
+import { listAllDoses, listedDoseSchema } from './doses';
 import {
     answerSchema,
     filterOf,
@@ -24,45 +18,32 @@ import {
     sendJson,
     sendPage,
 } from './lists';
-import { putPlan, readPlans, removePlan } from './plans';
+import { planRoutes } from './planRoutes';
 import { putRow } from './putRow';
 import { readPages, rowsOf } from './read';
+import {
+    deleteSchema,
+    rowParams,
+    tidyDose,
+    tidyQuery,
+    tidyRow,
+} from './requests';
 import { sync } from './sync';
 import { writeRecords } from './write';
 
 type App = Parameters<Routes>[0];
 
-const params = z.object({ id: idSchema });
-const deleteSchema = {
-    params,
-    querystring: z.object({ updatedAt: instantSchema }),
-    response: { 204: z.undefined() },
-};
-
-/** The body may leave out the id, but not contradict the address. */
-async function takeIdFromPath(request: FastifyRequest): Promise<void> {
-    const { id } = request.params as { id: string };
-    const body: { id?: unknown } = { id, ...(request.body as object) };
-    if (
-        typeof body.id === 'string' &&
-        body.id.toLowerCase() !== id.toLowerCase()
-    )
-        throw new HttpError(
-            422,
-            'id_mismatch',
-            'The row has another id than its address.',
-        );
-    request.body = body;
-}
-
 function listRoute(app: App, table: TableName): void {
+    const listed =
+        table === 'dose-events' ? listedDoseSchema : definitionOf(table).schema;
     app.get(
         `/${table}`,
         {
+            preValidation: tidyQuery,
             schema: {
                 summary: `List ${table}, one's own or a sharing patient's`,
                 querystring: listQuerySchema,
-                response: { 200: listSchema(definitionOf(table).schema) },
+                response: { 200: listSchema(listed) },
             },
         },
         async (request, reply) => {
@@ -94,10 +75,10 @@ function writeRoutes(app: App, table: TableName): void {
     app.put(
         `/${table}/:id`,
         {
-            preValidation: takeIdFromPath,
+            preValidation: table === 'dose-events' ? tidyDose : tidyRow,
             schema: {
                 summary: `Write a row of ${table}, and get the row that won`,
-                params,
+                params: rowParams,
                 body: schema,
                 response: { 200: answerSchema(schema) },
             },
@@ -123,63 +104,12 @@ function writeRoutes(app: App, table: TableName): void {
     );
 }
 
-function planRoutes(app: App): void {
-    app.get(
-        '/med-plans',
-        {
-            schema: {
-                summary: 'List the plans, each assembled from its revisions',
-                querystring: listQuerySchema,
-                response: { 200: listSchema(medPlanSchema) },
-            },
-        },
-        async (request, reply) => {
-            const plans = await readPlans(
-                readingOf(request, request.query.patientId),
-            );
-            const items = plans.filter(({ removed }) => !removed);
-            return sendPage(reply, { items, nextCursor: null });
-        },
-    );
-    app.put(
-        '/med-plans/:id',
-        {
-            preValidation: takeIdFromPath,
-            schema: {
-                summary:
-                    'Add a plan, or a revision with the fields that differ',
-                params,
-                body: medPlanSchema,
-                response: { 200: answerSchema(medPlanSchema) },
-            },
-        },
-        async (request, reply) => {
-            const plan = await putPlan(readingOf(request), request.body);
-            return sendJson(reply, JSON.stringify(plan));
-        },
-    );
-    app.delete(
-        '/med-plans/:id',
-        {
-            schema: {
-                summary: 'Remove a plan; its history stays',
-                ...deleteSchema,
-            },
-        },
-        async (request, reply) => {
-            const { params, query } = request;
-            await removePlan(readingOf(request), params.id, query.updatedAt);
-            return reply.code(204).send();
-        },
-    );
-}
-
 export const recordRoutes: Routes = async (app) => {
     for (const table of TABLE_NAMES) {
         listRoute(app, table);
         writeRoutes(app, table);
     }
-    planRoutes(app);
+    await app.register(planRoutes);
     app.post(
         '/sync',
         {

@@ -9,6 +9,7 @@ export {
     changedFields,
     firstRevision,
     revisePlan,
+    revisionsOf,
     type PlanChanges,
 } from './revisions';
 export * from './schemas';
