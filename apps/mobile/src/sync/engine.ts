@@ -156,7 +156,7 @@ export class SyncEngine {
         const upgraded = since && TABLE_NAMES.some((t) => !tables.includes(t));
         if (reload === 'restored') await this.sendEverything();
         if (reload || upgraded) {
-            await loadRecent(store, transport, cursor);
+            await loadRecent(store, transport, answer);
             return true;
         }
         const update = since ? { cursor } : { cursor, ...WHOLE_HISTORY };

@@ -1,4 +1,4 @@
-import { DAY } from '@medication-reminder/core';
+import { DAY, MINUTE } from '@medication-reminder/core';
 import { expect, test } from 'vitest';
 import { seedHeavyUser } from '../../../server/src/records/testing/heavyUser';
 import { rowFor } from '../../../server/src/records/testing/rows';
@@ -101,4 +101,21 @@ test('an unsynced row stays in view in a month that the device does not keep', a
     phone.device.faults = NO_FAULTS;
     await phone.sync();
     expect(await phone.read('vitals', range)).toHaveLength(1);
+});
+
+test('a clock years ahead does not decide which months are recent', async () => {
+    await seedHeavyUser(server.db.asUser(patient().user), patient().id, {
+        days: 40,
+        now: at(0),
+    });
+    const phone = await newDevice();
+    phone.device.skew = 1000 * DAY;
+    // Answers this slow say nothing of the clock.
+    phone.device.faults = {
+        ...NO_FAULTS,
+        network: (send) => send().finally(() => server.clock.advance(MINUTE)),
+    };
+    await phone.sync();
+    const offline = phone.device.launch(patient().id, OFFLINE);
+    expect(await offline.read('vitals', daysBack(7))).toHaveLength(7 * 8);
 });

@@ -3,6 +3,7 @@ import {
     TABLE_NAMES,
     TABLES,
     type InstantRange,
+    type SyncAnswer,
     type TableName,
 } from '@medication-reminder/core';
 import {
@@ -44,10 +45,11 @@ async function fetchChunks(
 export async function loadRecent(
     store: RecordStore,
     transport: Transport,
-    cursor: string,
+    { cursor, serverTime }: SyncAnswer,
 ): Promise<void> {
     const before = store.manifest.data.cursor;
-    const keptFrom = monthAt(store.now() - RECENT);
+    // The device's clock may be years off, and not yet corrected.
+    const keptFrom = monthAt(Date.parse(serverTime) - RECENT);
     const from = startOfMonth(keptFrom);
     const chunks = await fetchChunks(transport, TABLE_NAMES, { from });
     // Lists from a server restored meanwhile may lack rows held only here.
