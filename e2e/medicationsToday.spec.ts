@@ -56,7 +56,13 @@ test.describe('six medicines, four times a day', () => {
         await expect(text(page, '1 of 24 doses taken')).toBeVisible();
         await expect(text(page, 'Marked as taken: Alpha')).toBeVisible();
         expect(await page.evaluate('taps')).toBe(1);
+        // Going down the list, a finger must not land on Undo.
+        const undo = (await button(page, 'Undo').boundingBox())!;
+        expect(undo.y + undo.height).toBeLessThan(
+            (await morning.boundingBox())!.y,
+        );
         await button(page, 'Undo').click();
+        await expect(text(page, 'Undone')).toBeVisible();
         await expect(takenButtons).toHaveCount(6);
 
         await swipe(page, text(morning, 'Beta'), 200);
@@ -116,7 +122,10 @@ test.describe('six medicines, four times a day', () => {
         await button(page, 'Report').click();
         await button(page, 'Print or save as PDF').click();
         await expect(
-            page.frameLocator('iframe').getByRole('listitem').filter({ hasText: 'Alpha' }),
+            page
+                .frameLocator('iframe')
+                .getByRole('listitem')
+                .filter({ hasText: 'Alpha' }),
         ).toContainText(/Alpha Half a tablet.*\(1 tablet until 3\/10\)/);
     });
 });

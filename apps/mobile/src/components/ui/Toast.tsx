@@ -7,6 +7,7 @@ import { Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { toast, Toaster } from 'sonner-native';
+import { create } from 'zustand';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Inline } from './Stack';
@@ -16,13 +17,18 @@ import { useAnnouncement } from './useAnnouncement';
 interface Options {
     failed?: boolean;
     onUndo?: () => void;
+    /** For a list that is marked row by row, where Undo would lie on the next row's button. */
+    atTop?: boolean;
 }
+
+const useAtTop = create(() => false);
 
 /** Shows one toast at a time, long enough for a slow reader to undo. */
 export function showToast(message: string, options: Options = {}): void {
     // A phone's keyboard would cover it.
     if (Keyboard.isVisible()) Keyboard.dismiss();
     toast.dismiss();
+    useAtTop.setState(!!options.atTop);
     toast.custom(<Toast message={message} {...options} />, {
         duration: (options.onUndo || options.failed ? 10 : 4) * SECOND,
     });
@@ -69,11 +75,13 @@ function OverEverything({ children }: PropsWithChildren): ReactNode {
 }
 
 export function ToastHost(): ReactNode {
-    // Clear of the tab bar and of a form's Save button.
-    const offset = useSafeAreaInsets().bottom + size.largeTile + space.lg;
+    const atTop = useAtTop();
+    const { top, bottom } = useSafeAreaInsets();
+    // At the bottom it is clear of the tab bar and of a form's Save button.
+    const offset = atTop ? top + space.xs : bottom + size.largeTile + space.lg;
     return (
         <Toaster
-            position="bottom-center"
+            position={atTop ? 'top-center' : 'bottom-center'}
             offset={offset}
             ToasterOverlayWrapper={
                 Platform.OS === 'ios' ? OverEverything : undefined

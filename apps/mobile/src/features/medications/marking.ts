@@ -61,6 +61,7 @@ export async function markDoses(
         doses.map((dose) => marked(dose, status, actedAt)),
         i18n.t(`medications.marked.${status}`, { names: await namesOf(doses) }),
         () => doses.map(asItWas),
+        { atTop: true },
     );
     if (saved) tapLightly();
     return saved;
@@ -94,6 +95,7 @@ export async function unmarkDoses(doses: readonly Dose[]): Promise<boolean> {
         doses.map(unmarked),
         i18n.t('medications.marked.cleared', { names: await namesOf(doses) }),
         () => doses.map(asItWas),
+        { atTop: true },
     );
 }
 

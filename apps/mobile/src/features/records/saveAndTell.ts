@@ -21,9 +21,21 @@ export async function saveAndTell(
     edits: Edit[],
     message: string,
     undo?: () => Edit[],
+    place: { atTop?: boolean } = {},
 ): Promise<boolean> {
     const saved = await saveOrWarn(edits);
     if (saved)
-        showToast(message, { onUndo: undo && (() => void saveOrWarn(undo())) });
+        showToast(message, {
+            ...place,
+            onUndo:
+                undo &&
+                (() =>
+                    void saveAndTell(
+                        undo(),
+                        i18n.t('common.undone'),
+                        undefined,
+                        place,
+                    )),
+        });
     return saved;
 }
