@@ -7,7 +7,7 @@ import {
 
 export type BiometricCheck = 'passed' | 'failed' | 'cancelled' | 'unavailable';
 
-export interface BiometricPrompt {
+interface BiometricPrompt {
     promptMessage: string;
     cancelLabel: string;
 }

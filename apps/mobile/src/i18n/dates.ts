@@ -17,7 +17,7 @@ const STYLES = {
     /** W */
     initial: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
-export type DateStyle = keyof typeof STYLES;
+type DateStyle = keyof typeof STYLES;
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
 

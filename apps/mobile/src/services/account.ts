@@ -12,11 +12,11 @@ export interface Credentials {
     password: string;
 }
 
-export interface Challenge {
+interface Challenge {
     challengeId: string;
 }
 
-export type Answer = Challenge & { code: string };
+type Answer = Challenge & { code: string };
 
 async function post<Reply>(url: string, body: object): Promise<Reply> {
     return (await api.post<Reply>(url, body)).data;

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 /** Choices that belong to the device and outlast a sign-out. */
-export interface Preferences {
+interface Preferences {
     /** Null follows the phone. */
     language: Language | null;
     largeText: boolean;

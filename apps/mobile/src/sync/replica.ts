@@ -19,7 +19,7 @@ import type { KeyValueStorage } from './ports';
 export type Chunks = Map<string, AnyRow[]>;
 
 /** Characters. A browser gives about five million in all, and Android 6 MB. */
-export const STORAGE_BUDGET = 2_000_000;
+const STORAGE_BUDGET = 2_000_000;
 const MONTHS_ALWAYS_KEPT = 6;
 
 const ROWS = 'rows/';

@@ -1,1 +1,2 @@
 export * from './StatePanel';
+export * from './WhenLoaded';

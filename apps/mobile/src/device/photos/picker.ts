@@ -8,7 +8,7 @@ import {
 
 export type PhotoSource = 'camera' | 'library';
 export type PhotoProblem = 'denied' | 'unavailable';
-export type PickedPhoto =
+type PickedPhoto =
     { status: 'picked'; uri: string } | { status: 'cancelled' | PhotoProblem };
 
 const OPTIONS: ImagePickerOptions = { mediaTypes: 'images', quality: 0.5 };

@@ -108,6 +108,23 @@ describe('the generated native projects', () => {
         );
         expect(info).not.toMatch(/LocationAlways|Microphone|Motion/);
     });
+
+    it('name the app in Chinese on the home screen, and open its links', async () => {
+        expect(
+            await read(
+                'ios/MedicationReminder/Supporting/zh-Hant.lproj/InfoPlist.strings',
+            ),
+        ).toContain('CFBundleDisplayName = "用藥提醒"');
+        expect(
+            await read('android/app/src/main/res/values-b+zh+Hant/strings.xml'),
+        ).toMatch(/name="app_name">"?用藥提醒"?</);
+        expect(await read('ios/MedicationReminder/Info.plist')).toContain(
+            '<string>medication-reminder</string>',
+        );
+        expect(
+            await read('android/app/src/main/AndroidManifest.xml'),
+        ).toContain('android:scheme="medication-reminder"');
+    });
 });
 
 it('refuses a release build whose server address is not https', async () => {

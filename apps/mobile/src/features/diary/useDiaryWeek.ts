@@ -1,3 +1,4 @@
+import type { Load } from '@/lib/load';
 import { useNow } from '@/lib/useNow';
 import {
     groupByDay,
@@ -8,18 +9,16 @@ import {
     type Row,
 } from '@medication-reminder/core';
 import { useState } from 'react';
-import { useRecordOwner, useRecords, type RecordsStatus } from '../records';
+import { useRecordOwner, useRecords } from '../records';
 import type { DiaryTable } from './entries';
 
 const WEEK = 7;
 
-export interface DiaryWeek<Entry> {
+export interface DiaryWeek<Entry> extends Load {
     today: string;
     first: string;
     last: string;
     days: DiaryDay<Entry>[];
-    status: RecordsStatus;
-    retry(): void;
     /** Moves by whole weeks; negative is earlier. */
     turn(weeks: number): void;
 }

@@ -1,16 +1,15 @@
 import { useLanguage } from '@/i18n';
 import { keptOffline } from '@/lib/keptOffline';
+import { loadOf, type Load } from '@/lib/load';
 import { fetchArticles } from '@/services/education';
 import { rankArticles, type Article } from '@medication-reminder/core';
 import { useQuery } from '@tanstack/react-query';
 import { useProfile } from '../account/useProfile';
 import { useRecords } from '../records';
 
-export interface Articles {
+export interface Articles extends Load {
     /** Undefined until this device has them. */
     articles?: Article[];
-    failed: boolean;
-    retry: () => void;
 }
 
 /**
@@ -18,7 +17,7 @@ export interface Articles {
  * so one answer from the server also removes whatever was withdrawn.
  */
 export function useArticles(): Articles {
-    const { data, isError, refetch } = useQuery({
+    const query = useQuery({
         queryKey: ['articles'],
         queryFn: fetchArticles,
         ...keptOffline,
@@ -26,7 +25,7 @@ export function useArticles(): Articles {
         staleTime: 0,
         refetchOnMount: false,
     });
-    return { articles: data, failed: isError, retry: () => void refetch() };
+    return { articles: query.data, ...loadOf(query) };
 }
 
 /** Those for this patient, in their language, the closest match first. */
@@ -46,8 +45,7 @@ export function useMatchedArticles(): Articles {
 export function useSavedArticles(): Articles {
     const all = useArticles();
     const { rows, status, retry } = useRecords('bookmarks');
-    if (status !== 'ready' && rows.length === 0)
-        return { failed: status === 'unavailable', retry };
+    if (status !== 'ready' && rows.length === 0) return { status, retry };
     const { articles } = all;
     return {
         ...all,

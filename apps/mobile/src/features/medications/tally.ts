@@ -1,7 +1,7 @@
 import { i18n } from '@/i18n';
+import { listText } from '@/i18n/lists';
 import type { DoseState } from '@medication-reminder/core';
 import type { ShownDose } from './useDoses';
-import { listText } from './wording';
 
 /** What most needs attention comes first. */
 export const DOSE_STATES = [

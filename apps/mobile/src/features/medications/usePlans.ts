@@ -1,3 +1,4 @@
+import type { Load } from '@/lib/load';
 import {
     assemblePlans,
     MINUTE,
@@ -6,13 +7,11 @@ import {
     type PlanFields,
 } from '@medication-reminder/core';
 import { useMemo } from 'react';
-import { useRecords, type RecordsStatus } from '../records';
+import { useRecords } from '../records';
 
-export interface Plans {
+export interface Plans extends Load {
     /** Oldest first, removed ones included, since their history still shows. */
     plans: MedPlan[];
-    status: RecordsStatus;
-    retry: () => void;
 }
 
 export function usePlans(): Plans {

@@ -1,5 +1,6 @@
 import { i18n } from '@/i18n';
 import { formatWeekday } from '@/i18n/dates';
+import { listText } from '@/i18n/lists';
 import {
     DAY,
     EVERY_WEEKDAY,
@@ -7,10 +8,6 @@ import {
     MINUTE,
     type PlanFields,
 } from '@medication-reminder/core';
-
-export function listText(items: readonly string[]): string {
-    return items.join(i18n.t('common.listSeparator'));
-}
 
 /** In minutes, hours or days, whichever a person would say. */
 export function durationText(milliseconds: number): string {
@@ -41,3 +38,4 @@ export function repeatText({
     ];
     return listText(limits) || i18n.t('medications.repeat.daily');
 }
+export { listText };

@@ -13,8 +13,4 @@ export {
 export { startRecords, wipeRecords } from './lifecycle';
 export { SharedRecords, useRecordOwner, type RecordOwner } from './owner';
 export { serverNow, syncNow, useSyncStatus } from './syncing';
-export {
-    useRecords,
-    type RecordsResult,
-    type RecordsStatus,
-} from './useRecords';
+export { useRecords, type RecordsResult } from './useRecords';

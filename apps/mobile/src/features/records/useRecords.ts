@@ -1,17 +1,16 @@
+import type { Load } from '@/lib/load';
 import type { InstantRange, Row, TableName } from '@medication-reminder/core';
 import { useMemo } from 'react';
 import { useRecordOwner } from './owner';
 import { useOwnRecords } from './useOwnRecords';
 import { useSharedRecords } from './useSharedRecords';
 
-export type RecordsStatus = 'ready' | 'loading' | 'unavailable';
-
-export interface RecordsResult<Item> {
-    /** Oldest first. The same array while nothing in the range has changed. */
+export interface RecordsResult<Item> extends Load {
+    /**
+     * Oldest first. The same array while nothing in the range has changed.
+     * Unless `ready`, they are only those at hand.
+     */
     rows: Item[];
-    /** Unless `ready`, the rows are only those at hand. */
-    status: RecordsStatus;
-    retry(): void;
 }
 
 function useStableRange(range?: InstantRange): InstantRange | undefined {

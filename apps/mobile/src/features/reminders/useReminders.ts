@@ -5,7 +5,7 @@ import type { ReminderStatus } from '@/reminders/engine';
 import { useStore } from 'zustand';
 import { engine } from './engine';
 
-export type OffReason = 'switchedOff' | 'denied' | 'undetermined';
+type OffReason = 'switchedOff' | 'denied' | 'undetermined';
 
 interface Reminders extends ReminderStatus {
     choices: Saved;

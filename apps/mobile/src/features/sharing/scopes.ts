@@ -1,5 +1,6 @@
 import type { IconName } from '@/components/ui';
 import { i18n } from '@/i18n';
+import { listText } from '@/i18n/lists';
 import type { Tone } from '@/styles/tokens';
 import type { Scope } from '@medication-reminder/core';
 
@@ -15,7 +16,7 @@ export const scopeName = (scope: Scope): string =>
 
 export function scopeList(scopes: Scope[]): string {
     if (scopes.length === 0) return i18n.t('sharing.nothing');
-    return scopes.map(scopeName).join(i18n.t('common.listSeparator'));
+    return listText(scopes.map(scopeName));
 }
 
 export function withScope(scopes: Scope[], scope: Scope, on: boolean): Scope[] {

@@ -1,5 +1,6 @@
 import { i18n } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
+import { listText } from '@/i18n/lists';
 import { reasonText } from '@/i18n/reasons';
 import {
     contextsOf,
@@ -18,12 +19,6 @@ import {
     type VitalType,
     type VitalValues,
 } from '@medication-reminder/core';
-
-export function joinWords(
-    words: (string | false | null | undefined)[],
-): string {
-    return words.filter(Boolean).join(i18n.t('common.listSeparator'));
-}
 
 export function vitalName(type: VitalType): string {
     return i18n.t(`vitals.types.${type}.name`);
@@ -136,7 +131,7 @@ function targetText(type: VitalType, limits: TargetLimits): string {
             lows.filter(Boolean).join('/'),
             highs.filter(Boolean).join('/'),
         );
-    return joinWords(
+    return listText(
         fields.map((field, index) => {
             const text = limitsText(
                 type,
@@ -153,7 +148,7 @@ export function targetsText(
     type: VitalType,
     limitsOf: (context: GlucoseContext | null) => TargetLimits | null,
 ): string {
-    return joinWords(
+    return listText(
         contextsOf(type).map((context) => {
             const limits = limitsOf(context);
             const name = context ? `${groupName(context)} ` : '';
@@ -161,3 +156,4 @@ export function targetsText(
         }),
     );
 }
+export { listText as joinWords };

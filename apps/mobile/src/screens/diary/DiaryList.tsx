@@ -1,4 +1,4 @@
-import { FailedPanel, LoadingPanel, StatePanel } from '@/components/state';
+import { StatePanel, WhenLoaded } from '@/components/state';
 import {
     Button,
     IconButton,
@@ -31,19 +31,19 @@ export function DiaryList<Entry extends { id: string }>({
     renderEntry,
 }: Props<Entry>): ReactNode {
     const { readOnly } = useRecordOwner();
-    const { days, status, today } = week;
+    const { days, status, retry, today } = week;
     return (
         <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
             {!readOnly && <Button icon="add" {...add} />}
             <WeekPager week={week} />
-            {status === 'unavailable' && <FailedPanel onRetry={week.retry} />}
-            {status === 'loading' && <LoadingPanel />}
-            {status === 'ready' && days.length === 0 && (
-                <StatePanel
-                    {...empty}
-                    message={readOnly ? undefined : empty.message}
-                />
-            )}
+            <WhenLoaded status={status} retry={retry}>
+                {days.length === 0 && (
+                    <StatePanel
+                        {...empty}
+                        message={readOnly ? undefined : empty.message}
+                    />
+                )}
+            </WhenLoaded>
             {days.map(({ date, entries }) => (
                 <Section key={date} title={formatDay(date, today)}>
                     <RowGroup>

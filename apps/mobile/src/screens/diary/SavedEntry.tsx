@@ -1,4 +1,4 @@
-import { FailedPanel, LoadingPanel, StatePanel } from '@/components/state';
+import { StatePanel, WhenLoaded } from '@/components/state';
 import { Screen } from '@/components/ui';
 import {
     useSavedEntry,
@@ -39,9 +39,9 @@ function Lookup<Table extends DiaryTable>({
     if (entry) return children(entry);
     return (
         <Screen title={title}>
-            {status === 'loading' && <LoadingPanel />}
-            {status === 'unavailable' && <FailedPanel onRetry={retry} />}
-            {status === 'ready' && <Gone />}
+            <WhenLoaded status={status} retry={retry}>
+                <Gone />
+            </WhenLoaded>{' '}
         </Screen>
     );
 }

@@ -1,4 +1,4 @@
-import { FailedPanel, LoadingPanel } from '@/components/state';
+import { WhenLoaded } from '@/components/state';
 import {
     IconTile,
     Inline,
@@ -20,12 +20,10 @@ import { SampleLabel } from './SampleLabel';
 
 export function ArticleList({
     articles,
-    failed,
-    retry,
     empty,
+    ...load
 }: Articles & { empty: ReactNode }): ReactNode {
-    if (!articles)
-        return failed ? <FailedPanel onRetry={retry} /> : <LoadingPanel />;
+    if (!articles) return <WhenLoaded {...load} />;
     if (articles.length === 0) return empty;
     return (
         <RowGroup>

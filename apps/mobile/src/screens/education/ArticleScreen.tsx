@@ -1,4 +1,4 @@
-import { FailedPanel, LoadingPanel, StatePanel } from '@/components/state';
+import { StatePanel, WhenLoaded } from '@/components/state';
 import { Inline, Notice, Pill, Screen, Text } from '@/components/ui';
 import { useArticles } from '@/features/education/useArticles';
 import { formatDate } from '@/i18n/dates';
@@ -15,7 +15,7 @@ export function ArticleScreen({
     route,
 }: StaticScreenProps<{ id: string }>): ReactNode {
     const { t } = useTranslation();
-    const { articles, failed, retry } = useArticles();
+    const { articles, ...load } = useArticles();
     const article = articles?.find(({ id }) => id === route.params.id);
     return (
         <Screen
@@ -28,16 +28,15 @@ export function ArticleScreen({
                     <ArticleBody markdown={article.body} />
                     <MedicineAdvice />
                 </>
-            ) : failed ? (
-                <FailedPanel onRetry={retry} />
-            ) : articles ? (
-                <StatePanel
-                    icon="book"
-                    title={t('education.gone')}
-                    message={t('education.goneHelp')}
-                />
             ) : (
-                <LoadingPanel />
+                <WhenLoaded {...load}>
+                    {' '}
+                    <StatePanel
+                        icon="book"
+                        title={t('education.gone')}
+                        message={t('education.goneHelp')}
+                    />
+                </WhenLoaded>
             )}
         </Screen>
     );

@@ -8,7 +8,7 @@ import { MealsPanel } from '../diary/MealsPanel';
 import { VitalsPanel } from '../vitals/VitalsPanel';
 
 const SEGMENTS = ['vitals', 'meals', 'exercise'] as const;
-export type HealthSegment = (typeof SEGMENTS)[number];
+type HealthSegment = (typeof SEGMENTS)[number];
 
 interface Props {
     /** What a viewer has been granted. Left out, all three. */

@@ -1,5 +1,6 @@
 import { Notice, Text } from '@/components/ui';
 import { durationText, useMomentText } from '@/features/medications';
+import type { Tone } from '@/styles/tokens';
 import type { Dose, EditOutcome, UnusualGap } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,12 +19,18 @@ export function NextDose({ dose }: { dose?: Dose | null }): ReactNode {
     );
 }
 
-export function GapWarning({ gap }: { gap: UnusualGap }): ReactNode {
+export function GapWarning({
+    gap,
+    tone = 'warning',
+}: {
+    gap: UnusualGap;
+    tone?: Tone;
+}): ReactNode {
     const { t } = useTranslation();
     const momentText = useMomentText();
     return (
         <Notice
-            tone="warning"
+            tone={tone}
             message={t(`medications.gap.${gap.kind}`, {
                 when: momentText(gap.doseAt),
                 gap: durationText(gap.milliseconds),

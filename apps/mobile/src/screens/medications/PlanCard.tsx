@@ -10,7 +10,6 @@ import {
     Text,
 } from '@/components/ui';
 import {
-    listText,
     planInEffect,
     repeatText,
     useMedicineName,
@@ -18,6 +17,7 @@ import {
     type SupplyLevel,
 } from '@/features/medications';
 import { formatDate } from '@/i18n/dates';
+import { listText } from '@/i18n/lists';
 import { useNow } from '@/lib/useNow';
 import {
     changedFields,

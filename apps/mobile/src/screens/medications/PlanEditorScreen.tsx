@@ -1,4 +1,4 @@
-import { StatePanel } from '@/components/state';
+import { StatePanel, WhenLoaded } from '@/components/state';
 import { Button, Screen } from '@/components/ui';
 import { medicinesQuery } from '@/features/catalog/queries';
 import { usePlans } from '@/features/medications';
@@ -15,7 +15,6 @@ import { NextDoses } from './editor/NextDoses';
 import { ScheduleFields } from './editor/ScheduleFields';
 import { StartSheet } from './editor/StartSheet';
 import { SupplyFields } from './editor/SupplyFields';
-import { WhenLoaded } from './WhenLoaded';
 
 type Props = StaticScreenProps<
     { planId?: string; medicineId?: string } | undefined

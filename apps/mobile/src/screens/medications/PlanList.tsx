@@ -1,3 +1,4 @@
+import { WhenLoaded } from '@/components/state';
 import { Section } from '@/components/ui';
 import { usePlans, useSupplies } from '@/features/medications';
 import { pauseOrResume } from '@/features/medications/planActions';
@@ -9,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 import { NoPlans } from './NoPlans';
 import { PlanCard } from './PlanCard';
 import { Unplanned } from './Unplanned';
-import { WhenLoaded } from './WhenLoaded';
 
 export function PlanList(): ReactNode {
     const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import { WhenLoaded } from '@/components/state';
 import { Card, Section, Text } from '@/components/ui';
 import { planInEffect, useToday, useTodaysDoses } from '@/features/medications';
 import { useUnplanned } from '@/features/medications/useUnplanned';
@@ -10,7 +11,6 @@ import { DoseGroups } from './doses/DoseGroups';
 import { LowSupplies } from './LowSupplies';
 import { NoPlans } from './NoPlans';
 import { Unplanned } from './Unplanned';
-import { WhenLoaded } from './WhenLoaded';
 
 /** Home's checklist. */
 export function TodayDoses(): ReactNode {

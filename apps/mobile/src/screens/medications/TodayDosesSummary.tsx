@@ -1,3 +1,4 @@
+import { WhenLoaded } from '@/components/state';
 import { Inline, Stack, Text } from '@/components/ui';
 import {
     useDoseGroups,
@@ -7,7 +8,6 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupLine } from './doses/GroupLine';
-import { WhenLoaded } from './WhenLoaded';
 
 /** Today's doses, a line for each time. It sits inside a viewer's card. */
 export function TodayDosesSummary(): ReactNode {

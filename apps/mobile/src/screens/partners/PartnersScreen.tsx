@@ -1,6 +1,7 @@
-import { FailedPanel, LoadingPanel, StatePanel } from '@/components/state';
+import { StatePanel, WhenLoaded } from '@/components/state';
 import { Screen, Section, Text } from '@/components/ui';
 import { partnerServicesQuery } from '@/features/partners/queries';
+import { loadOf } from '@/lib/load';
 import { PARTNER_CATEGORIES } from '@medication-reminder/core';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -17,9 +18,9 @@ export function PartnersScreen(): ReactNode {
 
 function PartnerList(): ReactNode {
     const { t } = useTranslation();
-    const { data: partners, isError, refetch } = useQuery(partnerServicesQuery);
-    if (!partners)
-        return isError ? <FailedPanel onRetry={refetch} /> : <LoadingPanel />;
+    const query = useQuery(partnerServicesQuery);
+    const partners = query.data;
+    if (!partners) return <WhenLoaded {...loadOf(query)} />;
     if (partners.length === 0)
         return (
             <StatePanel

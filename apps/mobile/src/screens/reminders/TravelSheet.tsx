@@ -1,11 +1,13 @@
 import { Button, CheckRow, Notice, Sheet, Stack, Text } from '@/components/ui';
-import { durationText } from '@/features/medications';
 import type { Travel, TravelAnswer } from '@/features/reminders';
 import { formatMoment } from '@/i18n/dates';
+import { reasonText } from '@/i18n/reasons';
 import { useNow } from '@/lib/useNow';
 import { type Dose } from '@medication-reminder/core';
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GapWarning } from '../medications/EditOutcomeNote';
 
 interface Props {
     travel: Travel;
@@ -14,21 +16,18 @@ interface Props {
 
 export function TravelSheet({ travel, onClose }: Props): ReactNode {
     const { t } = useTranslation();
-    const now = useNow();
     const { mustAsk } = travel.review;
     const answers: TravelAnswer[] = mustAsk
         ? ['keep', 'tomorrow', 'today']
         : ['keep', 'today'];
     const [picked, setPicked] = useState<TravelAnswer>('keep');
-    const [busy, setBusy] = useState(false);
     const chosen = answers.includes(picked) ? picked : 'keep';
     const gap = chosen === 'keep' ? null : travel.review[chosen].gap;
 
-    async function save(): Promise<void> {
-        setBusy(true);
-        if (await travel.answer(chosen)) onClose();
-        else setBusy(false);
-    }
+    const saving = useMutation({
+        mutationFn: travel.answer,
+        onSuccess: (saved) => saved && onClose(),
+    });
 
     return (
         <Sheet
@@ -37,9 +36,9 @@ export function TravelSheet({ travel, onClose }: Props): ReactNode {
             footer={
                 <Button
                     grow
-                    busy={busy}
+                    busy={saving.isPending}
                     label={t('common.save')}
-                    onPress={save}
+                    onPress={() => saving.mutate(chosen)}
                 />
             }
         >
@@ -60,13 +59,14 @@ export function TravelSheet({ travel, onClose }: Props): ReactNode {
                 ))}
             </Stack>
             {gap && (
-                <Notice
+                <GapWarning
+                    gap={gap}
                     tone={gap.kind === 'short' ? 'danger' : 'warning'}
-                    message={t(`medications.gap.${gap.kind}`, {
-                        when: formatMoment(gap.doseAt, now, travel.timeZone),
-                        gap: durationText(gap.milliseconds),
-                    })}
                 />
+            )}
+            {/* On Android the sheet covers the toast that says so. */}
+            {saving.data === false && (
+                <Notice tone="danger" message={reasonText('not_saved')} />
             )}
         </Sheet>
     );

@@ -1,6 +1,7 @@
-import { FailedPanel, LoadingPanel, StatePanel } from '@/components/state';
+import { StatePanel, WhenLoaded } from '@/components/state';
 import { Card, Notice, Screen, Text } from '@/components/ui';
 import { operatorConfigQuery } from '@/features/catalog/queries';
+import { loadOf } from '@/lib/load';
 import { useQuery } from '@tanstack/react-query';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactNode } from 'react';
@@ -19,13 +20,9 @@ export function PrivacyPolicyScreen(): ReactNode {
 
 function Policy(): ReactNode {
     const { t } = useTranslation();
-    const { data: config, isError, refetch } = useQuery(operatorConfigQuery);
-    if (!config)
-        return isError ? (
-            <FailedPanel onRetry={() => refetch()} />
-        ) : (
-            <LoadingPanel />
-        );
+    const query = useQuery(operatorConfigQuery);
+    const config = query.data;
+    if (!config) return <WhenLoaded {...loadOf(query)} />;
     const { privacyPolicyUrl: url, privacyPolicyVersion: version } = config;
     if (!url) return <SampleSummary />;
     return (

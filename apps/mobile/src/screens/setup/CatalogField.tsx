@@ -1,5 +1,5 @@
 import { Field, TextField } from '@/components/form';
-import { FailedPanel, LoadingPanel } from '@/components/state';
+import { WhenLoaded } from '@/components/state';
 import {
     Button,
     CheckRow,
@@ -11,6 +11,7 @@ import {
 } from '@/components/ui';
 import { searchCatalog } from '@/features/catalog/search';
 import { useLanguage } from '@/i18n';
+import { loadOf } from '@/lib/load';
 import { nameIn, type Condition } from '@medication-reminder/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
@@ -86,10 +87,7 @@ export function CatalogField({ name, catalog, hint }: Props): ReactNode {
                         onChangeText={setSearch}
                         autoCorrect={false}
                     />
-                    {catalog.isPending && <LoadingPanel />}
-                    {catalog.isLoadingError && (
-                        <FailedPanel onRetry={catalog.refetch} />
-                    )}
+                    {!catalog.data && <WhenLoaded {...loadOf(catalog)} />}
                     {catalog.data && found.length === 0 && (
                         <Text color="textSecondary">
                             {t('account.profile.nothingFound')}

@@ -8,6 +8,7 @@ import {
     medicinesQuery,
     operatorConfigQuery,
 } from '@/features/catalog/queries';
+import { listText } from '@/i18n/lists';
 import { reasonText } from '@/i18n/reasons';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { SEXES } from '@medication-reminder/core';
@@ -152,7 +153,7 @@ function MedicinesField(): ReactNode {
     const hint =
         sample && names
             ? t('account.profile.sampleSponsors', {
-                  names: names.join(t('common.listSeparator')),
+                  names: listText(names),
               })
             : undefined;
     return <CatalogField name="medicineIds" catalog={medicines} hint={hint} />;

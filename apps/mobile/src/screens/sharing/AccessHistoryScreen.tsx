@@ -1,8 +1,9 @@
-import { FailedPanel, LoadingPanel, StatePanel } from '@/components/state';
+import { LoadingPanel, StatePanel, WhenLoaded } from '@/components/state';
 import { Card, Row, Screen, Text } from '@/components/ui';
 import { useAccessHistory } from '@/features/sharing/queries';
 import { SCOPE_TILES, scopeName } from '@/features/sharing/scopes';
 import { formatMoment } from '@/i18n/dates';
+import { loadOf } from '@/lib/load';
 import { deviceTimeZone } from '@/lib/timeZone';
 import { useNow } from '@/lib/useNow';
 import { space } from '@/styles/tokens';
@@ -57,8 +58,8 @@ function ListEnd({
     history: ReturnType<typeof useAccessHistory>;
 }): ReactNode {
     const { t } = useTranslation();
-    if (history.isError) return <FailedPanel onRetry={history.refetch} />;
-    if (history.isPending || history.hasNextPage) return <LoadingPanel />;
+    if (!history.isSuccess) return <WhenLoaded {...loadOf(history)} />;
+    if (history.hasNextPage) return <LoadingPanel />;
     if (history.data.length > 0) return null;
     return <StatePanel icon="eye-off" title={t('sharing.history.empty')} />;
 }

@@ -1,4 +1,4 @@
-import { FailedPanel, LoadingPanel } from '@/components/state';
+import { WhenLoaded } from '@/components/state';
 import {
     Button,
     Hero,
@@ -9,6 +9,7 @@ import {
     Text,
 } from '@/components/ui';
 import { useGivenGrants } from '@/features/sharing/queries';
+import { loadOf } from '@/lib/load';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -53,13 +54,16 @@ export function SharingScreen(): ReactNode {
 
 function Viewers(): ReactNode {
     const { t } = useTranslation();
-    const { data: grants, isError, refetch } = useGivenGrants();
+    const query = useGivenGrants();
+    const grants = query.data;
     if (grants?.length)
         return grants.map((grant) => (
             <ViewerCard key={grant.id} grant={grant} />
         ));
     // "Nobody" is a promise, so an old answer will not do for it.
-    if (isError) return <FailedPanel onRetry={refetch} />;
-    if (!grants) return <LoadingPanel />;
-    return <Text color="textSecondary">{t('sharing.viewers.none')}</Text>;
+    return (
+        <WhenLoaded {...loadOf(query)}>
+            <Text color="textSecondary">{t('sharing.viewers.none')}</Text>
+        </WhenLoaded>
+    );
 }

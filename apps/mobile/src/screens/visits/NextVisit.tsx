@@ -1,3 +1,4 @@
+import { WhenLoaded } from '@/components/state';
 import { Card, Row, Section } from '@/components/ui';
 import { useVisits } from '@/features/visits/useVisits';
 import { useNow } from '@/lib/useNow';
@@ -5,7 +6,6 @@ import { visitStatus } from '@medication-reminder/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { WhenLoaded } from '../medications/WhenLoaded';
 import { VisitCard } from './VisitCard';
 
 /** On Home. A visit just past stays until it is marked, or becomes missed. */

@@ -1,10 +1,10 @@
+import { WhenLoaded } from '@/components/state';
 import { Row, Text } from '@/components/ui';
 import { useMomentText } from '@/features/medications';
 import { useVisits } from '@/features/visits/useVisits';
 import { placeText } from '@/features/visits/visitForm';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { WhenLoaded } from '../medications/WhenLoaded';
 
 /** The next visit alone. It sits inside a viewer's card. */
 export function NextVisitSummary(): ReactNode {

@@ -1,5 +1,5 @@
 import { Field, FormTextField, MomentField } from '@/components/form';
-import { StatePanel } from '@/components/state';
+import { StatePanel, WhenLoaded } from '@/components/state';
 import { Button, Chips, Inline, Screen } from '@/components/ui';
 import { useMomentText } from '@/features/medications';
 import { useRecordOwner } from '@/features/records';
@@ -22,7 +22,6 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { WhenLoaded } from '../medications/WhenLoaded';
 
 type Props = StaticScreenProps<{ visitId?: string } | undefined>;
 

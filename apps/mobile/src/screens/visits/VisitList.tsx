@@ -1,10 +1,9 @@
-import { StatePanel } from '@/components/state';
+import { StatePanel, WhenLoaded } from '@/components/state';
 import { Button, Section, Stack, Text } from '@/components/ui';
 import { useRecordOwner } from '@/features/records';
 import { useVisits } from '@/features/visits/useVisits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { WhenLoaded } from '../medications/WhenLoaded';
 import { VisitCard } from './VisitCard';
 
 const PAGE = 10;

@@ -1,5 +1,5 @@
 import { TextField } from '@/components/form';
-import { FailedPanel, LoadingPanel } from '@/components/state';
+import { WhenLoaded } from '@/components/state';
 import { Button, Card, Inline, Notice, Screen, Text } from '@/components/ui';
 import { useRecords } from '@/features/records';
 import {
@@ -45,11 +45,7 @@ export function VitalTargetScreen({
         return <TargetForm title={title} type={type} targets={rows} />;
     return (
         <Screen title={title}>
-            {status === 'loading' ? (
-                <LoadingPanel />
-            ) : (
-                <FailedPanel onRetry={retry} />
-            )}
+            <WhenLoaded status={status} retry={retry} />{' '}
         </Screen>
     );
 }

@@ -8,7 +8,8 @@ import {
     Text,
 } from '@/components/ui';
 import { useRecentReadings } from '@/features/vitals/useReadings';
-import { joinWords, valueText, vitalName } from '@/features/vitals/words';
+import { valueText, vitalName } from '@/features/vitals/words';
+import { listText } from '@/i18n/lists';
 import { useTextScale } from '@/styles/theme';
 import { size } from '@/styles/tokens';
 import {
@@ -92,7 +93,7 @@ function Tile({ type, wide, reading, loaded }: TileProps): ReactNode {
     );
     return (
         <Card
-            aria-label={joinWords([
+            aria-label={listText([
                 record,
                 reading &&
                     t('vitals.form.last', { value: valueText(type, reading) }),

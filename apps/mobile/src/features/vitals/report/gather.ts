@@ -47,7 +47,7 @@ export interface ReportMedicine {
     adherence: Adherence;
 }
 
-export interface RecentVitals {
+interface RecentVitals {
     span: DateSpan;
     /** Every type has the same dates. */
     vitals: ReportVital[];

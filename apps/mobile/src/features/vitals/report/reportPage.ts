@@ -1,5 +1,6 @@
 import { i18n } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
+import { listText } from '@/i18n/lists';
 import {
     latestFirst,
     readingsIn,
@@ -8,7 +9,7 @@ import {
     type WallClock,
 } from '@medication-reminder/core';
 import { repeatText } from '../../medications';
-import { joinWords, spanText, valueText } from '../words';
+import { spanText, valueText } from '../words';
 import { dailyTable } from './dailyTable';
 import type { ReportMedicine, ReportRecords, ReportVital } from './gather';
 import { html, type Html } from './html';
@@ -26,7 +27,7 @@ function heading(
     { span }: ReportRecords,
     made: WallClock,
 ): Html {
-    const about = joinWords([
+    const about = listText([
         sex && i18n.t(`account.profile.sexes.${sex}`),
         !!birthYear && i18n.t('vitals.report.born', { year: birthYear }),
     ]);

@@ -1,5 +1,6 @@
 import { i18n } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
+import { listText } from '@/i18n/lists';
 import {
     buildVitalsChart,
     dangerOf,
@@ -18,7 +19,6 @@ import {
 import {
     changeText,
     groupName,
-    joinWords,
     readingsText,
     targetsText,
     vitalName,
@@ -86,7 +86,7 @@ function dangersLine({ type, rows }: ReportVital): Html | false {
         <span class="danger"
             >${i18n.t('vitals.report.dangers', { readings })}</span
         >
-        ${joinWords([...latest, cutNote(dangers.length, MOST_DANGERS)])}
+        ${listText([...latest, cutNote(dangers.length, MOST_DANGERS)])}
     </p>`;
 }
 

@@ -1,7 +1,6 @@
 import { FieldError, MomentField } from '@/components/form';
 import { Button, Sheet, Stack, Text } from '@/components/ui';
 import {
-    listText,
     markDoses,
     unmarkDoses,
     useMomentText,
@@ -9,6 +8,7 @@ import {
     type ShownDose,
 } from '@/features/medications';
 import { useRecordOwner } from '@/features/records';
+import { listText } from '@/i18n/lists';
 import { reasonText } from '@/i18n/reasons';
 import { instantOf } from '@/lib/wallClock';
 import {

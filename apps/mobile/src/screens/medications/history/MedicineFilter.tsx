@@ -1,5 +1,6 @@
 import { Button, CheckRow, Sheet, Stack } from '@/components/ui';
-import { listText, useMedicineName } from '@/features/medications';
+import { useMedicineName } from '@/features/medications';
+import { listText } from '@/i18n/lists';
 import type { MedPlan } from '@medication-reminder/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

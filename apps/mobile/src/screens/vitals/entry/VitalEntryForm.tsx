@@ -1,7 +1,8 @@
 import { confirmLeaving, FormTextField } from '@/components/form';
 import { Button, Notice, Screen } from '@/components/ui';
 import { useVitalForm, type EntryStart } from '@/features/vitals/useVitalForm';
-import { joinWords, vitalName } from '@/features/vitals/words';
+import { vitalName } from '@/features/vitals/words';
+import { listText } from '@/i18n/lists';
 import { VITALS, type VitalType } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +45,7 @@ export function VitalEntryForm({ onChangeType, ...start }: Props): ReactNode {
                 <Notice
                     tone="success"
                     icon="checkmark-circle"
-                    title={t('vitals.form.saved', { value: joinWords(saved) })}
+                    title={t('vitals.form.saved', { value: listText(saved) })}
                     message={
                         VITALS[type].homeWeek
                             ? t('vitals.medical.secondReading')

@@ -1,4 +1,4 @@
-import { FailedPanel, LoadingPanel, StatePanel } from '@/components/state';
+import { StatePanel, WhenLoaded } from '@/components/state';
 import { Screen } from '@/components/ui';
 import { useRecords } from '@/features/records';
 import {
@@ -58,15 +58,14 @@ function EditReading({ id, date }: { id: string; date: string }): ReactNode {
         return <VitalEntryForm type={reading.type} editing={reading} />;
     return (
         <Screen title={t('vitals.form.editTitle')}>
-            {status === 'loading' && <LoadingPanel />}
-            {status === 'unavailable' && <FailedPanel onRetry={retry} />}
-            {status === 'ready' && (
+            <WhenLoaded status={status} retry={retry}>
+                {' '}
                 <StatePanel
                     icon="search"
                     title={t('vitals.form.gone')}
                     message={t('vitals.form.goneHelp')}
                 />
-            )}
+            </WhenLoaded>
         </Screen>
     );
 }
