@@ -1,4 +1,4 @@
-export class DatabaseUnavailableError extends Error {
+class DatabaseUnavailableError extends Error {
     override name = 'DatabaseUnavailableError';
 }
 

@@ -1,6 +1,7 @@
 import { confirm } from '@/components/ui';
 import { photoStore } from '@/device/photos/store';
 import { i18n } from '@/i18n';
+import { useSession } from '@/stores/session';
 import type { Account } from '@medication-reminder/core';
 import { syncNow } from '../records';
 
@@ -13,11 +14,15 @@ export async function confirmSignOut({
     const { waiting, refused } = await syncNow();
     const count = waiting.length + refused.length;
     const hasPhotos = await photoStore.hasAny(id).catch(() => false);
-    const loses = count > 0 || hasPhotos;
+    const isPatient = profile?.role === 'patient';
+    // A restore ends every sign-in, and may have lost what this device holds.
+    const isUnchecked = isPatient && useSession.getState().expired;
+    const loses = count > 0 || hasPhotos || isUnchecked;
     const lines = [
         count > 0 && t('settings.signOut.unsynced', { count }),
         hasPhotos && t('settings.signOut.photos'),
-        profile?.role === 'patient' && t('settings.signOut.reminders'),
+        isUnchecked && t('settings.signOut.unchecked'),
+        isPatient && !isUnchecked && t('settings.signOut.reminders'),
     ];
     return confirm({
         icon: loses ? 'warning' : 'log-out-outline',

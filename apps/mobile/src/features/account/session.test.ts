@@ -1,5 +1,6 @@
+import { DAY } from '@medication-reminder/core';
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import {
     startTestServer,
     type Person,
@@ -123,15 +124,38 @@ test('an answer that comes after signing out does not sign in again', async () =
     expect(traces(phone)).toEqual(NO_TRACE);
 });
 
-test('a server that has never heard of the account wipes nothing', async () => {
-    const { phone } = await phoneInUse(await server.signUpPatient());
+/** Launched against a server without the account, as after an older backup's restore. */
+async function withAccountLost(phone: ReturnType<typeof createPhone>) {
     const stranger = await startTestServer();
+    onTestFinished(() => stranger.close());
     const moved = Object.assign(createPhone(stranger.url), {
         tokens: phone.tokens,
     });
     phone.storage.forEach((value, key) => moved.storage.set(key, value));
     const app = await moved.launch();
     await expect.poll(() => app.useSession.getState().expired).toBe(true);
+    return { stranger, moved, app };
+}
+
+test('a server that has never heard of the account wipes nothing', async () => {
+    const { phone } = await phoneInUse(await server.signUpPatient());
+    const { app } = await withAccountLost(phone);
     expect((await app.syncNow()).waiting).toHaveLength(1);
-    await stranger.close();
+});
+
+test('once the sign-in has ended, signing out does not promise the records back', async () => {
+    const before = await phoneInUse(await server.signUpPatient());
+    before.phone.online = true;
+    expect((await before.app.syncNow()).waiting).toEqual([]);
+    const { stranger, moved, app } = await withAccountLost(before.phone);
+
+    moved.confirm.mockResolvedValueOnce(false);
+    await app.beginSession((await stranger.signUpPatient()).tokens);
+    expect(moved.confirm.mock.lastCall?.[0]).toMatchObject({
+        tone: 'danger',
+        message: expect.stringContaining('cannot check'),
+    });
+    const today = { from: new Date(Date.now() - DAY), to: new Date() };
+    const { rows } = await app.readRecords('exercise-logs', today);
+    expect(rows).toHaveLength(1);
 });

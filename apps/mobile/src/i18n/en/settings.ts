@@ -39,6 +39,8 @@ export const settings = {
         photos: 'Your meal photos are only on this device, and would be lost for good.',
         reminders:
             'Reminders stop on this device. Synced records come back when you sign in again.',
+        unchecked:
+            'Reminders stop on this device. This sign-in has ended, so the app cannot check that the server has all of the records here. To be sure, sign in to this account again first.',
         anyway: 'Delete them and sign out',
         stay: 'Stay signed in',
     },

@@ -34,6 +34,8 @@ export const settings: Translation<typeof english> = {
         unsynced_other: '有 {{count}} 筆紀錄還沒上傳，登出後就找不回來了。',
         photos: '餐點照片只存在這台裝置，登出後就找不回來了。',
         reminders: '這台裝置會停止提醒。已同步的紀錄在下次登入後還會在。',
+        unchecked:
+            '這台裝置會停止提醒。登入已失效，無法確認這台裝置上的紀錄都已上傳。為了避免紀錄遺失，請先重新登入這個帳號。',
         anyway: '刪除這些資料並登出',
         stay: '先不要登出',
     },
