@@ -1,5 +1,5 @@
 import { use } from 'react';
-import { Platform, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
 import { AppearanceContext, type Appearance } from './theme';
 import {
     interFamily,
@@ -31,6 +31,9 @@ export function maxScaleOf(variant: TextVariant): number {
     return HEADLINE_SCALES[variant] ?? MAX_TEXT_SCALE;
 }
 
+// A browser draws a registered style far faster than a new object.
+const registered = new Map<string, TextStyle>();
+
 export function useTextStyle(
     variant: TextVariant,
     maxScale = maxScaleOf(variant),
@@ -39,9 +42,17 @@ export function useTextStyle(
     const { size, line } = typeScale[variant];
     const room = Math.max(1, maxScale / appearance.systemScale);
     const scale = Math.min(appearance.appScale, room);
-    return {
-        ...face(variant, appearance),
-        fontSize: size * scale,
-        lineHeight: line * scale,
-    };
+    const key = `${variant} ${scale} ${appearance.systemFont}`;
+    let style = registered.get(key);
+    if (!style) {
+        style = StyleSheet.create({
+            text: {
+                ...face(variant, appearance),
+                fontSize: size * scale,
+                lineHeight: line * scale,
+            },
+        }).text;
+        registered.set(key, style);
+    }
+    return style;
 }

@@ -1,9 +1,21 @@
+import { memoize } from '../common/memoize';
 import { DAY } from './durations';
 
 // Calendar dates are `YYYY-MM-DD` text and belong to no zone.
 
+// `toISOString` is slow, and the same few dates are asked for again and again.
+const dateOfDay = memoize(
+    (day: number) => new Date(day * DAY).toISOString().slice(0, 10),
+    10_000,
+);
+
+/** The date in UTC. */
+export function dateAt(ms: number): string {
+    return dateOfDay(Math.floor(ms / DAY));
+}
+
 export function shiftDate(date: string, days: number): string {
-    return new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
+    return dateAt(Date.parse(date) + days * DAY);
 }
 
 export function daysBetween(earlier: string, later: string): number {

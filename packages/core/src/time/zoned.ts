@@ -1,6 +1,7 @@
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
-import { shiftDate } from './calendar';
-import { DAY, MINUTE } from './durations';
+import { memoize } from '../common/memoize';
+import { dateAt, shiftDate } from './calendar';
+import { DAY, HOUR, MINUTE } from './durations';
 
 export const TAIPEI = 'Asia/Taipei';
 
@@ -40,32 +41,34 @@ function lookUpOffset(ms: number, timeZone: string): number {
 // Intl is slow, so it is asked once for each zone and week. No zone changes
 // its clocks and changes them back within one week.
 const SPAN = 7 * DAY;
-const spanOffsets = new Map<string, number>();
-
-function offsetAtSpanStart(span: number, timeZone: string): number {
-    const key = `${timeZone} ${span}`;
-    let offset = spanOffsets.get(key);
-    if (offset === undefined) {
-        if (spanOffsets.size > 50_000) spanOffsets.clear();
-        offset = lookUpOffset(span * SPAN, timeZone);
-        spanOffsets.set(key, offset);
-    }
-    return offset;
-}
+const offsetsIn = memoize(
+    (timeZone: string) =>
+        memoize((span: number) => lookUpOffset(span * SPAN, timeZone), 1000),
+    100,
+);
 
 /** Milliseconds by which the zone's clocks are ahead of UTC at that instant. */
 export function zoneOffset(ms: number, timeZone: string): number {
     const span = Math.floor(ms / SPAN);
-    const offset = offsetAtSpanStart(span, timeZone);
-    return offset === offsetAtSpanStart(span + 1, timeZone)
+    const offsetAtStartOf = offsetsIn(timeZone);
+    const offset = offsetAtStartOf(span);
+    return offset === offsetAtStartOf(span + 1)
         ? offset
         : lookUpOffset(ms, timeZone);
 }
 
+function twoDigits(value: number): string {
+    return String(Math.floor(value)).padStart(2, '0');
+}
+
 export function toWallClock(at: Date | string, timeZone: string): WallClock {
     const ms = typeof at === 'string' ? Date.parse(at) : at.getTime();
-    const local = new Date(ms + zoneOffset(ms, timeZone)).toISOString();
-    return { date: local.slice(0, 10), time: local.slice(11, 16) };
+    const local = ms + zoneOffset(ms, timeZone);
+    const ofDay = local - Math.floor(local / DAY) * DAY;
+    return {
+        date: dateAt(local),
+        time: `${twoDigits(ofDay / HOUR)}:${twoDigits((ofDay % HOUR) / MINUTE)}`,
+    };
 }
 
 /**

@@ -1,6 +1,6 @@
 import { createStyles } from '@/styles/theme';
 import { radius, shadow, size, space } from '@/styles/tokens';
-import type { ReactNode } from 'react';
+import { startTransition, useOptimistic, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ChoiceProps } from './Chips';
 import { Text } from './Text';
@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 interface Props<Value> extends ChoiceProps<Value> {
     /** A bordered track with a white thumb, or underlined tabs. */
     look?: 'track' | 'underline';
+    /** For views that are slow to draw: the choice shows first. */
+    deferred?: boolean;
 }
 
 /** Switches between views. Wraps when large text leaves no room. */
@@ -18,8 +20,19 @@ export function Segments<Value>({
     value,
     onChange,
     look = 'track',
+    deferred,
 }: Props<Value>): ReactNode {
     const styles = useStyles();
+    const [chosen, setChosen] = useOptimistic(value);
+
+    function choose(next: Value): void {
+        if (!deferred) return onChange(next);
+        startTransition(() => {
+            setChosen(next);
+            onChange(next);
+        });
+    }
+
     return (
         <View
             role="tablist"
@@ -27,13 +40,13 @@ export function Segments<Value>({
             style={[styles.strip, styles[look]]}
         >
             {options.map((option) => {
-                const selected = option.value === value;
+                const selected = option.value === chosen;
                 return (
                     <Touchable
                         key={option.label}
                         role="tab"
                         aria-selected={selected}
-                        onPress={() => onChange(option.value)}
+                        onPress={() => choose(option.value)}
                         style={[
                             styles.item,
                             styles[`${look}Item`],

@@ -1,6 +1,6 @@
 import { space, type Space } from '@/styles/tokens';
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 interface Props extends ViewProps {
     gap?: Space;
@@ -9,12 +9,18 @@ interface Props extends ViewProps {
 }
 
 const FILL = { flex: 1, minWidth: 0 };
+const GAPS = StyleSheet.create(
+    Object.fromEntries(
+        Object.entries(space).map(([name, gap]) => [
+            name,
+            { rowGap: gap, columnGap: gap },
+        ]),
+    ),
+);
 
 /** Children from top to bottom. */
 export function Stack({ gap = 'md', fill, style, ...rest }: Props): ReactNode {
-    return (
-        <View style={[{ gap: space[gap] }, fill && FILL, style]} {...rest} />
-    );
+    return <View style={[GAPS[gap], fill && FILL, style]} {...rest} />;
 }
 
 /** Children side by side. */
@@ -23,18 +29,10 @@ export function Inline({
     style,
     ...rest
 }: Props & { wrap?: boolean }): ReactNode {
-    return (
-        <Stack
-            style={[
-                {
-                    flexDirection: 'row',
-                    alignItems: 'center',
-                    maxWidth: '100%',
-                },
-                wrap && { flexWrap: 'wrap' },
-                style,
-            ]}
-            {...rest}
-        />
-    );
+    return <Stack style={[styles.row, wrap && styles.wrap, style]} {...rest} />;
 }
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+    wrap: { flexWrap: 'wrap' },
+});

@@ -1,8 +1,8 @@
-import { useColors } from '@/styles/theme';
+import { createStyles } from '@/styles/theme';
 import { type ColorName, type TextVariant } from '@/styles/tokens';
 import { maxScaleOf, useTextStyle } from '@/styles/typography';
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 interface Props extends TextProps {
     variant?: TextVariant;
@@ -21,17 +21,23 @@ export function Text({
     ...rest
 }: Props): ReactNode {
     const face = useTextStyle(variant, maxScale);
-    const colors = useColors();
+    const inks = useInks();
     return (
         <NativeText
             maxFontSizeMultiplier={maxScale}
-            style={[
-                face,
-                { color: colors[color], flexShrink: 1 },
-                center && { textAlign: 'center' },
-                style,
-            ]}
+            style={[face, inks[color], center && styles.center, style]}
             {...rest}
         />
     );
 }
+
+const useInks = createStyles((colors) =>
+    Object.fromEntries(
+        Object.entries(colors).map(([name, color]) => [
+            name,
+            { color, flexShrink: 1 },
+        ]),
+    ),
+);
+
+const styles = StyleSheet.create({ center: { textAlign: 'center' } });

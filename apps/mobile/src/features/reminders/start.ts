@@ -1,3 +1,4 @@
+import { afterDrawing } from '@/device/frames';
 import { runInBackground } from '@/device/reminders/background';
 import { onRecordsChanged, syncNow } from '@/features/records';
 import { i18n } from '@/i18n';
@@ -40,7 +41,10 @@ export function startReminders(): void {
     useSession.subscribe(rebuild);
     i18n.on('languageChanged', rebuild);
     onRecordsChanged((tables) => {
-        if (tables.some((table) => SOURCES.includes(table))) rebuild();
+        const sources = tables.filter((table) => SOURCES.includes(table));
+        // When only marks have changed, they are drawn first.
+        if (sources.some((table) => table !== 'dose-events')) rebuild();
+        else if (sources.length > 0) afterDrawing(rebuild);
     });
     AppState.addEventListener('change', (state) => {
         if (state === 'active') rebuild();

@@ -1,4 +1,4 @@
-import { Screen } from '@/components/ui';
+import { Later, Screen } from '@/components/ui';
 import type { ReactNode } from 'react';
 import { SignInAgainNotice } from '../account/SignInAgainNotice';
 import { RecommendedArticles } from '../education/RecommendedArticles';
@@ -32,12 +32,14 @@ export function HomeScreen(): ReactNode {
             <SharingNotices />
             <ReminderQuestion />
             <WaitingNotice />
-            <VitalTiles />
-            <NextVisit />
-            <WeatherCard />
-            <HotlineBanner />
-            <RecommendedArticles />
-            <PartnersLink />
+            <Later>
+                <VitalTiles />
+                <NextVisit />
+                <WeatherCard />
+                <HotlineBanner />
+                <RecommendedArticles />
+                <PartnersLink />
+            </Later>
         </Screen>
     );
 }

@@ -18,7 +18,8 @@ function byDate(
     const days = new Map<string, ShownDose[]>();
     for (const dose of doses) {
         const { date } = toWallClock(dose.scheduledAt, timeZone);
-        days.set(date, [...(days.get(date) ?? []), dose]);
+        if (days.has(date)) days.get(date)!.push(dose);
+        else days.set(date, [dose]);
     }
     return days;
 }

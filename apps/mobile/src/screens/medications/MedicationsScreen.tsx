@@ -24,6 +24,7 @@ export function MedicationsScreen(): ReactNode {
             }
         >
             <Segments
+                deferred
                 label={t('medications.views.label')}
                 options={VIEWS.map((value) => ({
                     value,

@@ -2,7 +2,7 @@ import { IconButton, Inline, Segments, Stack, Text } from '@/components/ui';
 import type { VitalsTable, VitalsView } from '@/features/vitals/useReadings';
 import { spanText } from '@/features/vitals/words';
 import { TABLE_DAYS } from '@medication-reminder/core';
-import type { ReactNode } from 'react';
+import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,6 +11,7 @@ export type Range = Omit<VitalsView, 'type'>;
 interface DaysProps {
     value: number;
     onChange: (days: number) => void;
+    deferred?: boolean;
 }
 
 export function DaysPicker(props: DaysProps): ReactNode {
@@ -30,16 +31,20 @@ export function DaysPicker(props: DaysProps): ReactNode {
 interface Props {
     table: VitalsTable;
     range: Range;
-    onChange: (range: Range) => void;
+    onChange: Dispatch<SetStateAction<Range>>;
 }
 
 export function RangePicker({ table, range, onChange }: Props): ReactNode {
     const { t } = useTranslation();
     const step = (by: number): void =>
-        onChange({ ...range, stepsBack: range.stepsBack + by });
+        onChange(({ days, stepsBack }) => ({
+            days,
+            stepsBack: stepsBack + by,
+        }));
     return (
         <Stack gap="xs">
             <DaysPicker
+                deferred
                 value={range.days}
                 onChange={(days) => onChange({ days, stepsBack: 0 })}
             />

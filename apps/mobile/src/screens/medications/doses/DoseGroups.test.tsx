@@ -15,10 +15,6 @@ jest.mock('@/components/ui/Text', () => {
         },
     };
 });
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => ({
-    __esModule: true,
-    default: ({ children }) => children,
-}));
 jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('@/lib/timeZone', () => ({ deviceTimeZone: () => 'UTC' }));
 

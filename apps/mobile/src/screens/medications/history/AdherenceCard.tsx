@@ -34,6 +34,7 @@ export function AdherenceCard({
     return (
         <Section title={title}>
             <Segments
+                deferred
                 label={t('medications.history.period')}
                 options={PERIODS.map((value) => ({
                     value,

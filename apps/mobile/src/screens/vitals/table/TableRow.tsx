@@ -23,21 +23,27 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { memoByValue } from '../../medications/doses/memoByValue';
 import { useTextRoom } from '../textRoom';
 import { useTableStyles } from './styles';
 import { MarkIcon } from './TableHead';
+
+export interface Cell {
+    date: string;
+    period: DayPeriod;
+}
 
 interface Props {
     row: VitalsRow;
     today: string;
     isLast: boolean;
     targets: VitalTarget[];
-    onOpen: (period: DayPeriod) => void;
+    onOpen: (cell: Cell) => void;
     /** Undefined where no reading can be added. */
-    adderFor: (period: DayPeriod) => (() => void) | undefined;
+    adderFor: (cell: Cell) => (() => void) | undefined;
 }
 
-export function TableRow({
+export const TableRow = memoByValue(function TableRow({
     row,
     today,
     isLast,
@@ -68,6 +74,7 @@ export function TableRow({
                 </Text>
             </View>
             {DAY_PERIODS.map((period) => {
+                const cell = { date: row.date, period };
                 const place = joinWords([day, groupName(period)]);
                 return row[period].length > 0 ? (
                     <FilledCell
@@ -75,19 +82,19 @@ export function TableRow({
                         place={place}
                         readings={row[period]}
                         targets={targets}
-                        onPress={() => onOpen(period)}
+                        onPress={() => onOpen(cell)}
                     />
                 ) : (
                     <EmptyCell
                         key={period}
                         place={place}
-                        onPress={adderFor(period)}
+                        onPress={adderFor(cell)}
                     />
                 );
             })}
         </View>
     );
-}
+});
 
 interface CellProps {
     /** The day and period: a screen reader cannot see the column's head. */

@@ -7,16 +7,21 @@ import { space } from '@/styles/tokens';
 import {
     timeForCell,
     toWallClock,
-    type DayPeriod,
     type VitalsRow,
     type VitalType,
 } from '@medication-reminder/core';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+    useCallback,
+    useMemo,
+    useState,
+    type ReactElement,
+    type ReactNode,
+} from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { CellSheet } from './CellSheet';
 import { TableHead } from './TableHead';
-import { TableRow } from './TableRow';
+import { TableRow, type Cell } from './TableRow';
 
 interface Props {
     type: VitalType;
@@ -25,26 +30,28 @@ interface Props {
     below: ReactElement;
 }
 
-interface Cell {
-    date: string;
-    period: DayPeriod;
-}
-
 /** The scrolling page: the table's rows are virtualised and its head sticks. */
 export function VitalsList({ type, rows, above, below }: Props): ReactNode {
     const navigation = useNavigation();
     const { readOnly, timeZone } = useRecordOwner();
-    const now = toWallClock(useNow(), timeZone);
+    const minute = useNow();
+    const now = useMemo(
+        () => toWallClock(minute, timeZone),
+        [minute, timeZone],
+    );
     const targets = useTargets();
     const [open, setOpen] = useState<Cell>();
     const opened = open && rows.find((row) => row.date === open.date);
 
-    function adderFor({ date, period }: Cell): (() => void) | undefined {
-        const when = timeForCell(date, period, now);
-        if (readOnly || !when) return undefined;
-        const params = when === 'now' ? { type } : { type, ...when };
-        return () => navigation.navigate('VitalEntry', params);
-    }
+    const adderFor = useCallback(
+        ({ date, period }: Cell): (() => void) | undefined => {
+            const when = timeForCell(date, period, now);
+            if (readOnly || !when) return undefined;
+            const params = when === 'now' ? { type } : { type, ...when };
+            return () => navigation.navigate('VitalEntry', params);
+        },
+        [navigation, now, readOnly, type],
+    );
 
     return (
         <>
@@ -64,10 +71,8 @@ export function VitalsList({ type, rows, above, below }: Props): ReactNode {
                         today={now.date}
                         isLast={index === rows.length - 1}
                         targets={targets}
-                        onOpen={(period) => setOpen({ date: row.date, period })}
-                        adderFor={(period) =>
-                            adderFor({ date: row.date, period })
-                        }
+                        onOpen={setOpen}
+                        adderFor={adderFor}
                     />
                 )}
             />

@@ -1,0 +1,58 @@
+import { size, space } from '@/styles/tokens';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+// Long enough that an unsteady scroll swipes nothing.
+const START_AFTER = space.xxl;
+const COUNTS_AFTER = size.target * 2;
+const REACH = COUNTS_AFTER + space.xxl;
+
+export type SwipeDirection = 'left' | 'right';
+
+interface Props extends PropsWithChildren {
+    onSwipe: (direction: SwipeDirection) => void;
+    /** What a drag in that direction uncovers. */
+    underlay?: (direction: SwipeDirection) => ReactNode;
+}
+
+/** Follows a finger sideways, and springs back when it is let go. */
+export function Swipe({ onSwipe, underlay, children }: Props): ReactNode {
+    const [translateX] = useState(() => new Animated.Value(0));
+    const [dragged, setDragged] = useState<SwipeDirection>();
+    const directionOf = (x: number): SwipeDirection =>
+        x > 0 ? 'right' : 'left';
+    const pan = Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetX([-START_AFTER, START_AFTER])
+        .failOffsetY([-START_AFTER, START_AFTER])
+        .onUpdate(({ translationX }) => {
+            translateX.setValue(
+                Math.max(-REACH, Math.min(REACH, translationX)),
+            );
+            setDragged(directionOf(translationX));
+        })
+        .onEnd(({ translationX }, released) => {
+            if (released && Math.abs(translationX) >= COUNTS_AFTER)
+                onSwipe(directionOf(translationX));
+            Animated.spring(translateX, {
+                toValue: 0,
+                overshootClamping: true,
+                useNativeDriver: false,
+            }).start(() => setDragged(undefined));
+        });
+    return (
+        <View>
+            {dragged && (
+                <View aria-hidden style={StyleSheet.absoluteFill}>
+                    {underlay?.(dragged)}
+                </View>
+            )}
+            <GestureDetector gesture={pan} touchAction="pan-y">
+                <Animated.View style={{ transform: [{ translateX }] }}>
+                    {children}
+                </Animated.View>
+            </GestureDetector>
+        </View>
+    );
+}
