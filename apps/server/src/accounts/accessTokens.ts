@@ -31,6 +31,10 @@ function refusal(error: unknown): HttpError {
         : new HttpError(401, 'invalid_token', 'Send a valid bearer token.');
 }
 
+export function bearerToken(header = ''): string {
+    return header.replace(/^bearer /i, '');
+}
+
 /** Reads an Authorization header, checking each token's signature once. */
 export function accessTokenReader(
     signer: Signer,
@@ -47,7 +51,7 @@ export function accessTokenReader(
             sub: string;
             sid: string;
             exp: number;
-        }>(header.replace(/^bearer /i, ''), key, {
+        }>(bearerToken(header), key, {
             algorithms: ['HS256'],
             currentDate: now,
         }).catch((error: unknown) => {

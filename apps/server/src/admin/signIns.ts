@@ -1,6 +1,7 @@
 import { HOUR } from '@medication-reminder/core';
 import { and, eq, gt } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
+import { bearerToken } from '../accounts/accessTokens';
 import { randomSecret, sha256 } from '../accounts/keys';
 import { passwordMatches } from '../accounts/passwords';
 import { guessingPassword, sprayingPasswords } from '../accounts/throttleRules';
@@ -49,7 +50,7 @@ export function signInEditor(
 }
 
 function tokenHashOf({ headers }: FastifyRequest): string {
-    return sha256(headers.authorization?.replace(/^bearer /i, '') ?? '');
+    return sha256(bearerToken(headers.authorization));
 }
 
 /** The e-mail address of the editor who sent the request. */

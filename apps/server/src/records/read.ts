@@ -8,6 +8,7 @@ import {
     type TableName,
 } from '@medication-reminder/core';
 import type { Queries } from '../db/access';
+import { isoTextOf } from '../db/columns';
 import { HttpError } from '../http/errors';
 import { NO_TIME, type PlainStatement } from './write';
 
@@ -120,7 +121,7 @@ export function rowsOf<Table extends TableName>(
 /** A stored row, or the marker that stands for a deleted one. */
 export const ROW_OR_MARKER = `coalesce(data, json_build_object(
     'id', id, 'profileId', owner_id, 'deleted', true, 'updatedAt',
-    to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')))::text`;
+    ${isoTextOf('updated_at')}))::text`;
 
 export async function readTimeZone({
     db,

@@ -1,6 +1,7 @@
 import type { Grant, ScopeChange } from '@medication-reminder/core';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Queries } from '../db/access';
+import { isoTextOf } from '../db/columns';
 import { HttpError, notFound } from '../http/errors';
 import { shareGrants } from './tables';
 
@@ -12,7 +13,7 @@ const ACTIVE_GRANTS = `
         case when g.patient_id = $1 then 'given' else 'received' end as side,
         json_build_object('name', v.name, 'maskedContact', g.masked_contact) as viewer,
         json_build_object('name', p.name, 'timeZone', p.time_zone, 'lastSyncAt',
-            to_char(p.last_sync_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')) as patient
+            ${isoTextOf('p.last_sync_at')}) as patient
     from share_grants g
     left join my_patients() p on p.id = g.patient_id
     left join my_viewers() v on v.id = g.viewer_id
