@@ -32,15 +32,13 @@ const articleRows = SAMPLE_ARTICLES.flatMap((article) =>
 export async function loadSampleContent({ orm }: Queries): Promise<void> {
     await orm.insert(conditions).values(STARTER_CONDITIONS);
     await orm.insert(medicines).values(STARTER_MEDICINES);
-    await orm
-        .insert(partnerServices)
-        .values(
-            SAMPLE_PARTNERS.map((partner) => ({
-                ...partner,
-                active: true,
-                sample: true,
-            })),
-        );
+    await orm.insert(partnerServices).values(
+        SAMPLE_PARTNERS.map((partner) => ({
+            ...partner,
+            active: true,
+            sample: true,
+        })),
+    );
     await orm.insert(articles).values(articleRows);
     // Shown, but with no reviewer and no review date.
     await orm
