@@ -7,6 +7,7 @@ import {
     type ReactNode,
 } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { groupNamed } from './groupNamed';
 import { Touchable } from './Touchable';
 
 interface Props extends Pick<
@@ -26,6 +27,7 @@ export function Card({
     onPress,
     style,
     children,
+    'aria-label': label,
     ...rest
 }: Props): ReactNode {
     const styles = useStyles();
@@ -47,15 +49,11 @@ export function Card({
         </>
     );
     return onPress ? (
-        <Touchable style={look} onPress={onPress} {...rest}>
+        <Touchable aria-label={label} style={look} onPress={onPress} {...rest}>
             {content}
         </Touchable>
     ) : (
-        <View
-            role={rest['aria-label'] ? 'group' : undefined}
-            style={look}
-            {...rest}
-        >
+        <View {...groupNamed(label)} style={look} {...rest}>
             {content}
         </View>
     );

@@ -2,6 +2,7 @@ import { size, space } from '@/styles/tokens';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from './Button';
+import { groupNamed } from './groupNamed';
 import { Inline, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -17,7 +18,7 @@ interface Props extends PropsWithChildren {
 
 export function Section({ title, action, children }: Props): ReactNode {
     return (
-        <Stack role="group" aria-label={title} style={styles.section}>
+        <Stack {...groupNamed(title)} style={styles.section}>
             <Inline wrap style={styles.head}>
                 <Text role="heading" aria-level={2} variant="section">
                     {title}

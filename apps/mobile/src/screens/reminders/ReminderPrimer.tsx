@@ -7,6 +7,7 @@ import {
     Stack,
     Text,
 } from '@/components/ui';
+import { groupNamed } from '@/components/ui/groupNamed';
 import {
     askPermission,
     choose,
@@ -64,8 +65,7 @@ export function ReminderPrimer(): ReactNode {
             />
             <Stack
                 gap="xxs"
-                role="radiogroup"
-                aria-label={t('reminders.privacy.question')}
+                {...groupNamed(t('reminders.privacy.question'), 'radiogroup')}
             >
                 <Text variant="section">{t('reminders.privacy.question')}</Text>
                 <Text variant="detail">{t('reminders.privacy.help')}</Text>

@@ -1,4 +1,5 @@
 import { Button, Divider, Icon, Touchable } from '@/components/ui';
+import { groupNamed } from '@/components/ui/groupNamed';
 import {
     leadingState,
     markDosesNow,
@@ -39,8 +40,7 @@ export const DoseGroupCard = memoByValue(function DoseGroupCard({
     const late = state === 'missed';
     return (
         <View
-            role="group"
-            aria-label={time}
+            {...groupNamed(time)}
             style={[styles.card, state === 'overdue' && styles.due]}
         >
             <Touchable

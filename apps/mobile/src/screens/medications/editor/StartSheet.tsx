@@ -1,4 +1,5 @@
 import { Button, Card, CheckRow, Sheet, Stack, Text } from '@/components/ui';
+import { groupNamed } from '@/components/ui/groupNamed';
 import type { StartQuestion } from '@/features/medications/usePlanEditor';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +34,7 @@ export function StartSheet({ review, answer }: StartQuestion): ReactNode {
             <Text color="textSecondary">
                 {t('medications.editor.start.message')}
             </Text>
-            <Stack role="radiogroup" aria-label={title}>
+            <Stack {...groupNamed(title, 'radiogroup')}>
                 {STARTS.map((start) => (
                     <Card
                         key={start}
