@@ -27,7 +27,7 @@ import {
 } from '../../../../../packages/core/src/doses/testing/builders';
 import { ReminderCheckScreen } from './ReminderCheckScreen';
 import { ReminderHost } from './ReminderHost';
-import { ReminderNotices } from './ReminderNotices';
+import { ReminderNotices, ReminderQuestion } from './ReminderNotices';
 
 jest.mock('@/device/reminders/systemPages', () => {
     const { Platform } = jest.requireActual<any>('react-native');
@@ -118,7 +118,7 @@ test('notifications name no medicine or hospital until that is allowed', async (
     );
 
     await engine.choose({ exactAlarmsSeen: true });
-    show(<ReminderNotices />);
+    show(<ReminderQuestion />);
     await press(/Show names/);
     await waitFor(() =>
         expect(bodies()).toEqual(
