@@ -35,7 +35,7 @@ function enforceLimits(device: Device) {
     return used;
 }
 
-test('five years of a heavy user fit the device, and every month can be opened', async () => {
+test('five years of a heavy user fit the device, and every month can be opened and exported', async () => {
     const oldPhone = await newDevice();
     await oldPhone.sync();
     await seedHeavyUser(server.db.asUser(patient().user), patient().id, {
@@ -68,6 +68,10 @@ test('five years of a heavy user fit the device, and every month can be opened',
     enforceLimits(oldPhone.device);
     await oldPhone.sync();
     expect(await oldPhone.read('dose-events')).toHaveLength(DAYS * 24);
+
+    const { body } = await patient().get('/account/export');
+    expect(body.records.vitals).toHaveLength(DAYS * 8);
+    expect(body.records['dose-events']).toHaveLength(DAYS * 24);
 });
 
 test('a row dated before the account was made is found, whatever the gap', async () => {
