@@ -1,2 +1,2 @@
-export * from './StatePanel';
+export { LoadingPanel, StatePanel } from './StatePanel';
 export * from './WhenLoaded';

@@ -1,6 +1,7 @@
 import { confirm } from '@/components/ui';
 import { tapLightly } from '@/device/haptics';
 import { currentLanguage, i18n } from '@/i18n';
+import { listText } from '@/i18n/lists';
 import {
     assemblePlans,
     isTooEarly,
@@ -15,7 +16,7 @@ import { randomUUID } from 'expo-crypto';
 import { readRecords, type RecordEdit } from '../records';
 import { saveAndTell } from '../records/saveAndTell';
 import { medicineNameOf } from './names';
-import { durationText, listText } from './wording';
+import { durationText } from './wording';
 
 const MOST_NAMED = 3;
 

@@ -38,4 +38,3 @@ export function repeatText({
     ];
     return listText(limits) || i18n.t('medications.repeat.daily');
 }
-export { listText };

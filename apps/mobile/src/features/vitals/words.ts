@@ -156,4 +156,3 @@ export function targetsText(
         }),
     );
 }
-export { listText as joinWords };

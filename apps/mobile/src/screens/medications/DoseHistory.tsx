@@ -1,3 +1,4 @@
+import { WhenLoaded } from '@/components/state';
 import { Section, Stack, Text } from '@/components/ui';
 import { useDoses, useToday, type ShownDose } from '@/features/medications';
 import { useRecordOwner } from '@/features/records';
@@ -9,7 +10,6 @@ import { DoseGroups } from './doses/DoseGroups';
 import { AdherenceCard } from './history/AdherenceCard';
 import { MedicineFilter } from './history/MedicineFilter';
 import { datesOfMonth, MonthCalendar } from './history/MonthCalendar';
-import { WhenLoaded } from './WhenLoaded';
 
 function byDate(
     doses: ShownDose[],

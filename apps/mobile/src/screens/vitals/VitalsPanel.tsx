@@ -1,4 +1,4 @@
-import { FailedPanel, LoadingPanel, StatePanel } from '@/components/state';
+import { StatePanel, WhenLoaded } from '@/components/state';
 import { Notice, Stack } from '@/components/ui';
 import { useRecordOwner } from '@/features/records';
 import { showType, useShownType } from '@/features/vitals/shownType';
@@ -105,9 +105,7 @@ function NoReadings({
 }): ReactNode {
     const { t } = useTranslation();
     const { readOnly } = useRecordOwner();
-    if (table.status === 'loading') return <LoadingPanel />;
-    if (table.status === 'unavailable')
-        return <FailedPanel onRetry={table.retry} />;
+    if (table.status !== 'ready') return <WhenLoaded {...table} />;
     return (
         <StatePanel
             {...VITAL_LOOKS[type]}

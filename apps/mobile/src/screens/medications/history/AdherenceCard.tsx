@@ -1,3 +1,4 @@
+import { WhenLoaded } from '@/components/state';
 import {
     Card,
     Inline,
@@ -13,7 +14,6 @@ import { adherenceOf } from '@medication-reminder/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STATE_LOOKS } from '../doses/stateLooks';
-import { WhenLoaded } from '../WhenLoaded';
 
 const PERIODS = [7, 30, 90];
 const COUNTED = ['taken', 'skipped', 'missed'] as const;

@@ -1,12 +1,12 @@
 import { Icon, Inline, Text, Touchable } from '@/components/ui';
 import {
     groupName,
-    joinWords,
     markText,
     readingsText,
     valueText,
 } from '@/features/vitals/words';
 import { formatDate, formatDay } from '@/i18n/dates';
+import { listText } from '@/i18n/lists';
 import { size } from '@/styles/tokens';
 import {
     contextOf,
@@ -75,7 +75,7 @@ export const TableRow = memoByValue(function TableRow({
             </View>
             {DAY_PERIODS.map((period) => {
                 const cell = { date: row.date, period };
-                const place = joinWords([day, groupName(period)]);
+                const place = listText([day, groupName(period)]);
                 return row[period].length > 0 ? (
                     <FilledCell
                         key={period}
@@ -109,7 +109,7 @@ function EmptyCell({ place, onPress }: Partial<CellProps>): ReactNode {
     if (!onPress) return <View style={look} />;
     return (
         <Touchable
-            aria-label={joinWords([place, t('vitals.table.add')])}
+            aria-label={listText([place, t('vitals.table.add')])}
             style={look}
             onPress={onPress}
         >
@@ -149,7 +149,7 @@ function FilledCell({
     const value = formatVital(latest.type, latest);
     return (
         <Touchable
-            aria-label={joinWords([
+            aria-label={listText([
                 place,
                 valueText(latest.type, latest),
                 mark && markText(mark),

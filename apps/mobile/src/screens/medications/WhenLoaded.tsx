@@ -1,1 +1,0 @@
-export { WhenLoaded } from '@/components/state';
