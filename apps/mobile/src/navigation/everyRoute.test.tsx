@@ -130,9 +130,6 @@ jest.spyOn(Linking, 'addEventListener').mockImplementation(
 );
 jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(null);
 const errors = jest.spyOn(console, 'error').mockImplementation(() => {});
-// Only under Jest: Metro's bundle makes worklets of all the swipe's callbacks.
-const isReal = ([message]: unknown[]) =>
-    !String(message).includes('are worklets and some are not');
 
 async function pressAndroidBack() {
     act(() => void [...backListeners].reverse().some((handle) => handle()));
@@ -154,7 +151,7 @@ beforeEach(async () => {
 });
 afterEach(() => {
     expect(jest.mocked(reportCrash).mock.calls).toEqual([]);
-    expect(errors.mock.calls.filter(isReal)).toEqual([]);
+    expect(errors.mock.calls).toEqual([]);
 });
 
 test.each(
