@@ -1,9 +1,10 @@
-import { vitals as english } from '@/i18n/en/vitals';
-import { vitals as chinese } from '@/i18n/zh-TW/vitals';
 import { measuresOf, VITAL_TYPES, VITALS } from '@medication-reminder/core';
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
+import * as en from './en';
+import * as zh from './zh-TW';
 
+const [english, chinese] = [en.vitals, zh.vitals];
 const page = readFileSync('docs/medical-wording.md', 'utf8').replace(
     / +/g,
     ' ',
@@ -14,6 +15,18 @@ test('the reviewers’ page has every medical text, word for word', () => {
         expect(page).toContain(
             `| \`${key}\` | ${text} | ${chinese.medical[key]} |`,
         );
+});
+
+test('the other advice on it is what the app says', () => {
+    const rows = [
+        ...page.matchAll(/^\| `(\w+\.[\w.]+)` \| (.*) \| (.*) \|$/gm),
+    ];
+    expect(rows.length).toBeGreaterThan(0);
+    for (const [, path, ...texts] of rows) {
+        const textIn = (language) =>
+            path.split('.').reduce((tree, key) => tree[key], language);
+        expect(texts).toEqual([textIn(en), textIn(zh)]);
+    }
 });
 
 test.each(VITAL_TYPES)('it has the thresholds and targets of %s', (type) => {
