@@ -62,7 +62,12 @@ describe('minutes', () => {
 
 describe('the time of an entry', () => {
     test('left alone, it is the moment of saving, or stays as it was saved', () => {
-        expect(checkWalk({})).toMatchObject({ activity: '散步', at: NOW });
+        expect(checkWalk({})).toEqual({
+            activity: '散步',
+            minutes: 30,
+            intensity: 'light',
+            at: NOW,
+        });
         const savedAt = '2027-03-01T01:02:03.004Z';
         expect(checkWalk({}, savedAt)).toMatchObject({ at: savedAt });
     });

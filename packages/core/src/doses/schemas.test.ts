@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { medPlanSchema } from '.';
+import { medPlanSchema, supplySchema } from '.';
 import { refusalsOf } from '../common/testing/refusals';
 import { aPlan } from './testing/builders';
 
@@ -24,4 +24,24 @@ it('puts times and weekdays in order, each once', () => {
     expect(
         aPlan({ times: ['20:00', '08:00', '20:00'], weekdays: [7, 1, 7] }),
     ).toMatchObject({ times: ['08:00', '20:00'], weekdays: [1, 7] });
+});
+
+it('counts a supply from nothing up, in doses that use some of it', () => {
+    const { id, updatedAt } = aPlan();
+    const fits = ([count, unitsPerDose]: number[]) =>
+        supplySchema.safeParse({
+            id,
+            updatedAt,
+            countedAt: updatedAt,
+            count,
+            unitsPerDose,
+        }).success;
+    expect(
+        [
+            [0, 1],
+            [28, 0.5],
+            [-1, 1],
+            [28, 0],
+        ].map(fits),
+    ).toEqual([true, true, false, false]);
 });

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { planReminders, testReminder } from '.';
+import { testReminder } from '.';
 import {
     aPlan,
     aVisit,
@@ -7,17 +7,10 @@ import {
     inTaipei,
     taipei,
 } from '../doses/testing/builders';
+import { plannerAt } from './testing/planner';
 
 const now = taipei('03-10 08:00');
-const plan = (input) =>
-    planReminders({
-        plans: [],
-        recorded: [],
-        visits: [],
-        now,
-        capacity: 64,
-        ...input,
-    });
+const plan = plannerAt(now);
 const outline = (input) =>
     plan(input).map(({ kind, at }) => `${inTaipei(at)} ${kind}`);
 const snoozeOf = ({ id, scheduledAt }, until: string) => ({

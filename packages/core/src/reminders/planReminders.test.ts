@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { planReminders } from '.';
 import { nextDoses, revisePlan } from '../doses';
 import {
     aPlan,
@@ -11,19 +10,12 @@ import {
     taipei,
 } from '../doses/testing/builders';
 import { DAY, toWallClock } from '../time';
+import { plannerAt } from './testing/planner';
 
 const FOUR_TIMES = ['08:00', '12:00', '18:00', '22:00'];
 const now = taipei('03-10 07:00');
 
-const plan = (input) =>
-    planReminders({
-        plans: [],
-        recorded: [],
-        visits: [],
-        now,
-        capacity: 64,
-        ...input,
-    });
+const plan = plannerAt(now);
 const outline = (reminders) =>
     reminders.map(({ kind, at }) => `${inTaipei(at)} ${kind}`);
 const ofKind = (reminders, wanted: string) =>

@@ -75,3 +75,7 @@ describe('a masked contact', () => {
         expect(maskContact(identifier)).toBe(masked);
     });
 });
+
+it('reads each look-alike as the character that codes hold', () => {
+    expect(readInviteCode('BGSUZ')).toBe('865V2');
+});

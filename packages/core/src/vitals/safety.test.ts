@@ -86,3 +86,12 @@ test('danger outranks the target, and a reading within it has no mark', () => {
     ]);
     expect(mark('101', [])).toBeNull();
 });
+
+test.each([
+    ['bp', '59'],
+    ['bp', '261'],
+    ['hr', '29'],
+    ['hr', '221'],
+] as const)('refusing %s %s adds the advice to seek care', (type, typed) => {
+    expect(adviseOnRefusal(type, 'v1', typed).urgent).toBe(true);
+});
