@@ -59,13 +59,19 @@ test.describe('six medicines, four times a day', () => {
         // Going down the list, a finger must not land on Undo.
         const undo = (await button(page, 'Undo').boundingBox())!;
         expect(undo.y + undo.height).toBeLessThan(
-            (await morning.boundingBox())!.y,
+            (await button(morning, /^Alpha/).boundingBox())!.y,
         );
         await button(page, 'Undo').click();
         await expect(text(page, 'Undone')).toBeVisible();
         await expect(takenButtons).toHaveCount(6);
+        await page.clock.fastForward(5000);
+        await expect(text(page, 'Undone')).toHaveCount(0);
 
         await swipe(page, text(morning, 'Beta'), 200);
+        const toast = text(page, 'Marked as taken: Beta');
+        await swipe(page, toast, -140);
+        // Read at once, since in time it would leave by itself.
+        expect(await toast.count()).toBe(0);
         await expect(button(morning, /^Beta/)).toContainText('Taken');
         await swipe(page, text(morning, 'Gamma'), -160);
         await expect(button(morning, /^Gamma/)).toContainText('Skipped');

@@ -18,12 +18,6 @@ config.resolver.resolveRequest = (context, name, platform) => {
             'date-fns/getDefaultOptions',
             platform,
         );
-    if (name === 'sonner-native' && platform === 'web')
-        return context.resolveRequest(
-            context,
-            join(__dirname, 'src/components/ui/toaster.web.tsx'),
-            platform,
-        );
     // Only the phones' toasts use it. Gesture Handler works without it.
     if (name === 'react-native-reanimated' && platform === 'web')
         return NOTHING;

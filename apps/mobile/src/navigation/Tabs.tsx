@@ -7,9 +7,11 @@ import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsPatient } from './guards';
 import { TabBar } from './TabBar';
+import { TabScope } from './TabScope';
 
 export const Tabs = createBottomTabNavigator({
     tabBar: (props) => <TabBar {...props} />,
+    screenLayout: ({ children }) => <TabScope>{children}</TabScope>,
     screenOptions: { headerShown: false },
     groups: {
         Patient: {

@@ -6,12 +6,12 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
-import { toast, Toaster } from 'sonner-native';
 import { create } from 'zustand';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Inline } from './Stack';
 import { Text } from './Text';
+import { toast, Toaster } from './toaster';
 import { useAnnouncement } from './useAnnouncement';
 
 interface Options {

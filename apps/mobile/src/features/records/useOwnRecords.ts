@@ -1,3 +1,5 @@
+import { afterDrawing } from '@/device/frames';
+import { HiddenTabContext } from '@/lib/hiddenTab';
 import { useRecordsState, type RecordsState } from '@/stores/records';
 import { useSession } from '@/stores/session';
 import { keepIdentity } from '@/sync/selection';
@@ -6,7 +8,14 @@ import type {
     InstantRange,
     TableName,
 } from '@medication-reminder/core';
-import { useEffect, useReducer, useState } from 'react';
+import {
+    use,
+    useCallback,
+    useEffect,
+    useReducer,
+    useState,
+    useSyncExternalStore,
+} from 'react';
 import { shallow } from 'zustand/shallow';
 import { patientIdOf } from './lifecycle';
 import type { RecordsResult } from './useRecords';
@@ -41,6 +50,18 @@ function createSelector(): Selector {
     };
 }
 
+/** A hidden tab hears of a change after the one on view has been drawn. */
+function useSubscription(): (onChange: () => void) => () => void {
+    const isHidden = use(HiddenTabContext);
+    return useCallback(
+        (onChange) =>
+            useRecordsState.subscribe(() =>
+                isHidden() ? afterDrawing(onChange) : onChange(),
+            ),
+        [isHidden],
+    );
+}
+
 /** `range` must keep its identity while its instants stay the same. */
 export function useOwnRecords(
     table: TableName,
@@ -50,8 +71,8 @@ export function useOwnRecords(
     const hasRecords = useSession((s) => enabled && Boolean(patientIdOf(s)));
     const engine = useRecordsState((state) => state.open?.engine);
     const [select] = useState(createSelector);
-    const { rows, complete } = useRecordsState((state) =>
-        hasRecords ? select(state, table, range) : NOTHING,
+    const { rows, complete } = useSyncExternalStore(useSubscription(), () =>
+        hasRecords ? select(useRecordsState.getState(), table, range) : NOTHING,
     );
     // A load that failed is tried again after each sync that succeeds.
     const syncedAt = useRecordsState((state) =>
