@@ -14,6 +14,8 @@ test("the README's picture", async ({ openApp, server, page: sheet }) => {
 
     const chinese = await openApp(patient, 'home', zh);
     await button(chinese, '不要顯示').click();
+    await chinese.reload();
+    await button(chinese, /^吃了/).waitFor();
     await take(chinese, zh);
 
     const english = await openApp(patient, 'health', en);

@@ -20,8 +20,9 @@ import {
     type MedPlan,
     type TableName,
 } from '@medication-reminder/core';
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { Write } from '../records/write';
+import { around, oneIn, roll, seedDice } from './dice';
 import { SAMPLE_HOSPITAL, SAMPLE_MEALS, type SamplePatient } from './people';
 
 const DAYS_BETWEEN_VISITS = 28;
@@ -37,13 +38,6 @@ function at(date: string, time: string, minutesLater = 0): Date {
         +fromWallClock({ date, time }, TAIPEI) + minutesLater * MINUTE,
     );
 }
-
-/** Within `spread` of `centre`, and more often near it. */
-function around(centre: number, spread: number): number {
-    return centre + randomInt(spread + 1) - randomInt(spread + 1);
-}
-
-const oneIn = (chances: number): boolean => randomInt(chances) === 0;
 
 /** The plans and the target that the patient began with. */
 export function firstRecords(patient: SamplePatient, start: Date): Write[] {
@@ -82,8 +76,8 @@ function readingsOn(date: string, { usual }: SamplePatient): Write[] {
     // A slow swell over some weeks, so that a chart has a trend to show.
     const swell = Math.sin(Date.parse(date) / (9 * DAY));
     const [morning, evening] = [
-        at(date, '06:30', randomInt(40)),
-        at(date, '20:00', randomInt(60)),
+        at(date, '06:30', roll(40)),
+        at(date, '20:00', roll(60)),
     ];
     const readings = (oneIn(6) ? [morning] : [morning, evening]).flatMap(
         (time) => [
@@ -125,9 +119,9 @@ function diaryOn(date: string, { exercise }: SamplePatient): Write[] {
     const entry = (table: TableName, time: Date, fields: object): Write =>
         write(table, time, { ...fields, at: time.toISOString() });
     const entries = SAMPLE_MEALS.map(({ mealType, time, dishes }) =>
-        entry('meal-logs', at(date, time, randomInt(15)), {
+        entry('meal-logs', at(date, time, roll(15)), {
             mealType,
-            description: dishes[randomInt(dishes.length)],
+            description: dishes[roll(dishes.length)],
         }),
     ).filter(() => !oneIn(4));
     if (!oneIn(3))
@@ -147,7 +141,7 @@ function dosesBetween(plans: MedPlan[], from: Date, now: Date): Write[] {
         .filter(() => !oneIn(20))
         .map((dose) => {
             const actedAt = new Date(
-                Date.parse(dose.scheduledAt) + randomInt(25) * MINUTE,
+                Date.parse(dose.scheduledAt) + roll(25) * MINUTE,
             );
             const status = oneIn(40) ? 'skipped' : 'taken';
             // Stamped early, so that a mark made in the app stands.
@@ -189,6 +183,7 @@ export function recordsBetween(
     now: Date,
 ): Write[] {
     const firstDate = toWallClock(from, TAIPEI).date;
+    seedDice(Date.parse(firstDate) + patient.birthYear);
     const days = daysBetween(firstDate, toWallClock(now, TAIPEI).date) + 1;
     const daily = Array.from({ length: days }, (_, day) =>
         shiftDate(firstDate, day),

@@ -15,7 +15,6 @@ import { useProfile } from '../../account/useProfile';
 import { useRecordOwner } from '../../records';
 import { groupName, vitalName } from '../words';
 import { gatherReport, readEveryReading, readRecentVitals } from './gather';
-import { reportPage } from './reportPage';
 
 export type ExportKind = 'print' | 'pdf' | 'csv' | 'wholeCsv';
 
@@ -24,6 +23,7 @@ async function makeReport(
     recent: RecentDays,
     name: string,
 ): Promise<Printable> {
+    const { reportPage } = await import('./reportPage');
     const made = toWallClock(recent.now, recent.timeZone);
     return {
         name,
