@@ -159,3 +159,11 @@ test('the app follows the device into Chinese, and the switch outlasts a reload'
     await page.reload();
     await expect(button(page, 'Create an account')).toBeVisible();
 });
+
+test('a signed-out screen that is opened by its address has a way back', async ({
+    openApp,
+}) => {
+    const page = await openApp(null, 'reset-password');
+    await button(page, 'Back').click();
+    await expect(button(page, 'Create an account')).toBeVisible();
+});

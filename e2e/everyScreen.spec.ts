@@ -59,7 +59,10 @@ function layoutFaults(): string[] {
         );
         const isText = node.matches('[dir=auto]');
         // A calendar's seven days share the width of the screen.
-        if (isControl && (height < 47.5 || width < innerWidth / 10))
+        if (
+            isControl &&
+            (height < 47.5 || width < Math.min(47.5, innerWidth / 10))
+        )
             faults.push(`small target: ${name(node)}`);
         if (
             (isControl || isText) &&

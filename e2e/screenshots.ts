@@ -20,7 +20,13 @@ test("the README's picture", async ({ openApp, server, page: sheet }) => {
 
     const english = await openApp(patient, 'health', en);
     await tab(english, '30 days').click();
-    await english.getByText('Systolic', { exact: true }).waitFor();
+    await english.getByText(/daily means/).waitFor();
+    // The lines' library loads last.
+    await english
+        .getByRole('img', { name: / chart, / })
+        .locator('rect[fill^="#"]')
+        .nth(20)
+        .waitFor();
     await take(english, en);
 
     await tab(chinese, '用藥').click();

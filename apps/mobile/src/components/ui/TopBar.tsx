@@ -1,5 +1,5 @@
 import { size, space } from '@/styles/tokens';
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,9 +14,20 @@ interface Props {
     actions?: ReactNode;
 }
 
+/** A screen that was opened by its address leads back to the stage's first. */
+function useWayBack(): (() => void) | undefined {
+    const navigation = useNavigation();
+    if (navigation.canGoBack()) return navigation.goBack;
+    const state = navigation.getState();
+    const name = state?.routeNames[0];
+    if (!name || name === state.routes[0]?.name) return undefined;
+    return () =>
+        navigation.dispatch(CommonActions.reset({ routes: [{ name }] }));
+}
+
 export function TopBar({ title, root, actions }: Props): ReactNode {
     const { t } = useTranslation();
-    const navigation = useNavigation();
+    const back = useWayBack();
     return (
         <Inline
             gap="sm"
@@ -25,12 +36,12 @@ export function TopBar({ title, root, actions }: Props): ReactNode {
         >
             {!root && (
                 <Inline style={styles.side}>
-                    {navigation.canGoBack() && (
+                    {back && (
                         <IconButton
                             bare
                             icon="chevron-back"
                             label={t('common.back')}
-                            onPress={navigation.goBack}
+                            onPress={back}
                         />
                     )}
                 </Inline>
