@@ -36,7 +36,10 @@ async function loadSamplesOnce(tx: Queries): Promise<void> {
 }
 
 /** Keeps sample data and production's database apart, whichever came first. */
-export function settleSampleContent({ db, settings }: Services): Promise<void> {
+export function settleSampleContent({
+    db,
+    settings,
+}: Pick<Services, 'db' | 'settings'>): Promise<void> {
     const settle =
         settings.mode === 'production' ? refuseSamples : loadSamplesOnce;
     return db.privileged('operate').transaction(settle);
