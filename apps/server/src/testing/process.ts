@@ -43,7 +43,10 @@ export function launch([command, ...args]: string[], env: Env, cwd?: string) {
             };
             look();
             child.stdout.on('data', look);
-            exited.then(() => reject(new Error(`It ended with: ${output}`)));
+            exited.then(
+                () => reject(new Error(`It ended with: ${output}`)),
+                reject,
+            );
         });
     for (const stream of [child.stdout, child.stderr])
         stream.setEncoding('utf8').on('data', (text) => (output += text));
