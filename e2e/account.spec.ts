@@ -43,7 +43,7 @@ test('acceptance check 1: only a non-sponsor medicine blocks sign-up, with advic
     await expect(tab(page, 'Home')).toBeHidden();
 
     await button(page, 'Check my medicines again').click();
-    await chooseMedicine(page, '氨氯', /Amlodipine/);
+    await chooseMedicine(page, '脈優錠５毫克', /Amlodipine/);
     await button(page, 'Finish').click();
     await expect(tab(page, 'Home')).toBeVisible();
     await expect(text(page, 'Sample Patient')).toBeVisible();

@@ -101,7 +101,7 @@ test.describe('a new plan', () => {
             .toMatchObject([
                 {
                     medicineId: starterMedicine('metformin').id,
-                    medicineName: { name: 'Metformin', nameZh: '二甲雙胍' },
+                    medicineName: { name: 'Metformin', nameZh: '庫魯化' },
                     doseText: 'Half a tablet',
                     times: ['08:00', '20:00'],
                     everyDays: 7,
@@ -238,8 +238,8 @@ test('a new patient is led from each prescribed medicine to its plan, by the nam
     });
     const page = await openApp(patient, 'home', { locale: 'zh-TW' });
     for (const [left, name] of [
-        [2, 'Amlodipine 氨氯地平'],
-        [1, 'Metformin 二甲雙胍'],
+        [2, 'Amlodipine 脈優'],
+        [1, 'Metformin 庫魯化'],
     ] as const) {
         await expect(
             text(page, `有 ${left} 種藥還沒設定提醒`).last(),
@@ -252,5 +252,5 @@ test('a new patient is led from each prescribed medicine to its plan, by the nam
     }
     await expect(text(page, '還沒設定提醒')).toHaveCount(0);
     await tab(page, '首頁').click();
-    await expect(group(page, '08:00')).toContainText('Metformin 二甲雙胍');
+    await expect(group(page, '08:00')).toContainText('Metformin 庫魯化');
 });

@@ -98,7 +98,7 @@ test.describe('in production', () => {
         const { id } = await succeeded(
             editor.post('/medicines', {
                 name: 'Amlodipine',
-                nameZh: '氨氯地平',
+                nameZh: '脈優',
                 sponsorProduct: true,
                 conditionTags: [],
                 active: true,

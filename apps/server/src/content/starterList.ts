@@ -1,20 +1,20 @@
 import type { Condition, Medicine } from '@medication-reminder/core';
 
-// A starter list of generic names, not medically reviewed. Which of them count
-// as the sponsor's is made up. Ids follow from the order, so add at the end.
+// A sample list, not medically reviewed. Ids follow from the order, so add at
+// the end.
 
 const CONDITIONS = {
     hypertension: ['High blood pressure', '高血壓'],
     diabetes: ['Type 2 diabetes', '第二型糖尿病'],
     highLipids: ['High blood lipids', '高血脂'],
-    coronaryDisease: ['Coronary artery disease', '冠狀動脈疾病'],
+    coronaryDisease: ['Coronary artery disease', '冠心病（冠狀動脈疾病）'],
     heartFailure: ['Heart failure', '心臟衰竭'],
     atrialFibrillation: ['Atrial fibrillation', '心房顫動'],
     kidneyDisease: ['Chronic kidney disease', '慢性腎臟病'],
     stroke: ['Previous ischaemic stroke', '曾有缺血性中風'],
     gout: ['Gout', '痛風'],
     asthma: ['Asthma', '氣喘'],
-    copd: ['Chronic obstructive pulmonary disease', '慢性阻塞性肺病'],
+    copd: ['Chronic obstructive pulmonary disease', '肺阻塞（慢性阻塞性肺病）'],
     osteoporosis: ['Osteoporosis', '骨質疏鬆症'],
     hypothyroidism: ['Underactive thyroid', '甲狀腺功能低下'],
     reflux: ['Acid reflux', '胃食道逆流'],
@@ -23,84 +23,79 @@ const CONDITIONS = {
 } as const;
 export type ConditionKey = keyof typeof CONDITIONS;
 
+/**
+ * The generic name, then one Chinese name that medicine bags in Taiwan print
+ * beside it, or null where none is usual. Trade names belong to their owners.
+ */
 const MEDICINES = {
-    amlodipine: ['Amlodipine', '氨氯地平', 'hypertension', 'coronaryDisease'],
-    nifedipine: ['Nifedipine', '硝苯地平', 'hypertension', 'coronaryDisease'],
-    valsartan: ['Valsartan', '纈沙坦', 'hypertension', 'heartFailure'],
-    losartan: ['Losartan', '氯沙坦', 'hypertension', 'kidneyDisease'],
-    olmesartan: ['Olmesartan', '奧美沙坦', 'hypertension'],
-    candesartan: ['Candesartan', '坎地沙坦', 'hypertension', 'heartFailure'],
-    ramipril: ['Ramipril', '雷米普利', 'hypertension', 'heartFailure'],
+    amlodipine: ['Amlodipine', '脈優', 'hypertension', 'coronaryDisease'],
+    nifedipine: ['Nifedipine', '冠達悅', 'hypertension', 'coronaryDisease'],
+    valsartan: ['Valsartan', '得安穩', 'hypertension', 'heartFailure'],
+    losartan: ['Losartan', '可悅您', 'hypertension', 'kidneyDisease'],
+    olmesartan: ['Olmesartan', '雅脈', 'hypertension'],
+    candesartan: ['Candesartan', '博脈舒', 'hypertension', 'heartFailure'],
+    ramipril: ['Ramipril', '心達舒', 'hypertension', 'heartFailure'],
     bisoprolol: [
         'Bisoprolol',
-        '比索洛爾',
+        '康肯',
         'hypertension',
         'heartFailure',
         'coronaryDisease',
     ],
-    carvedilol: ['Carvedilol', '卡維地洛', 'hypertension', 'heartFailure'],
-    hydrochlorothiazide: ['Hydrochlorothiazide', '氫氯噻嗪', 'hypertension'],
-    furosemide: ['Furosemide', '呋塞米', 'heartFailure', 'kidneyDisease'],
+    carvedilol: ['Carvedilol', '達利全', 'hypertension', 'heartFailure'],
+    hydrochlorothiazide: ['Hydrochlorothiazide', null, 'hypertension'],
+    furosemide: ['Furosemide', '來適泄', 'heartFailure', 'kidneyDisease'],
     spironolactone: [
         'Spironolactone',
-        '螺內酯',
+        '安達通',
         'heartFailure',
         'hypertension',
     ],
-    metformin: ['Metformin', '二甲雙胍', 'diabetes'],
-    glimepiride: ['Glimepiride', '格列美脲', 'diabetes'],
-    gliclazide: ['Gliclazide', '格列齊特', 'diabetes'],
-    sitagliptin: ['Sitagliptin', '西格列汀', 'diabetes'],
-    linagliptin: ['Linagliptin', '利格列汀', 'diabetes'],
+    metformin: ['Metformin', '庫魯化', 'diabetes'],
+    glimepiride: ['Glimepiride', '瑪爾胰', 'diabetes'],
+    gliclazide: ['Gliclazide', '岱蜜克龍', 'diabetes'],
+    sitagliptin: ['Sitagliptin', '佳糖維', 'diabetes'],
+    linagliptin: ['Linagliptin', '糖漸平', 'diabetes'],
     empagliflozin: [
         'Empagliflozin',
-        '恩格列淨',
+        '恩排糖',
         'diabetes',
         'heartFailure',
         'kidneyDisease',
     ],
     dapagliflozin: [
         'Dapagliflozin',
-        '達格列淨',
+        '福適佳',
         'diabetes',
         'heartFailure',
         'kidneyDisease',
     ],
-    pioglitazone: ['Pioglitazone', '吡格列酮', 'diabetes'],
-    acarbose: ['Acarbose', '阿卡波糖', 'diabetes'],
-    insulinGlargine: ['Insulin glargine', '甘精胰島素', 'diabetes'],
-    atorvastatin: [
-        'Atorvastatin',
-        '阿托伐他汀',
-        'highLipids',
-        'coronaryDisease',
-    ],
-    rosuvastatin: [
-        'Rosuvastatin',
-        '瑞舒伐他汀',
-        'highLipids',
-        'coronaryDisease',
-    ],
-    ezetimibe: ['Ezetimibe', '依折麥布', 'highLipids'],
-    fenofibrate: ['Fenofibrate', '非諾貝特', 'highLipids'],
-    aspirin: ['Aspirin', '阿斯匹靈', 'coronaryDisease', 'stroke'],
-    clopidogrel: ['Clopidogrel', '氯吡格雷', 'coronaryDisease', 'stroke'],
-    warfarin: ['Warfarin', '華法林', 'atrialFibrillation'],
-    apixaban: ['Apixaban', '阿哌沙班', 'atrialFibrillation'],
-    rivaroxaban: ['Rivaroxaban', '利伐沙班', 'atrialFibrillation'],
-    allopurinol: ['Allopurinol', '別嘌醇', 'gout'],
-    febuxostat: ['Febuxostat', '非布司他', 'gout'],
+    pioglitazone: ['Pioglitazone', '愛妥糖', 'diabetes'],
+    acarbose: ['Acarbose', '醣祿', 'diabetes'],
+    insulinGlargine: ['Insulin glargine', '蘭德仕', 'diabetes'],
+    atorvastatin: ['Atorvastatin', '立普妥', 'highLipids', 'coronaryDisease'],
+    rosuvastatin: ['Rosuvastatin', '冠脂妥', 'highLipids', 'coronaryDisease'],
+    ezetimibe: ['Ezetimibe', '怡妥', 'highLipids'],
+    fenofibrate: ['Fenofibrate', '弗尼利脂寧', 'highLipids'],
+    aspirin: ['Aspirin', '伯基（阿斯匹靈）', 'coronaryDisease', 'stroke'],
+    clopidogrel: ['Clopidogrel', '保栓通', 'coronaryDisease', 'stroke'],
+    warfarin: ['Warfarin', '可化凝', 'atrialFibrillation'],
+    apixaban: ['Apixaban', '艾必克凝', 'atrialFibrillation'],
+    rivaroxaban: ['Rivaroxaban', '拜瑞妥', 'atrialFibrillation'],
+    allopurinol: ['Allopurinol', null, 'gout'],
+    febuxostat: ['Febuxostat', '福避痛', 'gout'],
     colchicine: ['Colchicine', '秋水仙素', 'gout'],
-    budesonide: ['Budesonide', '布地奈德', 'asthma'],
-    tiotropium: ['Tiotropium', '噻托溴銨', 'copd', 'asthma'],
-    alendronate: ['Alendronate', '阿侖膦酸鈉', 'osteoporosis'],
-    levothyroxine: ['Levothyroxine', '左旋甲狀腺素', 'hypothyroidism'],
-    esomeprazole: ['Esomeprazole', '埃索美拉唑', 'reflux'],
-    tamsulosin: ['Tamsulosin', '坦索羅辛', 'enlargedProstate'],
-    entecavir: ['Entecavir', '恩替卡韋', 'hepatitisB'],
-} satisfies Record<string, [string, string, ...ConditionKey[]]>;
+    budesonide: ['Budesonide', null, 'asthma'],
+    tiotropium: ['Tiotropium', '適喘樂', 'copd', 'asthma'],
+    alendronate: ['Alendronate', '福善美', 'osteoporosis'],
+    levothyroxine: ['Levothyroxine', '昂特欣', 'hypothyroidism'],
+    esomeprazole: ['Esomeprazole', '耐適恩', 'reflux'],
+    tamsulosin: ['Tamsulosin', '活路利淨', 'enlargedProstate'],
+    entecavir: ['Entecavir', '貝樂克', 'hepatitisB'],
+} satisfies Record<string, [string, string | null, ...ConditionKey[]]>;
 export type MedicineKey = keyof typeof MEDICINES;
 
+/** Made up, and from several makers: no real company sponsors this list. */
 const SPONSORS: MedicineKey[] = [
     'amlodipine',
     'valsartan',
@@ -123,7 +118,7 @@ export function starterMedicine(key: MedicineKey): Medicine {
     return {
         id: idAt('a0000000', MEDICINES, key),
         name,
-        nameZh,
+        nameZh: nameZh ?? name,
         sponsorProduct: SPONSORS.includes(key),
         conditionTags: treats.map((tag) => starterCondition(tag).id),
     };

@@ -1,16 +1,39 @@
 import type { Bilingual } from '@medication-reminder/core';
 
-const fold = (text: string): string =>
-    text.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+const STRENGTH =
+    /[\d.]+\s*(?:mcg|mg?|毫克?|公絲?|微公?克)?(?:\/(?:tab|cap)\b)?/g;
+const SALT_OR_FORM =
+    /\b(?:besylate|calcium|fumarate|hcl|hydrochloride|potassium|sodium|tab(?:let)?s?|cap(?:sule)?s?)\b/g;
+const CHINESE_FORM =
+    /歐樂|持續性?(?:藥效|釋放)|緩釋|腸溶|微粒|[膜糖]衣|口溶|錠|膠囊|注射劑|吸入劑/g;
 
-/** Matches either language, whatever the case, width or spacing. */
+const fold = (text: string): string => text.normalize('NFKC').toLowerCase();
+const squeeze = (text: string): string => text.replace(/\s/g, '');
+
+/**
+ * `脈優錠5毫克` gives `脈優`. Any other word stays, so that a combination such
+ * as `可得安穩` never finds one of its ingredients.
+ */
+function bareName(printed: string): string {
+    return printed
+        .replace(STRENGTH, ' ')
+        .replace(SALT_OR_FORM, '')
+        .replace(CHINESE_FORM, '');
+}
+
+/**
+ * Matches either language, whatever the case, width or spacing, and also a name
+ * copied whole from a medicine bag.
+ */
 export function searchCatalog<Entry extends Bilingual>(
     entries: Entry[],
     typed: string,
 ): Entry[] {
-    const wanted = fold(typed);
-    return entries.filter(
-        ({ name, nameZh }) =>
-            fold(name).includes(wanted) || fold(nameZh).includes(wanted),
+    const whole = squeeze(fold(typed));
+    const bare = squeeze(bareName(fold(typed))) || whole;
+    return entries.filter(({ name, nameZh }) =>
+        [name, nameZh]
+            .map((each) => squeeze(fold(each)))
+            .some((each) => each.includes(whole) || each.includes(bare)),
     );
 }

@@ -77,7 +77,7 @@ export const account = {
             choose: 'Choose conditions',
         },
         sampleSponsors:
-            'Sample list: {{names}} stand for the sponsor’s medicines.',
+            'A sample list, unreviewed and from no drug maker. {{names}} qualify.',
         search: 'Search',
         nothingFound:
             'Nothing matches. Try part of the name, in English or Chinese.',

@@ -138,7 +138,8 @@ export const medications = {
         name: 'Medicine name',
         choose: 'Choose a medicine',
         search: 'Search, or type a name',
-        searchHint: 'Type the first letters of the generic name on the bag.',
+        searchHint:
+            'Type a name from the bag. Chinese names differ by brand, so check the generic name.',
         prescribed: 'Your prescribed medicines',
         others: 'Other medicines',
         useOwn: 'Use “{{name}}”',

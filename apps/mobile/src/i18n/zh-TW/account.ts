@@ -68,9 +68,10 @@ export const account: Translation<typeof english> = {
         sexes: { female: '女', male: '男', other: '其他' },
         medicineIds: { label: '醫師開立的藥品', choose: '選擇藥品' },
         conditionIds: { label: '疾病（選填）', choose: '選擇疾病' },
-        sampleSponsors: '範例清單：以 {{names}} 代表贊助藥廠的藥品。',
+        sampleSponsors:
+            '範例清單，未經醫療審核，與任何藥廠無關。{{names}} 符合加入資格。',
         search: '搜尋',
-        nothingFound: '找不到符合的項目，請改用部分中文或英文名稱搜尋。',
+        nothingFound: '找不到。請少打幾個字，或改用英文名稱。',
         declaration: '我確認以上藥品是醫師依核准的適應症開給我的',
         finish: '完成',
     },

@@ -132,7 +132,8 @@ export const medications: Translation<typeof english> = {
         name: '藥品名稱',
         choose: '選擇藥品',
         search: '搜尋或輸入藥名',
-        searchHint: '請找藥袋上的「學名」或「成分」，輸入前幾個英文字母。',
+        searchHint:
+            '輸入藥袋上的中文藥名或英文學名。中文藥名會因廠牌而不同，請核對英文學名（成分）。',
         prescribed: '您的處方藥',
         others: '其他藥品',
         useOwn: '使用「{{name}}」',

@@ -9,6 +9,7 @@ import {
     Stack,
     Text,
 } from '@/components/ui';
+import { otherNameOf } from '@/features/catalog/names';
 import { searchCatalog } from '@/features/catalog/search';
 import { useLanguage } from '@/i18n';
 import { loadOf } from '@/lib/load';
@@ -99,10 +100,7 @@ export function CatalogField({ name, catalog, hint }: Props): ReactNode {
                                 key={entry.id}
                                 flush
                                 title={nameIn(language, entry)}
-                                detail={nameIn(
-                                    language === 'en' ? 'zh-TW' : 'en',
-                                    entry,
-                                )}
+                                detail={otherNameOf(entry, language)}
                                 value={isChosen(entry)}
                                 onChange={() => toggle(entry)}
                             />

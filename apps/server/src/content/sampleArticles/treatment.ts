@@ -19,8 +19,8 @@ export const TREATMENT_ARTICLES: SampleArticle[] = [
 This list is not complete. Read your medicine bag and leaflet too.`,
         },
         'zh-TW': {
-            title: '服用氨氯地平要留意什麼',
-            body: `部分人服用氨氯地平（Amlodipine）後，會出現腳踝水腫、臉部潮紅、頭痛或頭暈。
+            title: '服用 Amlodipine 要留意什麼',
+            body: `有些人服用 Amlodipine 後，會出現腳踝水腫、臉部潮紅、頭痛或頭暈。
 
 ## 您可以這樣做
 
@@ -30,7 +30,7 @@ This list is not complete. Read your medicine bag and leaflet too.`,
 
 **請立刻撥 119：**胸痛、昏倒、呼吸困難，或臉部、喉嚨腫脹。
 
-以上並非全部的副作用，請一併閱讀藥袋與仿單。`,
+以上並非全部的副作用，請一併閱讀藥袋與藥品說明書（仿單）。`,
         },
     },
     {
@@ -51,7 +51,7 @@ This list is not complete. Read your medicine bag and leaflet too.`,
         },
         'zh-TW': {
             title: '史他汀類降血脂藥與肌肉痠痛',
-            body: `史他汀類藥物（如阿托伐他汀、瑞舒伐他汀）用來降低膽固醇。部分人會出現肌肉痠痛或腸胃不適。
+            body: `史他汀類藥物（如 Atorvastatin、Rosuvastatin）用來降低膽固醇。有些人會出現肌肉痠痛或腸胃不適。
 
 ## 您可以這樣做
 
@@ -60,7 +60,7 @@ This list is not complete. Read your medicine bag and leaflet too.`,
 
 **請當天就醫：**嚴重肌肉疼痛或無力、尿液呈茶色，或皮膚、眼白變黃。
 
-以上並非全部的副作用，請一併閱讀藥袋與仿單。`,
+以上並非全部的副作用，請一併閱讀藥袋與藥品說明書（仿單）。`,
         },
     },
     {
@@ -81,14 +81,14 @@ Measure in the morning before your medicines, and again before bed. **Record eve
         },
         'zh-TW': {
             title: '在家量血壓的 722 原則',
-            body: `「722」是指連續量 7 天、每天早晚 2 次、每次量 2 遍。
+            body: `「722」是指連續量 7 天、每天早晚 2 回、每回量 2 次。
 
 ## 量測步驟
 
 1. 量測前 30 分鐘不喝咖啡、不吸菸、不運動。
 2. 背靠椅背、雙腳平放，安靜坐 5 分鐘。
 3. 壓脈帶綁在上臂，與心臟同高。
-4. 量 2 遍，間隔 1 分鐘，量測時不要說話。
+4. 量 2 次，間隔 1 分鐘，量測時不要說話。
 
 早上在服藥前量，晚上在睡前量。**每一筆都記下來，**回診時給醫師參考。`,
         },

@@ -1,6 +1,7 @@
 import { TextField } from '@/components/form';
 import { Row, RowGroup, Section, Sheet, Text } from '@/components/ui';
 import { useProfile } from '@/features/account/useProfile';
+import { otherNameOf } from '@/features/catalog/names';
 import { medicinesQuery } from '@/features/catalog/queries';
 import { searchCatalog } from '@/features/catalog/search';
 import { planMedicineOf, type PlanMedicine } from '@/features/medications';
@@ -85,7 +86,7 @@ function Matches({ title, medicines, onPick }: MatchesProps): ReactNode {
                     <Row
                         key={medicine.id}
                         title={medicine.name}
-                        detail={medicine.nameZh}
+                        detail={otherNameOf(medicine, 'en')}
                         onPress={() => onPick(planMedicineOf(medicine))}
                     />
                 ))}
