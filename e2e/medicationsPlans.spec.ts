@@ -58,7 +58,7 @@ test.describe('a new plan', () => {
         await expect(
             group(page, 'Your prescribed medicines').getByRole('button'),
         ).toContainText(['Valsartan']);
-        await field(page, 'Search, or type a name').fill('二甲');
+        await field(page, 'Search, or type a name').fill('庫魯');
         await expect(
             group(page, 'Other medicines').getByRole('button'),
         ).toHaveCount(1);

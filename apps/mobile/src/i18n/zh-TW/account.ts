@@ -26,7 +26,7 @@ export const account: Translation<typeof english> = {
     identifier: '手機號碼或電子郵件',
     password: '密碼',
     newPassword: '新密碼',
-    passwordHint: '至少 {{limit}} 個字。',
+    passwordHint: '至少 {{limit}} 碼。',
     consent: '我同意隱私權政策',
     readPolicy: '閱讀隱私權政策',
     forgotPassword: '忘記密碼？',
@@ -49,7 +49,7 @@ export const account: Translation<typeof english> = {
     },
     role: {
         title: '您要怎麼使用？',
-        help: '請先選一種，之後也能使用另一種。',
+        help: '先選一種，之後兩種都能用。',
         patient: '我是病友',
         patientHelp: '收到用藥提醒，記錄自己的健康狀況',
         viewer: '我有邀請碼',
@@ -84,7 +84,7 @@ export const account: Translation<typeof english> = {
     errors: {
         invalid_identifier:
             '請輸入手機號碼（例如 0912-345-678）或電子郵件。國外號碼請以 + 和國碼開頭。',
-        password_too_short: '請輸入至少 {{limit}} 個字。',
+        password_too_short: '請輸入至少 {{limit}} 碼。',
         consent_required: '請先同意隱私權政策。',
         declaration_required: '請先勾選確認。',
         sex_required: '請選擇一項。',

@@ -8,7 +8,7 @@ export const diary: Translation<typeof english> = {
     gone: '這筆紀錄已改期或刪除',
     meal: {
         add: '新增飲食',
-        edit: '編輯飲食',
+        edit: '修改飲食',
         none: '這 7 天沒有飲食紀錄',
         noneHelp: '寫幾個字或拍張照，就能記下一餐。',
         type: '餐別',
@@ -34,7 +34,7 @@ export const diary: Translation<typeof english> = {
     },
     exercise: {
         add: '新增運動',
-        edit: '編輯運動',
+        edit: '修改運動',
         none: '這 7 天沒有運動紀錄',
         noneHelp: '記下做了什麼、做了多久。散步也算喔。',
         activity: '運動項目',

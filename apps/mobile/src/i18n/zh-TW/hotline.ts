@@ -9,7 +9,7 @@ export const hotline: Translation<typeof english> = {
     weekdays: '週一至週五（台灣時間）',
     holidays: '本 App 無法判斷國定假日，假日即使顯示服務中，也可能無人接聽。',
     advice: '對用藥有疑問，請詢問醫師或撥打衛教專線，請勿自行停藥或調整劑量。',
-    emergency: '這不是急救專線，緊急請撥 119。',
+    emergency: '這不是急救專線，情況緊急請撥 119。',
     call: '撥打專線',
     tollFree: '免付費專線：{{number}}',
     sampleNumber: '範例號碼，不會有人接聽：{{number}}',

@@ -13,7 +13,7 @@ export const sharing: Translation<typeof english> = {
     scopeHelp: {
         vitals: '血壓、血糖等與目標值',
         meds: '藥品、服藥紀錄與藥量',
-        visits: '醫院、時間與備註',
+        visits: '醫院、科別、時間與備註',
         dietExercise: '文字紀錄，不含照片',
     },
     intro: {
@@ -42,7 +42,7 @@ export const sharing: Translation<typeof english> = {
         shownOnce:
             '拿到邀請碼的人都能使用，請只交給您要邀請的人。離開這一頁後就不會再顯示。',
         message:
-            '我想和你分享我的健康紀錄。請在 48 小時內開啟連結，或在 App 輸入邀請碼 {{code}}。\n{{link}}',
+            '我想用「用藥提醒」和你分享我的健康紀錄。請在 48 小時內開啟連結，或在 App 輸入邀請碼 {{code}}。\n{{link}}',
     },
     open: {
         title: '尚未使用的邀請',
@@ -84,7 +84,7 @@ export const sharing: Translation<typeof english> = {
     errors: {
         no_scope: '請至少勾選一個項目。',
         too_many_invites: '尚未使用的邀請太多了，請先取消一個。',
-        already_used: '已經有人用它加入了，您可以在這一頁停止分享。',
+        already_used: '已經有人用這個邀請加入了，您可以在這一頁停止分享。',
         scopes_changed: '設定已在其他裝置變更，請確認開關後再試一次。',
         not_found: '這一項已經結束了。',
     },

@@ -2,7 +2,7 @@ import type { sync as english } from '../en/sync';
 import type { Translation } from '../translation';
 
 export const sync: Translation<typeof english> = {
-    title: '資料同步',
+    title: '同步狀態',
     syncNow: '立即同步',
     details: '查看詳情',
     upToDate: '所有紀錄都已上傳',
@@ -19,7 +19,7 @@ export const sync: Translation<typeof english> = {
     refusedList: '無法上傳',
     refusedInFuture:
         '這筆紀錄的時間還沒到，可能是裝置的時間不準。時間到了會自動上傳。',
-    refusedOther: '伺服器未接受這筆紀錄。請再試一次，或捨棄後重新輸入。',
+    refusedOther: '系統沒有收下這筆紀錄。請再試一次，或捨棄後重新輸入。',
     discard: '捨棄',
     discardTitle: '要捨棄這筆變更嗎？',
     discardMessage: '{{record}}\n這筆變更只存在這台裝置，捨棄後無法復原。',

@@ -91,7 +91,7 @@ export const vitals: Translation<typeof english> = {
     table: {
         title: '每日紀錄',
         add: '新增一筆',
-        edit: '編輯 {{value}}',
+        edit: '修改 {{value}}',
         delete: '刪除 {{value}}',
         deleted: '已刪除 {{value}}',
     },
@@ -105,7 +105,7 @@ export const vitals: Translation<typeof english> = {
     },
     summary: {
         title: '摘要',
-        columns: '平均，及最低 – 最高',
+        columns: '平均（最低 – 最高）',
         mean: '平均',
         lowest: '最低',
         highest: '最高',
