@@ -1,3 +1,4 @@
+import { foldText } from '../common';
 import { EARLIEST_BIRTH_YEAR } from './schemas';
 
 /** Year 1 of the Republic of China calendar (民國) was 1912. */
@@ -10,7 +11,7 @@ export type BirthYear =
 
 /** A bare short year is only offered as 民國, since 54 may also mean 1954. */
 export function parseBirthYear(typed: string, thisYear: number): BirthYear {
-    const text = typed.normalize('NFKC').replace(/\s/g, '');
+    const text = foldText(typed);
     if (!text) return { ok: false, reason: 'required' };
     const [, era, digits] = /^(民國|西元)?(\d{1,4})年?次?$/.exec(text) ?? [];
     const number = Number(digits);

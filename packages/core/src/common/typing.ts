@@ -7,3 +7,8 @@ export function toHalfWidth(text: string): string {
         .replace(/[。｡]/g, '.')
         .trim();
 }
+
+/** For comparing words whatever their case, width and spacing. */
+export function foldText(text: string): string {
+    return text.normalize('NFKC').replace(/\s/g, '').toLowerCase();
+}

@@ -1,4 +1,4 @@
-import type { Bilingual } from '../common';
+import { foldText, type Bilingual } from '../common';
 
 /** Taiwan's 22 cities and counties: the west from north to south, the east, the islands. */
 export const CITIES: readonly Bilingual[] = Object.entries({
@@ -26,8 +26,7 @@ export const CITIES: readonly Bilingual[] = Object.entries({
     Lienchiang: '連江縣',
 }).map(([name, nameZh]) => ({ name, nameZh }));
 
-const fold = (text: string): string =>
-    text.normalize('NFKC').toLowerCase().replace(/\s/g, '').replace('台', '臺');
+const fold = (text: string): string => foldText(text).replace('台', '臺');
 
 /** By either name, with or without "city" or "county". A city comes first. */
 export function findCity(typed: string): Bilingual | undefined {

@@ -26,7 +26,6 @@ export const bookmarkSchema = z.object({
     articleId: idSchema,
     createdAt: instantSchema,
 });
-export type Bookmark = z.infer<typeof bookmarkSchema>;
 
 /** The operator's settings, from `GET /config`. */
 export const operatorConfigSchema = z.object({

@@ -1,3 +1,4 @@
+import { compareText, gatherBy } from '../common';
 import { toWallClock } from '../time';
 import type { MealLog } from './schemas';
 
@@ -11,12 +12,8 @@ export function groupByDay<Entry extends { at: string }>(
     entries: readonly Entry[],
     timeZone: string,
 ): DiaryDay<Entry>[] {
-    const days = new Map<string, Entry[]>();
-    const inOrder = [...entries].sort((a, b) => a.at.localeCompare(b.at));
-    for (const entry of inOrder) {
-        const { date } = toWallClock(entry.at, timeZone);
-        days.set(date, [...(days.get(date) ?? []), entry]);
-    }
+    const inOrder = [...entries].sort((a, b) => compareText(a.at, b.at));
+    const days = gatherBy(inOrder, ({ at }) => toWallClock(at, timeZone).date);
     return [...days].map(([date, own]) => ({ date, entries: own })).reverse();
 }
 

@@ -1,10 +1,5 @@
 import { z } from 'zod';
-import {
-    dateSchema,
-    noteSchema,
-    timeOfDaySchema,
-    toHalfWidth,
-} from '../common';
+import { noteSchema, toHalfWidth, wallClockSchema } from '../common';
 import { fromWallClock, type WallClock } from '../time';
 import {
     exerciseLogSchema,
@@ -39,19 +34,16 @@ export interface ExerciseForm extends Pick<
 }
 export type ExerciseEntry = Omit<ExerciseLog, 'id' | 'updatedAt'>;
 
-const wallClockSchema = z.object({ date: dateSchema, time: timeOfDaySchema });
-
 function momentSchema({
     timeZone,
     now,
     savedAt,
 }: MomentContext): z.ZodType<string, ChosenMoment> {
-    return z.custom<ChosenMoment>().transform((chosen, context) => {
+    return wallClockSchema.nullable().transform((chosen, context) => {
         if (!chosen) return savedAt ?? now().toISOString();
-        const { error } = wallClockSchema.safeParse(chosen);
-        const at = error ? null : fromWallClock(chosen, timeZone);
-        if (at && at <= now()) return at.toISOString();
-        context.addIssue(error?.issues[0]?.message ?? 'in_future');
+        const at = fromWallClock(chosen, timeZone);
+        if (at <= now()) return at.toISOString();
+        context.addIssue('in_future');
         return z.NEVER;
     });
 }

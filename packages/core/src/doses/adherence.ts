@@ -1,3 +1,4 @@
+import { percentOf } from '../common';
 import type { Dose } from './listDoses';
 import { awaitsWord, type LastSync } from './marking';
 
@@ -20,9 +21,6 @@ export function adherenceOf(
             counts[dose.status] += 1;
     const { taken, skipped, missed } = counts;
     const due = taken + skipped + missed;
-    // Rounding must not hide a dose that was not taken behind "100 %".
-    const most = taken < due ? 99 : 100;
-    const percent =
-        due > 0 ? Math.min(most, Math.round((100 * taken) / due)) : null;
+    const percent = due > 0 ? percentOf(taken, due) : null;
     return { taken, skipped, missed, percent };
 }

@@ -1,5 +1,6 @@
 import { DAY, MINUTE, shiftDate, startOfDate, toWallClock } from '../time';
 import {
+    doseTime,
     isRecorded,
     listDoses,
     nextDoses,
@@ -97,9 +98,7 @@ function gapAcross(
                 dose.status === 'taken' ||
                 Date.parse(dose.scheduledAt) < firstAt,
         )
-        .map(({ status, actedAt, scheduledAt }) =>
-            Date.parse((status === 'taken' && actedAt) || scheduledAt),
-        );
+        .map(doseTime);
     if (before.length === 0) return null;
 
     const milliseconds = firstAt - Math.max(...before);

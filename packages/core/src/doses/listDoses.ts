@@ -1,7 +1,7 @@
-import { LIMITS } from '../common';
+import { compareText, gatherBy, LIMITS } from '../common';
 import { DAY, HOUR, type InstantRange } from '../time';
 import { doseIdFor } from './ids';
-import { compareText } from './revisions';
+
 import { doseInstants } from './schedule';
 import type { DoseEvent, MedPlan } from './schemas';
 import { periodsIn, planAt } from './timeline';
@@ -29,6 +29,15 @@ export type RecordedDose = Pick<
 
 export function isRecorded({ status }: Pick<Dose, 'status'>): boolean {
     return status === 'taken' || status === 'skipped';
+}
+
+/** When it was really taken, and otherwise when it was due. */
+export function doseTime({
+    status,
+    actedAt,
+    scheduledAt,
+}: RecordedDose): number {
+    return Date.parse((status === 'taken' && actedAt) || scheduledAt);
 }
 
 function fromRecord(plan: MedPlan, row: RecordedDose): Dose {
@@ -124,18 +133,17 @@ export function nextDoses(
     return doses;
 }
 
-export interface DoseGroup {
+export interface DoseGroup<Item extends Dose = Dose> {
     at: string;
-    doses: Dose[];
+    doses: Item[];
 }
 
 /** Doses in time order, gathered by their instant. */
-export function groupByInstant(doses: Iterable<Dose>): DoseGroup[] {
-    const groups: DoseGroup[] = [];
-    for (const dose of doses) {
-        const last = groups[groups.length - 1];
-        if (last?.at === dose.scheduledAt) last.doses.push(dose);
-        else groups.push({ at: dose.scheduledAt, doses: [dose] });
-    }
-    return groups;
+export function groupByInstant<Item extends Dose>(
+    doses: Iterable<Item>,
+): DoseGroup<Item>[] {
+    return Array.from(
+        gatherBy(doses, ({ scheduledAt }) => scheduledAt),
+        ([at, due]) => ({ at, doses: due }),
+    );
 }

@@ -27,7 +27,7 @@ describe('marking', () => {
             actedAt: takenAt.toISOString(),
         });
         expect(checkTakenAt(dose, taipei('03-10 11:01'), now)).toBe(
-            'future_time',
+            'in_future',
         );
         expect(checkTakenAt(dose, taipei('03-08 08:10'), now)).toBe(
             'far_from_dose',

@@ -1,5 +1,6 @@
 import { DAY, HOUR, shiftDate, startOfDate, toWallClock } from '../time';
 import {
+    doseTime,
     isRecorded,
     MISSED_AFTER,
     type Dose,
@@ -45,7 +46,7 @@ export function takenTimes(
 ): number[] {
     return recorded
         .filter((row) => row.planId === planId && row.status === 'taken')
-        .map((row) => Date.parse(row.actedAt ?? row.scheduledAt));
+        .map(doseTime);
 }
 
 export function lastTakenAt(
@@ -74,8 +75,8 @@ export function checkTakenAt(
     dose: Dose,
     takenAt: Date,
     now: Date,
-): 'future_time' | 'far_from_dose' | null {
-    if (takenAt > now) return 'future_time';
+): 'in_future' | 'far_from_dose' | null {
+    if (takenAt > now) return 'in_future';
     const distance = Math.abs(takenAt.getTime() - Date.parse(dose.scheduledAt));
     return distance > DAY ? 'far_from_dose' : null;
 }

@@ -1,3 +1,4 @@
+import { foldText } from '../common';
 import { toWallClock } from '../time';
 import type { MedPlan, PlanFields } from './schemas';
 
@@ -12,12 +13,17 @@ export function planState(plan: PlanFields, now: Date): PlanState {
     return plan.startDate > today ? 'notStarted' : 'active';
 }
 
+/** It has doses, or will have once it starts. */
+export function isInUse(plan: PlanFields, now: Date): boolean {
+    return ['active', 'notStarted'].includes(planState(plan, now));
+}
+
 type Medicine = Pick<PlanFields, 'medicineId' | 'medicineName' | 'customName'>;
 
 function namesOf({ medicineId, medicineName, customName }: Medicine): string[] {
     return [medicineId, medicineName?.name, medicineName?.nameZh, customName]
-        .map((name) => name?.normalize('NFKC').replace(/\s/g, '').toLowerCase())
-        .filter((name): name is string => Boolean(name));
+        .filter((name) => typeof name === 'string')
+        .map(foldText);
 }
 
 /** Another plan in use for the same medicine, by catalogue id or by name. */
@@ -30,7 +36,7 @@ export function duplicatePlan(
     return plans.find(
         (plan) =>
             plan.id !== candidate.id &&
-            ['active', 'notStarted'].includes(planState(plan, now)) &&
+            isInUse(plan, now) &&
             namesOf(plan).some((name) => names.includes(name)),
     );
 }

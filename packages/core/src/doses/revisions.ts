@@ -1,3 +1,4 @@
+import { compareText, gatherBy } from '../common';
 import { derivedId } from './ids';
 import {
     planFieldsSchema,
@@ -10,10 +11,6 @@ export type PlanChanges = Partial<PlanFields>;
 
 const FIELDS = planFieldsSchema.keyof().options;
 const changesSchema = planFieldsSchema.partial();
-
-export function compareText(a: string, b: string): number {
-    return a < b ? -1 : a > b ? 1 : 0;
-}
 
 /** The first revision leads whatever its stamp; ties break alike everywhere. */
 function byWriting(a: PlanRevision, b: PlanRevision): number {
@@ -83,12 +80,7 @@ function assemblePlan(revisions: PlanRevision[]): MedPlan[] {
  * A plan whose first revision has not arrived is left out.
  */
 export function assemblePlans(revisions: readonly PlanRevision[]): MedPlan[] {
-    const byPlan = new Map<string, PlanRevision[]>();
-    for (const revision of revisions) {
-        const group = byPlan.get(revision.planId);
-        if (group) group.push(revision);
-        else byPlan.set(revision.planId, [revision]);
-    }
+    const byPlan = gatherBy(revisions, ({ planId }) => planId);
     return [...byPlan.values()]
         .flatMap(assemblePlan)
         .sort(

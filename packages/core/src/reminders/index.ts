@@ -1,4 +1,5 @@
 export { openBetween, testReminder } from './candidates';
+export * from './outlook';
 export * from './planReminders';
 export * from './reminder';
 export * from './travel';

@@ -26,3 +26,11 @@ export function daysBetween(earlier: string, later: string): number {
 export function weekdayOf(date: string): number {
     return new Date(date).getUTCDay() || 7;
 }
+
+/** Every date of the month that holds `date`. */
+export function datesOfMonth(date: string): string[] {
+    const month = date.slice(0, 7);
+    return Array.from({ length: 31 }, (_, days) =>
+        shiftDate(`${month}-01`, days),
+    ).filter((day) => day.startsWith(month));
+}

@@ -1,7 +1,7 @@
 import { formatInTimeZone } from 'date-fns-tz';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { daysBetween, shiftDate, weekdayOf } from './calendar';
+import { datesOfMonth, daysBetween, shiftDate, weekdayOf } from './calendar';
 import { fromWallClock, isTimeZone, rangeOfDates, toWallClock } from './zoned';
 
 const NEW_YORK = 'America/New_York';
@@ -72,4 +72,13 @@ test('only named zones are zones', () => {
             '',
         ].filter(isTimeZone),
     ).toEqual(['Asia/Taipei', 'UTC']);
+});
+
+test.each([
+    ['2027-02-28', '2027-02-01', '2027-02-28', 28],
+    ['2028-02-01', '2028-02-01', '2028-02-29', 29],
+    ['2027-12-15', '2027-12-01', '2027-12-31', 31],
+])('the month of %s runs from %s to %s', (date, first, last, days) => {
+    const dates = datesOfMonth(date);
+    expect([dates[0], dates.at(-1), dates.length]).toEqual([first, last, days]);
 });

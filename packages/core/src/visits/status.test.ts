@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { splitVisits, visitReminderAt, visitStatus } from '.';
+import { splitVisits, visitReminderAt, visitState, visitStatus } from '.';
 import { aVisit, taipei } from '../doses/testing/builders';
 
 const at = taipei('03-10 14:00');
@@ -41,4 +41,29 @@ it('counts a visit as past from its time on, or once attended', () => {
 
 it('never stores "missed", so moving such a visit opens it again', () => {
     expect(aVisit(at, { status: 'missed' }).status).toBe('upcoming');
+});
+
+it('asks its owner about a visit from its time on, until it is missed', () => {
+    const states = ['03-10 13:59', '03-10 14:00', '03-11 14:01'].map((now) =>
+        visitState(aVisit(at), taipei(now)),
+    );
+    expect(states).toEqual(['upcoming', 'unconfirmed', 'missed']);
+    expect(visitState(aVisit(at, { status: 'attended' }), at)).toBe('attended');
+});
+
+it('tells a viewer "missed" only if the patient synced after that was so', () => {
+    const seenAfter = (sync: string | null) =>
+        visitState(
+            aVisit(at),
+            taipei('03-20 00:00'),
+            sync && taipei(sync).toISOString(),
+        );
+    expect([null, '03-11 14:00', '03-11 14:01'].map(seenAfter)).toEqual([
+        'noWord',
+        'noWord',
+        'missed',
+    ]);
+    expect(visitState(aVisit(at), taipei('03-10 13:59'), null)).toBe(
+        'upcoming',
+    );
 });

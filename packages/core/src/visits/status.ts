@@ -1,7 +1,8 @@
+import { type LastSync } from '../doses';
 import { DAY, MINUTE } from '../time';
 import type { Visit } from './schemas';
 
-export type VisitStatus = Visit['status'];
+type VisitStatus = Visit['status'];
 
 /** Missed once it is more than 24 hours past without being marked attended. */
 export function visitStatus(
@@ -10,6 +11,23 @@ export function visitStatus(
 ): VisitStatus {
     if (status === 'attended') return status;
     return now.getTime() - Date.parse(at) > DAY ? 'missed' : 'upcoming';
+}
+
+export type VisitState = VisitStatus | 'unconfirmed' | 'noWord';
+
+/** What a screen says of a visit. A viewer sees it missed only once the patient's phone did. */
+export function visitState(
+    visit: Visit,
+    now: Date,
+    lastSyncAt?: LastSync,
+): VisitState {
+    const status = visitStatus(visit, now);
+    if (status === 'attended' || new Date(visit.at) > now) return status;
+    if (lastSyncAt === undefined)
+        return status === 'missed' ? status : 'unconfirmed';
+    return lastSyncAt && visitStatus(visit, new Date(lastSyncAt)) === 'missed'
+        ? 'missed'
+        : 'noWord';
 }
 
 export function visitReminderAt({

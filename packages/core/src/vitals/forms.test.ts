@@ -56,6 +56,7 @@ test('the form takes this minute and refuses the next', () => {
         submit('hr', { v1: '72', when: { date: '2027-03-10', time } });
     expect(at('22:00').data?.takenAt).toBe(NOW.toISOString());
     expect(refusals(at('22:01'))).toEqual(['when: in_future']);
+    expect(refusals(at(''))).toEqual(['when: invalid_time']);
 });
 
 test('a target may leave limits empty, but not unreadable', () => {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, noteSchema, timeOfDaySchema } from '../common';
+import { noteSchema, wallClockSchema } from '../common';
 import { fromWallClock, type WallClock } from '../time';
 import {
     contextOf,
@@ -39,7 +39,7 @@ const vitalFormFields = z.object({
     v2: z.string(),
     companion: z.string(),
     glucoseContext: z.enum(GLUCOSE_CONTEXTS).nullable(),
-    when: z.object({ date: dateSchema, time: timeOfDaySchema }).nullable(),
+    when: wallClockSchema.nullable(),
     note: noteSchema.unwrap(),
 });
 

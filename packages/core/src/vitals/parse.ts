@@ -1,4 +1,4 @@
-import { toHalfWidth } from '../common';
+import { foldText, toHalfWidth } from '../common';
 import {
     VITALS,
     type OtherUnit,
@@ -53,7 +53,7 @@ export function readNumber(type: VitalType, typed: string): TypedNumber {
         return { value: null, reason: precisionReason(type) };
 
     const value = Number(`${whole}.${fraction}`);
-    const unit = suffix.normalize('NFKC').replace(/\s/g, '').toLowerCase();
+    const unit = foldText(suffix);
     const { spellings, otherUnits } = VITALS[type];
     if (unit === '' || spellings.includes(unit)) return { value };
     const otherUnit = otherUnits?.find((other) =>

@@ -1,3 +1,4 @@
+import { percentOf } from '../common';
 import {
     contextOf,
     VITALS,
@@ -92,10 +93,7 @@ function shareInTarget(
     const of = standings.length;
     if (of === 0) return null;
     const count = standings.filter((standing) => standing === 'within').length;
-    // Rounding never claims "all" while one reading is outside.
-    const ceiling = count < of ? 99 : 100;
-    const percent = Math.min(Math.round((100 * count) / of), ceiling);
-    return { count, of, percent };
+    return { count, of, percent: percentOf(count, of) };
 }
 
 function changeOver(

@@ -2,7 +2,11 @@ import { useLanguage } from '@/i18n';
 import { keptOffline } from '@/lib/keptOffline';
 import { loadOf, type Load } from '@/lib/load';
 import { fetchArticles } from '@/services/education';
-import { rankArticles, type Article } from '@medication-reminder/core';
+import {
+    compareText,
+    rankArticles,
+    type Article,
+} from '@medication-reminder/core';
 import { useQuery } from '@tanstack/react-query';
 import { useProfile } from '../account/useProfile';
 import { useRecords } from '../records';
@@ -52,7 +56,7 @@ export function useSavedArticles(): Articles {
         articles:
             articles &&
             [...rows]
-                .sort((a, b) => b.createdAt.localeCompare(a.createdAt))
+                .sort((a, b) => compareText(b.createdAt, a.createdAt))
                 .flatMap(
                     ({ articleId }) =>
                         articles.find(({ id }) => id === articleId) ?? [],

@@ -1,5 +1,10 @@
 import { queryClient } from '@/lib/queryClient';
-import type { Grant, ReceivedGrant, Scope } from '@medication-reminder/core';
+import {
+    type Grant,
+    type ReceivedGrant,
+    type Scope,
+    compareText,
+} from '@medication-reminder/core';
 import { useEffect, useState } from 'react';
 import { useProfile } from '../account/useProfile';
 import { useSyncStatus } from '../records';
@@ -19,7 +24,7 @@ export interface Share {
 export function receivedShares(grants: Grant[]): Share[] {
     return grants
         .filter((grant) => grant.side === 'received')
-        .sort((a, b) => b.createdAt.localeCompare(a.createdAt))
+        .sort((a, b) => compareText(b.createdAt, a.createdAt))
         .map(({ id, patientId, patient, scopes }) => ({
             grantId: id,
             patient: { ...patient, id: patientId },

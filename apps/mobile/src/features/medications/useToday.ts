@@ -69,6 +69,6 @@ export function useDoseGroups(doses: ShownDose[], date: string): ShownGroup[] {
         const clock = toWallClock(at, timeZone);
         const day =
             clock.date === date ? '' : `${formatDay(clock.date, today)} `;
-        return { at, time: day + clock.time, doses: doses as ShownDose[] };
+        return { at, time: day + clock.time, doses };
     });
 }

@@ -1,14 +1,14 @@
-import { clockSchema } from '@/lib/wallClock';
 import {
     toWallClock,
     visitSchema,
+    wallClockSchema,
     type Visit,
 } from '@medication-reminder/core';
 import { z } from 'zod';
 
 export const visitFormSchema = visitSchema
     .pick({ hospital: true, department: true, leadMinutes: true, notes: true })
-    .extend({ clock: clockSchema });
+    .extend({ clock: wallClockSchema });
 export type VisitValues = z.output<typeof visitFormSchema>;
 
 export function visitValuesOf(

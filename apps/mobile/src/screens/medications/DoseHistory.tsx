@@ -1,28 +1,20 @@
 import { WhenLoaded } from '@/components/state';
 import { Section, Stack, Text } from '@/components/ui';
-import { useDoses, useToday, type ShownDose } from '@/features/medications';
+import { useDoses, useToday } from '@/features/medications';
 import { useRecordOwner } from '@/features/records';
 import { formatDay } from '@/i18n/dates';
-import { rangeOfDates, toWallClock } from '@medication-reminder/core';
+import {
+    datesOfMonth,
+    gatherBy,
+    rangeOfDates,
+    toWallClock,
+} from '@medication-reminder/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DoseGroups } from './doses/DoseGroups';
 import { AdherenceCard } from './history/AdherenceCard';
 import { MedicineFilter } from './history/MedicineFilter';
-import { datesOfMonth, MonthCalendar } from './history/MonthCalendar';
-
-function byDate(
-    doses: ShownDose[],
-    timeZone: string,
-): Map<string, ShownDose[]> {
-    const days = new Map<string, ShownDose[]>();
-    for (const dose of doses) {
-        const { date } = toWallClock(dose.scheduledAt, timeZone);
-        if (days.has(date)) days.get(date)!.push(dose);
-        else days.set(date, [dose]);
-    }
-    return days;
-}
+import { MonthCalendar } from './history/MonthCalendar';
 
 /** The record owner's doses by date. It sits inside a scrolling screen. */
 export function DoseHistory(): ReactNode {
@@ -38,7 +30,14 @@ export function DoseHistory(): ReactNode {
         rangeOfDates(month[0] ?? date, month.at(-1) ?? date, timeZone),
         planId,
     );
-    const days = useMemo(() => byDate(doses, timeZone), [doses, timeZone]);
+    const days = useMemo(
+        () =>
+            gatherBy(
+                doses,
+                ({ scheduledAt }) => toWallClock(scheduledAt, timeZone).date,
+            ),
+        [doses, timeZone],
+    );
     const ofDate = days.get(date);
     return (
         <Stack>

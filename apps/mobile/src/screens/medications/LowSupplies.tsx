@@ -14,7 +14,7 @@ import {
 import { saveAndTell } from '@/features/records/saveAndTell';
 import { useNow } from '@/lib/useNow';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { planState, type MedPlan } from '@medication-reminder/core';
+import { isInUse, type MedPlan } from '@medication-reminder/core';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -34,8 +34,10 @@ export function LowSupplies({ plans }: { plans: MedPlan[] }): ReactNode {
     const [recounting, setRecounting] = useState<Shortage>();
     const shortages = plans.flatMap((plan) => {
         const level = levels.get(plan.id);
-        const inUse = ['active', 'notStarted'].includes(planState(plan, now));
-        return level?.low && inUse ? { name: nameOf(plan), level } : [];
+
+        return level?.low && isInUse(plan, now)
+            ? { name: nameOf(plan), level }
+            : [];
     });
     return (
         <>

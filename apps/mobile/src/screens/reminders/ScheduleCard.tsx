@@ -3,6 +3,7 @@ import { useRecordOwner } from '@/features/records';
 import { sendTestReminder, useReminders } from '@/features/reminders';
 import { formatMoment } from '@/i18n/dates';
 import { useNow } from '@/lib/useNow';
+import { reminderOutlook } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,15 +22,7 @@ export function ScheduleCard(): ReactNode {
             />
         );
 
-    const ahead = planned.filter(
-        ({ kind, at }) => kind !== 'test' && new Date(at) > now,
-    );
-    const renew = ahead.find(({ kind }) => kind === 'renew');
-    // Visits are set however far off, so they say nothing of where doses end.
-    const last = renew
-        ? (ahead.filter(({ kind }) => kind === 'dose').at(-1) ?? renew)
-        : ahead.at(-1);
-    const [next] = ahead;
+    const { next, last, runsOut } = reminderOutlook(planned, now);
     return (
         <Card>
             <Row
@@ -54,7 +47,7 @@ export function ScheduleCard(): ReactNode {
                             when: formatMoment(last.at, now, timeZone),
                         })}
                         detail={t(
-                            renew
+                            runsOut
                                 ? 'reminders.check.untilHelp'
                                 : 'reminders.check.allSet',
                         )}

@@ -10,7 +10,7 @@ import {
 import { useMomentText, useToday } from '@/features/medications';
 import { useRecordOwner } from '@/features/records';
 import { markAttended } from '@/features/visits/actions';
-import { visitState, type VisitState } from '@/features/visits/useVisits';
+
 import { placeText } from '@/features/visits/visitForm';
 import { useNow } from '@/lib/useNow';
 import type { Tone } from '@/styles/tokens';
@@ -18,7 +18,9 @@ import {
     daysBetween,
     toWallClock,
     visitReminderAt,
+    visitState,
     type Visit,
+    type VisitState,
 } from '@medication-reminder/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';

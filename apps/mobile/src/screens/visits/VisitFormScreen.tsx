@@ -12,8 +12,9 @@ import { useVisits } from '@/features/visits/useVisits';
 import { placeText, recentPlaces } from '@/features/visits/visitForm';
 import { reasonText } from '@/i18n/reasons';
 import { useNow } from '@/lib/useNow';
-import { instantOf } from '@/lib/wallClock';
+
 import {
+    instantOf,
     VISIT_LEAD_MINUTES,
     visitReminderAt,
     type Visit,
@@ -130,7 +131,9 @@ function TimeFields({ form: { control } }: { form: VisitForm }): ReactNode {
     } = useController({ control, name: 'clock' });
     const { field: lead } = useController({ control, name: 'leadMinutes' });
     const at = instantOf(clock.value, useRecordOwner().timeZone);
-    const ringsAt = at && visitReminderAt({ at, leadMinutes: lead.value });
+    const ringsAt =
+        at &&
+        visitReminderAt({ at: at.toISOString(), leadMinutes: lead.value });
     const label = t('visits.remind');
     const hint =
         ringsAt &&

@@ -10,9 +10,11 @@ import {
 import { useRecordOwner } from '@/features/records';
 import { listText } from '@/i18n/lists';
 import { reasonText } from '@/i18n/reasons';
-import { instantOf } from '@/lib/wallClock';
+
 import {
     checkTakenAt,
+    doseTime,
+    instantOf,
     isRecorded,
     toWallClock,
 } from '@medication-reminder/core';
@@ -25,11 +27,6 @@ interface Props {
     onClose: () => void;
 }
 
-function likelyTakenAt({ status, actedAt, scheduledAt }: ShownDose): Date {
-    const at = Date.parse((status === 'taken' && actedAt) || scheduledAt);
-    return new Date(Math.min(at, Date.now()));
-}
-
 /** Records what really happened. It never offers to take a dose now. */
 export function CorrectionSheet({ doses, onClose }: Props): ReactNode {
     const { t } = useTranslation();
@@ -38,16 +35,15 @@ export function CorrectionSheet({ doses, onClose }: Props): ReactNode {
     const momentText = useMomentText();
     const dose = doses[0]!;
     const [clock, setClock] = useState(() =>
-        toWallClock(likelyTakenAt(dose), timeZone),
+        toWallClock(new Date(Math.min(doseTime(dose), Date.now())), timeZone),
     );
     const [problem, setProblem] = useState<string | null>(null);
 
     const finish = (saved: boolean): void =>
         saved ? onClose() : setProblem('not_saved');
     const saveTaken = async (): Promise<void> => {
-        const instant = instantOf(clock, timeZone);
-        if (!instant) return setProblem('invalid_instant');
-        const takenAt = new Date(instant);
+        const takenAt = instantOf(clock, timeZone);
+        if (!takenAt) return setProblem('invalid_instant');
         const reason = checkTakenAt(dose, takenAt, new Date());
         if (reason) setProblem(reason);
         else finish(await markDoses(doses, 'taken', takenAt));

@@ -15,7 +15,7 @@ import {
 import { formatDate, formatWeekday } from '@/i18n/dates';
 import { createStyles, useColors } from '@/styles/theme';
 import { radius, size, space } from '@/styles/tokens';
-import { shiftDate, weekdayOf } from '@medication-reminder/core';
+import { datesOfMonth, shiftDate, weekdayOf } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,13 +25,6 @@ import { STATE_LOOKS } from '../doses/stateLooks';
 const WEEK = [7, 1, 2, 3, 4, 5, 6];
 /** Seven columns leave two digits no more room than this. */
 const LARGEST_DIGITS = 1.4;
-
-export function datesOfMonth(date: string): string[] {
-    const month = date.slice(0, 7);
-    return Array.from({ length: 31 }, (_, days) =>
-        shiftDate(`${month}-01`, days),
-    ).filter((day) => day.startsWith(month));
-}
 
 interface Props {
     /** The chosen date, whose month is shown. */

@@ -59,9 +59,8 @@ export function WhenField({
     const { t } = useTranslation();
     const now = useNow();
     const here = useRecordOwner().timeZone;
-    const { field, formState } = useController({ control, name: 'when' });
-    const { when } = formState.errors;
-    const reason = when?.message ?? (when?.date ?? when?.time)?.message;
+    const { field, fieldState } = useController({ control, name: 'when' });
+    const reason = fieldState.error?.message;
     return (
         <>
             <MomentField

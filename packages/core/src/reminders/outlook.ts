@@ -1,0 +1,25 @@
+import type { Reminder } from './reminder';
+
+export interface ReminderOutlook {
+    next: Reminder | undefined;
+    /** Reminders are set as far as this one. */
+    last: Reminder | undefined;
+    /** Doses go on beyond it, so the app must be opened again. */
+    runsOut: boolean;
+}
+
+/** What is still to ring among the answer of `planReminders`, tests aside. */
+export function reminderOutlook(
+    planned: readonly Reminder[],
+    now: Date,
+): ReminderOutlook {
+    const ahead = planned.filter(
+        ({ kind, at }) => kind !== 'test' && new Date(at) > now,
+    );
+    const renew = ahead.find(({ kind }) => kind === 'renew');
+    // Visits are set however far off, so they say nothing of where doses end.
+    const last = renew
+        ? (ahead.filter(({ kind }) => kind === 'dose').at(-1) ?? renew)
+        : ahead.at(-1);
+    return { next: ahead[0], last, runsOut: renew !== undefined };
+}
