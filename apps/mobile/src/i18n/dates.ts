@@ -1,4 +1,12 @@
-import { daysBetween, toWallClock } from '@medication-reminder/core';
+import {
+    DAY,
+    daysBetween,
+    HOUR,
+    MINUTE,
+    TAIPEI,
+    toWallClock,
+    type DateSpan,
+} from '@medication-reminder/core';
 import { i18n } from '.';
 
 const STYLES = {
@@ -64,4 +72,35 @@ export function formatMoment(
 ): string {
     const { date, time } = toWallClock(at, timeZone);
     return `${formatDay(date, toWallClock(now, timeZone).date)} ${time}`;
+}
+
+/** "Mar 4 – Mar 10". A date carries its year unless that is the year of `today`. */
+export function formatSpan({ first, last }: DateSpan, today?: string): string {
+    return [first, last]
+        .map((date) =>
+            formatDate(
+                date,
+                date.slice(0, 4) === today?.slice(0, 4) ? 'short' : 'full',
+            ),
+        )
+        .join(' – ');
+}
+
+/** In minutes, hours or days, whichever a person would say. */
+export function formatDuration(milliseconds: number): string {
+    const inUnits = (unit: number): { count: number } => ({
+        count: Math.max(0, Math.round(milliseconds / unit)),
+    });
+    if (milliseconds < 2 * HOUR)
+        return i18n.t('common.duration.minutes', inUnits(MINUTE));
+    return milliseconds < 3 * DAY
+        ? i18n.t('common.duration.hours', inUnits(HOUR))
+        : i18n.t('common.duration.days', inUnits(DAY));
+}
+
+/** A time zone as people call it: "Taiwan", "New York". */
+export function zoneName(timeZone: string): string {
+    return timeZone === TAIPEI
+        ? i18n.t('common.taiwan')
+        : timeZone.replace(/.*\//, '').replace(/_/g, ' ');
 }

@@ -1,14 +1,14 @@
 import type { Load } from '@/lib/load';
-import { useNow } from '@/lib/useNow';
 import {
     groupByDay,
     rangeOfDates,
     shiftDate,
-    toWallClock,
+    spanEnding,
     type DiaryDay,
     type Row,
 } from '@medication-reminder/core';
 import { useState } from 'react';
+import { useToday } from '../clock/ownerClock';
 import { useRecordOwner, useRecords } from '../records';
 import type { DiaryTable } from './entries';
 
@@ -28,10 +28,9 @@ export function useDiaryWeek<Table extends DiaryTable>(
     table: Table,
 ): DiaryWeek<Row<Table>> {
     const { timeZone } = useRecordOwner();
-    const today = toWallClock(useNow(), timeZone).date;
+    const today = useToday();
     const [offset, setOffset] = useState(0);
-    const last = shiftDate(today, offset * WEEK);
-    const first = shiftDate(last, 1 - WEEK);
+    const { first, last } = spanEnding(shiftDate(today, offset * WEEK), WEEK);
     const { rows, status, retry } = useRecords(
         table,
         rangeOfDates(first, last, timeZone),

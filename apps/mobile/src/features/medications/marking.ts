@@ -1,6 +1,7 @@
 import { confirm } from '@/components/ui';
 import { tapLightly } from '@/device/haptics';
 import { currentLanguage, i18n } from '@/i18n';
+import { formatDuration } from '@/i18n/dates';
 import { listText } from '@/i18n/lists';
 import {
     assemblePlans,
@@ -16,7 +17,6 @@ import { randomUUID } from 'expo-crypto';
 import { readRecords, type RecordEdit } from '../records';
 import { saveAndTell } from '../records/saveAndTell';
 import { medicineNameOf } from './names';
-import { durationText } from './wording';
 
 const MOST_NAMED = 3;
 
@@ -82,7 +82,7 @@ export async function markDosesNow(
             tone: 'warning',
             title: i18n.t('medications.early.title'),
             message: i18n.t('medications.early.message', {
-                wait: durationText(
+                wait: formatDuration(
                     Date.parse(early.scheduledAt) - now.getTime(),
                 ),
             }),

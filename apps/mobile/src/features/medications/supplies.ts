@@ -11,8 +11,8 @@ import {
 } from '@medication-reminder/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDaysAround, useToday } from '../clock/ownerClock';
 import { useRecordOwner, useRecords, type RecordEdit } from '../records';
-import { useDaysAround, useToday } from './useToday';
 
 /** An older count says little, and would have years of doses loaded. */
 const COUNT_LASTS = 366 * DAY;

@@ -22,6 +22,7 @@ import {
     type Control,
     type UseFormReturn,
 } from 'react-hook-form';
+import { useDaysAround } from '../clock/ownerClock';
 import { useRecordOwner, useRecords, type RecordEdit } from '../records';
 import { saveAndTell } from '../records/saveAndTell';
 import { planMedicineOf } from './names';
@@ -36,7 +37,6 @@ import {
 } from './planForm';
 import { supplyEdit, useSupplies } from './supplies';
 import { usePlans } from './usePlans';
-import { useDaysAround } from './useToday';
 
 const PREVIEWED_DOSES = 4;
 

@@ -1,31 +1,13 @@
-import { formatDay, formatMoment } from '@/i18n/dates';
+import { formatDay } from '@/i18n/dates';
 import { useNow } from '@/lib/useNow';
 import {
     groupByInstant,
     MISSED_AFTER,
-    rangeOfDates,
-    shiftDate,
     toWallClock,
-    type InstantRange,
 } from '@medication-reminder/core';
+import { useDaysAround, useToday } from '../clock/ownerClock';
 import { useRecordOwner } from '../records';
 import { useDoses, type Doses, type ShownDose } from './useDoses';
-
-/** The record owner's date. */
-export function useToday(): string {
-    return toWallClock(useNow(), useRecordOwner().timeZone).date;
-}
-
-/** The record owner's dates from `back` days ago to `ahead` days on. */
-export function useDaysAround(back: number, ahead = 0): InstantRange {
-    const today = useToday();
-    const { timeZone } = useRecordOwner();
-    return rangeOfDates(
-        shiftDate(today, -back),
-        shiftDate(today, ahead),
-        timeZone,
-    );
-}
 
 interface TodaysDoses extends Doses {
     /** Last night's doses, for as long as they can be pending. */
@@ -46,13 +28,6 @@ export function useTodaysDoses(): TodaysDoses {
                 dueAt(dose) > now.getTime() - MISSED_AFTER,
         ),
     };
-}
-
-/** Gives a function that words an instant as "Today 08:00", on the record owner's clock. */
-export function useMomentText(): (at: Date | string) => string {
-    const now = useNow();
-    const { timeZone } = useRecordOwner();
-    return (at) => formatMoment(at, now, timeZone);
 }
 
 interface ShownGroup {

@@ -1,25 +1,7 @@
 import { i18n } from '@/i18n';
 import { formatWeekday } from '@/i18n/dates';
 import { listText } from '@/i18n/lists';
-import {
-    DAY,
-    EVERY_WEEKDAY,
-    HOUR,
-    MINUTE,
-    type PlanFields,
-} from '@medication-reminder/core';
-
-/** In minutes, hours or days, whichever a person would say. */
-export function durationText(milliseconds: number): string {
-    const inUnits = (unit: number): { count: number } => ({
-        count: Math.max(0, Math.round(milliseconds / unit)),
-    });
-    if (milliseconds < 2 * HOUR)
-        return i18n.t('medications.duration.minutes', inUnits(MINUTE));
-    return milliseconds < 3 * DAY
-        ? i18n.t('medications.duration.hours', inUnits(HOUR))
-        : i18n.t('medications.duration.days', inUnits(DAY));
-}
+import { EVERY_WEEKDAY, type PlanFields } from '@medication-reminder/core';
 
 /** "Every day", "Mon, Thu", "Every 3 days" or "As needed". */
 export function repeatText({

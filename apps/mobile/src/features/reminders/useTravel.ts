@@ -2,18 +2,16 @@ import { usePlans } from '@/features/medications';
 import { useRecordOwner, useRecords } from '@/features/records';
 import { saveAndTell } from '@/features/records/saveAndTell';
 import { i18n } from '@/i18n';
+import { zoneName } from '@/i18n/dates';
 import { useNow } from '@/lib/useNow';
 import {
-    rangeOfDates,
     reviewTravel,
-    shiftDate,
-    TAIPEI,
-    toWallClock,
     type EditStart,
     type TravelReview,
 } from '@medication-reminder/core';
-import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
+import { useDaysAround } from '../clock/ownerClock';
+import { revisionEdit } from '../medications/planActions';
 import { choose } from './choices';
 
 export type TravelAnswer = 'keep' | EditStart;
@@ -27,21 +25,15 @@ export interface Travel {
     answer(choice: TravelAnswer): Promise<boolean>;
 }
 
-export function placeOf(timeZone: string): string {
-    return timeZone === TAIPEI
-        ? i18n.t('reminders.travel.taiwan')
-        : timeZone.replace(/.*\//, '').replace(/_/g, ' ');
-}
-
 /** Null while the plans' clocks agree with the device's. */
 export function useTravel(): Travel | null {
     const now = useNow();
     const { timeZone } = useRecordOwner();
     const { plans } = usePlans();
-    const today = toWallClock(now, timeZone).date;
+
     const { rows: recorded, status } = useRecords(
         'dose-events',
-        rangeOfDates(shiftDate(today, -3), shiftDate(today, 3), timeZone),
+        useDaysAround(3, 3),
     );
     const review = useMemo(
         () => reviewTravel({ plans, recorded, now }, timeZone),
@@ -60,18 +52,12 @@ export function useTravel(): Travel | null {
             timeZone,
         );
         return saveAndTell(
-            (fresh?.[choice].edits ?? []).map(({ planId, effectiveAt }) => ({
-                table: 'plan-revisions',
-                row: {
-                    id: randomUUID(),
-                    planId,
-                    effectiveAt: effectiveAt.toISOString(),
-                    changes: { timeZone },
-                },
-            })),
+            (fresh?.[choice].edits ?? []).map(({ planId, effectiveAt }) =>
+                revisionEdit(planId, { timeZone }, { effectiveAt }),
+            ),
             i18n.t('common.saved'),
         );
     }
 
-    return { review, home: placeOf(review.homeZone), timeZone, answer };
+    return { review, home: zoneName(review.homeZone), timeZone, answer };
 }

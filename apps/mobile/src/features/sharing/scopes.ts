@@ -18,8 +18,3 @@ export function scopeList(scopes: Scope[]): string {
     if (scopes.length === 0) return i18n.t('sharing.nothing');
     return listText(scopes.map(scopeName));
 }
-
-export function withScope(scopes: Scope[], scope: Scope, on: boolean): Scope[] {
-    const others = scopes.filter((each) => each !== scope);
-    return on ? [...others, scope] : others;
-}

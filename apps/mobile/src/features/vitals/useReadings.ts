@@ -12,7 +12,7 @@ import {
     type VitalType,
 } from '@medication-reminder/core';
 import { useMemo } from 'react';
-import { useToday } from '../medications/useToday';
+import { useToday } from '../clock/ownerClock';
 import { useRecordOwner, useRecords, type RecordsResult } from '../records';
 
 /** How far back the latest reading of a type is looked for. */

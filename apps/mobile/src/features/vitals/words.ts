@@ -1,5 +1,4 @@
 import { i18n } from '@/i18n';
-import { formatDate } from '@/i18n/dates';
 import { listText } from '@/i18n/lists';
 import { reasonText } from '@/i18n/reasons';
 import {
@@ -8,7 +7,6 @@ import {
     LIMITS_OF_FIELD,
     measuresOf,
     VITALS,
-    type DateSpan,
     type GlucoseContext,
     type ReadingMark,
     type SummaryGroup,
@@ -67,18 +65,6 @@ export function refusalText(
 ): string {
     const { min, max } = VITALS[type][field] ?? VITALS[type].v1;
     return reasonText(`${reason}:${withUnit(type, `${min}–${max}`)}`, 'vitals');
-}
-
-/** A date carries its year unless that is the year of `today`. */
-export function spanText({ first, last }: DateSpan, today?: string): string {
-    return [first, last]
-        .map((date) =>
-            formatDate(
-                date,
-                date.slice(0, 4) === today?.slice(0, 4) ? 'short' : 'full',
-            ),
-        )
-        .join(' – ');
 }
 
 export function groupText(type: VitalType, group: SummaryGroup): string {

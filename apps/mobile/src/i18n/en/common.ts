@@ -22,6 +22,13 @@ export const common = {
     today: 'Today',
     yesterday: 'Yesterday',
     tomorrow: 'Tomorrow',
+    duration: {
+        minutes_one: '{{count}} minute',
+        minutes_other: '{{count}} minutes',
+        hours_other: '{{count}} hours',
+        days_other: '{{count}} days',
+    },
+    taiwan: 'Taiwan',
     listSeparator: ', ',
     loading: 'Loading…',
     loadFailed: 'This could not be loaded',

@@ -24,12 +24,6 @@ export const medications = {
         stopped:
             'Just paused or removed. For this dose, follow your doctor’s advice.',
     },
-    duration: {
-        minutes_one: '{{count}} minute',
-        minutes_other: '{{count}} minutes',
-        hours_other: '{{count}} hours',
-        days_other: '{{count}} days',
-    },
     repeat: {
         label: 'How often',
         daily: 'Every day',
@@ -214,7 +208,6 @@ export const medications = {
         invalid_amount: 'Enter a number, such as 28 or 0.5.',
         amount_too_large: 'Enter at most {{limit}}.',
         amount_zero: 'Enter more than 0.',
-        future_time: 'This time is in the future.',
         far_from_dose: 'This is more than a day away from the planned time.',
     },
 };

@@ -67,7 +67,6 @@ export const reminders = {
         firstLocal: 'First on local time: {{when}}',
         noDose: 'No dose is coming up.',
         localClock: 'These times are on the clock here.',
-        taiwan: 'Taiwan',
         row: 'Time zone',
         rowDetail: 'Medicine times follow {{home}} time',
     },

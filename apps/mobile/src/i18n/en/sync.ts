@@ -31,9 +31,6 @@ export const sync = {
         fast: 'This device’s clock is {{amount}} fast',
         slow: 'This device’s clock is {{amount}} slow',
         help: 'Reminders follow this clock, so they come at the wrong time. Turn on automatic date and time in the device’s settings.',
-        minutes: '{{count}} minutes',
-        hours: '{{count}} hours',
-        days: '{{count}} days',
     },
     tables: {
         'plan-revisions': 'Medication plan',

@@ -25,6 +25,12 @@ export const common: Translation<typeof english> = {
     today: '今天',
     yesterday: '昨天',
     tomorrow: '明天',
+    duration: {
+        minutes_other: '{{count}} 分鐘',
+        hours_other: '{{count}} 小時',
+        days_other: '{{count}} 天',
+    },
+    taiwan: '台灣',
     listSeparator: '、',
     loading: '載入中…',
     loadFailed: '無法載入',

@@ -23,11 +23,6 @@ export const medications: Translation<typeof english> = {
         changed: '剛改為「{{to}}」，這一次請依醫師指示。',
         stopped: '這種藥剛暫停或移除，這一次請依醫師指示。',
     },
-    duration: {
-        minutes_other: '{{count}} 分鐘',
-        hours_other: '{{count}} 小時',
-        days_other: '{{count}} 天',
-    },
     repeat: {
         label: '多久吃一次',
         daily: '每天',
@@ -205,7 +200,6 @@ export const medications: Translation<typeof english> = {
         invalid_amount: '請輸入數字，例如 28 或 0.5。',
         amount_too_large: '最多只能填 {{limit}}。',
         amount_zero: '請輸入大於 0 的數字。',
-        future_time: '這個時間還沒到。',
         far_from_dose: '這個時間和預定時間相差超過一天。',
     },
 };

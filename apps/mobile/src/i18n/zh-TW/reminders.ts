@@ -65,7 +65,6 @@ export const reminders: Translation<typeof english> = {
         firstLocal: '改用後第一次服藥：{{when}}',
         noDose: '之後沒有安排服藥。',
         localClock: '以下都是當地時間。',
-        taiwan: '台灣',
         row: '時區',
         rowDetail: '服藥時間依照{{home}}時間',
     },

@@ -28,9 +28,6 @@ export const sync: Translation<typeof english> = {
         fast: '這台裝置的時間快了 {{amount}}',
         slow: '這台裝置的時間慢了 {{amount}}',
         help: '提醒依照裝置的時間響起，所以會不準時。請到裝置的「設定」開啟自動設定日期與時間。',
-        minutes: '{{count}} 分鐘',
-        hours: '{{count}} 小時',
-        days: '{{count}} 天',
     },
     tables: {
         'plan-revisions': '藥品設定',

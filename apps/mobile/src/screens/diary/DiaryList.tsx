@@ -11,7 +11,7 @@ import {
 } from '@/components/ui';
 import type { DiaryWeek } from '@/features/diary/useDiaryWeek';
 import { useRecordOwner } from '@/features/records';
-import { formatDate, formatDay } from '@/i18n/dates';
+import { formatDay, formatSpan } from '@/i18n/dates';
 import { space } from '@/styles/tokens';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -61,8 +61,7 @@ export function DiaryList<Entry extends { id: string }>({
 
 function WeekPager({ week }: { week: DiaryWeek<unknown> }): ReactNode {
     const { t } = useTranslation();
-    const { first, last, today, turn } = week;
-    const thisYear = last.slice(0, 4) === today.slice(0, 4);
+    const { last, today, turn } = week;
     return (
         <Inline gap="sm">
             <IconButton
@@ -76,8 +75,7 @@ function WeekPager({ week }: { week: DiaryWeek<unknown> }): ReactNode {
                 aria-live="polite"
                 style={styles.dates}
             >
-                {formatDate(first, thisYear ? 'short' : 'full')} –{' '}
-                {formatDate(last, thisYear ? 'short' : 'full')}
+                {formatSpan(week, today)}
             </Text>
             <IconButton
                 icon="chevron-forward"

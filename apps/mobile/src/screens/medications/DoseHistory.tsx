@@ -1,6 +1,7 @@
 import { WhenLoaded } from '@/components/state';
 import { Section, Stack, Text } from '@/components/ui';
-import { useDoses, useToday } from '@/features/medications';
+import { useToday } from '@/features/clock/ownerClock';
+import { useDoses } from '@/features/medications';
 import { useRecordOwner } from '@/features/records';
 import { formatDay } from '@/i18n/dates';
 import {

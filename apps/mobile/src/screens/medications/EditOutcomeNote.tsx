@@ -1,5 +1,6 @@
 import { Notice, Text } from '@/components/ui';
-import { durationText, useMomentText } from '@/features/medications';
+import { useMomentText } from '@/features/clock/ownerClock';
+import { formatDuration } from '@/i18n/dates';
 import type { Tone } from '@/styles/tokens';
 import type { Dose, EditOutcome, UnusualGap } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
@@ -33,7 +34,7 @@ export function GapWarning({
             tone={tone}
             message={t(`medications.gap.${gap.kind}`, {
                 when: momentText(gap.doseAt),
-                gap: durationText(gap.milliseconds),
+                gap: formatDuration(gap.milliseconds),
             })}
         />
     );

@@ -1,6 +1,7 @@
 import { WhenLoaded } from '@/components/state';
 import { Card, Section, Text } from '@/components/ui';
-import { planInEffect, useToday, useTodaysDoses } from '@/features/medications';
+import { useToday } from '@/features/clock/ownerClock';
+import { planInEffect, useTodaysDoses } from '@/features/medications';
 import { useUnplanned } from '@/features/medications/useUnplanned';
 import { useNow } from '@/lib/useNow';
 import { planState } from '@medication-reminder/core';

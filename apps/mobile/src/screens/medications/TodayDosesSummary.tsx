@@ -1,10 +1,7 @@
 import { WhenLoaded } from '@/components/state';
 import { Inline, Stack, Text } from '@/components/ui';
-import {
-    useDoseGroups,
-    useToday,
-    useTodaysDoses,
-} from '@/features/medications';
+import { useToday } from '@/features/clock/ownerClock';
+import { useDoseGroups, useTodaysDoses } from '@/features/medications';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupLine } from './doses/GroupLine';

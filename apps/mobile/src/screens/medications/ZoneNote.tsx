@@ -1,6 +1,6 @@
 import { Text } from '@/components/ui';
 import { useRecordOwner } from '@/features/records';
-import { placeOf } from '@/features/reminders/useTravel';
+import { zoneName } from '@/i18n/dates';
 import { useNow } from '@/lib/useNow';
 import { zoneOffset } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
@@ -14,7 +14,7 @@ export function ZoneNote({ timeZone }: { timeZone: string }): ReactNode {
     if (zoneOffset(now, timeZone) === zoneOffset(now, here)) return null;
     return (
         <Text variant="detail">
-            {t('medications.plan.zone', { zone: placeOf(timeZone) })}
+            {t('medications.plan.zone', { zone: zoneName(timeZone) })}
         </Text>
     );
 }

@@ -1,7 +1,6 @@
 import { Button, Card, Divider, Notice, Row } from '@/components/ui';
-import { useRecordOwner } from '@/features/records';
+import { useMomentText } from '@/features/clock/ownerClock';
 import { sendTestReminder, useReminders } from '@/features/reminders';
-import { formatMoment } from '@/i18n/dates';
 import { useNow } from '@/lib/useNow';
 import { reminderOutlook } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
@@ -11,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 export function ScheduleCard(): ReactNode {
     const { t } = useTranslation();
     const now = useNow();
-    const { timeZone } = useRecordOwner();
+    const momentText = useMomentText();
     const { permission, planned, failed } = useReminders();
     if (failed) return null;
     if (!permission)
@@ -32,7 +31,7 @@ export function ScheduleCard(): ReactNode {
                 title={t('reminders.check.next')}
                 detail={
                     next
-                        ? `${formatMoment(next.at, now, timeZone)} · ${t(`reminders.notification.${next.kind}`)}`
+                        ? `${momentText(next.at)} · ${t(`reminders.notification.${next.kind}`)}`
                         : t('reminders.check.nothing')
                 }
             />
@@ -44,7 +43,7 @@ export function ScheduleCard(): ReactNode {
                         icon="calendar"
                         tone="secondary"
                         title={t('reminders.check.until', {
-                            when: formatMoment(last.at, now, timeZone),
+                            when: momentText(last.at),
                         })}
                         detail={t(
                             runsOut

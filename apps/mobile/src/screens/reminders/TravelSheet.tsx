@@ -1,8 +1,7 @@
 import { Button, CheckRow, Notice, Sheet, Stack, Text } from '@/components/ui';
+import { useMomentText } from '@/features/clock/ownerClock';
 import type { Travel, TravelAnswer } from '@/features/reminders';
-import { formatMoment } from '@/i18n/dates';
 import { reasonText } from '@/i18n/reasons';
-import { useNow } from '@/lib/useNow';
 import { type Dose } from '@medication-reminder/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
@@ -80,18 +79,18 @@ interface AnswerProps {
 }
 
 function AnswerRow({
-    travel: { review, home, timeZone },
+    travel: { review, home },
     answer,
     chosen,
     onChoose,
 }: AnswerProps): ReactNode {
     const { t } = useTranslation();
-    const now = useNow();
+    const momentText = useMomentText();
     const outcome = answer === 'keep' ? null : review[answer];
     const next = outcome ? outcome.nextDose : review.keptDose;
     const firstLocal = outcome?.firstLocalDose;
     const when = (dose: Dose): { when: string } => ({
-        when: formatMoment(dose.scheduledAt, now, timeZone),
+        when: momentText(dose.scheduledAt),
     });
     const lines = [
         next

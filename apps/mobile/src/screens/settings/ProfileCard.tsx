@@ -1,6 +1,7 @@
 import { Avatar, Card, Hero, Inline, Row, Stack, Text } from '@/components/ui';
 import { conditionsQuery, medicinesQuery } from '@/features/catalog/queries';
 import { useLanguage } from '@/i18n';
+import { listText } from '@/i18n/lists';
 import { useSession } from '@/stores/session';
 import { radius, space } from '@/styles/tokens';
 import {
@@ -27,10 +28,11 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
         ids: string[],
         shownIn: Language,
     ): string =>
-        catalog
-            .filter(({ id }) => ids.includes(id))
-            .map((entry) => nameIn(shownIn, entry))
-            .join(t('common.listSeparator'));
+        listText(
+            catalog
+                .filter(({ id }) => ids.includes(id))
+                .map((entry) => nameIn(shownIn, entry)),
+        );
     const chosen = [
         namesOf(medicines, profile.medicineIds, 'en'),
         namesOf(conditions, profile.conditionIds, language),

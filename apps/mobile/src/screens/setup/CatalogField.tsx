@@ -13,6 +13,7 @@ import { otherNameOf } from '@/features/catalog/names';
 import { searchCatalog } from '@/features/catalog/search';
 import { useLanguage } from '@/i18n';
 import { loadOf } from '@/lib/load';
+import { toggled } from '@/lib/toggled';
 import { nameIn, type Condition } from '@medication-reminder/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
@@ -42,11 +43,7 @@ export function CatalogField({ name, catalog, hint }: Props): ReactNode {
     const found = searchCatalog(entries, search ?? '');
     const isChosen = ({ id }: Condition): boolean => field.value.includes(id);
     const toggle = (entry: Condition): void =>
-        field.onChange(
-            isChosen(entry)
-                ? field.value.filter((id) => id !== entry.id)
-                : [...field.value, entry.id],
-        );
+        field.onChange(toggled(field.value, entry.id));
     const close = (): void => setSearch(null);
 
     return (

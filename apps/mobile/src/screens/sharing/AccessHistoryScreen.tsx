@@ -1,11 +1,9 @@
 import { LoadingPanel, StatePanel, WhenLoaded } from '@/components/state';
 import { Card, Row, Screen, Text } from '@/components/ui';
+import { useMomentText } from '@/features/clock/ownerClock';
 import { useAccessHistory } from '@/features/sharing/queries';
 import { SCOPE_TILES, scopeName } from '@/features/sharing/scopes';
-import { formatMoment } from '@/i18n/dates';
 import { loadOf } from '@/lib/load';
-import { deviceTimeZone } from '@/lib/timeZone';
-import { useNow } from '@/lib/useNow';
 import { space } from '@/styles/tokens';
 import type { AccessLine } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
@@ -39,7 +37,7 @@ export function AccessHistoryScreen(): ReactNode {
 }
 
 function Line({ line }: { line: AccessLine }): ReactNode {
-    const when = formatMoment(line.at, useNow(), deviceTimeZone());
+    const when = useMomentText()(line.at);
     return (
         <Card>
             <Row

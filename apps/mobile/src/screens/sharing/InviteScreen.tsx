@@ -8,8 +8,9 @@ import {
     Text,
 } from '@/components/ui';
 import { useCreateInvite, type Change } from '@/features/sharing/mutations';
-import { SCOPE_TILES, scopeName, withScope } from '@/features/sharing/scopes';
+import { SCOPE_TILES, scopeName } from '@/features/sharing/scopes';
 import { errorText, reasonText } from '@/i18n/reasons';
+import { toggled } from '@/lib/toggled';
 import { SCOPES, type NewInvite, type Scope } from '@medication-reminder/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,9 +33,9 @@ function ScopeChoice({
     const { t } = useTranslation();
     const [scopes, setScopes] = useState<Scope[]>([]);
     const [error, setError] = useState<string>();
-    const choose = (scope: Scope, on: boolean): void => {
+    const choose = (scope: Scope): void => {
         setError(undefined);
-        setScopes(withScope(scopes, scope, on));
+        setScopes(toggled(scopes, scope));
     };
     const submit = (): void => {
         if (scopes.length === 0)
@@ -69,7 +70,7 @@ function ScopeChoice({
                         title={scopeName(scope)}
                         detail={t(`sharing.scopeHelp.${scope}`)}
                         value={scopes.includes(scope)}
-                        onChange={(on) => choose(scope, on)}
+                        onChange={() => choose(scope)}
                     />
                 ))}
             </RowGroup>

@@ -10,12 +10,11 @@ import {
     showToast,
     SwitchRow,
 } from '@/components/ui';
+import { useMomentText } from '@/features/clock/ownerClock';
 import { useChangeScopes, useEndGrant } from '@/features/sharing/mutations';
-import { SCOPE_TILES, scopeName, withScope } from '@/features/sharing/scopes';
-import { formatMoment } from '@/i18n/dates';
+import { SCOPE_TILES, scopeName } from '@/features/sharing/scopes';
 import { errorText } from '@/i18n/reasons';
-import { deviceTimeZone } from '@/lib/timeZone';
-import { useNow } from '@/lib/useNow';
+import { toggled } from '@/lib/toggled';
 import { SCOPES, type GivenGrant } from '@medication-reminder/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -28,7 +27,7 @@ interface Props {
 export function ViewerCard({ grant }: Props): ReactNode {
     const { t } = useTranslation();
     const { name, maskedContact } = grant.viewer;
-    const when = formatMoment(grant.createdAt, useNow(), deviceTimeZone());
+    const when = useMomentText()(grant.createdAt);
     return (
         <Card aria-label={name}>
             <Row
@@ -58,9 +57,7 @@ function ScopeSwitches({ grant }: Props): ReactNode {
                     title={scopeName(scope)}
                     value={grant.scopes.includes(scope)}
                     disabled={change.isPending}
-                    onChange={(on) =>
-                        change.mutate(withScope(grant.scopes, scope, on))
-                    }
+                    onChange={() => change.mutate(toggled(grant.scopes, scope))}
                 />
             ))}
             {change.isError && (

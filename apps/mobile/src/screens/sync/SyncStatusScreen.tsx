@@ -7,13 +7,8 @@ import {
     Section,
     Text,
 } from '@/components/ui';
-import {
-    syncNow,
-    useRecordOwner,
-    useSyncStatus,
-    type QueuedChange,
-} from '@/features/records';
-import { formatMoment } from '@/i18n/dates';
+import { useMomentText } from '@/features/clock/ownerClock';
+import { syncNow, useSyncStatus, type QueuedChange } from '@/features/records';
 import { useNow } from '@/lib/useNow';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -31,14 +26,13 @@ function keyOf({ table, row }: QueuedChange): string {
 function StatusCard(): ReactNode {
     const { t } = useTranslation();
     const { waiting, refused, failing, lastSyncAt } = useSyncStatus();
-    const { timeZone } = useRecordOwner();
-    const now = useNow();
+    const momentText = useMomentText();
     const { mutate, isPending } = useMutation({ mutationFn: syncNow });
     const problem =
         (waiting.length > 0 && t('sync.waiting', { count: waiting.length })) ||
         (refused.length > 0 && t('sync.refused', { count: refused.length })) ||
         (failing && t('sync.unreachable'));
-    const when = lastSyncAt && formatMoment(lastSyncAt, now, timeZone);
+    const when = lastSyncAt && momentText(lastSyncAt);
     return (
         <Card>
             <Row

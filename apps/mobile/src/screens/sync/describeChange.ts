@@ -1,12 +1,11 @@
 import type { IconName } from '@/components/ui';
 import type { QueuedChange } from '@/features/records';
+import { valueText } from '@/features/vitals/words';
 import { i18n } from '@/i18n';
 import { formatMoment } from '@/i18n/dates';
 import { deviceTimeZone } from '@/lib/timeZone';
 import {
-    formatVital,
     timeOfRow,
-    VITALS,
     type AnyRow,
     type Row,
     type TableName,
@@ -28,8 +27,7 @@ const LOOKS: { [Table in TableName]: Look<Row<Table>> } = {
     visits: { icon: 'calendar', summary: (row) => row.hospital },
     vitals: {
         icon: 'pulse',
-        summary: (row) =>
-            `${formatVital(row.type, row)} ${VITALS[row.type].unit}`,
+        summary: (row) => valueText(row.type, row),
     },
     'vital-targets': { icon: 'flag' },
     'meal-logs': { icon: 'restaurant', summary: (row) => row.description },

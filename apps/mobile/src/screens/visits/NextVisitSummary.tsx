@@ -1,6 +1,6 @@
 import { WhenLoaded } from '@/components/state';
 import { Row, Text } from '@/components/ui';
-import { useMomentText } from '@/features/medications';
+import { useMomentText } from '@/features/clock/ownerClock';
 import { useVisits } from '@/features/visits/useVisits';
 import { placeText } from '@/features/visits/visitForm';
 import type { ReactNode } from 'react';

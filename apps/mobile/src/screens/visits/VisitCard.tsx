@@ -7,10 +7,9 @@ import {
     Text,
     type IconName,
 } from '@/components/ui';
-import { useMomentText, useToday } from '@/features/medications';
+import { useMomentText, useToday } from '@/features/clock/ownerClock';
 import { useRecordOwner } from '@/features/records';
 import { markAttended } from '@/features/visits/actions';
-
 import { placeText } from '@/features/visits/visitForm';
 import { useNow } from '@/lib/useNow';
 import type { Tone } from '@/styles/tokens';

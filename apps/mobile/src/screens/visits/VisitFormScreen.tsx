@@ -1,7 +1,7 @@
 import { Field, FormTextField, MomentField } from '@/components/form';
 import { StatePanel, WhenLoaded } from '@/components/state';
 import { Button, Chips, Inline, Screen } from '@/components/ui';
-import { useMomentText } from '@/features/medications';
+import { useMomentText } from '@/features/clock/ownerClock';
 import { useRecordOwner } from '@/features/records';
 import { markAttended } from '@/features/visits/actions';
 import {
@@ -12,7 +12,6 @@ import { useVisits } from '@/features/visits/useVisits';
 import { placeText, recentPlaces } from '@/features/visits/visitForm';
 import { reasonText } from '@/i18n/reasons';
 import { useNow } from '@/lib/useNow';
-
 import {
     instantOf,
     VISIT_LEAD_MINUTES,

@@ -1,6 +1,6 @@
 import { IconButton, Inline, Segments, Stack, Text } from '@/components/ui';
 import type { VitalsTable, VitalsView } from '@/features/vitals/useReadings';
-import { spanText } from '@/features/vitals/words';
+import { formatSpan } from '@/i18n/dates';
 import { TABLE_DAYS } from '@medication-reminder/core';
 import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -61,7 +61,7 @@ export function RangePicker({ table, range, onChange }: Props): ReactNode {
                     aria-live="polite"
                     style={styles.span}
                 >
-                    {spanText(table.span, table.today)}
+                    {formatSpan(table.span, table.today)}
                 </Text>
                 <IconButton
                     bare

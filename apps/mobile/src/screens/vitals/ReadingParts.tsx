@@ -1,5 +1,5 @@
 import { Inline, Pill, Text } from '@/components/ui';
-import { useToday } from '@/features/medications';
+import { useToday } from '@/features/clock/ownerClock';
 import { useTargets } from '@/features/vitals/useReadings';
 import { groupName, markText } from '@/features/vitals/words';
 import { formatDay } from '@/i18n/dates';

@@ -1,8 +1,6 @@
 import { Inline, Pill, Row, Stack, Text } from '@/components/ui';
+import { useMomentText } from '@/features/clock/ownerClock';
 import { useLanguage } from '@/i18n';
-import { formatMoment } from '@/i18n/dates';
-import { deviceTimeZone } from '@/lib/timeZone';
-import { useNow } from '@/lib/useNow';
 import { findCity, nameIn, type Weather } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +28,7 @@ export function WeatherReport({
 }: Props): ReactNode {
     const { t } = useTranslation();
     const language = useLanguage();
-    const time = formatMoment(fetchedAt, useNow(), deviceTimeZone());
+    const time = useMomentText()(fetchedAt);
     const named = city && findCity(city);
     const { tempC, description, humidity, aqi, pm25, sample } = weather;
     return (

@@ -1,5 +1,5 @@
 import { i18n } from '@/i18n';
-import { formatDate } from '@/i18n/dates';
+import { formatDate, formatSpan } from '@/i18n/dates';
 import { listText } from '@/i18n/lists';
 import {
     latestFirst,
@@ -9,7 +9,7 @@ import {
     type WallClock,
 } from '@medication-reminder/core';
 import { repeatText } from '../../medications';
-import { spanText, valueText } from '../words';
+import { valueText } from '../words';
 import { dailyTable } from './dailyTable';
 import type { ReportMedicine, ReportRecords, ReportVital } from './gather';
 import { html, type Html } from './html';
@@ -38,7 +38,7 @@ function heading(
             <p>${about}</p>
         </div>
         <div>
-            <h2>${i18n.t('vitals.report.title')} · ${spanText(span)}</h2>
+            <h2>${i18n.t('vitals.report.title')} · ${formatSpan(span)}</h2>
             <p class="small quiet">
                 ${i18n.t('vitals.report.made', { moment })}
             </p>

@@ -1,10 +1,6 @@
 import { Button, Card, confirm, Row, Text } from '@/components/ui';
-import {
-    takeAsNeeded,
-    useDaysAround,
-    useMedicineName,
-    useMomentText,
-} from '@/features/medications';
+import { useDaysAround, useMomentText } from '@/features/clock/ownerClock';
+import { takeAsNeeded, useMedicineName } from '@/features/medications';
 import { useRecords } from '@/features/records';
 import { HOUR, lastTakenAt, type MedPlan } from '@medication-reminder/core';
 import { useMutation } from '@tanstack/react-query';

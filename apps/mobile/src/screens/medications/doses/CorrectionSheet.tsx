@@ -1,16 +1,10 @@
 import { FieldError, MomentField } from '@/components/form';
 import { Button, Sheet, Stack, Text } from '@/components/ui';
-import {
-    markDoses,
-    unmarkDoses,
-    useMomentText,
-    useToday,
-    type ShownDose,
-} from '@/features/medications';
+import { useMomentText, useToday } from '@/features/clock/ownerClock';
+import { markDoses, unmarkDoses, type ShownDose } from '@/features/medications';
 import { useRecordOwner } from '@/features/records';
 import { listText } from '@/i18n/lists';
 import { reasonText } from '@/i18n/reasons';
-
 import {
     checkTakenAt,
     doseTime,

@@ -1,5 +1,5 @@
 import { Card, Icon, Inline, Text } from '@/components/ui';
-import { useMomentText } from '@/features/medications';
+import { useMomentText } from '@/features/clock/ownerClock';
 import type { PlanPreview } from '@/features/medications/usePlanEditor';
 import { size } from '@/styles/tokens';
 import type { ReactNode } from 'react';

@@ -3,11 +3,12 @@ import { Chip, Chips, Inline, SwitchRow, Text } from '@/components/ui';
 import { REPEATS } from '@/features/medications/planForm';
 import type { PlanForm } from '@/features/medications/usePlanEditor';
 import { formatWeekday } from '@/i18n/dates';
+import { toggled } from '@/lib/toggled';
 import { EVERY_WEEKDAY } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ZoneNote } from '../ZoneNote';
-import { TimesField, toggled } from './TimesField';
+import { TimesField } from './TimesField';
 import { usePlanField } from './usePlanField';
 
 interface Props {

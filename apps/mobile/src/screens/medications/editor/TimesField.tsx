@@ -2,6 +2,7 @@ import { Field, PickerField } from '@/components/form';
 import { Button, Chip, IconButton, Inline, Stack } from '@/components/ui';
 import { USUAL_TIMES } from '@/features/medications/planForm';
 import type { PlanControl } from '@/features/medications/usePlanEditor';
+import { toggled } from '@/lib/toggled';
 import { useTextScale } from '@/styles/theme';
 import { size, space } from '@/styles/tokens';
 import { LIMITS } from '@medication-reminder/core';
@@ -9,13 +10,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePlanField } from './usePlanField';
-
-/** The sorted list with `item` added, or without it if it was there. */
-export function toggled<Item>(items: Item[], item: Item): Item[] {
-    return items.includes(item)
-        ? items.filter((other) => other !== item)
-        : [...items, item].sort();
-}
 
 export function TimesField({ control }: { control: PlanControl }): ReactNode {
     const { t } = useTranslation();

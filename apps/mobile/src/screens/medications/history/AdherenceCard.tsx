@@ -8,7 +8,8 @@ import {
     Segments,
     Text,
 } from '@/components/ui';
-import { useDaysAround, useDoses } from '@/features/medications';
+import { useDaysAround } from '@/features/clock/ownerClock';
+import { useDoses } from '@/features/medications';
 import { useRecordOwner } from '@/features/records';
 import { adherenceOf } from '@medication-reminder/core';
 import { useState, type ReactNode } from 'react';

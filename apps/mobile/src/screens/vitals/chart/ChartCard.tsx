@@ -6,11 +6,10 @@ import {
     groupText,
     readingsText,
     seriesName,
-    spanText,
     valueText,
     vitalName,
 } from '@/features/vitals/words';
-import { formatDate } from '@/i18n/dates';
+import { formatDate, formatSpan } from '@/i18n/dates';
 import { createStyles, useColors } from '@/styles/theme';
 import { radius, size, space } from '@/styles/tokens';
 import {
@@ -50,7 +49,7 @@ export function ChartCard({ type, table: { rows, span } }: Props): ReactNode {
     const spoken = [
         t('vitals.chart.spoken', {
             name: vitalName(type),
-            span: spanText(span),
+            span: formatSpan(span),
         }),
         ...groups.map((group) => groupText(type, group)),
     ].join(' ');

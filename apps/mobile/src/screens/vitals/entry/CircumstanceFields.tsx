@@ -3,6 +3,7 @@ import { Chips, Text } from '@/components/ui';
 import { useRecordOwner } from '@/features/records';
 import type { VitalFormState } from '@/features/vitals/useVitalForm';
 import { groupName } from '@/features/vitals/words';
+import { zoneName } from '@/i18n/dates';
 import { reasonText } from '@/i18n/reasons';
 import { useNow } from '@/lib/useNow';
 import {
@@ -74,7 +75,7 @@ export function WhenField({
             />
             {timeZone !== here && (
                 <Text variant="detail">
-                    {t('vitals.form.zone', { zone: timeZone })}
+                    {t('vitals.form.zone', { zone: zoneName(timeZone) })}
                 </Text>
             )}
         </>

@@ -2,6 +2,7 @@ import { Button, Card, Inline, Sheet, Stack, Text } from '@/components/ui';
 import { useRecordOwner } from '@/features/records';
 import { deleteReading } from '@/features/vitals/actions';
 import { valueText } from '@/features/vitals/words';
+import { zoneName } from '@/i18n/dates';
 import { measuredAt, type VitalReading } from '@medication-reminder/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -82,7 +83,9 @@ function ReadingCard({ reading, onLeave }: CardProps): ReactNode {
                 <ReadingMoment reading={reading} />
                 {reading.timeZone !== timeZone && (
                     <Text variant="detail">
-                        {t('vitals.form.zone', { zone: reading.timeZone })}
+                        {t('vitals.form.zone', {
+                            zone: zoneName(reading.timeZone),
+                        })}
                     </Text>
                 )}
                 {reading.source !== 'manual' && (
