@@ -283,6 +283,26 @@ describe('on Android', () => {
         await phone.open();
         expect(phone.engine.status.getState().permission).toBe('denied');
     });
+
+    it.each([
+        ['muted', { importance: IMPORTANCE.LOW }],
+        ['muted', { sound: null, enableVibrate: false }],
+        ['granted', { sound: null }],
+        ['granted', { importance: IMPORTANCE.DEFAULT }],
+    ])('answers %s for a dose channel set to %o', async (answer, choices) => {
+        const phone = await opened('android');
+        Object.assign(phone.system.channels.get('doses'), choices);
+        await phone.open();
+        expect(phone.engine.status.getState().permission).toBe(answer);
+    });
+});
+
+it('answers muted when iOS allows no sound, and still shows the reminder', async () => {
+    const phone = await opened('ios');
+    phone.system.allowsSound = false;
+    await phone.open();
+    expect(phone.engine.status.getState().permission).toBe('muted');
+    expect(await until(phone, '03-10 08:00')).toHaveLength(1);
 });
 
 it('swaps a full iOS queue for new times without passing the limit', async () => {

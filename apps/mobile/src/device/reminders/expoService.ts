@@ -3,8 +3,8 @@ import type {
     NotificationRequest,
     NotificationResponse,
 } from 'expo-notifications';
+import { readPermission } from './expoPermission';
 import {
-    DOSE_CHANNEL,
     isSameRequest,
     payloadOf,
     setButtons,
@@ -14,6 +14,7 @@ import {
 } from './expoRequests';
 import {
     DOSE_BUTTONS,
+    isAllowed,
     isSettled,
     type ReminderAction,
     type ReminderEvent,
@@ -80,9 +81,9 @@ export class ExpoReminderService implements ReminderService {
         }
         if (failures.length > 0) this.rearm();
 
-        const permission = await this.permission();
+        const permission = await readPermission(this.expo);
         // Without permission iOS may refuse each request, which is no fault.
-        if (failures.length > 0 && permission === 'granted') throw failures[0];
+        if (failures.length > 0 && isAllowed(permission)) throw failures[0];
         return permission;
     }
 
@@ -147,16 +148,5 @@ export class ExpoReminderService implements ReminderService {
         const at = Date.parse(payloadOf(request)?.at ?? '');
         const late = this.now().getTime() - at;
         return late >= 0 && late < MISSED_AFTER;
-    }
-
-    private async permission(): Promise<ReminderPermission> {
-        const { granted, canAskAgain } = await this.expo.getPermissionsAsync();
-        if (!granted) return canAskAgain ? 'undetermined' : 'denied';
-        if (this.platform === 'ios') return 'granted';
-        const channel =
-            await this.expo.getNotificationChannelAsync(DOSE_CHANNEL);
-        return channel?.importance === this.expo.AndroidImportance.NONE
-            ? 'denied'
-            : 'granted';
     }
 }

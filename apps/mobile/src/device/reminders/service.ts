@@ -27,7 +27,15 @@ export const actionSchema = z.object({
 });
 export type ReminderAction = z.infer<typeof actionSchema>;
 
-export type ReminderPermission = 'granted' | 'undetermined' | 'denied';
+/** `muted`: reminders show, but the system lets them make no sound. */
+export type ReminderPermission =
+    'granted' | 'muted' | 'undetermined' | 'denied';
+
+export function isAllowed(
+    permission: ReminderPermission | null,
+): permission is 'granted' | 'muted' {
+    return permission === 'granted' || permission === 'muted';
+}
 
 /** Text that the system holds apart from any one notification. */
 export interface ReminderLabels extends Record<DoseButton, string> {

@@ -1,5 +1,6 @@
 import { showToast } from '@/components/ui';
 import { reminderService } from '@/device/reminders';
+import { isAllowed } from '@/device/reminders/service';
 import {
     openSystemPage,
     type SystemPage,
@@ -20,7 +21,7 @@ export async function choose(changes: Partial<Saved>): Promise<void> {
 export async function askPermission(): Promise<boolean> {
     await reminderService.requestPermission();
     await engine.rebuild();
-    return engine.status.getState().permission === 'granted';
+    return isAllowed(engine.status.getState().permission);
 }
 
 export async function visitSystemPage(page: SystemPage): Promise<void> {

@@ -1,5 +1,5 @@
 import { promptStore } from '@/device/reminders/prompts';
-import type { ReminderEvent } from '@/device/reminders/service';
+import { isAllowed, type ReminderEvent } from '@/device/reminders/service';
 import type { Saved } from '@/reminders/deviceState';
 import type { ReminderStatus } from '@/reminders/engine';
 import { useStore } from 'zustand';
@@ -18,7 +18,7 @@ interface Reminders extends ReminderStatus {
 export function useReminders(): Reminders {
     const status = useStore(engine.status);
     const choices = useStore(engine.state.store);
-    const refusal = status.permission === 'granted' ? null : status.permission;
+    const refusal = isAllowed(status.permission) ? null : status.permission;
     return {
         ...status,
         choices,

@@ -50,6 +50,11 @@ export const reminders = {
         switchedOff: 'You turned them off on this device.',
         fix: 'Turn on reminders',
     },
+    muted: {
+        title: 'Reminders make no sound',
+        message:
+            'This phone shows them silently, so they are easy to miss. Turn on their sound in its settings.',
+    },
     failed: {
         title: 'Some reminders could not be set',
         message: 'Until they are, check today’s list for what is due.',

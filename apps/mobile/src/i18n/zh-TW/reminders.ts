@@ -49,6 +49,11 @@ export const reminders: Translation<typeof english> = {
         switchedOff: '您已關閉這台裝置的提醒。',
         fix: '開啟提醒',
     },
+    muted: {
+        title: '提醒沒有聲音',
+        message:
+            '這支手機把提醒設成靜音，很容易錯過。請到手機的設定開啟提示音。',
+    },
     failed: {
         title: '有些提醒沒有排定成功',
         message: '排定之前，請查看首頁的「今天的藥」。',

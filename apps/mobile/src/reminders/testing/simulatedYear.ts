@@ -2,52 +2,26 @@ import {
     TAP,
     type Platform,
 } from '@/device/reminders/testing/notificationCentre';
-import {
-    DAY,
-    EVERY_WEEKDAY,
-    HOUR,
-    listDoses,
-    medPlanSchema,
-    MINUTE,
-    reviewEdit,
-    revisePlan,
-    SECOND,
-    VISIT_LEAD_MINUTES,
-    visitSchema,
-} from '@medication-reminder/core';
-import { randomUUID } from 'node:crypto';
+import { DAY, HOUR, MINUTE, SECOND } from '@medication-reminder/core';
 import { Dice } from './dice';
-import type { NaiveFields } from './naiveSchedule';
 import { Phone, type ServiceFactory } from './phone';
+import { RandomPatient } from './randomPatient';
 import { Referee } from './referee';
 
-// Among them a half-hour clock change, changes at midnight, and the date line.
-const ZONES = [
-    'Asia/Taipei',
-    'America/New_York',
-    'Europe/London',
-    'Australia/Lord_Howe',
-    'America/Santiago',
-    'Asia/Kathmandu',
-    'Pacific/Auckland',
-];
-const TIMES =
-    '00:00 00:30 01:30 02:00 02:30 03:00 03:30 07:00 08:00 08:01 08:30 12:00 14:00 17:50 18:00 20:00 22:00 23:30 23:59'.split(
-        ' ',
-    );
 const START = Date.parse('2027-01-01T00:00:00Z');
 
+/** Lets a year pass on one phone, with its kills, reboots and answered reminders. */
 class SimulatedYear {
     readonly referee: Referee;
     private readonly phone: Phone;
     private readonly dice: Dice;
-    private zone: string;
+    private readonly patient: RandomPatient;
 
     constructor(seed: number, platform: Platform, service?: ServiceFactory) {
         this.dice = new Dice(seed);
-        this.zone = this.dice.pick(ZONES);
         this.phone = new Phone(platform, new Date(START), service);
         this.referee = new Referee(platform);
+        this.patient = new RandomPatient(this.dice, this.phone, this.referee);
     }
 
     private get now() {
@@ -57,11 +31,11 @@ class SimulatedYear {
     async run() {
         const weighted: [number, () => Promise<unknown>][] = [
             [5, () => this.inApp(() => {})],
-            [2, () => this.inApp(() => this.addPlan())],
-            [5, () => this.inApp(() => this.editPlan())],
-            [5, () => this.inApp(() => this.markOrUndo())],
-            [2, () => this.inApp(() => this.bookVisit())],
-            [1, () => this.inApp(() => this.travel())],
+            [2, () => this.inApp(() => this.patient.addPlan())],
+            [5, () => this.inApp(() => this.patient.editPlan())],
+            [5, () => this.inApp(() => this.patient.markOrUndo())],
+            [2, () => this.inApp(() => this.patient.bookVisit())],
+            [1, () => this.inApp(() => this.patient.travel())],
             [1, () => this.switchFollowUps()],
             [7, () => this.answer()],
             [3, async () => this.phone.kill()],
@@ -71,7 +45,7 @@ class SimulatedYear {
         const steps = weighted.flatMap(([weight, step]) =>
             Array<typeof step>(weight).fill(step),
         );
-        await this.inApp(() => this.addPlan());
+        await this.inApp(() => this.patient.addPlan());
         while (this.now < START + 365 * DAY) {
             const [before, until] = [this.now, this.nextMoment()];
             this.referee.judge(
@@ -119,125 +93,6 @@ class SimulatedYear {
         }
         await this.phone.open();
         this.referee.rebuilt(this.now);
-    }
-
-    private dateIn(least: number, most: number): string {
-        return new Date(this.now + this.dice.int(least, most) * DAY)
-            .toISOString()
-            .slice(0, 10);
-    }
-
-    private addPlan() {
-        const { dice, phone } = this;
-        if (phone.plans.filter(({ removed }) => !removed).length >= 6)
-            return this.editPlan({ removed: true });
-        const first: NaiveFields = {
-            times: dice.some(TIMES, dice.chance(10) ? 24 : 4),
-            weekdays: dice.chance(75)
-                ? EVERY_WEEKDAY
-                : dice.some(EVERY_WEEKDAY, 5),
-            everyDays: dice.chance(75) ? 1 : dice.pick([2, 3, 14, 30]),
-            startDate: this.dateIn(-10, dice.chance(15) ? 40 : 0),
-            endDate: dice.chance(30) ? this.dateIn(40, 90) : null,
-            timeZone: this.zone,
-            active: true,
-            removed: false,
-        };
-        const [id, createdAt] = [randomUUID(), phone.now().toISOString()];
-        const names = { customName: 'Sample', doseText: '1' };
-        phone.plans.push(
-            medPlanSchema.parse({
-                ...first,
-                ...names,
-                id,
-                createdAt,
-                updatedAt: createdAt,
-            }),
-        );
-        this.referee.plans.push({ id, createdAt: this.now, first, edits: [] });
-    }
-
-    private editPlan(changes?: Partial<NaiveFields>, planId?: string) {
-        const { dice, phone } = this;
-        const inUse = phone.plans.filter(({ removed }) => !removed);
-        if (inUse.length === 0) return;
-        const plan = inUse.find(({ id }) => id === planId) ?? dice.pick(inUse);
-        changes ??= dice.pick<Partial<NaiveFields>>([
-            { times: dice.some(TIMES, 4) },
-            {
-                times: dice.some(TIMES, 4),
-                weekdays: EVERY_WEEKDAY,
-                everyDays: 1,
-                active: true,
-            },
-            { weekdays: dice.some(EVERY_WEEKDAY, 7) },
-            { everyDays: dice.int(1, 4) },
-            { endDate: dice.chance(50) ? this.dateIn(0, 30) : null },
-            { active: !plan.active },
-            { removed: dice.chance(50) },
-        ]);
-        const review = reviewEdit(
-            plan,
-            changes,
-            [...phone.recorded.values()],
-            phone.now(),
-        );
-        const { effectiveAt } =
-            review[dice.chance(70) ? review.suggested : 'today'];
-        phone.plans[phone.plans.indexOf(plan)] = revisePlan(
-            plan,
-            changes,
-            effectiveAt,
-        );
-        this.referee.plans
-            .find(({ id }) => id === plan.id)!
-            .edits.push({ from: effectiveAt.getTime(), changes });
-    }
-
-    private travel() {
-        this.zone = this.dice.pick(ZONES);
-        if (this.dice.chance(30)) return;
-        for (const { id, removed } of this.phone.plans)
-            if (!removed) this.editPlan({ timeZone: this.zone }, id);
-    }
-
-    private markOrUndo() {
-        const { dice, phone, now } = this;
-        const range = {
-            from: new Date(now - 3 * HOUR),
-            to: new Date(now + 14 * HOUR),
-            now: phone.now(),
-        };
-        for (const dose of listDoses(phone.plans, [], range).filter(() =>
-            dice.chance(40),
-        ))
-            if (this.referee.recorded.delete(dose.id))
-                phone.recorded.delete(dose.id);
-            else {
-                phone.mark(dose, dice.pick(['taken', 'skipped'] as const));
-                this.referee.recorded.add(dose.id);
-            }
-    }
-
-    private bookVisit() {
-        const { dice, phone } = this;
-        const moved = dice.chance(30) ? phone.visits.pop() : undefined;
-        const id = moved?.id ?? randomUUID();
-        const at = this.now + dice.int(1, 150 * 24) * HOUR;
-        const leadMinutes = dice.pick(VISIT_LEAD_MINUTES);
-        const times = {
-            at: new Date(at).toISOString(),
-            updatedAt: phone.now().toISOString(),
-        };
-        phone.visits.push(
-            visitSchema.parse({
-                id,
-                hospital: 'Sample',
-                leadMinutes,
-                ...times,
-            }),
-        );
-        this.referee.visits.set(id, at - leadMinutes * MINUTE);
     }
 
     private async switchFollowUps() {

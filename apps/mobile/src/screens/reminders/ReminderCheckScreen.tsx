@@ -34,7 +34,7 @@ export function ReminderCheckScreen(): ReactNode {
     return (
         <Screen title={t('reminders.check.title')}>
             <TroubleNotice />
-            {permission && !off && !failed && (
+            {permission === 'granted' && !off && !failed && (
                 <Notice
                     tone="success"
                     icon="checkmark-circle"

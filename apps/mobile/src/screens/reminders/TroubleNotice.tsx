@@ -4,6 +4,7 @@ import {
     systemPages,
     turnOnReminders,
     useReminders,
+    visitSystemPage,
 } from '@/features/reminders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 /** Why this device will not ring, and the way to mend it. */
 export function TroubleNotice(): ReactNode {
     const { t } = useTranslation();
-    const { off, failed } = useReminders();
+    const { off, failed, permission } = useReminders();
     if (off) {
         const inBrowser = off === 'denied' && systemPages.length === 0;
         const fix = { label: t('reminders.off.fix'), onPress: turnOnReminders };
@@ -27,13 +28,26 @@ export function TroubleNotice(): ReactNode {
             />
         );
     }
-    return (
-        failed && (
+    if (failed)
+        return (
             <Notice
                 tone="danger"
                 title={t('reminders.failed.title')}
                 message={t('reminders.failed.message')}
                 action={{ label: t('common.retry'), onPress: retryReminders }}
+            />
+        );
+    return (
+        permission === 'muted' && (
+            <Notice
+                tone="warning"
+                icon="volume-mute"
+                title={t('reminders.muted.title')}
+                message={t('reminders.muted.message')}
+                action={{
+                    label: t('reminders.system.open'),
+                    onPress: () => visitSystemPage('notifications'),
+                }}
             />
         )
     );

@@ -1,5 +1,8 @@
 import { DialogHost } from '@/components/ui';
-import { NotificationCentre } from '@/device/reminders/testing/notificationCentre';
+import {
+    IMPORTANCE,
+    NotificationCentre,
+} from '@/device/reminders/testing/notificationCentre';
 import { markDoses } from '@/features/medications';
 import { startReminders } from '@/features/reminders';
 import { engine } from '@/features/reminders/engine';
@@ -144,6 +147,24 @@ test("Home's banner leads to the system's page when notifications are refused", 
     await waitFor(() =>
         expect(screen.queryByText('Reminders are off')).toBeNull(),
     );
+});
+
+test('a phone that has silenced the reminders is told so, until their sound is back', async () => {
+    const setSound = async (on: boolean) => {
+        system.allowsSound = on;
+        const channel = system.channels.get('doses');
+        if (channel) channel.importance = on ? IMPORTANCE.MAX : IMPORTANCE.LOW;
+    };
+    await setSound(false);
+    await engine.rebuild();
+    show(<ReminderCheckScreen />);
+    expect(screen.getByText('Reminders make no sound')).toBeTruthy();
+    expect(screen.queryByText('Reminders are on')).toBeNull();
+    jest.mocked(
+        onAndroid ? startActivityAsync : openSettings,
+    ).mockImplementationOnce((() => setSound(true)) as any);
+    await press(/Open settings/);
+    await screen.findByText('Reminders are on');
 });
 
 test('the reminder check opens each system page, and Android then sets its alarms afresh', async () => {

@@ -20,6 +20,13 @@ interface Response {
     notification: { request: Request };
 }
 
+interface Channel {
+    name: string;
+    importance: number;
+    sound?: string | null;
+    enableVibrate?: boolean;
+}
+
 export interface Ring {
     time: number;
     request: Request;
@@ -28,7 +35,7 @@ export interface Ring {
 
 export const TAP = 'expo.modules.notifications.actions.DEFAULT';
 const LIMIT = { ios: 64, android: 500 };
-export const IMPORTANCE = { NONE: 2, HIGH: 6, MAX: 7 };
+export const IMPORTANCE = { NONE: 2, LOW: 4, DEFAULT: 5, HIGH: 6, MAX: 7 };
 
 /**
  * The system's side of expo-notifications, with the limits and habits that the
@@ -37,6 +44,8 @@ export const IMPORTANCE = { NONE: 2, HIGH: 6, MAX: 7 };
 export class NotificationCentre {
     now: number;
     permission: 'granted' | 'undetermined' | 'denied' = 'granted';
+    /** The app's Sounds switch on iOS. */
+    allowsSound = true;
     /** How late Android rings without the exact-alarm permission. */
     lateness = 0;
     /** What the library lists. On Android this is its own record. */
@@ -44,7 +53,7 @@ export class NotificationCentre {
     /** What will really ring, and when. */
     readonly alarms = new Map<string, number>();
     readonly shown = new Map<string, Ring>();
-    readonly channels = new Map<string, { name: string; importance: number }>();
+    readonly channels = new Map<string, Channel>();
     readonly categories = new Map<
         string,
         { identifier: string; buttonTitle: string }[]
@@ -149,6 +158,9 @@ export class NotificationCentre {
             getPermissionsAsync: async () => ({
                 granted: this.permission === 'granted',
                 canAskAgain: this.permission !== 'denied',
+                ...(this.platform === 'ios' && {
+                    ios: { allowsSound: this.allowsSound },
+                }),
             }),
             requestPermissionsAsync: async () => {
                 if (this.permission === 'undetermined')
@@ -156,14 +168,13 @@ export class NotificationCentre {
             },
             setNotificationCategoryAsync: async (id: string, buttons: []) =>
                 this.categories.set(id, buttons),
-            // An app may rename a channel, but its importance is the user's.
-            setNotificationChannelAsync: async (
-                id: string,
-                { name, importance }: { name: string; importance: number },
-            ) =>
+            // An app may rename a channel, but the rest is the user's.
+            setNotificationChannelAsync: async (id: string, wanted: Channel) =>
                 this.channels.set(id, {
-                    name,
-                    importance: this.channels.get(id)?.importance ?? importance,
+                    sound: 'default',
+                    ...wanted,
+                    ...this.channels.get(id),
+                    name: wanted.name,
                 }),
             getNotificationChannelAsync: async (id: string) =>
                 this.channels.get(id) ?? null,
