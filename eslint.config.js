@@ -60,6 +60,14 @@ const onPhones = {
                 message: 'Put it in a .web file under device/.',
             })),
         ],
+        'no-restricted-syntax': [
+            'error',
+            {
+                selector:
+                    "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal[value=/^ +$/]",
+                message: 'A phone cannot draw a string outside Text.',
+            },
+        ],
         'no-restricted-properties': [
             'error',
             ...names(

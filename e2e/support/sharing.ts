@@ -15,7 +15,7 @@ export const SHOWN = {
 
 const at = (wallClock: string) => taipei(wallClock).toISOString();
 
-export function putRecord(
+function putRecord(
     patient: Person,
     table: TableName | 'med-plans',
     row: { id: string },
@@ -59,7 +59,7 @@ export async function watchStorage(page: Page) {
     await page.addInitScript(() => {
         const { setItem } = Storage.prototype;
         Storage.prototype.setItem = function (key, value) {
-            (window as any).noteWrite(`${key}=${value}`);
+            Reflect.get(window, 'noteWrite')(`${key}=${value}`);
             setItem.call(this, key, value);
         };
     });

@@ -171,6 +171,17 @@ test.each(
     expect(buriedControls()).toEqual([]);
 });
 
+test.each(['Article', 'EditMeal', 'EditExercise', 'VitalEntry'])(
+    '%s draws on a phone when its record is gone',
+    async (name) => {
+        await open(name, {}, { id: seeded.plan.id, date });
+        expect(
+            screen.getByText(/not available|deleted$|no longer/),
+        ).toBeTruthy();
+        expect(bareStrings()).toEqual([]);
+    },
+);
+
 test("a link in the app's scheme opens its screen, and Back asks before it drops what was typed", async () => {
     await open('Settings');
     const url = 'medication-reminder://app/vitals/reading?type=weight';

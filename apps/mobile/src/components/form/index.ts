@@ -1,3 +1,4 @@
+export * from './ChipsField';
 export * from './CodeField';
 export * from './Field';
 export * from './FormTextField';

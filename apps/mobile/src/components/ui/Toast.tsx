@@ -1,4 +1,5 @@
-import { i18n } from '@/i18n';
+import { type Area, i18n } from '@/i18n';
+import { errorText } from '@/i18n/reasons';
 import { createStyles } from '@/styles/theme';
 import { radius, shadow, size, space } from '@/styles/tokens';
 import { SECOND } from '@medication-reminder/core';
@@ -32,6 +33,11 @@ export function showToast(message: string, options: Options = {}): void {
     toast.custom(<Toast message={message} {...options} />, {
         duration: (options.onUndo || options.failed ? 10 : 4) * SECOND,
     });
+}
+
+/** Words anything thrown, with an area's own errors before the common ones. */
+export function showError(error: unknown, area?: Area): void {
+    showToast(errorText(error, area), { failed: true });
 }
 
 function Toast({

@@ -1,3 +1,5 @@
+import { type Load } from '@/lib/load';
+import { useHeld } from '@/lib/useHeld';
 import {
     rangeOfDates,
     type ExerciseLog,
@@ -5,13 +7,11 @@ import {
     type MealLog,
     type Row,
 } from '@medication-reminder/core';
-import { useState } from 'react';
 import {
     deleteRecord,
     saveRecord,
     useRecordOwner,
     useRecords,
-    type RecordsResult,
 } from '../records';
 import { keepPhoto, removePhoto } from './photos';
 
@@ -25,16 +25,13 @@ export type EntryAddress = { id: string; date: string };
 export function useSavedEntry<Table extends DiaryTable>(
     table: Table,
     { id, date }: EntryAddress,
-): Omit<RecordsResult<never>, 'rows'> & { entry: Row<Table> | undefined } {
+): Load & { entry: Row<Table> | undefined } {
     const { timeZone } = useRecordOwner();
     const { rows, ...load } = useRecords(
         table,
         rangeOfDates(date, date, timeZone),
     );
-    const [entry, hold] = useState<Row<Table>>();
-    const found = entry ?? rows.find((row) => row.id === id);
-    if (found !== entry) hold(found);
-    return { ...load, entry: found };
+    return { ...load, entry: useHeld(rows.find((row) => row.id === id)) };
 }
 
 class PhotoError extends Error {

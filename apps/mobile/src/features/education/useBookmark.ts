@@ -1,6 +1,5 @@
-import { showToast } from '@/components/ui';
+import { showError, showToast } from '@/components/ui';
 import { i18n } from '@/i18n';
-import { errorText } from '@/i18n/reasons';
 import { deleteRecord, saveRecord, useRecords } from '../records';
 
 async function setBookmark(articleId: string, saved: boolean): Promise<void> {
@@ -20,7 +19,7 @@ async function setBookmark(articleId: string, saved: boolean): Promise<void> {
             });
         }
     } catch (error) {
-        showToast(errorText(error), { failed: true });
+        showError(error);
     }
 }
 

@@ -1,6 +1,5 @@
-import { confirm, showToast } from '@/components/ui';
+import { confirm, showError, showToast } from '@/components/ui';
 import { i18n } from '@/i18n';
-import { errorText } from '@/i18n/reasons';
 import {
     dialerUrl,
     HOTLINE_HOURS,
@@ -50,7 +49,7 @@ export function useHotline(): Hotline {
         call: async () => {
             const { data, error } = query.data ? query : await query.refetch();
             if (data) await dial(data.hotlineNumber);
-            else showToast(errorText(error), { failed: true });
+            else showError(error);
         },
     };
 }

@@ -1,5 +1,5 @@
 import { MomentField, useLeaveGuard } from '@/components/form';
-import { Button, Notice, Screen, showToast } from '@/components/ui';
+import { Button, Notice, Screen, showError, showToast } from '@/components/ui';
 import type { Undo } from '@/features/diary/entries';
 import { useRecordOwner } from '@/features/records';
 import { errorText, reasonText } from '@/i18n/reasons';
@@ -27,12 +27,6 @@ interface Props<Form extends TimedForm, Entry> extends PropsWithChildren {
     saved?: { at: string; onDelete: () => Promise<Undo> };
 }
 
-function undoAndTell(undo: Undo): void {
-    undo().catch((error) =>
-        showToast(errorText(error, 'diary'), { failed: true }),
-    );
-}
-
 /** What the meal and exercise forms share: the time, saving and deleting. */
 export function EntryScreen<Form extends TimedForm, Entry>({
     title,
@@ -55,7 +49,8 @@ export function EntryScreen<Form extends TimedForm, Entry>({
         onSuccess: (undo) => {
             if (undo)
                 showToast(t('common.deleted'), {
-                    onUndo: () => undoAndTell(undo),
+                    onUndo: () =>
+                        void undo().catch((error) => showError(error, 'diary')),
                 });
             else showToast(t('common.saved'));
             leave();

@@ -1,5 +1,4 @@
-import { Field, FormTextField } from '@/components/form';
-import { Chips } from '@/components/ui';
+import { ChipsField, FormTextField } from '@/components/form';
 import { deleteExercise, type EntryAddress } from '@/features/diary/entries';
 import { saveRecord, serverNow, useRecordOwner } from '@/features/records';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -83,20 +82,16 @@ function ExerciseEditor({ title, saved }: Props): ReactNode {
                 control={form.control}
                 name="intensity"
                 render={({ field: { value, onChange } }) => (
-                    <Field
+                    <ChipsField
                         label={t('diary.exercise.intensity')}
                         hint={t(`diary.exercise.feels.${value}`)}
-                    >
-                        <Chips
-                            label={t('diary.exercise.intensity')}
-                            options={INTENSITIES.map((level) => ({
-                                value: level,
-                                label: t(`diary.exercise.intensities.${level}`),
-                            }))}
-                            value={value}
-                            onChange={onChange}
-                        />
-                    </Field>
+                        options={INTENSITIES.map((level) => ({
+                            value: level,
+                            label: t(`diary.exercise.intensities.${level}`),
+                        }))}
+                        value={value}
+                        onChange={onChange}
+                    />
                 )}
             />
         </EntryScreen>

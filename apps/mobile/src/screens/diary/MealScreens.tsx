@@ -1,5 +1,4 @@
-import { Field, FormTextField } from '@/components/form';
-import { Chips } from '@/components/ui';
+import { ChipsField, FormTextField } from '@/components/form';
 import {
     deleteMeal,
     saveMeal,
@@ -103,17 +102,15 @@ function MealEditor({ title, saved, savedPhoto }: Props): ReactNode {
                 control={form.control}
                 name="mealType"
                 render={({ field: { value, onChange } }) => (
-                    <Field label={t('diary.meal.type')}>
-                        <Chips
-                            label={t('diary.meal.type')}
-                            options={MEAL_TYPES.map((type) => ({
-                                value: type,
-                                label: t(`diary.meal.types.${type}`),
-                            }))}
-                            value={value}
-                            onChange={onChange}
-                        />
-                    </Field>
+                    <ChipsField
+                        label={t('diary.meal.type')}
+                        options={MEAL_TYPES.map((type) => ({
+                            value: type,
+                            label: t(`diary.meal.types.${type}`),
+                        }))}
+                        value={value}
+                        onChange={onChange}
+                    />
                 )}
             />
             <FormTextField

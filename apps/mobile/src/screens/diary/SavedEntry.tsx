@@ -41,7 +41,7 @@ function Lookup<Table extends DiaryTable>({
         <Screen title={title}>
             <WhenLoaded status={status} retry={retry}>
                 <Gone />
-            </WhenLoaded>{' '}
+            </WhenLoaded>
         </Screen>
     );
 }

@@ -30,7 +30,6 @@ export function ArticleScreen({
                 </>
             ) : (
                 <WhenLoaded {...load}>
-                    {' '}
                     <StatePanel
                         icon="book"
                         title={t('education.gone')}

@@ -1,4 +1,4 @@
-import { Row, showToast, SwitchRow } from '@/components/ui';
+import { Row, showError, SwitchRow } from '@/components/ui';
 import { healthPlatform } from '@/device/healthPlatform';
 import {
     IMPORT_DAYS,
@@ -7,7 +7,6 @@ import {
     useHealthImport,
 } from '@/features/healthPlatform/link';
 import { useDeviceLinks } from '@/features/settings/deviceLinks';
-import { errorText } from '@/i18n/reasons';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +22,7 @@ export function HealthPlatformRow(): ReactNode {
         data: allowed,
     } = useMutation({
         mutationFn: switchHealthPlatform,
-        onError: (error) => showToast(errorText(error), { failed: true }),
+        onError: (error) => showError(error),
     });
     const name = t(`healthPlatform.names.${healthPlatform.name}`);
     const row = { icon: 'heart', tone: 'danger', title: name } as const;

@@ -1,13 +1,19 @@
-import { Button, Row, RowGroup, Section, showToast } from '@/components/ui';
+import {
+    Button,
+    Row,
+    RowGroup,
+    Section,
+    showError,
+    showToast,
+} from '@/components/ui';
 import { downloadMyData, signOut } from '@/features/settings/accountActions';
-import { errorText } from '@/i18n/reasons';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 function onError(error: unknown): void {
-    showToast(errorText(error, 'settings'), { failed: true });
+    showError(error, 'settings');
 }
 
 export function AccountSection(): ReactNode {

@@ -1,7 +1,6 @@
-import { Row, RowGroup, Section, showToast } from '@/components/ui';
+import { Row, RowGroup, Section, showError } from '@/components/ui';
 import { operatorConfigQuery } from '@/features/catalog/queries';
 import { useOffersBiometrics } from '@/features/lock/biometrics';
-import { errorText } from '@/i18n/reasons';
 import { useQuery } from '@tanstack/react-query';
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
@@ -61,11 +60,7 @@ function MessagingRow(): ReactNode {
             role="link"
             tone="success"
             detail={t('settings.messagingDetail')}
-            onPress={() =>
-                openURL(url).catch((error) =>
-                    showToast(errorText(error), { failed: true }),
-                )
-            }
+            onPress={() => openURL(url).catch(showError)}
         />
     );
 }

@@ -255,7 +255,7 @@ describe("a meal's photo", () => {
     const taken = {
         canceled: false,
         assets: [{ type: 'image', uri: 'file:///cache/lunch.jpg' }],
-    } as any;
+    };
     async function openForm() {
         await openApp();
         await press('Health log', 'tab');
@@ -265,7 +265,7 @@ describe("a meal's photo", () => {
     const allowCamera = (granted: boolean) =>
         picker.requestCameraPermissionsAsync.mockResolvedValue({
             granted,
-        } as any);
+        });
 
     test('with the camera denied or missing, the meal still saves', async () => {
         await openForm();

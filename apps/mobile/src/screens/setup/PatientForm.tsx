@@ -1,5 +1,5 @@
-import { Field, FormTextField, useLeaveGuard } from '@/components/form';
-import { Button, Chips, Screen, Sheet, Stack, Text } from '@/components/ui';
+import { ChipsField, FormTextField, useLeaveGuard } from '@/components/form';
+import { Button, Screen, Sheet, Stack, Text } from '@/components/ui';
 import { patientFormSchema } from '@/features/account/patientForm';
 import { useProfile } from '@/features/account/useProfile';
 import { useSaveProfile } from '@/features/account/useSaveProfile';
@@ -114,7 +114,6 @@ export function PatientForm(): ReactNode {
 
 function SexField(): ReactNode {
     const { t } = useTranslation();
-    const label = t('account.profile.sex');
     const options = SEXES.map((value) => ({
         value,
         label: t(`account.profile.sexes.${value}`),
@@ -123,20 +122,16 @@ function SexField(): ReactNode {
         <Controller
             name="sex"
             render={({ field, fieldState }) => (
-                <Field
-                    label={label}
+                <ChipsField
+                    label={t('account.profile.sex')}
                     error={
                         fieldState.error &&
                         reasonText('sex_required', 'account')
                     }
-                >
-                    <Chips
-                        label={label}
-                        options={options}
-                        value={field.value}
-                        onChange={field.onChange}
-                    />
-                </Field>
+                    options={options}
+                    value={field.value}
+                    onChange={field.onChange}
+                />
             )}
         />
     );

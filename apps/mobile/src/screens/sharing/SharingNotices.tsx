@@ -1,8 +1,7 @@
-import { Button, Inline, Notice, showToast } from '@/components/ui';
+import { Button, Inline, Notice, showError } from '@/components/ui';
 import { useAcknowledgeGrant } from '@/features/sharing/mutations';
 import { useGivenGrants } from '@/features/sharing/queries';
 import { scopeList } from '@/features/sharing/scopes';
-import { errorText } from '@/i18n/reasons';
 import type { GivenGrant } from '@medication-reminder/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -20,8 +19,7 @@ function NewViewer({ grant }: { grant: GivenGrant }): ReactNode {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const acknowledge = useAcknowledgeGrant(grant);
-    const onError = (error: Error): void =>
-        showToast(errorText(error, 'sharing'), { failed: true });
+    const onError = (error: Error): void => showError(error, 'sharing');
     return (
         <Notice
             icon="person-add"

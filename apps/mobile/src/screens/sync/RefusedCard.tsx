@@ -4,11 +4,10 @@ import {
     confirm,
     Inline,
     Row,
-    showToast,
+    showError,
     Text,
 } from '@/components/ui';
 import { resolveRefusal, type QueuedChange } from '@/features/records';
-import { errorText } from '@/i18n/reasons';
 import { useNow } from '@/lib/useNow';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -21,7 +20,7 @@ export function RefusedCard({ change }: { change: QueuedChange }): ReactNode {
     const { mutate, isPending } = useMutation({
         mutationFn: (choice: 'retry' | 'discard') =>
             resolveRefusal(change, choice),
-        onError: (error) => showToast(errorText(error), { failed: true }),
+        onError: (error) => showError(error),
     });
 
     async function discard(): Promise<void> {

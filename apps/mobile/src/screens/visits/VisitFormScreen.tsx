@@ -1,6 +1,6 @@
-import { Field, FormTextField, MomentField } from '@/components/form';
+import { ChipsField, FormTextField, MomentField } from '@/components/form';
 import { StatePanel, WhenLoaded } from '@/components/state';
-import { Button, Chips, Inline, Screen } from '@/components/ui';
+import { Button, Inline, Screen } from '@/components/ui';
 import { useMomentText } from '@/features/clock/ownerClock';
 import { useRecordOwner } from '@/features/records';
 import { markAttended } from '@/features/visits/actions';
@@ -133,7 +133,6 @@ function TimeFields({ form: { control } }: { form: VisitForm }): ReactNode {
     const ringsAt =
         at &&
         visitReminderAt({ at: at.toISOString(), leadMinutes: lead.value });
-    const label = t('visits.remind');
     const hint =
         ringsAt &&
         t(ringsAt > now ? 'visits.reminder' : 'visits.late.message', {
@@ -146,17 +145,16 @@ function TimeFields({ form: { control } }: { form: VisitForm }): ReactNode {
                 onChange={clock.onChange}
                 error={error && reasonText(error.message ?? '')}
             />
-            <Field label={label} hint={hint ?? undefined}>
-                <Chips
-                    label={label}
-                    options={VISIT_LEAD_MINUTES.map((value) => ({
-                        value,
-                        label: t(`visits.leads.${value}`),
-                    }))}
-                    value={lead.value}
-                    onChange={lead.onChange}
-                />
-            </Field>
+            <ChipsField
+                label={t('visits.remind')}
+                hint={hint ?? undefined}
+                options={VISIT_LEAD_MINUTES.map((value) => ({
+                    value,
+                    label: t(`visits.leads.${value}`),
+                }))}
+                value={lead.value}
+                onChange={lead.onChange}
+            />
         </>
     );
 }

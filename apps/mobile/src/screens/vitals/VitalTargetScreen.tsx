@@ -45,7 +45,7 @@ export function VitalTargetScreen({
         return <TargetForm title={title} type={type} targets={rows} />;
     return (
         <Screen title={title}>
-            <WhenLoaded status={status} retry={retry} />{' '}
+            <WhenLoaded status={status} retry={retry} />
         </Screen>
     );
 }

@@ -75,7 +75,6 @@ export function useExports(days: number): Exports {
     const patient = useProfile();
     const { timeZone } = useRecordOwner();
     const { mutate, isPending, variables, error } = useMutation({
-        networkMode: 'always',
         mutationFn: async (kind: ExportKind) => {
             const recent = { days, now: new Date(), timeZone };
             if (patient) await runExport(kind, patient, recent);

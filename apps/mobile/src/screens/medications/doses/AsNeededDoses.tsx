@@ -40,7 +40,6 @@ function AsNeededCard({ plan, last, loaded }: Props): ReactNode {
         ? t('medications.asNeeded.last', { when: momentText(last) })
         : t('medications.asNeeded.notLately', { days: DAYS_SEARCHED });
     const record = useMutation({
-        networkMode: 'always',
         mutationFn: async () => {
             const agreed =
                 !last ||

@@ -1,5 +1,10 @@
-import { Field, FormTextField, PickerField } from '@/components/form';
-import { Chip, Chips, Inline, SwitchRow, Text } from '@/components/ui';
+import {
+    ChipsField,
+    Field,
+    FormTextField,
+    PickerField,
+} from '@/components/form';
+import { Chip, Inline, SwitchRow, Text } from '@/components/ui';
 import { REPEATS } from '@/features/medications/planForm';
 import type { PlanForm } from '@/features/medications/usePlanEditor';
 import { formatWeekday } from '@/i18n/dates';
@@ -26,28 +31,25 @@ export function ScheduleFields({ form, timeZone }: Props): ReactNode {
         repeat.value === 'weekdays' ||
         (repeat.value === 'interval' &&
             weekdays.value.length < EVERY_WEEKDAY.length);
-    const label = t('medications.repeat.label');
     return (
         <>
-            <Field label={label}>
-                <Chips
-                    label={label}
-                    options={REPEATS.map((value) => ({
-                        value,
-                        label: t(`medications.repeat.${value}`),
-                    }))}
-                    value={repeat.value}
-                    onChange={(value) => {
-                        if (value === repeat.value) return;
-                        repeat.onChange(value);
-                        form.setValue(
-                            'weekdays',
-                            value === 'weekdays' ? [] : EVERY_WEEKDAY,
-                        );
-                        form.clearErrors(['weekdays', 'everyDays', 'times']);
-                    }}
-                />
-            </Field>
+            <ChipsField
+                label={t('medications.repeat.label')}
+                options={REPEATS.map((value) => ({
+                    value,
+                    label: t(`medications.repeat.${value}`),
+                }))}
+                value={repeat.value}
+                onChange={(value) => {
+                    if (value === repeat.value) return;
+                    repeat.onChange(value);
+                    form.setValue(
+                        'weekdays',
+                        value === 'weekdays' ? [] : EVERY_WEEKDAY,
+                    );
+                    form.clearErrors(['weekdays', 'everyDays', 'times']);
+                }}
+            />
             {byWeekday && (
                 <Field
                     label={t('medications.editor.weekdays')}

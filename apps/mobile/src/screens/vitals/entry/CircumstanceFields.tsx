@@ -1,5 +1,5 @@
-import { Field, MomentField } from '@/components/form';
-import { Chips, Text } from '@/components/ui';
+import { ChipsField, MomentField } from '@/components/form';
+import { Text } from '@/components/ui';
 import { useRecordOwner } from '@/features/records';
 import type { VitalFormState } from '@/features/vitals/useVitalForm';
 import { groupName } from '@/features/vitals/words';
@@ -34,20 +34,16 @@ export function ContextField({
     if (!contexts) return null;
     const reason = fieldState.error?.message;
     return (
-        <Field
+        <ChipsField
             label={t('vitals.form.context')}
             error={reason && reasonText(reason, 'vitals')}
-        >
-            <Chips
-                label={t('vitals.form.context')}
-                options={contexts.map((context) => ({
-                    value: context,
-                    label: groupName(context),
-                }))}
-                value={field.value}
-                onChange={field.onChange}
-            />
-        </Field>
+            options={contexts.map((context) => ({
+                value: context,
+                label: groupName(context),
+            }))}
+            value={field.value}
+            onChange={field.onChange}
+        />
     );
 }
 

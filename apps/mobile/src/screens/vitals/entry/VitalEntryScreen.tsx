@@ -1,13 +1,13 @@
 import { StatePanel, WhenLoaded } from '@/components/state';
 import { Screen } from '@/components/ui';
 import { useRecords } from '@/features/records';
+import { useHeld } from '@/lib/useHeld';
 import {
     dateSchema,
     instantsAround,
     spanEnding,
     timeOfDaySchema,
     VITAL_TYPES,
-    type VitalReading,
     type VitalType,
 } from '@medication-reminder/core';
 import type { StaticScreenProps } from '@react-navigation/native';
@@ -50,16 +50,13 @@ function EditReading({ id, date }: { id: string; date: string }): ReactNode {
         instantsAround(spanEnding(date, 1)),
     );
     // Held, because saving may move the reading out of the loaded day.
-    const [reading, setReading] = useState<VitalReading>();
-    const found = rows.find((row) => row.id === id);
-    if (found && !reading) setReading(found);
+    const reading = useHeld(rows.find((row) => row.id === id));
 
     if (reading)
         return <VitalEntryForm type={reading.type} editing={reading} />;
     return (
         <Screen title={t('vitals.form.editTitle')}>
             <WhenLoaded status={status} retry={retry}>
-                {' '}
                 <StatePanel
                     icon="search"
                     title={t('vitals.form.gone')}
