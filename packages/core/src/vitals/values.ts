@@ -20,7 +20,9 @@ export interface VitalProblem<Reason = ValueReason> {
 }
 
 export function roundVital(type: VitalType, value: number): number {
-    return Number(value.toFixed(VITALS[type].decimals));
+    return Number.isInteger(value)
+        ? value
+        : Number(value.toFixed(VITALS[type].decimals));
 }
 
 export function precisionReason(type: VitalType): ValueReason {
@@ -46,10 +48,12 @@ export function checkValues(
     type: VitalType,
     values: Record<VitalField, number | null>,
 ): VitalProblem[] {
-    const problems = (['v1', 'v2'] as const).flatMap((field) => {
+    // A loop, since the server checks every row of a sync here.
+    const problems: VitalProblem[] = [];
+    for (const field of ['v1', 'v2'] as const) {
         const reason = checkNumber(type, field, values[field]);
-        return reason ? [{ field, reason }] : [];
-    });
+        if (reason) problems.push({ field, reason });
+    }
     const { v1, v2 } = values;
     return problems.length === 0 && v1 !== null && v2 !== null && v2 >= v1
         ? [{ field: 'v2', reason: 'diastolic_not_below_systolic' }]
