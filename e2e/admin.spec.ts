@@ -1,48 +1,28 @@
+import { HOUR } from '@medication-reminder/core';
 import type { Page } from '@playwright/test';
-import { setUpEditor } from '../apps/server/src/admin/editors';
-import { EDITOR } from '../apps/server/src/admin/testing/editor';
-import { test as base, button, expect, field, text } from './support/fixtures';
-
-const test = base.extend<{ admin: Page }>({
-    admin: async ({ browser, server, devices }, use) => {
-        const password = await setUpEditor(server.db, EDITOR);
-        const context = await browser.newContext({
-            viewport: { width: 1280, height: 900 },
-        });
-        devices.push(context);
-        const problems: string[] = [];
-        context.on('weberror', (event) => problems.push(event.error().message));
-        context.on('console', (message) => {
-            if (message.text().includes('Content Security Policy'))
-                problems.push(message.text());
-        });
-        context.on('request', (request) => {
-            if (!request.url().startsWith(server.url))
-                problems.push(request.url());
-        });
-        const admin = await context.newPage();
-        await admin.goto(`${server.url}/admin`);
-        await admin.getByLabel('Email').fill(EDITOR);
-        await admin.locator('[name=password]').fill(password);
-        await button(admin, 'Sign in').click();
-        await use(admin);
-        expect(problems, 'errors, and calls to other hosts').toEqual([]);
-    },
-});
-
-const link = (admin: Page, name: string) =>
-    admin.getByRole('link', { name, exact: true });
-const menu = (admin: Page, name: string) =>
-    admin.getByRole('menuitem', { name });
-
-async function choose(admin: Page, label: string, option: string) {
-    await admin.getByRole('combobox', { name: label }).click();
-    await admin.getByRole('option', { name: option }).click();
-}
+import { join } from 'node:path';
+import {
+    EDITOR,
+    signInAsEditor,
+} from '../apps/server/src/admin/testing/editor';
+import {
+    axeFaults,
+    choose,
+    englishOnPage,
+    link,
+    menu,
+    signIn,
+    switchLanguage,
+    test,
+} from './support/admin';
+import { button, expect, field, succeeded, text } from './support/fixtures';
 
 async function confirmed(admin: Page, action: string) {
     await button(admin, action).click();
-    await button(admin, 'Confirm').click();
+    await button(
+        admin.getByRole('dialog'),
+        action === 'Delete' ? 'Confirm' : action,
+    ).click();
 }
 
 test('an article reaches the app only once it is approved, after every edit', async ({
@@ -50,12 +30,12 @@ test('an article reaches the app only once it is approved, after every edit', as
     openApp,
     patient,
 }) => {
-    await link(admin, 'Create').click();
+    await link(admin, 'Write an article').click();
     await field(admin, 'Title').fill('Foot care');
     await choose(admin, 'Language', 'English');
     await choose(admin, 'Category', 'Care');
     await choose(admin, 'Medicines', 'Amlodipine');
-    await field(admin, 'Body').fill('Look **every day**. <script>x</script>');
+    await field(admin, 'Text').fill('Look **every day**. <script>x</script>');
     await expect(admin.locator('article strong')).toHaveText('every day');
     await expect(admin.getByRole('article')).toContainText(
         '<script>x</script>',
@@ -89,7 +69,7 @@ test('an article reaches the app only once it is approved, after every edit', as
     await expect(app.getByTestId('article').first()).toContainText('Foot care');
 
     await link(admin, 'Edit').click();
-    await field(admin, 'Body').fill('Look at both feet every evening.');
+    await field(admin, 'Text').fill('Look at both feet every evening.');
     await button(admin, 'Save').click();
     await expect(button(admin, 'Approve')).toBeVisible();
     await expectDraft();
@@ -113,13 +93,13 @@ test('an editor keeps conditions, medicines and partners, and signs out', async 
     async function add(resource: string, fields: Record<string, string>) {
         await menu(admin, resource).click();
         await expect(admin.locator('#react-admin-title')).toHaveText(resource);
-        await link(admin, 'Create').click();
+        await link(admin, /^Add a/).click();
         for (const [label, value] of Object.entries(fields))
             await field(admin, label).fill(value);
     }
     async function save() {
         await button(admin, 'Save').click();
-        await expect(link(admin, 'Create')).toBeVisible();
+        await expect(link(admin, /^Add a/)).toBeVisible();
     }
 
     await add('Conditions', {
@@ -128,7 +108,7 @@ test('an editor keeps conditions, medicines and partners, and signs out', async 
     });
     await save();
     await add('Medicines', {
-        'English name': 'Folic acid',
+        'Generic name': 'Folic acid',
         'Chinese name': '葉酸',
     });
     await choose(admin, 'Prescribed for', 'Anaemia');
@@ -143,6 +123,7 @@ test('an editor keeps conditions, medicines and partners, and signs out', async 
             conditionTags: [anaemia.id],
         }),
     );
+    await expect(text(admin, 'Medicine added')).toBeVisible();
     await admin.getByPlaceholder('Search').fill('葉酸');
     await expect(admin.getByRole('row')).toHaveCount(2);
 
@@ -151,13 +132,13 @@ test('an editor keeps conditions, medicines and partners, and signs out', async 
         'English summary': 'Delivered.',
         'Chinese title': '送餐',
         'Chinese summary': '送到家。',
-        Page: 'http://example.com/meals',
+        'Web page': 'http://example.com/meals',
     });
     await choose(admin, 'Category', 'Food');
-    await admin.getByLabel('Active').check();
+    await admin.getByLabel('Shown in the app').check();
     await button(admin, 'Save').click();
     await expect(text(admin, 'starts with https://')).toBeVisible();
-    await field(admin, 'Page').fill('https://example.com/meals');
+    await field(admin, 'Web page').fill('https://example.com/meals');
     await save();
     const meals = expect.objectContaining({ titleZh: '送餐', sample: false });
     expect(await listed('/partner-services')).toContainEqual(meals);
@@ -167,7 +148,118 @@ test('an editor keeps conditions, medicines and partners, and signs out', async 
         .poll(() => listed('/partner-services'))
         .not.toContainEqual(meals);
 
-    await button(admin, 'Profile').click();
-    await menu(admin, 'Logout').click();
+    await button(admin, 'Account').click();
+    await menu(admin, 'Sign out').click();
     await expect(button(admin, 'Sign in')).toBeVisible();
+});
+
+test('typed text outlasts a switch of language, an ended sign-in and a colleague’s save', async ({
+    admin,
+    password,
+    server,
+}) => {
+    const typed = 'Look at both feet.';
+    await link(admin, 'Write an article').click();
+    await field(admin, 'Title').fill('Foot care');
+    await choose(admin, 'Language', 'English');
+    await choose(admin, 'Category', 'Care');
+    await field(admin, 'Text').fill(typed);
+
+    await switchLanguage(admin, 'English', '繁體中文');
+    await expect(field(admin, '內文')).toHaveValue(typed);
+    await switchLanguage(admin, '繁體中文', 'English');
+
+    server.clock.advance(13 * HOUR);
+    await button(admin, 'Save').click();
+    await signIn(admin, password);
+    await expect(field(admin, 'Text')).toHaveValue(typed);
+    await button(admin, 'Save').click();
+
+    await link(admin, 'Edit').click();
+    await field(admin, 'Text').fill('Mine');
+    const colleague = await signInAsEditor(server, 'colleague@example.com');
+    const saved = async () =>
+        (await succeeded(colleague.get('/articles'))).items.find(
+            ({ sample }) => !sample,
+        );
+    const article = await saved();
+    await succeeded(
+        colleague.put(`/articles/${article.id}`, {
+            ...article,
+            title: 'Their title',
+        }),
+    );
+    await button(admin, 'Save').click();
+    await expect(text(admin, 'A colleague has saved a newer')).toBeVisible();
+    expect((await saved()).body).toBe(typed);
+    await button(admin, 'Save').click();
+    await expect(button(admin, 'Approve')).toBeVisible();
+    expect(await saved()).toMatchObject({ title: 'Their title', body: 'Mine' });
+
+    await link(admin, 'Edit').click();
+    await field(admin, 'Text').fill('Second thoughts');
+    admin.on('dialog', (dialog) => dialog.accept());
+    await admin.reload();
+    await button(admin, 'Discard my changes').click();
+    await expect(field(admin, 'Text')).toHaveValue('Mine');
+    await menu(admin, 'Articles').click();
+    await link(admin, 'Write an article').click();
+    await expect(field(admin, 'Title')).toBeEmpty();
+});
+
+test.describe('in a Chinese browser with a new production database', () => {
+    test.use({ locale: 'zh-TW', serverOptions: { mode: 'production' } });
+
+    test('every page is in Chinese and accessible', async ({
+        signedOut: admin,
+        password,
+    }) => {
+        const faults: string[] = [];
+        async function check(awaited: string) {
+            await expect(text(admin, awaited).first()).toBeVisible();
+            const found = [
+                ...(await axeFaults(admin)),
+                ...(await admin.evaluate(englishOnPage)),
+            ];
+            faults.push(...found.map((fault) => `${awaited}: ${fault}`));
+            if (process.env.SHOTS)
+                await admin.screenshot({
+                    path: join(process.env.SHOTS, 'admin', `${awaited}.png`),
+                });
+        }
+
+        await signIn(admin, 'not the password');
+        await check('電子郵件或密碼不正確');
+        await signIn(admin, password);
+        await check('還沒有文章');
+        for (const name of ['合作服務', '疾病', '藥品']) {
+            await menu(admin, name).click();
+            await link(admin, `新增${name}`).click();
+            await button(admin, '儲存').click();
+            await check('請填寫這一欄');
+        }
+        await field(admin, '學名').fill('葉酸');
+        await field(admin, '中文藥名').fill('葉酸');
+        await button(admin, '儲存').click();
+        await check('共 1 筆');
+
+        await menu(admin, '衛教文章').click();
+        await link(admin, '撰寫文章').click();
+        await field(admin, '標題').fill('足部照護');
+        await field(admin, '內文').fill('## 每天\n\n**檢查**雙腳');
+        await choose(admin, '語言', '繁體中文');
+        await choose(admin, '分類', '照護');
+        await choose(admin, '相關藥品', '葉酸');
+        await button(admin, '儲存').click();
+        await check('病友看不到這份草稿');
+        await button(admin, '核准').click();
+        await check('要核准「足部照護」嗎');
+        await button(admin.getByRole('dialog'), '核准').click();
+        await expect(button(admin, '下架')).toBeVisible();
+        await link(admin, '修改').click();
+        await check('這篇文章會先下架');
+        await menu(admin, '衛教文章').click();
+        await check('第 1–1 筆');
+        expect(faults).toEqual([]);
+    });
 });

@@ -1,4 +1,5 @@
 import { fetchUtils, HttpError } from 'react-admin';
+import { reasonKey } from './i18n';
 
 interface SignIn {
     token: string;
@@ -16,6 +17,7 @@ export const signInStore = {
     clear: (): void => sessionStorage.removeItem(KEY),
 };
 
+/** The message of what it throws is the key of a text. */
 export async function callApi<Answer>(
     method: string,
     path: string,
@@ -32,8 +34,11 @@ export async function callApi<Answer>(
         })
         .catch((error: unknown) => {
             throw error instanceof HttpError
-                ? error
-                : new Error('The server could not be reached. Try again.');
+                ? new HttpError(
+                      reasonKey('errors', error.body?.reason),
+                      error.status,
+                  )
+                : new Error('errors.unreachable');
         });
     return json;
 }

@@ -1,28 +1,46 @@
-import { BooleanField, BooleanInput, DataTable, TextInput } from 'react-admin';
-import { bothNames, CatalogInput, pagesFor, type Pages } from './pages';
+import MedicationIcon from '@mui/icons-material/Medication';
+import MonitorHeartIcon from '@mui/icons-material/MonitorHeart';
+import {
+    BooleanField,
+    BooleanInput,
+    DataTable,
+    TextInput,
+    type RaRecord,
+} from 'react-admin';
+import { CatalogInput } from './forms/CatalogInput';
+import { pagesFor, type Pages } from './pages';
+
+const bothNames = ({ name, nameZh }: RaRecord): string =>
+    name === nameZh ? name : `${name} ${nameZh}`;
 
 const nameColumns = (
     <>
-        <DataTable.Col source="name" label="English name" />
-        <DataTable.Col source="nameZh" label="Chinese name" />
-    </>
-);
-
-const nameInputs = (
-    <>
-        <TextInput source="name" label="English name" />
-        <TextInput source="nameZh" label="Chinese name" />
+        <DataTable.Col source="name" />
+        <DataTable.Col source="nameZh" />
     </>
 );
 
 export const conditionPages: Pages = {
-    ...pagesFor({ sortBy: 'name', columns: nameColumns, inputs: nameInputs }),
+    ...pagesFor({
+        sortBy: 'name',
+        columns: nameColumns,
+        inputs: (
+            <>
+                <TextInput source="name" />
+                <TextInput source="nameZh" />
+            </>
+        ),
+    }),
+    icon: MonitorHeartIcon,
     recordRepresentation: bothNames,
 };
+
+const HELP = 'resources.medicines.help';
 
 export const medicinePages: Pages = {
     ...pagesFor({
         sortBy: 'name',
+        defaults: { active: true },
         columns: (
             <>
                 {nameColumns}
@@ -32,23 +50,17 @@ export const medicinePages: Pages = {
         ),
         inputs: (
             <>
-                {nameInputs}
-                <CatalogInput
-                    source="conditionTags"
-                    reference="conditions"
-                    label="Prescribed for"
-                />
+                <TextInput source="name" helperText={`${HELP}.name`} />
+                <TextInput source="nameZh" helperText={`${HELP}.nameZh`} />
+                <CatalogInput source="conditionTags" reference="conditions" />
                 <BooleanInput
                     source="sponsorProduct"
-                    helperText="A patient needs at least one of these to join."
+                    helperText={`${HELP}.sponsorProduct`}
                 />
-                <BooleanInput
-                    source="active"
-                    defaultValue
-                    helperText="Switched off, it can no longer be chosen. Patients who take it keep their plans."
-                />
+                <BooleanInput source="active" helperText={`${HELP}.active`} />
             </>
         ),
     }),
+    icon: MedicationIcon,
     recordRepresentation: bothNames,
 };

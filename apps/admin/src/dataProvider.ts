@@ -1,11 +1,13 @@
-import type { Page } from '@medication-reminder/core';
+import { foldText, type Page } from '@medication-reminder/core';
 import {
     HttpError,
     type DataProvider,
     type GetListParams,
+    type Identifier,
     type RaRecord,
 } from 'react-admin';
 import { callApi } from './api';
+import { unsavedChanges } from './forms/unsavedChanges';
 
 // Content is a few hundred rows, so each list is fetched whole and searched here.
 
@@ -13,16 +15,13 @@ async function readAll<Row extends RaRecord>(resource: string): Promise<Row[]> {
     return (await callApi<Page<Row>>('GET', resource)).items;
 }
 
-const fold = (text: string): string =>
-    text.normalize('NFKC').toLowerCase().trim();
-
 function matches(
     row: RaRecord,
     { q = '', ...exact }: Record<string, string>,
 ): boolean {
-    const names = [row.title, row.titleZh, row.name, row.nameZh].join('\n');
+    const names = [row.title, row.titleZh, row.name, row.nameZh].join('|');
     return (
-        fold(names).includes(fold(q)) &&
+        foldText(names).includes(foldText(q)) &&
         Object.entries(exact).every(([field, value]) => row[field] === value)
     );
 }
@@ -51,6 +50,18 @@ function pageOf<Row extends RaRecord>(
     };
 }
 
+async function write<Row>(
+    method: string,
+    resource: string,
+    id?: Identifier,
+    body?: unknown,
+): Promise<{ data: Row }> {
+    const path = id ? `${resource}/${id}` : resource;
+    const data = await callApi<Row>(method, path, body);
+    unsavedChanges.clear(resource, id);
+    return { data };
+}
+
 const notOffered = (): Promise<never> =>
     Promise.reject(new Error('Change one row at a time.'));
 
@@ -64,7 +75,7 @@ export const dataProvider: DataProvider = {
         const data = (await readAll<Row>(resource)).find(
             (row) => row.id === id,
         );
-        if (!data) throw new HttpError('This no longer exists.', 404);
+        if (!data) throw new HttpError('errors.not_found', 404);
         return { data };
     },
     async getMany<Row extends RaRecord>(
@@ -77,14 +88,10 @@ export const dataProvider: DataProvider = {
             ),
         };
     },
-    create: async (resource, { data }) => ({
-        data: await callApi('POST', resource, data),
-    }),
-    update: async (resource, { id, data }) => ({
-        data: await callApi('PUT', `${resource}/${id}`, data),
-    }),
+    create: (resource, { data }) => write('POST', resource, undefined, data),
+    update: (resource, { id, data }) => write('PUT', resource, id, data),
     async delete(resource, { id, previousData }) {
-        await callApi('DELETE', `${resource}/${id}`);
+        await write('DELETE', resource, id);
         return { data: previousData! };
     },
     getManyReference: notOffered,

@@ -1,29 +1,15 @@
 import './withoutEval';
 
-import {
-    Admin,
-    defaultLightTheme,
-    LoginWithEmail,
-    Resource,
-} from 'react-admin';
+import { Admin, Resource } from 'react-admin';
 import { createRoot } from 'react-dom/client';
 import { articlePages } from './articles';
 import { authProvider } from './authProvider';
 import { conditionPages, medicinePages } from './catalog';
 import { dataProvider } from './dataProvider';
+import { i18nProvider } from './i18n';
 import { partnerPages } from './partners';
-
-const TEAL = { main: '#0F6E56' };
-
-const theme = {
-    ...defaultLightTheme,
-    palette: {
-        primary: TEAL,
-        secondary: TEAL,
-        background: { default: '#F8FAFC' },
-    },
-    typography: { fontFamily: 'system-ui, sans-serif' },
-};
+import { SignInPage } from './SignInPage';
+import { theme } from './theme';
 
 createRoot(document.getElementById('root')!).render(
     <Admin
@@ -31,7 +17,8 @@ createRoot(document.getElementById('root')!).render(
         requireAuth
         authProvider={authProvider}
         dataProvider={dataProvider}
-        loginPage={<LoginWithEmail sx={{ background: TEAL.main }} />}
+        i18nProvider={i18nProvider}
+        loginPage={SignInPage}
         theme={theme}
         darkTheme={null}
     >

@@ -1,4 +1,5 @@
-import type { PartnerCategory } from '@medication-reminder/core';
+import { PARTNER_CATEGORIES } from '@medication-reminder/core';
+import HandshakeIcon from '@mui/icons-material/Handshake';
 import {
     BooleanField,
     BooleanInput,
@@ -7,51 +8,38 @@ import {
     SelectInput,
     TextInput,
 } from 'react-admin';
-import { choicesOf, pagesFor, type Pages } from './pages';
+import { choicesOf } from './i18n';
+import { pagesFor, type Pages } from './pages';
 
-const CATEGORIES = choicesOf({
-    food: 'Food',
-    medical: 'Medical care',
-    living: 'Living',
-    transport: 'Transport',
-} satisfies Record<PartnerCategory, string>);
+const CATEGORIES = choicesOf(PARTNER_CATEGORIES, 'partnerCategories');
+const HELP = 'resources.partner-services.help';
 
 export const partnerPages: Pages = {
     ...pagesFor({
         sortBy: 'title',
         columns: (
             <>
-                <DataTable.Col source="title" label="English title" />
-                <DataTable.Col source="titleZh" label="Chinese title" />
+                <DataTable.Col source="titleZh" />
+                <DataTable.Col source="title" />
                 <DataTable.Col source="category">
                     <SelectField source="category" choices={CATEGORIES} />
                 </DataTable.Col>
-                <DataTable.Col source="url" label="Page" />
+                <DataTable.Col source="url" />
                 <DataTable.Col source="active" field={BooleanField} />
             </>
         ),
         inputs: (
             <>
                 <SelectInput source="category" choices={CATEGORIES} />
-                <TextInput source="title" label="English title" />
-                <TextInput source="summary" label="English summary" multiline />
-                <TextInput source="titleZh" label="Chinese title" />
-                <TextInput
-                    source="summaryZh"
-                    label="Chinese summary"
-                    multiline
-                />
-                <TextInput
-                    source="url"
-                    label="Page"
-                    helperText="An https:// address."
-                />
-                <BooleanInput
-                    source="active"
-                    helperText="Patients see it only while this is on."
-                />
+                <TextInput source="titleZh" />
+                <TextInput source="summaryZh" multiline />
+                <TextInput source="title" />
+                <TextInput source="summary" multiline />
+                <TextInput source="url" helperText={`${HELP}.url`} />
+                <BooleanInput source="active" helperText={`${HELP}.active`} />
             </>
         ),
     }),
-    options: { label: 'Partner services' },
+    icon: HandshakeIcon,
+    recordRepresentation: ({ titleZh, title }) => `${titleZh} ${title}`,
 };

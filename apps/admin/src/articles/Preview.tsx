@@ -24,16 +24,19 @@ export function Preview({
             component="article"
             variant="outlined"
             sx={{
-                maxWidth: PHONE_WIDTH,
+                width: PHONE_WIDTH,
+                maxWidth: '100%',
+                minHeight: 120,
+                boxSizing: 'border-box',
                 px: 2.5,
                 py: 1,
-                borderRadius: 4,
+                borderRadius: 2,
                 lineHeight: 1.5,
                 overflowWrap: 'anywhere',
                 em: { fontStyle: 'normal', fontWeight: 'bold' },
             }}
         >
-            <h1>{title}</h1>
+            {title && <h1>{title}</h1>}
             <div
                 dangerouslySetInnerHTML={{
                     __html: markdown.render(body ?? ''),

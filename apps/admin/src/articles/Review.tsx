@@ -5,61 +5,41 @@ import {
     Confirm,
     DateField,
     EditButton,
-    FunctionField,
     ReferenceArrayField,
     SelectField,
     Show,
     SimpleShowLayout,
+    SingleFieldList,
     TextField,
     TopToolbar,
     useNotify,
     useRecordContext,
     useRefresh,
+    useTranslate,
     WithRecord,
 } from 'react-admin';
 import { callApi } from '../api';
 import { CATEGORIES, LOCALES } from './choices';
 import { Preview } from './Preview';
+import { StatusNotice } from './Status';
 
-export function statusText({
-    reviewStatus,
-    reviewedBy,
-}: Partial<ManagedArticle>): string {
-    if (reviewStatus === 'draft') return 'Draft';
-    return reviewedBy ? 'Approved' : 'Sample, not reviewed';
-}
-
-const NEXT_STEP = {
-    draft: {
-        action: 'approve',
-        label: 'Approve',
-        warning:
-            'Approve only a text that has passed medical review. Your address and the time are recorded.',
-        done: 'Article approved',
-    },
-    approved: {
-        action: 'withdraw',
-        label: 'Withdraw',
-        warning:
-            'It becomes a draft and leaves the app, also for patients who saved it.',
-        done: 'Article withdrawn',
-    },
-};
+const NEXT_STEP = { draft: 'approve', approved: 'withdraw' };
 
 function ReviewButton(): ReactNode {
     const article = useRecordContext<ManagedArticle>();
     // The revision on show at the press, whatever is fetched afterwards.
     const [pending, setPending] = useState<ManagedArticle>();
+    const translate = useTranslate();
     const notify = useNotify();
     const refresh = useRefresh();
     if (!article) return null;
     const { id, title, revision, reviewStatus } = pending ?? article;
-    const { action, label, warning, done } = NEXT_STEP[reviewStatus];
+    const step = NEXT_STEP[reviewStatus];
 
     async function confirm(): Promise<void> {
         setPending(undefined);
-        await callApi('POST', `articles/${id}/${action}`, { revision }).then(
-            () => notify(done, { type: 'success' }),
+        await callApi('POST', `articles/${id}/${step}`, { revision }).then(
+            () => notify(`${step}.done`, { type: 'success' }),
             (error: Error) => notify(error.message, { type: 'error' }),
         );
         refresh();
@@ -67,20 +47,18 @@ function ReviewButton(): ReactNode {
     return (
         <>
             <Button
-                variant="contained"
+                variant={step === 'approve' ? 'contained' : 'outlined'}
                 size="small"
                 onClick={() => setPending(article)}
             >
-                {label}
+                {translate(`${step}.action`)}
             </Button>
             <Confirm
                 isOpen={!!pending}
-                title={
-                    <>
-                        {label} “{title}”?
-                    </>
-                }
-                content={warning}
+                title={`${step}.question`}
+                titleTranslateOptions={{ title }}
+                content={`${step}.warning`}
+                confirm={`${step}.action`}
                 onConfirm={confirm}
                 onClose={() => setPending(undefined)}
             />
@@ -104,41 +82,37 @@ export function Review(): ReactNode {
                 </TopToolbar>
             }
         >
+            <SimpleShowLayout>
+                <StatusNotice />
+            </SimpleShowLayout>
             <SimpleShowLayout
                 direction="row"
                 useFlexGap
                 spacing={3}
                 sx={{ '& .RaSimpleShowLayout-stack': { flexWrap: 'wrap' } }}
             >
-                <FunctionField label="Status" render={statusText} />
                 <TextField source="reviewedBy" emptyText="–" />
                 <DateField source="reviewedAt" showTime emptyText="–" />
                 <DateField
                     source="publishedAt"
-                    label="Published from"
                     showTime
-                    emptyText="On approval"
+                    emptyText="onApproval"
                 />
                 <SelectField source="category" choices={CATEGORIES} />
-                <SelectField
-                    source="locale"
-                    label="Language"
-                    choices={LOCALES}
-                />
-                <ReferenceArrayField
-                    source="medicineIds"
-                    reference="medicines"
-                    label="Medicines"
-                />
+                <SelectField source="locale" choices={LOCALES} />
+                <ReferenceArrayField source="medicineIds" reference="medicines">
+                    <SingleFieldList linkType={false} empty="–" />
+                </ReferenceArrayField>
                 <ReferenceArrayField
                     source="conditionIds"
                     reference="conditions"
-                    label="Conditions"
-                />
+                >
+                    <SingleFieldList linkType={false} empty="–" />
+                </ReferenceArrayField>
             </SimpleShowLayout>
             <SimpleShowLayout>
                 <WithRecord<ManagedArticle>
-                    label="Preview"
+                    label="preview"
                     render={({ title, body }) => (
                         <Preview title={title} body={body} />
                     )}

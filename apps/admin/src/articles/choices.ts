@@ -1,18 +1,9 @@
-import type { ArticleCategory, Language } from '@medication-reminder/core';
-import { choicesOf } from '../pages';
+import { ARTICLE_CATEGORIES, REVIEW_STATUSES } from '@medication-reminder/core';
+import { choicesOf, LANGUAGE_NAMES } from '../i18n';
 
-export const CATEGORIES = choicesOf({
-    disease: 'Disease',
-    sideEffects: 'Side effects',
-    care: 'Care',
-    comorbidity: 'Comorbidity',
-    diet: 'Diet',
-    exercise: 'Exercise',
-} satisfies Record<ArticleCategory, string>);
-
-export const LOCALES = choicesOf({
-    'zh-TW': '繁體中文',
-    en: 'English',
-} satisfies Record<Language, string>);
-
-export const STATUSES = choicesOf({ draft: 'Draft', approved: 'Approved' });
+export const CATEGORIES = choicesOf(ARTICLE_CATEGORIES, 'articleCategories');
+export const STATUSES = choicesOf(REVIEW_STATUSES, 'status');
+export const LOCALES = LANGUAGE_NAMES.map(({ locale, name }) => ({
+    id: locale,
+    name,
+}));

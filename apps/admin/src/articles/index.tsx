@@ -1,4 +1,6 @@
 import type { ManagedArticle } from '@medication-reminder/core';
+import MenuBookIcon from '@mui/icons-material/MenuBook';
+import { Stack } from '@mui/material';
 import {
     DataTable,
     DateField,
@@ -9,16 +11,60 @@ import {
     SelectInput,
     TextInput,
 } from 'react-admin';
-import { CatalogInput, pagesFor, type Pages } from '../pages';
+import { CatalogInput } from '../forms/CatalogInput';
+import { pagesFor, type Pages } from '../pages';
 import { CATEGORIES, LOCALES, STATUSES } from './choices';
 import { Preview } from './Preview';
-import { Review, statusText } from './Review';
+import { Review } from './Review';
+import { EditingNotice, StatusChip } from './Status';
+
+const HELP = 'resources.articles.help';
 
 function toInstant(typed: string): string | null {
     return Number.isNaN(Date.parse(typed))
         ? null
         : new Date(typed).toISOString();
 }
+
+const inputs = (
+    <Stack sx={{ flex: 1, minWidth: 0 }}>
+        <TextInput source="title" />
+        <TextInput
+            source="body"
+            multiline
+            minRows={10}
+            helperText={`${HELP}.body`}
+        />
+        <SelectInput
+            source="locale"
+            choices={LOCALES}
+            translateChoice={false}
+            helperText={`${HELP}.locale`}
+        />
+        <SelectInput source="category" choices={CATEGORIES} />
+        <CatalogInput source="medicineIds" reference="medicines" />
+        <CatalogInput
+            source="conditionIds"
+            reference="conditions"
+            helperText={`${HELP}.conditionIds`}
+        />
+        <DateTimeInput
+            source="publishedAt"
+            parse={toInstant}
+            helperText={`${HELP}.publishedAt`}
+        />
+    </Stack>
+);
+
+const preview = (
+    <FormDataConsumer<Partial<ManagedArticle>>>
+        {({ formData }) => (
+            <Labeled label="preview">
+                <Preview title={formData.title} body={formData.body} />
+            </Labeled>
+        )}
+    </FormDataConsumer>
+);
 
 export const articlePages: Pages = {
     ...pagesFor({
@@ -28,15 +74,14 @@ export const articlePages: Pages = {
             <SelectInput
                 key="status"
                 source="reviewStatus"
-                label="Status"
                 choices={STATUSES}
                 alwaysOn
             />,
             <SelectInput
                 key="locale"
                 source="locale"
-                label="Language"
                 choices={LOCALES}
+                translateChoice={false}
                 alwaysOn
             />,
         ],
@@ -46,65 +91,26 @@ export const articlePages: Pages = {
                 <DataTable.Col source="category">
                     <SelectField source="category" choices={CATEGORIES} />
                 </DataTable.Col>
-                <DataTable.Col source="locale" label="Language">
+                <DataTable.Col source="locale">
                     <SelectField source="locale" choices={LOCALES} />
                 </DataTable.Col>
-                <DataTable.Col
-                    source="reviewStatus"
-                    label="Status"
-                    render={statusText}
-                />
-                <DataTable.Col
-                    source="publishedAt"
-                    label="Published from"
-                    field={DateField}
-                />
+                <DataTable.Col source="reviewStatus" field={StatusChip} />
+                <DataTable.Col source="publishedAt" field={DateField} />
             </>
         ),
         inputs: (
             <>
-                <TextInput source="title" />
-                <SelectInput
-                    source="locale"
-                    label="Language"
-                    choices={LOCALES}
-                />
-                <SelectInput source="category" choices={CATEGORIES} />
-                <CatalogInput
-                    source="medicineIds"
-                    reference="medicines"
-                    label="Medicines"
-                />
-                <CatalogInput
-                    source="conditionIds"
-                    reference="conditions"
-                    label="Conditions"
-                    helperText="With no medicine and no condition, every patient gets the article."
-                />
-                <DateTimeInput
-                    source="publishedAt"
-                    label="Published from"
-                    parse={toInstant}
-                    helperText="In your own time zone. Leave it empty to publish on approval."
-                />
-                <TextInput
-                    source="body"
-                    multiline
-                    minRows={10}
-                    helperText="Markdown. Saving a change takes an approved article out of the app until it is approved again."
-                />
-                <FormDataConsumer<Partial<ManagedArticle>>>
-                    {({ formData }) => (
-                        <Labeled label="Preview" fullWidth>
-                            <Preview
-                                title={formData.title}
-                                body={formData.body}
-                            />
-                        </Labeled>
-                    )}
-                </FormDataConsumer>
+                <EditingNotice />
+                <Stack
+                    direction={{ md: 'row' }}
+                    sx={{ alignSelf: 'stretch', gap: 3 }}
+                >
+                    {inputs}
+                    {preview}
+                </Stack>
             </>
         ),
     }),
+    icon: MenuBookIcon,
     show: Review,
 };

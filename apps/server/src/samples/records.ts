@@ -153,14 +153,31 @@ function dosesBetween(plans: MedPlan[], from: Date, now: Date): Write[] {
         });
 }
 
-/** Every fourth Wednesday, up to and including the next one. */
+/** Visits are on every fourth Wednesday. */
+function lastVisitBy(time: Date): number {
+    const firstWednesday = +at('2000-01-05', '09:30');
+    return +time - ((+time - firstWednesday) % (DAYS_BETWEEN_VISITS * DAY));
+}
+
+/** Counted after the last visit's refill, with two weeks to spare. */
+function suppliesAt(plans: MedPlan[], now: Date): Write[] {
+    const counted = new Date(lastVisitBy(now));
+    return plans.map(({ id, times }) =>
+        write('supplies', counted, {
+            id,
+            count: (DAYS_BETWEEN_VISITS + 14) * times.length,
+            countedAt: counted.toISOString(),
+            unitsPerDose: 1,
+        }),
+    );
+}
+
+/** Up to and including the next one. */
 function visitsBetween(patient: SamplePatient, from: Date, now: Date): Write[] {
     const visits: Write[] = [];
-    const cycle = DAYS_BETWEEN_VISITS * DAY;
-    const firstWednesday = +at('2000-01-05', '09:30');
-    let time = +from - ((+from - firstWednesday) % cycle);
+    let time = lastVisitBy(from);
     do {
-        time += cycle;
+        time += DAYS_BETWEEN_VISITS * DAY;
         const isPast = time < +now;
         visits.push(
             write('visits', isPast ? new Date(time) : from, {
@@ -200,5 +217,6 @@ export function recordsBetween(
         ...daily,
         ...dosesBetween(plans, from, now),
         ...visitsBetween(patient, from, now),
+        ...suppliesAt(plans, now),
     ];
 }

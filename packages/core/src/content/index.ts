@@ -1,4 +1,5 @@
 export * from './articles';
+export * from './categoryNames';
 export * from './cities';
 export * from './hotline';
 export * from './partners';

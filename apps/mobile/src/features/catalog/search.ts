@@ -1,4 +1,4 @@
-import type { Bilingual } from '@medication-reminder/core';
+import { foldText, type Bilingual } from '@medication-reminder/core';
 
 const STRENGTH =
     /[\d.]+\s*(?:mcg|mg?|毫克?|公絲?|微公?克)?(?:\/(?:tab|cap)\b)?/g;
@@ -7,15 +7,14 @@ const SALT_OR_FORM =
 const CHINESE_FORM =
     /歐樂|持續性?(?:藥效|釋放)|緩釋|腸溶|微粒|[膜糖]衣|口溶|錠|膠囊|注射劑|吸入劑/g;
 
-const fold = (text: string): string => text.normalize('NFKC').toLowerCase();
-const squeeze = (text: string): string => text.replace(/\s/g, '');
-
 /**
  * `脈優錠5毫克` gives `脈優`. Any other word stays, so that a combination such
  * as `可得安穩` never finds one of its ingredients.
  */
 function bareName(printed: string): string {
     return printed
+        .normalize('NFKC')
+        .toLowerCase()
         .replace(STRENGTH, ' ')
         .replace(SALT_OR_FORM, '')
         .replace(CHINESE_FORM, '');
@@ -29,11 +28,11 @@ export function searchCatalog<Entry extends Bilingual>(
     entries: Entry[],
     typed: string,
 ): Entry[] {
-    const whole = squeeze(fold(typed));
-    const bare = squeeze(bareName(fold(typed))) || whole;
+    const whole = foldText(typed);
+    const bare = foldText(bareName(typed)) || whole;
     return entries.filter(({ name, nameZh }) =>
         [name, nameZh]
-            .map((each) => squeeze(fold(each)))
+            .map(foldText)
             .some((each) => each.includes(whole) || each.includes(bare)),
     );
 }

@@ -1,3 +1,5 @@
+import { ARTICLE_CATEGORY_NAMES } from '@medication-reminder/core';
+
 export const education = {
     lists: 'Article lists',
     matched: 'For you',
@@ -5,15 +7,7 @@ export const education = {
     recommended: 'Recommended for you',
     article: 'Article',
     category: 'Category',
-    categories: {
-        all: 'All',
-        disease: 'Disease',
-        sideEffects: 'Side effects',
-        care: 'Care',
-        comorbidity: 'Comorbidity',
-        diet: 'Diet',
-        exercise: 'Exercise',
-    },
+    categories: { all: 'All', ...ARTICLE_CATEGORY_NAMES.en },
     sample: 'Sample, not medically reviewed',
     reviewed: 'Reviewed on {{date}}',
     bookmark: 'Bookmark: {{title}}',

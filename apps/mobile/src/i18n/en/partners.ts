@@ -1,14 +1,11 @@
+import { PARTNER_CATEGORY_NAMES } from '@medication-reminder/core';
+
 export const partners = {
     title: 'Partner services',
     pitch: 'Food, medical care, living and transport',
     outside:
         "Each opens the partner's own website. Your records are not sent to them.",
-    categories: {
-        food: 'Food',
-        medical: 'Medical care',
-        living: 'Living',
-        transport: 'Transport',
-    },
+    categories: PARTNER_CATEGORY_NAMES.en,
     sample: 'Sample, not a real service',
     empty: 'No partner services yet',
     emptyHelp: 'Please look again another day.',

@@ -1,3 +1,4 @@
+import { ARTICLE_CATEGORY_NAMES } from '@medication-reminder/core';
 import type { education as english } from '../en/education';
 import type { Translation } from '../translation';
 
@@ -8,15 +9,7 @@ export const education: Translation<typeof english> = {
     recommended: '推薦文章',
     article: '衛教文章',
     category: '分類',
-    categories: {
-        all: '全部',
-        disease: '認識疾病',
-        sideEffects: '副作用',
-        care: '照護',
-        comorbidity: '相關疾病',
-        diet: '飲食',
-        exercise: '運動',
-    },
+    categories: { all: '全部', ...ARTICLE_CATEGORY_NAMES['zh-TW'] },
     sample: '範例內容，未經醫療審核',
     reviewed: '審核日期：{{date}}',
     bookmark: '收藏：{{title}}',

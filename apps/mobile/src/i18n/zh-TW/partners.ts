@@ -1,3 +1,4 @@
+import { PARTNER_CATEGORY_NAMES } from '@medication-reminder/core';
 import type { partners as english } from '../en/partners';
 import type { Translation } from '../translation';
 
@@ -5,12 +6,7 @@ export const partners: Translation<typeof english> = {
     title: '合作服務',
     pitch: '飲食、醫療、生活與交通',
     outside: '點選後會開啟合作單位的網站，您的紀錄不會提供給對方。',
-    categories: {
-        food: '飲食',
-        medical: '醫療',
-        living: '生活',
-        transport: '交通',
-    },
+    categories: PARTNER_CATEGORY_NAMES['zh-TW'],
     sample: '範例，並非真實服務',
     empty: '目前沒有合作服務',
     emptyHelp: '請過幾天再來看看。',
