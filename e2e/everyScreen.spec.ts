@@ -1,16 +1,11 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { expect, taipei, test } from './support/fixtures';
-import {
-    addressOf,
-    meet,
-    settled,
-    TOUR,
-    wordsFor,
-    type Visitor,
-} from './support/tour';
+import { addressOf, meet, settled, wordsFor } from './support/tour';
+import { faultsOn } from './tour/faults';
+import { itinerary } from './tour/itinerary';
+import { front, isHanging, waitFor } from './tour/steps';
 
 const DEVICES = {
     'zh-390': { locale: 'zh-TW' },
@@ -32,75 +27,12 @@ const DEVICES = {
     }),
 };
 
-const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-
-/** Runs in the page. */
-function layoutFaults(): string[] {
-    const top =
-        [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
-    const shown = [...top.querySelectorAll<HTMLElement>('*')].filter(
-        (node) =>
-            node.checkVisibility() && !node.closest('[aria-hidden=true], svg'),
-    );
-    const name = (node: HTMLElement) =>
-        (node.ariaLabel ?? node.innerText).slice(0, 40);
-    const inCarousel = (node: HTMLElement | null): boolean =>
-        !!node &&
-        (getComputedStyle(node).overflowX === 'auto' ||
-            inCarousel(node.parentElement));
-    const faults =
-        document.documentElement.scrollWidth > innerWidth
-            ? ['the page scrolls sideways']
-            : [];
-    for (const node of shown) {
-        const { left, right, width, height } = node.getBoundingClientRect();
-        const isControl = node.matches(
-            'button, input, textarea, [role=tab], [role=checkbox], [role=radio], [role=switch], [role=button]',
-        );
-        const isText = node.matches('[dir=auto]');
-        // A calendar's seven days share the width of the screen.
-        if (
-            isControl &&
-            (height < 47.5 || width < Math.min(47.5, innerWidth / 10))
-        )
-            faults.push(`small target: ${name(node)}`);
-        if (
-            (isControl || isText) &&
-            (left < -1 || right > innerWidth + 1) &&
-            !inCarousel(node)
-        )
-            faults.push(`off the screen: ${name(node)}`);
-        if (
-            isText &&
-            /{{|\b[a-z]+\.[a-z]\w+\.[a-z]\w+$|NaN|undefined/.test(
-                node.innerText,
-            )
-        )
-            faults.push(`not words: ${name(node)}`);
-    }
-    return faults;
-}
-
-async function faultsOn(page: Page): Promise<string[]> {
-    const { violations } = await new AxeBuilder({ page })
-        .withTags(WCAG_AA)
-        .setLegacyMode()
-        .analyze();
-    return [
-        ...violations.flatMap(
-            ({ id, nodes }) =>
-                `${id}: ${nodes[0].html.replace(/ (class|style)=".*?"/g, '').slice(0, 200)}`,
-        ),
-        ...(await page.evaluate(layoutFaults)),
-    ];
-}
-
 /** Grows the window until nothing is left to scroll. */
 async function photograph(page: Page, path: string) {
     const size = page.viewportSize();
-    const hidden = await page.evaluate(() =>
+    const hidden = await front(page).evaluate((top) =>
         Math.max(
-            ...[...document.querySelectorAll('div')].map((node) =>
+            ...[...top.querySelectorAll('div')].map((node) =>
                 getComputedStyle(node).overflowY === 'auto'
                     ? node.scrollHeight - node.clientHeight
                     : 0,
@@ -119,22 +51,27 @@ test.use({ now: taipei('2027-03-10 18:40'), serverOptions: { samples: true } });
 
 for (const [deviceName, { fontSize, ...device }] of Object.entries<any>(
     DEVICES,
-))
-    for (const [visitor, stops] of Object.entries(TOUR))
-        test(`every screen of a ${visitor} is accessible and fits on ${deviceName}`, async ({
+)) {
+    const words = wordsFor(device);
+    for (const [legName, leg] of Object.entries(itinerary(words)))
+        test(`the tour of ${legName} is accessible and fits on ${deviceName}`, async ({
             openApp,
             server,
         }) => {
             test.slow();
-            const words = wordsFor(device);
-            const person = await meet(server, visitor as Visitor);
-            const page = await openApp(person, '', {
+            const person = await meet(server, leg.visitor);
+            const page = await openApp(person, 'privacy', {
                 ...device,
+                ...leg.device,
                 reducedMotion: 'reduce',
             });
             const faults: string[] = [];
             page.on('console', (message) => {
-                if (message.type() === 'error')
+                // The browser itself logs each refused call.
+                const isRefusal =
+                    leg.meetsRefusals &&
+                    message.text().startsWith('Failed to load resource');
+                if (message.type() === 'error' && !isRefusal)
                     faults.push(`${page.url()}: ${message.text()}`);
             });
             if (fontSize) {
@@ -145,19 +82,33 @@ for (const [deviceName, { fontSize, ...device }] of Object.entries<any>(
                 });
             }
 
-            for (const { route, then = [] } of stops) {
+            for (const {
+                route,
+                before = [],
+                views = { '': {} },
+            } of leg.stops) {
+                for (const step of before) await step(page);
                 await page.goto(await addressOf(route, person));
-                for (const [step, press] of [null, ...then].entries()) {
-                    await press?.(page, words).click();
-                    await settled(page, words);
-                    expect(page.url()).toContain(`/app/${route.split(':')[0]}`);
-                    faults.push(
-                        ...(await faultsOn(page)).map(
-                            (fault) => `${route} ${step}: ${fault}`,
-                        ),
-                    );
-                    const picture = `${visitor}-${route}-${step}.png`.replace(
-                        /[/: ]+/g,
+                for (const [name, { by = [], shows, opens }] of Object.entries(
+                    views,
+                )) {
+                    const place = `${route} ${name}`.trim();
+                    await test.step(place, async () => {
+                        for (const step of by) await step(page);
+                        if (opens)
+                            await expect(
+                                page.getByRole('dialog'),
+                            ).toBeVisible();
+                        if (shows) await waitFor(shows)(page);
+                        if (!isHanging(page)) await settled(page, words);
+                        expect(page.url()).toContain(
+                            `/app/${route.split(/[:?]/)[0]}`,
+                        );
+                        for (const fault of await faultsOn(page))
+                            faults.push(`${place}: ${fault}`);
+                    });
+                    const picture = `${legName}-${place}`.replace(
+                        /[^\w-]+/g,
                         '_',
                     );
                     if (process.env.SHOTS)
@@ -166,30 +117,58 @@ for (const [deviceName, { fontSize, ...device }] of Object.entries<any>(
                             join(
                                 process.env.SHOTS,
                                 deviceName.replace('%', ''),
-                                picture,
+                                `${picture}.png`,
                             ),
                         );
                 }
             }
             expect(faults).toEqual([]);
         });
+}
+
+const STOPS = Object.values(itinerary(wordsFor({}))).flatMap(
+    ({ stops }) => stops,
+);
+
+/** Every match in the app's source, with the name of its file. */
+function found(pattern: RegExp) {
+    const folder = new URL('../apps/mobile/src/', import.meta.url);
+    return readdirSync(folder, { recursive: true, encoding: 'utf8' })
+        .filter((file) => /(?<!\.test)\.tsx?$/.test(file))
+        .flatMap((file) =>
+            [
+                ...readFileSync(new URL(file, folder), 'utf8').matchAll(
+                    pattern,
+                ),
+            ].map(([match]) => ({
+                file: basename(file).split('.')[0],
+                match,
+            })),
+        );
+}
 
 test('the tour leaves no route out', () => {
-    const folder = new URL('../apps/mobile/src/navigation/', import.meta.url);
-    const source = readdirSync(folder, { recursive: true, encoding: 'utf8' })
-        .filter((file) => /(?<!\.test)\.tsx?$/.test(file))
-        .map((file) => readFileSync(new URL(file, folder), 'utf8'))
-        .join();
-    const shapes = (routes: string[]) =>
-        new Set(routes.map((route) => route.replace(/:\w+/g, ':')));
-    const routes = [...source.matchAll(/linking: '(.*?)'/g)].map(
-        ([, route]) => route,
-    );
-    expect(
-        shapes(
-            Object.values(TOUR).flatMap((stops) =>
-                stops.map(({ route }) => route),
+    const shapeOf = (route: string) =>
+        route.split('?')[0].replace(/:\w+/g, ':');
+    expect(new Set(STOPS.map(({ route }) => shapeOf(route)))).toEqual(
+        new Set(
+            found(/(?<=linking: ').*?(?=')/g).map(({ match }) =>
+                shapeOf(match),
             ),
         ),
-    ).toEqual(shapes(routes));
+    );
+});
+
+test('the tour leaves no sheet or dialog out', () => {
+    // The iPhone's date sheet, and Android's question about exact alarms.
+    const phoneOnly = ['PickerField', 'ReminderPrimer'];
+    const opened = STOPS.flatMap(({ views = {} }) =>
+        Object.values(views).flatMap(({ opens }) => opens ?? []),
+    );
+    expect([...opened, ...phoneOnly].sort()).toEqual(
+        found(/<Sheet\b|\b(ask|confirm)\(/g)
+            .map(({ file }) => file)
+            .filter((file) => file !== 'Dialog')
+            .sort(),
+    );
 });

@@ -1,122 +1,26 @@
-import type { BrowserContextOptions, Locator, Page } from '@playwright/test';
+import type { BrowserContextOptions, Page } from '@playwright/test';
 import { require as requireTs } from 'tsx/cjs/api';
+import { rowFor } from '../../apps/server/src/records/testing/rows';
 import {
-    button,
     expect,
     succeeded,
-    tab,
+    taipei,
     TEST_PASSWORD,
     type Person,
     type TestServer,
 } from './fixtures';
+import { seedPlan, seedRows } from './medications';
+import { invite, share } from './sharing';
+import { reading } from './vitals';
 
 export type Visitor =
-    'visitor' | 'newcomer' | 'patient' | 'new patient' | 'relative';
-type Words = typeof import('../../apps/mobile/src/i18n/en');
-
-export interface Stop {
-    /** As the navigator writes it. `:name` is filled in from the sample family. */
-    route: string;
-    /** Presses that lead on to another view or a sheet, each checked in turn. */
-    then?: ((page: Page, words: Words) => Locator)[];
-}
-
-const at = (...routes: string[]): Stop[] => routes.map((route) => ({ route }));
-const nthTab = (index: number) => (page: Page) =>
-    page.getByRole('tablist').first().getByRole('tab').nth(index);
-const containing = (page: Page, name: string) =>
-    page.getByRole('button', { name }).first();
-
-/** Every screen, by who opens it. */
-export const TOUR: Record<Visitor, Stop[]> = {
-    visitor: at('welcome', 'sign-up', 'sign-in', 'reset-password', 'privacy'),
-    newcomer: [
-        ...at('setup', 'setup/relative'),
-        {
-            route: 'setup/patient',
-            then: [
-                (page, { account }) =>
-                    button(page, account.profile.medicineIds.choose),
-            ],
-        },
-    ],
-    'new patient': [
-        ...at(
-            'home',
-            'visits',
-            'sharing',
-            'sharing/history',
-            'family',
-            'health',
-        ),
-        { route: 'medications', then: [nthTab(1)] },
-    ],
-    patient: [
-        ...at(
-            'home',
-            'visits',
-            'visits/visit',
-            'reminders',
-            'sync',
-            'hotline',
-            'partners',
-            'articles/:article',
-        ),
-        ...at(
-            'vitals/reading',
-            'vitals/target',
-            'meals/new',
-            'meals/:date/:meal',
-            'exercise/new',
-            'exercise/:date/:exercise',
-        ),
-        ...at(
-            'sharing',
-            'sharing/history',
-            'sharing/preview/:grant',
-            'education',
-            'settings',
-            'settings/profile',
-            'delete-account',
-        ),
-        {
-            route: 'medications',
-            then: [
-                nthTab(1),
-                (page, { medications }) =>
-                    containing(page, medications.history.all),
-            ],
-        },
-        {
-            route: 'medications/plan',
-            then: [
-                (page, { medications }) =>
-                    containing(page, medications.editor.choose),
-            ],
-        },
-        {
-            route: 'health',
-            then: [
-                nthTab(1),
-                nthTab(2),
-                nthTab(0),
-                (page, { vitals }) => tab(page, vitals.types.glucose.short),
-                (page, { vitals }) => button(page, vitals.report.open),
-            ],
-        },
-        {
-            route: 'sharing/invite',
-            then: [
-                (page) => page.getByRole('checkbox').first(),
-                (page, { sharing }) => button(page, sharing.invite.create),
-            ],
-        },
-    ],
-    relative: [
-        ...at('family', 'join', 'settings'),
-        { route: 'family/:patient', then: [nthTab(1), nthTab(2), nthTab(3)] },
-    ],
-};
+    | 'visitor'
+    | 'newcomer'
+    | 'patient'
+    | 'new patient'
+    | 'busy patient'
+    | 'relative';
+export type Words = typeof import('../../apps/mobile/src/i18n/en');
 
 // The app is a CommonJS package, which Playwright cannot import from.
 export const wordsFor = ({ locale }: BrowserContextOptions): Words =>
@@ -141,6 +45,31 @@ async function signedIn(
     };
 }
 
+/** At 18:40 on 10 March, has what it takes for every notice and question. */
+async function busyPatient(server: TestServer): Promise<Person> {
+    const patient = await server.signUpPatient();
+    const id = await seedPlan(patient, 'Aspirin', {
+        since: '2027-03-08',
+        times: ['08:00', '18:00', '23:00'],
+    });
+    await seedPlan(patient, 'Painkiller', { asNeeded: true, times: [] });
+    await seedRows(patient, 'supplies', [
+        rowFor('supplies', taipei('2027-03-10 07:00'), { id, count: 4 }),
+    ]);
+    await seedRows(patient, 'visits', [
+        rowFor('visits', taipei('2027-03-10 09:00')),
+    ]);
+    await seedRows(patient, 'vitals', [
+        reading('bp', '190/125', '2027-03-10 07:00', { note: 'After stairs' }),
+        reading('bp', '138/84', '2027-03-10 07:10'),
+        reading('weight', '60', '2027-03-09 07:00'),
+    ]);
+    await share(patient, await server.signUpViewer(), ['vitals', 'meds']);
+    await share(await server.signUpPatient(), patient, ['visits']);
+    await invite(patient, ['vitals', 'dietExercise']);
+    return patient;
+}
+
 /** The server must hold the sample family. */
 export async function meet(
     server: TestServer,
@@ -148,6 +77,7 @@ export async function meet(
 ): Promise<SignsIn | null> {
     if (visitor === 'visitor') return null;
     if (visitor === 'new patient') return server.signUpPatient();
+    if (visitor === 'busy patient') return busyPatient(server);
     if (visitor === 'newcomer') {
         const account = {
             identifier: 'new@example.com',

@@ -1,12 +1,13 @@
 import { i18n } from '@/i18n';
-import { createStyles } from '@/styles/theme';
+import { createStyles, useIsCramped } from '@/styles/theme';
 import { radius, shadow, space, type Tone } from '@/styles/tokens';
 import { useEffect, useId, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { create } from 'zustand';
 import { Button, type ButtonVariant } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { FormScroll } from './keyboard';
 import { Overlay } from './Overlay';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -80,6 +81,7 @@ export async function confirm({
 export function DialogHost(): ReactNode {
     const id = useId();
     const styles = useStyles();
+    const cramped = useIsCramped();
     const question = useDialogs(({ queue, hosts }) =>
         hosts.at(-1) === id ? queue[0] : undefined,
     );
@@ -95,8 +97,14 @@ export function DialogHost(): ReactNode {
     const { title, message, icon, tone, choices, answer } = question;
     return (
         <Overlay label={title} align="center" onClose={() => answer(undefined)}>
-            <View style={styles.dialog}>
-                <ScrollView contentContainerStyle={styles.body}>
+            <View style={[styles.dialog, cramped && styles.wide]}>
+                {/* It takes the focus first, so that a second Enter answers nothing. */}
+                <FormScroll
+                    contentContainerStyle={[
+                        styles.body,
+                        cramped && styles.tight,
+                    ]}
+                >
                     {icon && <IconTile icon={icon} tone={tone} />}
                     <Text role="heading" variant="panelTitle">
                         {title}
@@ -115,7 +123,7 @@ export function DialogHost(): ReactNode {
                             />
                         ))}
                     </Stack>
-                </ScrollView>
+                </FormScroll>
             </View>
         </Overlay>
     );
@@ -129,6 +137,8 @@ const useStyles = createStyles((colors) => ({
         backgroundColor: colors.card,
         boxShadow: shadow.raised,
     },
+    wide: { margin: space.sm },
     body: { padding: space.xxl, gap: space.md },
+    tight: { padding: space.lg },
     choices: { marginTop: space.sm },
 }));

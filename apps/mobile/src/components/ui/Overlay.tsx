@@ -50,6 +50,9 @@ export function Overlay({ label, align, onClose, children }: Props): ReactNode {
         // A sheet reaches the edge, and keeps its own content off the home bar.
         paddingBottom: align === 'center' ? bottom : 0,
     };
+    const isCovered = useWaiting((all) =>
+        all.some(({ around }) => around === id),
+    );
     if (!useHasTurn(id)) return null;
     // Not animated: iOS drops a modal that opens while another is closing.
     return (
@@ -58,6 +61,7 @@ export function Overlay({ label, align, onClose, children }: Props): ReactNode {
             statusBarTranslucent
             navigationBarTranslucent
             aria-label={label}
+            aria-hidden={isCovered}
             onRequestClose={onClose}
         >
             <View style={styles.scrim} onAccessibilityEscape={onClose}>

@@ -1,6 +1,6 @@
 import { type Area, i18n } from '@/i18n';
 import { errorText } from '@/i18n/reasons';
-import { createStyles } from '@/styles/theme';
+import { createStyles, useTextScale } from '@/styles/theme';
 import { radius, shadow, size, space } from '@/styles/tokens';
 import { SECOND } from '@medication-reminder/core';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -46,16 +46,19 @@ function Toast({
     onUndo,
 }: Options & { message: string }): ReactNode {
     const styles = useStyles();
+    const flexBasis = size.target * 3 * useTextScale();
     useAnnouncement(message);
     return (
-        <Inline role={failed ? 'alert' : 'status'} style={styles.toast}>
-            <Icon
-                name={failed ? 'alert-circle' : 'checkmark-circle'}
-                color={failed ? 'danger' : 'success'}
-            />
-            <Text variant="rowTitle" style={styles.message}>
-                {message}
-            </Text>
+        <Inline wrap role={failed ? 'alert' : 'status'} style={styles.toast}>
+            <Inline style={[styles.words, { flexBasis }]}>
+                <Icon
+                    name={failed ? 'alert-circle' : 'checkmark-circle'}
+                    color={failed ? 'danger' : 'success'}
+                />
+                <Text variant="rowTitle" style={styles.message}>
+                    {message}
+                </Text>
+            </Inline>
             {onUndo && (
                 <Button
                     compact
@@ -100,6 +103,8 @@ export function ToastHost(): ReactNode {
 
 const useStyles = createStyles((colors) => ({
     toast: {
+        justifyContent: 'flex-end',
+        rowGap: space.xs,
         minHeight: size.control,
         marginHorizontal: space.lg,
         paddingHorizontal: space.md,
@@ -110,5 +115,6 @@ const useStyles = createStyles((colors) => ({
         backgroundColor: colors.card,
         boxShadow: shadow.raised,
     },
+    words: { flexGrow: 1, flexShrink: 1 },
     message: { flex: 1 },
 }));

@@ -1,13 +1,13 @@
 import { LoadingPanel, StatePanel } from '@/components/state';
-import { Stack } from '@/components/ui';
 import { useGrantCheck, useIsInView } from '@/features/family/useGrantCheck';
 import { space } from '@/styles/tokens';
 import type { Grant } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 interface Props {
-    /** For a screen that has no gutter of its own. */
+    /** For a screen that has no gutter and does not scroll. */
     inset?: boolean;
     children: (grants: Grant[]) => ReactNode;
 }
@@ -25,22 +25,26 @@ function Checking({ inset, children }: Props): ReactNode {
     const { t } = useTranslation();
     const check = useGrantCheck();
     if (check.isSuccess) return children(check.data);
-    return (
-        <Stack style={inset && { padding: space.xl }}>
-            {check.errorUpdateCount > 0 ? (
-                <StatePanel
-                    icon="cloud-offline"
-                    tone="warning"
-                    title={t('family.offline.title')}
-                    message={t('family.offline.message')}
-                    action={{
-                        label: t('common.retry'),
-                        onPress: () => void check.refetch(),
-                    }}
-                />
-            ) : (
-                <LoadingPanel />
-            )}
-        </Stack>
+    const panel =
+        check.errorUpdateCount > 0 ? (
+            <StatePanel
+                icon="cloud-offline"
+                tone="warning"
+                title={t('family.offline.title')}
+                message={t('family.offline.message')}
+                action={{
+                    label: t('common.retry'),
+                    onPress: () => void check.refetch(),
+                }}
+            />
+        ) : (
+            <LoadingPanel />
+        );
+    return inset ? (
+        <ScrollView tabIndex={0} contentContainerStyle={{ padding: space.xl }}>
+            {panel}
+        </ScrollView>
+    ) : (
+        panel
     );
 }

@@ -1,0 +1,77 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+/** Runs in the page. */
+function layoutFaults(): string[] {
+    const top =
+        [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
+    const shown = [...top.querySelectorAll<HTMLElement>('*')].filter(
+        (node) =>
+            node.checkVisibility() && !node.closest('[aria-hidden=true], svg'),
+    );
+    const name = (node: HTMLElement) =>
+        (node.ariaLabel ?? node.innerText).slice(0, 40);
+    const scrolls = (
+        node: HTMLElement | null,
+        axis: 'overflowX' | 'overflowY',
+    ): boolean =>
+        !!node &&
+        (getComputedStyle(node)[axis] === 'auto' ||
+            scrolls(node.parentElement, axis));
+    const faults =
+        document.documentElement.scrollWidth > innerWidth
+            ? ['the page scrolls sideways']
+            : [];
+    for (const node of shown) {
+        const { left, right, bottom, width, height } =
+            node.getBoundingClientRect();
+        const isControl = node.matches(
+            'button, input, textarea, [role=tab], [role=checkbox], [role=radio], [role=switch], [role=button]',
+        );
+        const isText = node.matches('[dir=auto]');
+        // A calendar's seven days share the width of the screen.
+        if (
+            isControl &&
+            (height < 47.5 || width < Math.min(47.5, innerWidth / 10))
+        )
+            faults.push(`small target: ${name(node)}`);
+        if (
+            (isControl || isText) &&
+            (left < -1 || right > innerWidth + 1) &&
+            !scrolls(node, 'overflowX')
+        )
+            faults.push(`off the screen: ${name(node)}`);
+        if (
+            (isControl || isText) &&
+            bottom > innerHeight + 1 &&
+            !scrolls(node, 'overflowY')
+        )
+            faults.push(`out of reach: ${name(node)}`);
+        if (
+            isText &&
+            /{{|\b[a-z]+\.[a-z]\w+\.[a-z]\w+$|NaN|undefined/.test(
+                node.innerText,
+            )
+        )
+            faults.push(`not words: ${name(node)}`);
+    }
+    return faults;
+}
+
+export async function axeFaults(page: Page): Promise<string[]> {
+    const { violations } = await new AxeBuilder({ page })
+        .options({ resultTypes: ['violations'] })
+        .withTags(WCAG_AA)
+        .setLegacyMode()
+        .analyze();
+    return violations.map(
+        ({ id, nodes }) =>
+            `${id}: ${nodes[0].html.replace(/ (class|style)=".*?"/g, '').slice(0, 200)}`,
+    );
+}
+
+export async function faultsOn(page: Page): Promise<string[]> {
+    return [...(await axeFaults(page)), ...(await page.evaluate(layoutFaults))];
+}

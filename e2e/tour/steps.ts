@@ -1,0 +1,111 @@
+import type { Page, Route } from '@playwright/test';
+import { expect, taipei, text } from '../support/fixtures';
+
+export type Step = (page: Page) => Promise<unknown>;
+
+/** Matches a text from i18n, whatever is filled in for its `{{names}}`. */
+export const patternOf = (template: string) =>
+    template
+        .split(/{{.*?}}/)
+        .map((part) =>
+            part.replace(/[.*+?^$()|[\]\\]/g, '\\$&').replace(/\s+/g, '\\s*'),
+        )
+        .join('.*');
+
+/** The open sheet or dialog, or else the screen. */
+export const front = (page: Page) =>
+    page.getByRole('main').or(page.getByRole('dialog')).last();
+
+/** Presses the first control of that role whose whole name fits. */
+export const press =
+    (name: string, role: Parameters<Page['getByRole']>[0] = 'button'): Step =>
+    (page) =>
+        front(page)
+            .getByRole(role, { name: new RegExp(`^${patternOf(name)}$`) })
+            .first()
+            .click();
+
+/** For a row, whose name goes on with its details. */
+export const open = (start: string): Step => press(`${start}{{rest}}`);
+
+export const choose = (name: string): Step => press(name, 'tab');
+
+export const tick = (start: string): Step =>
+    press(`${start}{{rest}}`, 'checkbox');
+
+export const type =
+    (label: string, typed: string): Step =>
+    (page) =>
+        front(page)
+            .getByLabel(new RegExp(`^${patternOf(label)}$`))
+            .filter({ visible: true })
+            .first()
+            .fill(typed);
+
+export const waitFor =
+    (words: string): Step =>
+    (page) =>
+        expect(
+            text(front(page), new RegExp(patternOf(words))).first(),
+        ).toBeVisible();
+
+export const dismiss: Step = async (page) => {
+    const open = page.locator('[aria-modal]');
+    const before = await open.count();
+    await page.keyboard.press('Escape');
+    await expect(open).toHaveCount(before - 1);
+};
+
+/** On the device alone, today. */
+export const setClock =
+    (time: string): Step =>
+    (page) =>
+        page.clock.setSystemTime(taipei(`2027-03-10 ${time}`));
+
+type NetworkState = 'works' | 'hangs' | 'fails' | 'is off';
+const networks = new WeakMap<Page, { state: NetworkState; held: Route[] }>();
+
+function answer(page: Page, route: Route) {
+    const { state, held } = networks.get(page);
+    if (state === 'hangs') return held.push(route);
+    if (state === 'works') return route.continue();
+    if (state === 'is off') return route.abort('internetdisconnected');
+    return route.fulfill({
+        status: 503,
+        json: { reason: 'unavailable', message: 'Busy' },
+    });
+}
+
+/** What becomes of calls to the API from now on, and of those left hanging. */
+export const network =
+    (state: NetworkState): Step =>
+    async (page) => {
+        const before = networks.get(page);
+        networks.set(page, { state, held: [] });
+        if (before)
+            return Promise.all(before.held.map((route) => answer(page, route)));
+        // Or on a slow machine a call would give up before its wait was checked.
+        await page.addInitScript(
+            `Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} })`,
+        );
+        await page.route(
+            ({ pathname }) => !pathname.startsWith('/app/'),
+            (route) => answer(page, route),
+        );
+    };
+
+export const isHanging = (page: Page) => networks.get(page)?.state === 'hangs';
+
+/** The browser's own question about notifications has not been answered. */
+export const neverAsked: Step = (page) =>
+    page.addInitScript(
+        `Object.defineProperty(Notification, 'permission', { value: 'default' })`,
+    );
+
+/** Leaves the sign-in, and nothing that the device has fetched. */
+export const forgetRecords: Step = (page) =>
+    page.addInitScript(() => {
+        for (const key of Object.keys(localStorage))
+            if (!['tokens', 'account'].includes(key))
+                localStorage.removeItem(key);
+    });
