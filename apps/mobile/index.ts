@@ -6,5 +6,12 @@ import { registerRootComponent } from 'expo';
 import { App } from './src/App';
 import { launch } from './src/launch';
 
-launch();
-registerRootComponent(App);
+function start(): void {
+    launch();
+    registerRootComponent(App);
+}
+
+// Expo throws and catches an error as it loads. Under the script's top level,
+// that makes Chromium parse the whole script again if a debugger is attached.
+if (process.env.EXPO_OS === 'web') queueMicrotask(start);
+else start();

@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppearanceProvider } from './components/AppearanceProvider';
 import { CrashBoundary } from './components/CrashBoundary';
 import { DialogHost, ToastHost } from './components/ui';
-import { setPageLanguage } from './device/pageLanguage';
+import { setPageLanguage } from './device/language';
 import { useLanguage } from './i18n';
 import { queryClient } from './lib/queryClient';
 import { Navigation } from './navigation/Navigation';

@@ -1,6 +1,6 @@
+import { deviceLanguage } from '@/device/language';
 import { usePreferences } from '@/stores/preferences';
 import type { Language } from '@medication-reminder/core';
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import * as english from './en';
@@ -17,7 +17,7 @@ export type Area = keyof typeof english;
 export function currentLanguage(): Language {
     return (
         usePreferences.getState().language ??
-        (getLocales()[0]?.languageCode === 'zh' ? 'zh-TW' : 'en')
+        (/^zh\b/.test(deviceLanguage()) ? 'zh-TW' : 'en')
     );
 }
 

@@ -1,7 +1,5 @@
 import { AboveKeyboard } from '@/components/ui/keyboard';
-import { JoinScreen } from '@/screens/family/JoinScreen';
 import { LockScreen } from '@/screens/lock/LockScreen';
-import { PrivacyPolicyScreen } from '@/screens/settings/PrivacyPolicyScreen';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createElement } from 'react';
 import {
@@ -12,18 +10,14 @@ import {
     useIsSignedOut,
     useNeedsSetup,
 } from './guards';
-import { signInRoutes, welcomeRoutes } from './routes/account';
-import { diaryRoutes } from './routes/diary';
-import { educationRoutes } from './routes/education';
-import { familyRoutes } from './routes/family';
-import { medicationRoutes } from './routes/medications';
-import { reminderRoutes } from './routes/reminders';
-import { settingsRoutes } from './routes/settings';
-import { profileRoutes, setupRoutes } from './routes/setup';
-import { sharingRoutes } from './routes/sharing';
-import { syncRoutes } from './routes/sync';
-import { visitRoutes } from './routes/visits';
-import { vitalRoutes } from './routes/vitals';
+import {
+    memberRoutes,
+    patientRoutes,
+    publicRoutes,
+    setupRoutes,
+    signInRoutes,
+    welcomeRoutes,
+} from './routes';
 import { Tabs } from './Tabs';
 
 // A stage opens on the first screen that its guard lets through.
@@ -35,38 +29,10 @@ export const RootStack = createNativeStackNavigator({
         SignedOut: { if: useIsSignedOut, screens: welcomeRoutes },
         Locked: { if: useIsLocked, screens: { Lock: LockScreen } },
         Setup: { if: useNeedsSetup, screens: setupRoutes },
-        Member: {
-            if: useHasProfile,
-            screens: {
-                Tabs,
-                ...profileRoutes,
-                ...familyRoutes,
-                ...settingsRoutes,
-                Join: { screen: JoinScreen, linking: 'join' },
-            },
-        },
-        Patient: {
-            if: useIsPatient,
-            screens: {
-                ...medicationRoutes,
-                ...visitRoutes,
-                ...reminderRoutes,
-                ...vitalRoutes,
-                ...diaryRoutes,
-                ...educationRoutes,
-                ...sharingRoutes,
-                ...syncRoutes,
-            },
-        },
+        Member: { if: useHasProfile, screens: { Tabs, ...memberRoutes } },
+        Patient: { if: useIsPatient, screens: patientRoutes },
         SigningIn: { if: useCanSignIn, screens: signInRoutes },
-        Anyone: {
-            screens: {
-                PrivacyPolicy: {
-                    screen: PrivacyPolicyScreen,
-                    linking: 'privacy',
-                },
-            },
-        },
+        Anyone: { screens: publicRoutes },
     },
 });
 

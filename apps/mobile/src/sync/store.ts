@@ -1,5 +1,8 @@
 import {
+    CORRECTABLE_DAYS,
+    DAY,
     TABLE_NAMES,
+    TABLES,
     timeOfRow,
     type AnyRow,
     type InstantRange,
@@ -17,6 +20,9 @@ import { Stamper } from './stamper';
 
 /** A save is one stored value, and Android reads none over about 2 MB. */
 const MAX_ROWS_PER_SAVE = 2000;
+
+/** How far around today those look at doses. */
+const NEAR = (CORRECTABLE_DAYS + 2) * DAY;
 
 export type RefusalChoice = 'retry' | 'discard';
 
@@ -79,6 +85,16 @@ export class RecordStore {
         return this.exclusively(() =>
             this.replica.read(chunksOfRange(table, range)),
         );
+    }
+
+    /** What Home and the reminders open with, read in one turn at the lock. */
+    readCurrent(): Promise<void> {
+        const now = this.platform.now();
+        const near = { from: new Date(now - NEAR), to: new Date(now + NEAR) };
+        const chunks = TABLE_NAMES.filter(
+            (table) => table === 'dose-events' || !TABLES[table].monthly,
+        ).flatMap((table) => chunksOfRange(table, near));
+        return this.exclusively(() => this.replica.read(chunks));
     }
 
     /** Validates, stamps and stores all of the edits, or none. */

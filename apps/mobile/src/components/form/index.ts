@@ -4,5 +4,6 @@ export * from './Field';
 export * from './FormTextField';
 export * from './MomentField';
 export * from './PickerField';
+export * from './SaveButton';
 export * from './TextField';
 export * from './useLeaveGuard';

@@ -38,7 +38,7 @@ export function usePreviewShare(
     grantId?: string,
 ): Share | undefined {
     const profile = useProfile();
-    const { lastSyncAt } = useSyncStatus();
+    const lastSyncAt = useSyncStatus('lastSyncAt');
     const grant = grants.find(({ id }) => id === grantId);
     if (!profile || grant?.side !== 'given') return undefined;
     const { id, displayName: name, timeZone } = profile;

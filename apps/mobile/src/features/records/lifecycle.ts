@@ -45,7 +45,8 @@ function followSession(session: Session, before?: Session): void {
     if (!patientId) return useRecordsState.setState(NO_RECORDS);
     const store = createStore(patientId);
     const engine = new SyncEngine(store, createTransport(api, patientId));
-    // If this fails, the first sync does the same.
+    // If these fail, the first screen and the first sync do the same.
+    store.readCurrent().catch(() => undefined);
     if (hasJustEnrolled(session, before))
         engine.startEmpty().catch(() => undefined);
     useRecordsState.setState({ ...NO_RECORDS, open: { store, engine } });

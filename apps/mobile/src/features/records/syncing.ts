@@ -2,7 +2,6 @@ import { useRecordsState, type SyncStatus } from '@/stores/records';
 import { useSession } from '@/stores/session';
 import { MINUTE, SECOND } from '@medication-reminder/core';
 import { AppState } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 const INTERVAL = MINUTE;
 const FIRST_RETRY = 2 * SECOND;
@@ -42,8 +41,11 @@ export async function syncNow(): Promise<SyncStatus> {
     return status;
 }
 
-export function useSyncStatus(): SyncStatus {
-    return useRecordsState(useShallow((state) => state.status));
+/** One field, so that a save redraws only what shows the queue. */
+export function useSyncStatus<Field extends keyof SyncStatus>(
+    field: Field,
+): SyncStatus[Field] {
+    return useRecordsState((state) => state.status[field]);
 }
 
 /** The server's time, as best the device knows it. */

@@ -42,11 +42,7 @@ export function useSharedRecords(
         ),
         gcTime: 0,
         staleTime: 0,
-        retry: false,
-        networkMode: 'always',
         refetchInterval: REFRESH_EVERY,
-        refetchOnWindowFocus: true,
-        refetchOnReconnect: true,
     });
     const retry = useCallback(() => void refetch(), [refetch]);
     if (isError) return { rows: NO_ROWS, status: 'unavailable', retry };

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 export function ClockNotice(): ReactNode {
     const { t } = useTranslation();
-    const { clockError } = useSyncStatus();
+    const clockError = useSyncStatus('clockError');
     const error = Math.abs(clockError);
     if (error <= CLOCK_TOLERANCE) return null;
 

@@ -15,7 +15,7 @@ function LinkedNotice(props: ComponentProps<typeof Notice>): ReactNode {
 /** What needs the patient's hand. */
 export function SyncNotices(): ReactNode {
     const { t } = useTranslation();
-    const { refused } = useSyncStatus();
+    const refused = useSyncStatus('refused');
     return (
         <>
             <ClockNotice />
@@ -34,7 +34,8 @@ export function SyncNotices(): ReactNode {
 /** Goes below the checklist, which it would otherwise move under a finger. */
 export function WaitingNotice(): ReactNode {
     const { t } = useTranslation();
-    const { waiting, failing } = useSyncStatus();
+    const waiting = useSyncStatus('waiting');
+    const failing = useSyncStatus('failing');
     if (!failing || waiting.length === 0) return null;
     return (
         <LinkedNotice

@@ -25,7 +25,10 @@ function keyOf({ table, row }: QueuedChange): string {
 
 function StatusCard(): ReactNode {
     const { t } = useTranslation();
-    const { waiting, refused, failing, lastSyncAt } = useSyncStatus();
+    const waiting = useSyncStatus('waiting');
+    const refused = useSyncStatus('refused');
+    const failing = useSyncStatus('failing');
+    const lastSyncAt = useSyncStatus('lastSyncAt');
     const momentText = useMomentText();
     const { mutate, isPending } = useMutation({ mutationFn: syncNow });
     const problem =
@@ -92,7 +95,8 @@ function WaitingList({ changes }: { changes: QueuedChange[] }): ReactNode {
 
 export function SyncStatusScreen(): ReactNode {
     const { t } = useTranslation();
-    const { waiting, refused } = useSyncStatus();
+    const waiting = useSyncStatus('waiting');
+    const refused = useSyncStatus('refused');
     return (
         <Screen title={t('sync.title')}>
             <ClockNotice />

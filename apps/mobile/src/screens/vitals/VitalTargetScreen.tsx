@@ -1,6 +1,6 @@
-import { TextField } from '@/components/form';
+import { SaveButton, TextField } from '@/components/form';
 import { WhenLoaded } from '@/components/state';
-import { Button, Card, Inline, Notice, Screen, Text } from '@/components/ui';
+import { Card, Inline, Notice, Screen, Text } from '@/components/ui';
 import { useRecords } from '@/features/records';
 import {
     useTargetForm,
@@ -68,11 +68,7 @@ function TargetForm({ title, type, targets }: FormProps): ReactNode {
             footer={
                 <>
                     {failure && <Notice tone="danger" message={failure} />}
-                    <Button
-                        label={t('common.save')}
-                        busy={form.formState.isSubmitting}
-                        onPress={save}
-                    />
+                    <SaveButton control={form.control} onPress={save} />
                 </>
             }
         >

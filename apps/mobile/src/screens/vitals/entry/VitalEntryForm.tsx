@@ -1,4 +1,4 @@
-import { confirmLeaving, FormTextField } from '@/components/form';
+import { confirmLeaving, FormTextField, SaveButton } from '@/components/form';
 import { Button, Notice, Screen } from '@/components/ui';
 import { useVitalForm, type EntryStart } from '@/features/vitals/useVitalForm';
 import { vitalName } from '@/features/vitals/words';
@@ -19,7 +19,7 @@ export function VitalEntryForm({ onChangeType, ...start }: Props): ReactNode {
     const { type, editing } = start;
     const { form, timeZone, lastOf, saved, failure, save } =
         useVitalForm(start);
-    const { isDirty, isSubmitting } = form.formState;
+    const { isDirty } = form.formState;
 
     async function changeType(next: VitalType): Promise<void> {
         if (next !== type && (!isDirty || (await confirmLeaving())))
@@ -32,9 +32,8 @@ export function VitalEntryForm({ onChangeType, ...start }: Props): ReactNode {
             footer={
                 <>
                     {failure && <Notice tone="danger" message={failure} />}
-                    <Button
-                        label={t('common.save')}
-                        busy={isSubmitting}
+                    <SaveButton
+                        control={form.control}
                         onPress={() => save('leave')}
                     />
                 </>

@@ -1,3 +1,0 @@
-export function setPageLanguage(language: string): void {
-    document.documentElement.lang = language;
-}

@@ -1,5 +1,0 @@
-import { SyncStatusScreen } from '@/screens/sync/SyncStatusScreen';
-
-export const syncRoutes = {
-    SyncStatus: { screen: SyncStatusScreen, linking: 'sync' },
-};
