@@ -45,11 +45,12 @@ function Frame(): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
-    page: { flex: 1, backgroundColor: colors.page },
+    page: { flex: 1, backgroundColor: colors.track },
     column: {
         flex: 1,
         width: '100%',
         maxWidth: size.column,
         alignSelf: 'center',
+        backgroundColor: colors.page,
     },
 }));

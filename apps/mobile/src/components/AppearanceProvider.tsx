@@ -2,7 +2,11 @@ import { browserTextScale } from '@/device/textScale';
 import { useLanguage } from '@/i18n';
 import { usePreferences } from '@/stores/preferences';
 import { AppearanceContext, type Appearance } from '@/styles/theme';
-import { LARGE_TEXT_SCALE, MAX_TEXT_SCALE } from '@/styles/tokens';
+import {
+    CRAMPED_WIDTH,
+    LARGE_TEXT_SCALE,
+    MAX_TEXT_SCALE,
+} from '@/styles/tokens';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_900Black } from '@expo-google-fonts/inter/900Black';
@@ -17,22 +21,26 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
         Inter_900Black,
     });
     const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-    const systemScale = Math.min(
-        useWindowDimensions().fontScale,
-        MAX_TEXT_SCALE,
-    );
+    const { fontScale, width } = useWindowDimensions();
+    const systemScale = Math.min(fontScale, MAX_TEXT_SCALE);
     const largeText = usePreferences((preferences) => preferences.largeText);
     const systemFont = useLanguage() === 'zh-TW';
 
-    const appearance = useMemo((): Appearance => {
+    const appScale = useMemo(() => {
         const wanted = browserTextScale() * (largeText ? LARGE_TEXT_SCALE : 1);
-        return {
+        return Math.min(wanted, MAX_TEXT_SCALE / systemScale);
+    }, [systemScale, largeText]);
+    const cramped = width / (appScale * systemScale) < CRAMPED_WIDTH;
+    const appearance = useMemo(
+        (): Appearance => ({
             scheme,
             systemFont,
             systemScale,
-            appScale: Math.min(wanted, MAX_TEXT_SCALE / systemScale),
-        };
-    }, [scheme, systemFont, systemScale, largeText]);
+            appScale,
+            cramped,
+        }),
+        [scheme, systemFont, systemScale, appScale, cramped],
+    );
 
     // A browser swaps fonts in as they arrive; a phone would not redraw.
     if (Platform.OS !== 'web' && !fontsLoaded && !fontError) return null;

@@ -9,7 +9,7 @@ import { useIsPatient } from './guards';
 
 const ICONS = {
     Home: 'home',
-    Medications: 'medkit',
+    Medications: 'capsule',
     Health: 'pulse',
     Education: 'book',
     Family: 'people',
@@ -51,14 +51,7 @@ export function TabBar({
                                 <Icon name={ICONS[name]} color="onSolid" />
                             </View>
                         ) : (
-                            <Icon
-                                name={
-                                    selected
-                                        ? ICONS[name]
-                                        : `${ICONS[name]}-outline`
-                                }
-                                color={color}
-                            />
+                            <Icon name={ICONS[name]} color={color} />
                         )}
                         <Text
                             variant="caption"
@@ -97,14 +90,17 @@ const useStyles = createStyles((colors) => ({
         paddingBottom: space.xs,
     },
     lifted: {
-        width: size.target,
-        height: size.target,
-        marginTop: -space.xl,
+        width: size.target + space.xs * 2,
+        height: size.target + space.xs * 2,
+        marginTop: -space.xxl - space.xxs,
+        marginBottom: -space.xxs,
         alignItems: 'center',
         justifyContent: 'center',
-        borderRadius: radius.card,
+        borderRadius: radius.group,
+        borderWidth: space.xs,
+        borderColor: colors.card,
         backgroundColor: colors.primary,
-        boxShadow: shadow.glow,
+        boxShadow: shadow.card,
     },
     label: { letterSpacing: -0.3 },
     marker: { width: space.xl, height: space.xxs, borderRadius: radius.pill },

@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { palettes, type Colors } from './tokens';
+import { StyleSheet } from 'react-native';
+import { palettes, type Colors, type Tone } from './tokens';
 
 export type Scheme = keyof typeof palettes;
 
@@ -12,6 +12,8 @@ export interface Appearance {
     systemScale: number;
     /** Chinese is set in the system font. */
     systemFont: boolean;
+    /** Text is so large for the screen that words need the room of decorations. */
+    cramped: boolean;
 }
 
 export const AppearanceContext = createContext<Appearance>({
@@ -19,6 +21,7 @@ export const AppearanceContext = createContext<Appearance>({
     appScale: 1,
     systemScale: 1,
     systemFont: false,
+    cramped: false,
 });
 
 export function useColors(): Colors {
@@ -31,11 +34,20 @@ export function useTextScale(): number {
     return appScale * systemScale;
 }
 
-const CRAMPED_WIDTH = 230;
-
-/** Text is so large for the screen that words need the room of decorations. */
 export function useIsCramped(): boolean {
-    return useWindowDimensions().width / useTextScale() < CRAMPED_WIDTH;
+    return use(AppearanceContext).cramped;
+}
+
+/** A tone's pale ground and the border that goes with it. */
+export function useTint(tone: Tone): {
+    backgroundColor: string;
+    borderColor: string;
+} {
+    const colors = useColors();
+    return {
+        backgroundColor: colors[`${tone}Tint`],
+        borderColor: colors[`${tone}Edge`],
+    };
 }
 
 /** Gives a hook for the styles, which are built once for each scheme. */

@@ -15,29 +15,44 @@ const light = {
     hint: '#6B7280',
     border: '#E5E7EB',
     inputBorder: '#868E9B',
+    controlBorder: '#C5CDD8',
     divider: '#F3F4F6',
+    /** The chosen segment, raised from its track. */
+    thumb: '#FFFFFF',
+    track: '#E9EDF2',
     scrim: 'rgba(15, 23, 42, 0.5)',
     /** Text and icons on a solid tone. */
     onSolid: '#FFFFFF',
     primary: '#0F6E56',
     primaryTint: '#E9F7F2',
+    primaryEdge: '#B5E3D3',
     secondary: '#2563EB',
     secondaryTint: '#EFF6FF',
+    secondaryEdge: '#BFDBFE',
     success: '#15803D',
     successTint: '#F0FDF4',
+    successEdge: '#BBEBCC',
     warning: '#B45309',
     warningTint: '#FFFBEB',
+    warningEdge: '#F8DC94',
     danger: '#B91C1C',
     dangerTint: '#FFF1F1',
+    dangerEdge: '#FBC4C4',
     info: '#0369A1',
     infoTint: '#F0F9FF',
+    infoEdge: '#BAE0F7',
     neutral: '#4B5563',
     neutralTint: '#F3F4F6',
+    neutralEdge: '#E0E3E8',
     // The hero is the same deep teal in both schemes.
     brand: '#0F6E56',
     brandEnd: '#157A6E',
     onBrand: '#FFFFFF',
-    brandVeil: 'rgba(255, 255, 255, 0.07)',
+    brandAccent: '#C2F7FD',
+    // No stronger, or white text on them would lose its contrast.
+    brandGlow: 'rgba(45, 212, 191, 0.11)',
+    brandSky: 'rgba(14, 165, 233, 0.14)',
+    brandVeil: 'rgba(255, 255, 255, 0.2)',
     brandShade: 'rgba(0, 0, 0, 0.22)',
 };
 
@@ -53,23 +68,33 @@ const dark: Colors = {
     hint: '#9CA6B5',
     border: '#2A3548',
     inputBorder: '#748096',
+    controlBorder: '#46546C',
     divider: '#1F2A3C',
+    thumb: '#2F3D54',
+    track: '#151E2E',
     scrim: 'rgba(0, 0, 0, 0.7)',
     onSolid: '#07140F',
     primary: '#4FD1A9',
     primaryTint: '#12332D',
+    primaryEdge: '#1E5448',
     secondary: '#8AB4FF',
     secondaryTint: '#17284A',
+    secondaryEdge: '#284273',
     success: '#6EDB96',
     successTint: '#13301F',
+    successEdge: '#215034',
     warning: '#FBBF54',
     warningTint: '#362910',
+    warningEdge: '#5C451A',
     danger: '#FF9B9B',
     dangerTint: '#3C1B1F',
+    dangerEdge: '#6B3036',
     info: '#6CC6F5',
     infoTint: '#102C3F',
+    infoEdge: '#1C4865',
     neutral: '#C3CAD5',
     neutralTint: '#1F2A3C',
+    neutralEdge: '#2F3D54',
 };
 
 export const palettes = { light, dark };
@@ -106,6 +131,7 @@ export const size = {
     largeIcon: 32,
     tick: 28,
     bar: 8,
+    line: 2.5,
     border: 1.5,
     hairline: 1,
     /** On a wide screen the app stays a column of this width. */
@@ -114,6 +140,7 @@ export const size = {
 
 export const shadow = {
     card: '0 2px 8px rgba(30, 41, 59, 0.06)',
+    thumb: '0 1px 4px rgba(30, 41, 59, 0.2)',
     glow: '0 4px 14px rgba(15, 110, 86, 0.28)',
     raised: '0 6px 24px rgba(15, 23, 42, 0.22)',
 } as const;
@@ -121,6 +148,7 @@ export const shadow = {
 export const typeScale = {
     title: { size: 28, line: 36, weight: '900' },
     number: { size: 28, line: 34, weight: '900' },
+    figure: { size: 22, line: 30, weight: '900' },
     headline: { size: 22, line: 30, weight: '900' },
     panelTitle: { size: 18, line: 26, weight: '900' },
     barTitle: { size: 18, line: 26, weight: '700' },
@@ -141,3 +169,5 @@ export const interFamily = {
 
 export const LARGE_TEXT_SCALE = 1.25;
 export const MAX_TEXT_SCALE = 2;
+/** A screen is cramped when its width, divided by the text's scale, is less. */
+export const CRAMPED_WIDTH = 230;

@@ -8,9 +8,12 @@ import {
     type TextVariant,
 } from './tokens';
 
+/** These hold digits only, so they are Inter in Chinese too. */
+const NUMERIC: TextVariant[] = ['number', 'figure'];
+
 function face(variant: TextVariant, { systemFont }: Appearance): TextStyle {
     const { weight } = typeScale[variant];
-    if (systemFont && variant !== 'number') return { fontWeight: weight };
+    if (systemFont && !NUMERIC.includes(variant)) return { fontWeight: weight };
     // Android looks for a separate bold file if a bundled font gets a weight.
     return Platform.OS === 'web'
         ? {
@@ -23,6 +26,7 @@ function face(variant: TextVariant, { systemFont }: Appearance): TextStyle {
 /** As on the phones, text that is large already grows less than the rest. */
 const HEADLINE_SCALES: Partial<Record<TextVariant, number>> = {
     title: 1.35,
+    figure: 1.7,
     headline: 1.5,
     barTitle: 1.5,
 };

@@ -1,4 +1,4 @@
-import { createStyles, useColors } from '@/styles/theme';
+import { createStyles, useColors, useIsCramped } from '@/styles/theme';
 import { radius, shadow, size, space, type ColorName } from '@/styles/tokens';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
@@ -11,7 +11,9 @@ const INK = {
     outline: 'text',
     tinted: 'primary',
     plain: 'primary',
+    quiet: 'textSecondary',
     danger: 'danger',
+    onBrand: 'brand',
 } satisfies Record<string, ColorName>;
 export type ButtonVariant = keyof typeof INK;
 
@@ -41,6 +43,7 @@ export function Button({
     const styles = useStyles();
     const colors = useColors();
     const ink = INK[variant];
+    const cramped = useIsCramped();
     return (
         <Touchable
             aria-busy={busy}
@@ -57,7 +60,7 @@ export function Button({
             {busy ? (
                 <ActivityIndicator aria-hidden color={colors[ink]} />
             ) : (
-                icon && <Icon name={icon} color={ink} />
+                icon && !cramped && <Icon name={icon} color={ink} />
             )}
             <Text variant="rowTitle" color={ink} center>
                 {label}
@@ -90,13 +93,19 @@ const useStyles = createStyles((colors) => ({
     outline: {
         backgroundColor: colors.card,
         borderWidth: size.border,
-        borderColor: colors.inputBorder,
+        borderColor: colors.controlBorder,
     },
-    tinted: { backgroundColor: colors.primaryTint },
+    tinted: {
+        backgroundColor: colors.primaryTint,
+        borderWidth: size.border,
+        borderColor: colors.primaryEdge,
+    },
     plain: {},
+    quiet: {},
+    onBrand: { backgroundColor: colors.onBrand },
     danger: {
         backgroundColor: colors.card,
         borderWidth: size.border,
-        borderColor: colors.danger,
+        borderColor: colors.dangerEdge,
     },
 }));

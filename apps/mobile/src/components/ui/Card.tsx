@@ -1,4 +1,4 @@
-import { createStyles, useColors } from '@/styles/theme';
+import { createStyles, useColors, useTint } from '@/styles/theme';
 import { radius, shadow, size, space, type Tone } from '@/styles/tokens';
 import {
     Children,
@@ -32,12 +32,8 @@ export function Card({
 }: Props): ReactNode {
     const styles = useStyles();
     const colors = useColors();
-    const look = [
-        styles.surface,
-        styles.card,
-        tone && { backgroundColor: colors[`${tone}Tint`] },
-        style,
-    ];
+    const tint = useTint(tone ?? 'neutral');
+    const look = [styles.surface, styles.card, tone && tint, style];
     const content = (
         <>
             {stripe && (

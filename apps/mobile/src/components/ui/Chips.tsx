@@ -47,6 +47,7 @@ export function Chip({
             <Text
                 variant="rowTitle"
                 color={selected ? 'onSolid' : 'textSecondary'}
+                center
             >
                 {label}
             </Text>
@@ -77,6 +78,7 @@ export function Chips<Value>({
 
 const useStyles = createStyles((colors) => ({
     chip: {
+        flexGrow: 1,
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
@@ -84,10 +86,10 @@ const useStyles = createStyles((colors) => ({
         minHeight: size.target,
         minWidth: size.target,
         maxWidth: '100%',
-        paddingHorizontal: space.lg,
+        paddingHorizontal: space.md,
         borderRadius: radius.sheet,
         borderWidth: size.border,
-        borderColor: colors.border,
+        borderColor: colors.controlBorder,
         backgroundColor: colors.card,
     },
     selected: { backgroundColor: colors.primary, borderColor: colors.primary },

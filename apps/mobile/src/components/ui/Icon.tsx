@@ -2,8 +2,9 @@ import { useColors } from '@/styles/theme';
 import { size as sizes, type ColorName } from '@/styles/tokens';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
+import { Capsule } from './Capsule';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof Ionicons.glyphMap | 'capsule';
 
 interface Props {
     name: IconName;
@@ -17,12 +18,7 @@ export function Icon({
     color = 'textSecondary',
     size = sizes.icon,
 }: Props): ReactNode {
-    return (
-        <Ionicons
-            aria-hidden
-            name={name}
-            size={size}
-            color={useColors()[color]}
-        />
-    );
+    const ink = useColors()[color];
+    if (name === 'capsule') return <Capsule size={size} color={ink} />;
+    return <Ionicons aria-hidden name={name} size={size} color={ink} />;
 }

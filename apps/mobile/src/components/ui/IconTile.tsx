@@ -1,70 +1,70 @@
-import { useColors } from '@/styles/theme';
+import { useColors, useIsCramped, useTint } from '@/styles/theme';
 import { radius, size, type Tone } from '@/styles/tokens';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-interface TileProps {
+interface Props {
+    icon: IconName;
     tone?: Tone;
+    /** For a line of its own. A small tile gives way to very large text. */
     large?: boolean;
 }
 
-function Tile({
-    tone = 'primary',
-    large,
-    children,
-}: PropsWithChildren<TileProps>): ReactNode {
-    const side = large ? size.largeTile : size.tile;
+export function IconTile({ icon, tone = 'primary', large }: Props): ReactNode {
+    const tint = useTint(tone);
+    if (useIsCramped() && !large) return null;
     return (
-        <View
-            aria-hidden
-            style={{
-                width: side,
-                height: side,
-                borderRadius: large ? radius.sheet : radius.tile,
-                backgroundColor: useColors()[`${tone}Tint`],
-                alignItems: 'center',
-                justifyContent: 'center',
-                overflow: 'hidden',
-            }}
-        >
-            {children}
-        </View>
-    );
-}
-
-export function IconTile({
-    icon,
-    tone = 'primary',
-    large,
-}: TileProps & { icon: IconName }): ReactNode {
-    return (
-        <Tile tone={tone} large={large}>
+        <View aria-hidden style={[styles.tile, large && styles.large, tint]}>
             <Icon
                 name={icon}
                 color={tone}
                 size={large ? size.largeIcon : size.icon}
             />
-        </Tile>
+        </View>
     );
 }
 
-/** A tile with the first letter of a name. */
+/** People are round, things are square. */
 export function Avatar({
     name,
-    tone = 'primary',
-    large,
-}: TileProps & { name: string }): ReactNode {
+    onBrand,
+}: {
+    name: string;
+    onBrand?: boolean;
+}): ReactNode {
+    const backgroundColor = useColors()[onBrand ? 'onBrand' : 'secondary'];
+    if (useIsCramped()) return null;
     return (
-        <Tile tone={tone} large={large}>
+        <View
+            aria-hidden
+            style={[styles.tile, styles.round, { backgroundColor }]}
+        >
             <Text
-                variant={large ? 'title' : 'panelTitle'}
-                color={tone}
+                variant="panelTitle"
+                color={onBrand ? 'brand' : 'onSolid'}
                 maxScale={1}
             >
                 {name.match(/[\p{L}\p{N}]/u)?.[0].toUpperCase()}
             </Text>
-        </Tile>
+        </View>
     );
 }
+
+const styles = StyleSheet.create({
+    tile: {
+        width: size.tile,
+        height: size.tile,
+        borderRadius: radius.tile,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+    large: {
+        width: size.largeTile,
+        height: size.largeTile,
+        borderRadius: radius.sheet,
+        borderWidth: size.hairline,
+    },
+    round: { borderRadius: radius.pill },
+});

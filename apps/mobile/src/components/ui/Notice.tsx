@@ -1,11 +1,11 @@
-import { useColors } from '@/styles/theme';
+import { useIsCramped, useTint } from '@/styles/theme';
 import { radius, size, space, type Tone } from '@/styles/tokens';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import type { Action } from './Section';
-import { Inline, Stack } from './Stack';
+import { Stack } from './Stack';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -26,20 +26,17 @@ export function Notice({
     action,
     children,
 }: Props): ReactNode {
-    const colors = useColors();
+    const tint = useTint(tone);
+    const cramped = useIsCramped();
     const urgent = tone === 'danger';
     useAnnouncement(urgent ? (title ?? message) : undefined);
     return (
-        <Stack
-            style={[
-                styles.notice,
-                {
-                    backgroundColor: colors[`${tone}Tint`],
-                    borderColor: colors[tone],
-                },
-            ]}
-        >
-            <Inline role={urgent ? 'alert' : undefined} style={styles.head}>
+        <Stack style={[styles.notice, tint]}>
+            <Stack
+                role={urgent ? 'alert' : undefined}
+                gap="sm"
+                style={!cramped && styles.head}
+            >
                 <Icon
                     name={
                         icon ??
@@ -49,11 +46,11 @@ export function Notice({
                     }
                     color={tone}
                 />
-                <Stack gap="xxs" fill>
+                <Stack gap="xxs" fill={!cramped}>
                     {!!title && <Text variant="rowTitle">{title}</Text>}
                     {!!message && <Text>{message}</Text>}
                 </Stack>
-            </Inline>
+            </Stack>
             {children}
             {action && <Button variant="outline" compact {...action} />}
         </Stack>
@@ -62,9 +59,10 @@ export function Notice({
 
 const styles = StyleSheet.create({
     notice: {
-        padding: space.md,
+        paddingHorizontal: space.lg,
+        paddingVertical: space.md,
         borderRadius: radius.card,
-        borderWidth: size.hairline,
+        borderWidth: size.border,
     },
-    head: { alignItems: 'flex-start' },
+    head: { flexDirection: 'row', alignItems: 'flex-start' },
 });

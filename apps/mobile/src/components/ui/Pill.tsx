@@ -1,4 +1,4 @@
-import { useColors } from '@/styles/theme';
+import { useTint } from '@/styles/theme';
 import { radius, size, space, type Tone } from '@/styles/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,9 +13,9 @@ interface Props {
 }
 
 export function Pill({ label, tone = 'neutral', icon }: Props): ReactNode {
-    const backgroundColor = useColors()[`${tone}Tint`];
+    const tint = useTint(tone);
     return (
-        <Inline gap="xs" style={[styles.pill, { backgroundColor }]}>
+        <Inline gap="xs" style={[styles.pill, tint]}>
             {icon && <Icon name={icon} color={tone} size={size.smallIcon} />}
             <Text variant="label" color={tone}>
                 {label}
@@ -27,8 +27,9 @@ export function Pill({ label, tone = 'neutral', icon }: Props): ReactNode {
 const styles = StyleSheet.create({
     pill: {
         flexShrink: 1,
-        paddingHorizontal: space.md,
-        paddingVertical: space.xs,
+        paddingHorizontal: space.sm + space.xxs,
+        paddingVertical: space.xxs,
+        borderWidth: size.hairline,
         borderRadius: radius.card,
     },
 });

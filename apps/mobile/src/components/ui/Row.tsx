@@ -34,20 +34,22 @@ export function Row({
     ...rest
 }: RowProps): ReactNode {
     const cramped = useIsCramped();
-    const look = [styles.row, !flush && styles.padded, style];
+    // Long words get the whole line, and a switch or a value moves below them.
+    const wraps = cramped && !!trailing;
+    const look = [
+        styles.row,
+        !flush && styles.padded,
+        wraps && styles.wraps,
+        style,
+    ];
     const content = (
         <>
-            {leading ??
-                (icon && !cramped && <IconTile icon={icon} tone={tone} />)}
-            <Stack gap="xxs" fill>
+            {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+            <Stack gap="xxs" fill={!wraps} style={wraps && styles.words}>
                 <Text variant="rowTitle">{title}</Text>
                 {!!detail && <Text variant="detail">{detail}</Text>}
             </Stack>
-            {trailing === undefined && onPress ? (
-                <Icon name="chevron-forward" color="hint" />
-            ) : (
-                trailing
-            )}
+            {trailing === undefined && onPress ? <Chevron /> : trailing}
         </>
     );
     return onPress ? (
@@ -61,6 +63,18 @@ export function Row({
     );
 }
 
+/** Beside very large text it moves out into the card's padding. */
+function Chevron(): ReactNode {
+    const icon = (
+        <Icon
+            name="chevron-forward"
+            color="hint"
+            size={size.smallIcon + space.xxs}
+        />
+    );
+    return useIsCramped() ? <View style={styles.aside}>{icon}</View> : icon;
+}
+
 const styles = StyleSheet.create({
     row: {
         flexDirection: 'row',
@@ -68,5 +82,8 @@ const styles = StyleSheet.create({
         gap: space.md,
         minHeight: size.target,
     },
+    wraps: { flexWrap: 'wrap', rowGap: space.xs },
+    words: { flexGrow: 1, flexShrink: 1 },
+    aside: { marginHorizontal: -space.md },
     padded: { paddingVertical: space.md },
 });

@@ -54,7 +54,7 @@ export function Segments<Value>({
                         ]}
                     >
                         <Text
-                            variant="rowTitle"
+                            variant={selected ? 'rowTitle' : 'body'}
                             color={selected ? 'primary' : 'textSecondary'}
                             center
                         >
@@ -82,21 +82,13 @@ const useStyles = createStyles((colors) => ({
         borderRadius: radius.button,
         borderWidth: size.border,
         borderColor: colors.border,
-        backgroundColor: colors.divider,
+        backgroundColor: colors.track,
     },
-    trackItem: {
-        paddingHorizontal: space.sm,
-        borderRadius: radius.row,
-        borderWidth: size.border,
-        borderColor: 'transparent',
-    },
-    trackSelected: {
-        backgroundColor: colors.card,
-        borderColor: colors.primary,
-        boxShadow: shadow.card,
-    },
+    trackItem: { paddingHorizontal: space.sm, borderRadius: radius.row },
+    trackSelected: { backgroundColor: colors.thumb, boxShadow: shadow.thumb },
     underline: { borderBottomWidth: size.hairline, borderColor: colors.border },
     underlineItem: {
+        marginBottom: -size.hairline,
         paddingHorizontal: space.xs,
         borderBottomWidth: size.border * 2,
         borderColor: 'transparent',

@@ -63,7 +63,7 @@ export function TopBar({ title, root, actions }: Props): ReactNode {
 
 const styles = StyleSheet.create({
     bar: { minHeight: size.target + space.lg, padding: space.sm },
-    rootBar: { paddingHorizontal: space.xl },
+    rootBar: { paddingHorizontal: space.xl, alignContent: 'center' },
     side: { minWidth: size.target },
     rootTitle: { flexGrow: 1 },
     title: { flex: 1, minWidth: 0 },

@@ -6,7 +6,7 @@ import type { Scope } from '@medication-reminder/core';
 
 export const SCOPE_TILES = {
     vitals: { icon: 'pulse', tone: 'danger' },
-    meds: { icon: 'medkit', tone: 'primary' },
+    meds: { icon: 'capsule', tone: 'primary' },
     visits: { icon: 'calendar', tone: 'secondary' },
     dietExercise: { icon: 'restaurant', tone: 'warning' },
 } satisfies Record<Scope, { icon: IconName; tone: Tone }>;

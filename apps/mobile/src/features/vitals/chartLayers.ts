@@ -33,6 +33,7 @@ interface SeriesLook {
 
 export const RING = space.md + space.xxs;
 const DASH = [space.xs, space.xs];
+export const TARGET_DOTS = [size.border, space.xs];
 
 /** Lines differ in shape too, for colour-blind eyes and a printer without ink. */
 export function lookOfSeries({ field, context }: ChartSeries): SeriesLook {
@@ -107,17 +108,17 @@ export function backdropLayers(
                 ...across(band.low),
                 ...across(band.high).reverse(),
             ];
-            layers.push(
-                { d: path([outline]), fill: colors.success, opacity: 0.08 },
-                {
-                    ...stroked(
-                        path(band.edges.map(across)),
-                        ink,
-                        size.hairline,
-                    ),
-                    strokeDasharray: [space.xxs, space.xs],
-                },
-            );
+            // Two bands would overlap, and a high diastolic would lie in green.
+            if (chart.series.length === 1)
+                layers.push({
+                    d: path([outline]),
+                    fill: colors.success,
+                    opacity: 0.08,
+                });
+            layers.push({
+                ...stroked(path(band.edges.map(across)), ink, size.border),
+                strokeDasharray: TARGET_DOTS,
+            });
         }
         const spots = (
             points: ChartPoint[],

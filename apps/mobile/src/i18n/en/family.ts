@@ -51,7 +51,8 @@ export const family = {
     },
     join: {
         title: 'Join',
-        headline: 'Enter your invite code',
+        lead: 'Enter your ',
+        accent: 'invite code',
         help: 'Type the 8 letters and digits, or paste the link that you were sent.',
         code: 'Invite code',
         whatTheySee:

@@ -168,7 +168,7 @@ export const vitals = {
         homeWeek:
             '722, last 7 days ({{done}} of {{needed}} readings): mean {{all}}, morning {{morning}}, evening {{evening}}',
         means: 'Line: daily mean',
-        band: 'Shaded: target',
+        band: 'Dotted line: target',
         contexts: { fasting: 'F', postMeal: 'P', random: 'R' },
         legend: 'Each cell shows its latest reading; a raised number counts them all.',
         hidden: 'hides a very high or low reading',

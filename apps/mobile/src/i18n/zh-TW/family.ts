@@ -51,7 +51,8 @@ export const family: Translation<typeof english> = {
     },
     join: {
         title: '加入分享',
-        headline: '請輸入邀請碼',
+        lead: '請輸入',
+        accent: '邀請碼',
         help: '輸入 8 個英文字母與數字，或貼上收到的連結。',
         code: '邀請碼',
         whatTheySee:

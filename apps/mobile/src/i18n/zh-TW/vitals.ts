@@ -165,7 +165,7 @@ export const vitals: Translation<typeof english> = {
         homeWeek:
             '722（最近 7 天，{{needed}} 次中已量 {{done}} 次）：平均 {{all}}，早上 {{morning}}，晚上 {{evening}}',
         means: '折線：每日平均',
-        band: '底色：目標範圍',
+        band: '點線：目標值',
         contexts: { fasting: '空', postMeal: '後', random: '他' },
         legend: '每格為最新一筆，上標數字為該格筆數。',
         hidden: '該格另有過高或過低的紀錄',

@@ -49,6 +49,7 @@ export function WelcomeScreen(): ReactNode {
             <InviteWaiting />
             <Stack style={styles.middle}>
                 <Brand
+                    orbit
                     lead={t('account.welcome.lead')}
                     accent={t('account.welcome.accent')}
                 />

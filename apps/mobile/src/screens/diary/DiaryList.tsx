@@ -1,11 +1,9 @@
 import { StatePanel, WhenLoaded } from '@/components/state';
 import {
     Button,
-    IconButton,
-    Inline,
+    Pager,
     RowGroup,
     Section,
-    Text,
     type Action,
     type IconName,
 } from '@/components/ui';
@@ -63,27 +61,13 @@ function WeekPager({ week }: { week: DiaryWeek<unknown> }): ReactNode {
     const { t } = useTranslation();
     const { last, today, turn } = week;
     return (
-        <Inline gap="sm">
-            <IconButton
-                icon="chevron-back"
-                label={t('diary.earlier')}
-                onPress={() => turn(-1)}
-            />
-            <Text
-                variant="rowTitle"
-                center
-                aria-live="polite"
-                style={styles.dates}
-            >
-                {formatSpan(week, today)}
-            </Text>
-            <IconButton
-                icon="chevron-forward"
-                label={t('diary.later')}
-                disabled={last === today}
-                onPress={() => turn(1)}
-            />
-        </Inline>
+        <Pager
+            title={formatSpan(week, today)}
+            earlierLabel={t('diary.earlier')}
+            laterLabel={t('diary.later')}
+            atLatest={last === today}
+            onTurn={turn}
+        />
     );
 }
 
@@ -94,5 +78,4 @@ const styles = StyleSheet.create({
         paddingTop: space.sm,
         paddingBottom: space.xxl,
     },
-    dates: { flex: 1 },
 });

@@ -2,12 +2,14 @@ import { StatePanel, WhenLoaded } from '@/components/state';
 import { Inline, Notice, Pill, Screen, Text } from '@/components/ui';
 import { useArticles } from '@/features/education/useArticles';
 import { formatDate } from '@/i18n/dates';
+import { radius } from '@/styles/tokens';
 import { TAIPEI, toWallClock, type Article } from '@medication-reminder/core';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MedicineAdvice } from '../hotline/MedicineAdvice';
 import { ArticleBody } from './ArticleBody';
+import { ArticleCover } from './ArticleCover';
 import { BookmarkButton } from './BookmarkButton';
 import { CATEGORY_LOOKS } from './categoryLooks';
 
@@ -46,9 +48,13 @@ function ArticleHead({ article }: { article: Article }): ReactNode {
     const { title, category, sample, reviewedAt } = article;
     return (
         <>
+            <ArticleCover
+                category={category}
+                style={{ borderRadius: radius.group }}
+            />
             <Inline>
                 <Pill
-                    {...CATEGORY_LOOKS[category]}
+                    tone={CATEGORY_LOOKS[category].tone}
                     label={t(`education.categories.${category}`)}
                 />
             </Inline>

@@ -1,4 +1,4 @@
-import { Card, IconTile, Inline, Section, Stack, Text } from '@/components/ui';
+import { Card, Inline, Pill, Section, Stack, Text } from '@/components/ui';
 import { useMatchedArticles } from '@/features/education/useArticles';
 import { useTextScale } from '@/styles/theme';
 import { size, space } from '@/styles/tokens';
@@ -7,6 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { ArticleCover } from './ArticleCover';
 import { CATEGORY_LOOKS } from './categoryLooks';
 import { SampleLabel } from './SampleLabel';
 
@@ -54,13 +55,14 @@ function ArticleCard({ article }: { article: Article }): ReactNode {
             style={{ width }}
             onPress={() => navigation.navigate('Article', { id })}
         >
-            <Inline>
-                <IconTile {...look} />
-                <Text variant="label" color={look.tone}>
-                    {t(`education.categories.${category}`)}
-                </Text>
-            </Inline>
+            <ArticleCover category={category} style={styles.cover} />
             <Stack gap="xs">
+                <Inline>
+                    <Pill
+                        tone={look.tone}
+                        label={t(`education.categories.${category}`)}
+                    />
+                </Inline>
                 <Text variant="rowTitle">{title}</Text>
                 {sample && <SampleLabel />}
             </Stack>
@@ -71,6 +73,7 @@ function ArticleCard({ article }: { article: Article }): ReactNode {
 // The strip runs under Home's gutter, so the next card shows at the edge.
 const styles = StyleSheet.create({
     strip: { marginHorizontal: -space.lg },
+    cover: { margin: -space.lg, marginBottom: 0 },
     cards: {
         gap: space.md,
         paddingHorizontal: space.lg,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 export function SampleLabel(): ReactNode {
     return (
-        <Text variant="caption" color="warning">
+        <Text variant="detail" color="warning">
             {useTranslation().t('education.sample')}
         </Text>
     );

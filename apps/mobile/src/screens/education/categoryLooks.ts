@@ -7,7 +7,7 @@ export const CATEGORY_LOOKS: Record<
     { icon: IconName; tone: Tone }
 > = {
     disease: { icon: 'pulse', tone: 'secondary' },
-    sideEffects: { icon: 'warning', tone: 'warning' },
+    sideEffects: { icon: 'capsule', tone: 'warning' },
     care: { icon: 'heart', tone: 'primary' },
     comorbidity: { icon: 'body', tone: 'danger' },
     diet: { icon: 'nutrition', tone: 'success' },

@@ -5,6 +5,7 @@ import { receivedShares, type Share } from '@/features/family/shares';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InviteBanner } from '../sharing/InviteBanner';
 import { AudienceTabs } from './AudienceSwitch';
 import { CheckedGrants } from './CheckedGrants';
 import { JoinRow } from './JoinRow';
@@ -17,26 +18,40 @@ export function FamilyScreen(): ReactNode {
         <Screen title={t('common.tabs.Family')}>
             {isPatient && <AudienceTabs current="Family" />}
             <CheckedGrants>
-                {(grants) => <Patients shares={receivedShares(grants)} />}
+                {(grants) => (
+                    <Patients
+                        shares={receivedShares(grants)}
+                        canInvite={isPatient}
+                    />
+                )}
             </CheckedGrants>
         </Screen>
     );
 }
 
-function Patients({ shares }: { shares: Share[] }): ReactNode {
+function Patients({
+    shares,
+    canInvite,
+}: {
+    shares: Share[];
+    canInvite: boolean;
+}): ReactNode {
     const { t } = useTranslation();
     const navigation = useNavigation();
     if (shares.length === 0)
         return (
-            <StatePanel
-                icon="people"
-                title={t('family.empty.title')}
-                message={t('family.empty.message')}
-                action={{
-                    label: t('family.enterCode'),
-                    onPress: () => navigation.navigate('Join'),
-                }}
-            />
+            <>
+                {canInvite && <InviteBanner />}
+                <StatePanel
+                    icon="people"
+                    title={t('family.empty.title')}
+                    message={t('family.empty.message')}
+                    action={{
+                        label: t('family.enterCode'),
+                        onPress: () => navigation.navigate('Join'),
+                    }}
+                />
+            </>
         );
     return (
         <>

@@ -1,5 +1,13 @@
 import { CodeField } from '@/components/form';
-import { Button, Hero, Row, RowGroup, Screen, Text } from '@/components/ui';
+import {
+    Button,
+    Headline,
+    HeroCard,
+    IconTile,
+    Row,
+    Screen,
+    Text,
+} from '@/components/ui';
 import { useJoin, type Joining } from '@/features/family/useJoin';
 import { SCOPE_TILES, scopeName } from '@/features/sharing/scopes';
 import {
@@ -40,10 +48,14 @@ function CodeEntry({ code, error, busy, enter, submit }: Joining): ReactNode {
                 />
             }
         >
-            <Text role="heading" aria-level={2} variant="title">
-                {t('family.join.headline')}
-            </Text>
-            <Text color="textSecondary">{t('family.join.help')}</Text>
+            <Headline
+                level={2}
+                lead={t('family.join.lead')}
+                accent={t('family.join.accent')}
+                message={t('family.join.help')}
+            >
+                <IconTile large icon="key" />
+            </Headline>
             <CodeField
                 label={t('family.join.code')}
                 hint={t('family.join.whatTheySee')}
@@ -76,15 +88,18 @@ function Joined({ grant }: { grant: ReceivedGrant }): ReactNode {
                 <Button label={t('family.joined.open')} onPress={openFamily} />
             }
         >
-            <Hero>
-                <Text role="alert" variant="headline" color="onBrand">
-                    {t('family.joined.title', { name })}
-                </Text>
-                <Text color="onBrand">
-                    {t('family.joined.message', { name })}
-                </Text>
-            </Hero>
-            <RowGroup>
+            <HeroCard
+                head={
+                    <>
+                        <Text role="alert" variant="headline" color="onBrand">
+                            {t('family.joined.title', { name })}
+                        </Text>
+                        <Text color="onBrand">
+                            {t('family.joined.message', { name })}
+                        </Text>
+                    </>
+                }
+            >
                 {grant.scopes.map((scope) => (
                     <Row
                         key={scope}
@@ -93,7 +108,7 @@ function Joined({ grant }: { grant: ReceivedGrant }): ReactNode {
                         detail={t(`sharing.scopeHelp.${scope}`)}
                     />
                 ))}
-            </RowGroup>
+            </HeroCard>
         </Screen>
     );
 }

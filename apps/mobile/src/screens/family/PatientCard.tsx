@@ -1,11 +1,12 @@
 import {
     Button,
-    Card,
     confirm,
     Divider,
+    HeroCard,
     Notice,
     Row,
     showToast,
+    Stack,
     Text,
 } from '@/components/ui';
 import type { Share } from '@/features/family/shares';
@@ -42,13 +43,14 @@ export function PatientCard({ share }: { share: Share }): ReactNode {
             ...(previewFor && { preview: grantId }),
         });
     return (
-        <Card aria-label={patient.name}>
-            <PatientHeader patient={patient} />
+        <HeroCard
+            aria-label={patient.name}
+            head={<PatientHeader patient={patient} />}
+        >
             <PatientRecords patient={patient}>
                 <View>
                     {parts.map(({ scope, summary }) => (
                         <Fragment key={scope}>
-                            <Divider />
                             <Row
                                 flush
                                 title={t(`family.card.${scope}`)}
@@ -57,18 +59,20 @@ export function PatientCard({ share }: { share: Share }): ReactNode {
                             {summary && (
                                 <View style={styles.summary}>{summary}</View>
                             )}
+                            <Divider />
                         </Fragment>
                     ))}
-                    <Divider />
                 </View>
             </PatientRecords>
-            <Text variant="detail">
-                {t(parts.length > 0 ? 'family.readOnly' : 'family.paused', {
-                    name: patient.name,
-                })}
-            </Text>
-            {!previewFor && <Leave share={share} />}
-        </Card>
+            <Stack gap="xs" style={styles.foot}>
+                <Text variant="detail">
+                    {t(parts.length > 0 ? 'family.readOnly' : 'family.paused', {
+                        name: patient.name,
+                    })}
+                </Text>
+                {!previewFor && <Leave share={share} />}
+            </Stack>
+        </HeroCard>
     );
 }
 
@@ -98,7 +102,7 @@ function Leave({ share }: { share: Share }): ReactNode {
             )}
             <Button
                 compact
-                variant="plain"
+                variant="quiet"
                 label={t('family.leave.action')}
                 busy={leave.isPending}
                 onPress={askToLeave}
@@ -108,5 +112,6 @@ function Leave({ share }: { share: Share }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+    foot: { paddingTop: space.md, paddingBottom: space.xs },
     summary: { paddingBottom: space.md },
 });

@@ -14,7 +14,7 @@ interface Props {
 }
 
 interface HeaderProps extends Props {
-    /** It never scrolls away, so with very large text it says less. */
+    /** Above the records, where very large text makes it say less. Else in a teal head. */
     pinned?: boolean;
 }
 
@@ -34,6 +34,8 @@ export function PatientHeader({ patient, pinned }: HeaderProps): ReactNode {
     const { name, timeZone, lastSyncAt } = patient;
     const { date, time } = toWallClock(now, timeZone);
     const isStale = !lastSyncAt || +now - Date.parse(lastSyncAt) > DAY;
+    const ink = pinned ? undefined : 'onBrand';
+    const alert = ink ?? 'warning';
     if (useTextScale() > LARGE_TEXT_SCALE && pinned)
         return (
             <Text
@@ -47,30 +49,31 @@ export function PatientHeader({ patient, pinned }: HeaderProps): ReactNode {
         );
     return (
         <Inline>
-            <Avatar name={name} />
+            <Avatar name={name} onBrand={!pinned} />
             <Stack gap="xxs" fill>
                 <Text
                     role="heading"
                     aria-level={2}
                     variant="panelTitle"
+                    color={ink}
                     numberOfLines={2}
                 >
                     {name}
                 </Text>
-                <Text variant="detail">
+                <Text variant="detail" color={ink}>
                     {t('family.localTime', { date: formatDate(date), time })}
                 </Text>
                 <Inline gap="xs">
                     {isStale && (
                         <Icon
                             name="alert-circle"
-                            color="warning"
+                            color={alert}
                             size={size.smallIcon}
                         />
                     )}
                     <Text
-                        variant="detail"
-                        color={isStale ? 'warning' : undefined}
+                        variant={isStale ? 'label' : 'detail'}
+                        color={isStale ? alert : ink}
                     >
                         {lastSyncAt
                             ? t('family.lastSync', {

@@ -7,13 +7,19 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AudienceSwitch } from '../family/AudienceSwitch';
 
+const SKIES = {
+    morning: 'partly-sunny',
+    afternoon: 'sunny',
+    evening: 'moon',
+} as const;
+
 export function Greeting({ children }: PropsWithChildren): ReactNode {
     const { t } = useTranslation();
     const { date, time } = toWallClock(useNow(), deviceTimeZone());
     return (
-        <Hero>
+        <Hero watermark={SKIES[periodOf(time)]}>
             <Stack gap="xxs">
-                <Text variant="label" color="onBrand">
+                <Text variant="label" color="brandAccent">
                     {formatDate(date)}
                 </Text>
                 <Text role="heading" variant="title" color="onBrand">

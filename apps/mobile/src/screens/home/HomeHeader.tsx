@@ -13,7 +13,7 @@ export function HomeHeader(): ReactNode {
     return (
         <Inline style={styles.header}>
             <Avatar name={name} />
-            <Text variant="barTitle" numberOfLines={1} style={styles.name}>
+            <Text variant="rowTitle" numberOfLines={1} style={styles.name}>
                 {name}
             </Text>
             <Button

@@ -8,7 +8,7 @@ export function NoPlans(): ReactNode {
     const navigation = useNavigation();
     return (
         <StatePanel
-            icon="medkit"
+            icon="capsule"
             title={t('medications.empty.title')}
             message={t('medications.empty.message')}
             action={{

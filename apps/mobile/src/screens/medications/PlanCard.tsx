@@ -1,6 +1,5 @@
 import {
     Card,
-    Divider,
     Inline,
     Pill,
     ProgressBar,
@@ -19,6 +18,8 @@ import {
 import { formatDate } from '@/i18n/dates';
 import { listText } from '@/i18n/lists';
 import { useNow } from '@/lib/useNow';
+import { createStyles } from '@/styles/theme';
+import { size, space } from '@/styles/tokens';
 import {
     changedFields,
     planState,
@@ -41,12 +42,13 @@ export function PlanCard({ plan, level, onSwitch }: Props): ReactNode {
     const name = useMedicineName()(plan);
     const state = planState(plan, useNow());
     const resting = state === 'paused' || state === 'ended';
+    const styles = useStyles();
     const times = listText(plan.times);
     return (
         <Card aria-label={name}>
             <Row
                 flush
-                icon={plan.asNeeded ? 'bandage' : 'medkit'}
+                icon={plan.asNeeded ? 'bandage' : 'capsule'}
                 tone={resting ? 'neutral' : 'primary'}
                 title={name}
                 detail={plan.doseText}
@@ -60,8 +62,7 @@ export function PlanCard({ plan, level, onSwitch }: Props): ReactNode {
                 <SupplyBar name={name} level={level} />
             )}
             {state !== 'ended' && (
-                <>
-                    <Divider />
+                <Stack gap="xs" style={styles.schedule}>
                     <SwitchRow
                         flush
                         title={times || repeatText(plan)}
@@ -77,7 +78,7 @@ export function PlanCard({ plan, level, onSwitch }: Props): ReactNode {
                         onChange={onSwitch}
                     />
                     <ZoneNote timeZone={plan.timeZone} />
-                </>
+                </Stack>
             )}
         </Card>
     );
@@ -158,3 +159,16 @@ function SupplyBar({
         </Stack>
     );
 }
+
+const useStyles = createStyles((colors) => ({
+    // The card's foot, from edge to edge.
+    schedule: {
+        margin: -space.lg,
+        marginTop: space.xs,
+        paddingHorizontal: space.lg,
+        paddingVertical: space.sm,
+        borderTopWidth: size.hairline,
+        borderColor: colors.border,
+        backgroundColor: colors.page,
+    },
+}));

@@ -41,7 +41,7 @@ export function PlanEditorScreen({ route: { params } }: Props): ReactNode {
         <Screen title={t('medications.editor.editTitle')}>
             <WhenLoaded {...load}>
                 <StatePanel
-                    icon="medkit"
+                    icon="capsule"
                     title={t('medications.editor.gone')}
                 />
             </WhenLoaded>
@@ -71,7 +71,7 @@ function PlanEditor({ plan, medicine }: EditorProps): ReactNode {
                 />
             }
         >
-            <EditorCard icon="medkit" title={t('medications.editor.medicine')}>
+            <EditorCard icon="capsule" title={t('medications.editor.medicine')}>
                 <MedicineFields form={form} planId={plan?.id} />
             </EditorCard>
             <EditorCard

@@ -10,7 +10,7 @@ export function CareSection({ isPatient }: { isPatient: boolean }): ReactNode {
         return (
             <RowGroup>
                 <Row
-                    icon="medkit"
+                    icon="capsule"
                     title={t('settings.enrol')}
                     detail={t('settings.enrolDetail')}
                     onPress={() => navigate('EditProfile', { enrol: 'yes' })}

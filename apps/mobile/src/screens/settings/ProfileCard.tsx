@@ -1,9 +1,8 @@
-import { Avatar, Card, Hero, Inline, Row, Stack, Text } from '@/components/ui';
+import { Avatar, HeroCard, Inline, Row, Stack, Text } from '@/components/ui';
 import { conditionsQuery, medicinesQuery } from '@/features/catalog/queries';
 import { useLanguage } from '@/i18n';
 import { listText } from '@/i18n/lists';
 import { useSession } from '@/stores/session';
-import { radius, space } from '@/styles/tokens';
 import {
     nameIn,
     type Condition,
@@ -14,7 +13,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
     const { t } = useTranslation();
@@ -39,10 +37,10 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
     ];
 
     return (
-        <Card style={styles.card}>
-            <Hero>
+        <HeroCard
+            head={
                 <Inline>
-                    <Avatar name={profile.displayName} />
+                    <Avatar onBrand name={profile.displayName} />
                     <Stack gap="xxs" fill>
                         <Text variant="headline" color="onBrand">
                             {profile.displayName}
@@ -52,19 +50,14 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
                         </Text>
                     </Stack>
                 </Inline>
-            </Hero>
+            }
+        >
             <Row
                 icon="person"
                 title={t(`settings.profile.${profile.role}`)}
                 detail={chosen.filter(Boolean).join('\n')}
-                style={styles.row}
                 onPress={() => navigation.navigate('EditProfile', {})}
             />
-        </Card>
+        </HeroCard>
     );
 }
-
-const styles = StyleSheet.create({
-    card: { padding: space.xs, gap: 0, borderRadius: radius.sheet },
-    row: { paddingHorizontal: space.md },
-});

@@ -1,12 +1,26 @@
-import { Button, Card, Row, Screen, Text } from '@/components/ui';
+import {
+    Button,
+    Card,
+    Headline,
+    IconTile,
+    Screen,
+    Text,
+} from '@/components/ui';
 import { forgetAccount } from '@/features/account/session';
 import { usePendingInvite } from '@/features/family/pendingInvite';
+import { radius, space } from '@/styles/tokens';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 const ROLES = [
-    { role: 'patient', route: 'PatientSetup', icon: 'medkit', tone: 'primary' },
+    {
+        role: 'patient',
+        route: 'PatientSetup',
+        icon: 'capsule',
+        tone: 'primary',
+    },
     { role: 'viewer', route: 'ViewerSetup', icon: 'people', tone: 'secondary' },
 ] as const;
 
@@ -20,18 +34,23 @@ export function ChooseRoleScreen(): ReactNode {
 
     return (
         <Screen title="" gutter="xxl">
-            <Text role="heading" variant="title">
-                {t('account.role.title')}
-            </Text>
-            <Text color="textSecondary">{t('account.role.help')}</Text>
+            <Headline
+                lead={t('account.role.title')}
+                message={t('account.role.help')}
+            />
             {ROLES.map(({ role, route, icon, tone }) => (
-                <Card key={role} onPress={() => navigation.navigate(route)}>
-                    <Row
-                        icon={icon}
-                        tone={tone}
-                        title={t(`account.role.${role}`)}
-                        detail={t(`account.role.${role}Help`)}
-                    />
+                <Card
+                    key={role}
+                    style={styles.choice}
+                    onPress={() => navigation.navigate(route)}
+                >
+                    <IconTile large icon={icon} tone={tone} />
+                    <Text variant="headline" center>
+                        {t(`account.role.${role}`)}
+                    </Text>
+                    <Text color="textSecondary" center>
+                        {t(`account.role.${role}Help`)}
+                    </Text>
                 </Card>
             ))}
             <Button
@@ -42,3 +61,12 @@ export function ChooseRoleScreen(): ReactNode {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    choice: {
+        alignItems: 'center',
+        gap: space.sm,
+        paddingVertical: space.xl,
+        borderRadius: radius.group,
+    },
+});

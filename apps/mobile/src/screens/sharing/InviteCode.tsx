@@ -26,7 +26,7 @@ export function InviteCode({ invite }: { invite: NewInvite }): ReactNode {
             }
         >
             <Hero>
-                <Text variant="label" color="onBrand" center>
+                <Text variant="label" color="brandAccent" center>
                     {t('sharing.code.validity')}
                 </Text>
                 <Text

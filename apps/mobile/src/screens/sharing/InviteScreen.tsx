@@ -1,11 +1,11 @@
 import {
     Button,
     CheckRow,
+    Headline,
     Notice,
     RowGroup,
     Screen,
     Stack,
-    Text,
 } from '@/components/ui';
 import { useCreateInvite, type Change } from '@/features/sharing/mutations';
 import { SCOPE_TILES, scopeName } from '@/features/sharing/scopes';
@@ -58,10 +58,11 @@ function ScopeChoice({
                 </Stack>
             }
         >
-            <Text role="heading" aria-level={2} variant="headline">
-                {t('sharing.invite.question')}
-            </Text>
-            <Text color="textSecondary">{t('sharing.invite.pastToo')}</Text>
+            <Headline
+                level={2}
+                lead={t('sharing.invite.question')}
+                message={t('sharing.invite.pastToo')}
+            />
             <RowGroup>
                 {SCOPES.map((scope) => (
                     <CheckRow
@@ -74,7 +75,11 @@ function ScopeChoice({
                     />
                 ))}
             </RowGroup>
-            <Text variant="detail">{t('sharing.invite.never')}</Text>
+            <Notice
+                tone="primary"
+                icon="shield-checkmark"
+                message={t('sharing.invite.never')}
+            />
         </Screen>
     );
 }

@@ -1,19 +1,12 @@
 import { WhenLoaded } from '@/components/state';
-import {
-    Button,
-    Hero,
-    Row,
-    RowGroup,
-    Screen,
-    Section,
-    Text,
-} from '@/components/ui';
+import { Card, Row, RowGroup, Screen, Section } from '@/components/ui';
 import { useGivenGrants } from '@/features/sharing/queries';
 import { loadOf } from '@/lib/load';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { JoinRow } from '../family/JoinRow';
+import { InviteBanner } from './InviteBanner';
 import { OpenInvites } from './OpenInvites';
 import { ViewerCard } from './ViewerCard';
 
@@ -22,18 +15,7 @@ export function SharingScreen(): ReactNode {
     const navigation = useNavigation();
     return (
         <Screen title={t('sharing.title')}>
-            <Hero>
-                <Text variant="headline" color="onBrand">
-                    {t('sharing.intro.title')}
-                </Text>
-                <Text color="onBrand">{t('sharing.intro.message')}</Text>
-                <Button
-                    variant="tinted"
-                    icon="person-add"
-                    label={t('sharing.invite.title')}
-                    onPress={() => navigation.navigate('Invite')}
-                />
-            </Hero>
+            <InviteBanner />
             <Section title={t('sharing.viewers.title')}>
                 <Viewers />
             </Section>
@@ -63,7 +45,14 @@ function Viewers(): ReactNode {
     // "Nobody" is a promise, so an old answer will not do for it.
     return (
         <WhenLoaded {...loadOf(query)}>
-            <Text color="textSecondary">{t('sharing.viewers.none')}</Text>
+            <Card>
+                <Row
+                    flush
+                    icon="lock-closed"
+                    tone="neutral"
+                    title={t('sharing.viewers.none')}
+                />
+            </Card>
         </WhenLoaded>
     );
 }

@@ -32,7 +32,7 @@ export function ViewerCard({ grant }: Props): ReactNode {
         <Card aria-label={name}>
             <Row
                 flush
-                leading={<Avatar name={name} tone="secondary" />}
+                leading={<Avatar name={name} />}
                 title={name}
                 detail={`${maskedContact}\n${t('sharing.viewers.joined', { when })}`}
             />

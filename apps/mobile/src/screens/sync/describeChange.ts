@@ -19,7 +19,7 @@ interface Look<Item> {
 
 const LOOKS: { [Table in TableName]: Look<Row<Table>> } = {
     'plan-revisions': {
-        icon: 'medkit',
+        icon: 'capsule',
         summary: ({ changes }) => changes.customName ?? changes.doseText,
     },
     'dose-events': { icon: 'checkmark-circle', summary: (row) => row.doseText },

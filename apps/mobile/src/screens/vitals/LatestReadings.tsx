@@ -28,21 +28,18 @@ export function LatestReadings(): ReactNode {
             {latest.map((reading) => (
                 <Inline key={reading.type}>
                     <IconTile {...VITAL_LOOKS[reading.type]} />
-                    <Stack gap="xxs" fill>
-                        <Inline wrap gap="sm" style={styles.line}>
-                            <Text variant="label">
+                    <Inline wrap fill gap="xs" style={styles.line}>
+                        <Stack gap="xxs" style={styles.part}>
+                            <Text variant="rowTitle">
                                 {vitalName(reading.type)}
                             </Text>
-                            <ReadingValue
-                                reading={reading}
-                                variant="panelTitle"
-                            />
-                        </Inline>
-                        <Inline wrap gap="sm" style={styles.line}>
                             <ReadingMoment reading={reading} />
+                        </Stack>
+                        <Stack gap="xxs" style={[styles.part, styles.end]}>
+                            <ReadingValue reading={reading} variant="figure" />
                             <MarkPill reading={reading} />
-                        </Inline>
-                    </Stack>
+                        </Stack>
+                    </Inline>
                 </Inline>
             ))}
         </Stack>
@@ -50,5 +47,7 @@ export function LatestReadings(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    line: { justifyContent: 'space-between', rowGap: 0 },
+    line: { justifyContent: 'space-between' },
+    part: { flexShrink: 1 },
+    end: { alignItems: 'flex-end', marginLeft: 'auto' },
 });

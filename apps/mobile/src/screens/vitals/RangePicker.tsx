@@ -1,10 +1,9 @@
-import { IconButton, Inline, Segments, Stack, Text } from '@/components/ui';
+import { Pager, Segments, Stack } from '@/components/ui';
 import type { VitalsTable, VitalsView } from '@/features/vitals/useReadings';
 import { formatSpan } from '@/i18n/dates';
 import { TABLE_DAYS } from '@medication-reminder/core';
 import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 export type Range = Omit<VitalsView, 'type'>;
 
@@ -36,43 +35,25 @@ interface Props {
 
 export function RangePicker({ table, range, onChange }: Props): ReactNode {
     const { t } = useTranslation();
-    const step = (by: number): void =>
+    const turn = (by: number): void =>
         onChange(({ days, stepsBack }) => ({
             days,
-            stepsBack: stepsBack + by,
+            stepsBack: stepsBack - by,
         }));
     return (
-        <Stack gap="xs">
+        <Stack>
             <DaysPicker
                 deferred
                 value={range.days}
                 onChange={(days) => onChange({ days, stepsBack: 0 })}
             />
-            <Inline gap="xs">
-                <IconButton
-                    bare
-                    icon="chevron-back"
-                    label={t('vitals.range.earlier')}
-                    onPress={() => step(1)}
-                />
-                <Text
-                    center
-                    variant="label"
-                    aria-live="polite"
-                    style={styles.span}
-                >
-                    {formatSpan(table.span, table.today)}
-                </Text>
-                <IconButton
-                    bare
-                    icon="chevron-forward"
-                    label={t('vitals.range.later')}
-                    disabled={range.stepsBack === 0}
-                    onPress={() => step(-1)}
-                />
-            </Inline>
+            <Pager
+                title={formatSpan(table.span, table.today)}
+                earlierLabel={t('vitals.range.earlier')}
+                laterLabel={t('vitals.range.later')}
+                atLatest={range.stepsBack === 0}
+                onTurn={turn}
+            />
         </Stack>
     );
 }
-
-const styles = StyleSheet.create({ span: { flex: 1 } });

@@ -1,4 +1,4 @@
-import { Inline, Pill, Text } from '@/components/ui';
+import { Inline, Pill, Stack, Text } from '@/components/ui';
 import { useToday } from '@/features/clock/ownerClock';
 import { useTargets } from '@/features/vitals/useReadings';
 import { groupName, markText } from '@/features/vitals/words';
@@ -58,6 +58,21 @@ export function MarkPill({ reading }: Props): ReactNode {
     );
 }
 
+/** The number over its moment, with its mark beside them or below. */
+export function LatestValue({ reading }: Props): ReactNode {
+    return (
+        <Inline wrap gap="xs" style={styles.latest}>
+            <Stack gap="xxs" style={styles.words}>
+                <ReadingValue reading={reading} />
+                <ReadingMoment reading={reading} />
+            </Stack>
+            <MarkPill reading={reading} />
+        </Inline>
+    );
+}
+
 const styles = StyleSheet.create({
+    latest: { justifyContent: 'space-between' },
+    words: { flexShrink: 1 },
     value: { alignItems: 'baseline', rowGap: 0, flexShrink: 1 },
 });

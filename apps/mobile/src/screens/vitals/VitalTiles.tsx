@@ -11,7 +11,7 @@ import { useRecentReadings } from '@/features/vitals/useReadings';
 import { valueText, vitalName } from '@/features/vitals/words';
 import { listText } from '@/i18n/lists';
 import { useTextScale } from '@/styles/theme';
-import { size } from '@/styles/tokens';
+import { size, space } from '@/styles/tokens';
 import {
     latestReading,
     VITAL_TYPES,
@@ -23,8 +23,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { VITAL_LOOKS } from './look';
-import { MarkPill, ReadingMoment, ReadingValue } from './ReadingParts';
-import { useTextRoom } from './textRoom';
+import { LatestValue } from './ReadingParts';
 
 /** Home's latest readings. A press on one opens its form. */
 export function VitalTiles(): ReactNode {
@@ -66,31 +65,7 @@ function Tile({ type, wide, reading, loaded }: TileProps): ReactNode {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const minWidth = size.control * 2.5 * useTextScale();
-    const { large } = useTextRoom();
-    const inOneRow = wide && !large;
     const record = t(`vitals.record.${type}`);
-    const tile = <IconTile {...VITAL_LOOKS[type]} />;
-    const plus = (
-        <Icon name="add-circle" color="primary" size={size.largeIcon} />
-    );
-    const latest = (
-        <Stack gap="xxs" fill={inOneRow}>
-            <Text variant={wide ? 'rowTitle' : 'label'}>
-                {wide ? record : vitalName(type)}
-            </Text>
-            {reading ? (
-                <>
-                    <ReadingValue reading={reading} />
-                    <ReadingMoment reading={reading} />
-                    <MarkPill reading={reading} />
-                </>
-            ) : (
-                loaded && (
-                    <Text variant="detail">{t('vitals.latest.none')}</Text>
-                )
-            )}
-        </Stack>
-    );
     return (
         <Card
             aria-label={listText([
@@ -101,19 +76,30 @@ function Tile({ type, wide, reading, loaded }: TileProps): ReactNode {
             style={wide ? styles.wide : [styles.half, { minWidth }]}
             onPress={() => navigation.navigate('VitalEntry', { type })}
         >
-            <Inline style={styles.head}>
-                {tile}
-                {inOneRow && latest}
-                {plus}
+            <Inline>
+                <IconTile {...VITAL_LOOKS[type]} />
+                <Text variant="rowTitle" style={styles.name}>
+                    {wide && record}
+                </Text>
+                <Icon name="add-circle" color="primary" size={size.largeIcon} />
             </Inline>
-            {!inOneRow && latest}
+            <Stack gap="xxs">
+                {!wide && <Text variant="rowTitle">{vitalName(type)}</Text>}
+                {reading ? (
+                    <LatestValue reading={reading} />
+                ) : (
+                    loaded && (
+                        <Text variant="detail">{t('vitals.latest.none')}</Text>
+                    )
+                )}
+            </Stack>
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
     grid: { alignItems: 'stretch' },
-    wide: { width: '100%' },
-    half: { flexGrow: 1, flexBasis: '40%' },
-    head: { justifyContent: 'space-between' },
+    wide: { width: '100%', gap: space.sm },
+    half: { flexGrow: 1, flexBasis: '40%', gap: space.sm },
+    name: { flex: 1 },
 });

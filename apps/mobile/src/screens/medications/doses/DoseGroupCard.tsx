@@ -45,7 +45,7 @@ export const DoseGroupCard = memoByValue(function DoseGroupCard({
         >
             <Touchable
                 aria-expanded={open}
-                style={styles.head}
+                style={[styles.head, state === 'overdue' && styles.dueHead]}
                 onPress={() => setChoice({ state, open: !open })}
             >
                 <GroupLine time={time} doses={doses} named={!open} />
@@ -98,10 +98,8 @@ const useStyles = createStyles((colors) => ({
         boxShadow: shadow.card,
         overflow: 'hidden',
     },
-    due: {
-        borderColor: colors.warning,
-        boxShadow: `0 0 0 ${size.border}px ${colors.warning}`,
-    },
+    due: { borderColor: colors.warning },
+    dueHead: { backgroundColor: colors.warningTint },
     head: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -109,5 +107,5 @@ const useStyles = createStyles((colors) => ({
         paddingHorizontal: space.md,
         paddingVertical: space.sm,
     },
-    all: { marginHorizontal: space.md, marginBottom: space.md },
+    all: { margin: space.md, marginTop: space.sm },
 }));

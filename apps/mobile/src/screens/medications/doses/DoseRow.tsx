@@ -78,6 +78,7 @@ export const DoseRow = memoByValue(function DoseRow({
                         <Button
                             compact
                             variant={state === 'overdue' ? 'primary' : 'tinted'}
+                            style={styles.taken}
                             {...propsFor('taken')}
                         />
                     </Inline>
@@ -130,6 +131,7 @@ const useStyles = createStyles((colors) => ({
         paddingVertical: space.sm,
         backgroundColor: colors.card,
     },
+    taken: { minWidth: size.largeTile + space.md },
     medicine: { flexGrow: 1, flexShrink: 1 },
     // As high as the buttons, so that marking moves no other row under the finger.
     end: { flexShrink: 1, marginLeft: 'auto', minHeight: size.target },

@@ -4,7 +4,7 @@ import {
     tallyText,
     type ShownDose,
 } from '@/features/medications';
-import { useColors, useTextScale } from '@/styles/theme';
+import { useTextScale, useTint } from '@/styles/theme';
 import { radius, size, space } from '@/styles/tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,12 +23,12 @@ export function GroupLine({ time, doses, named }: Props): ReactNode {
     const { t } = useTranslation();
     const state = leadingState(doses);
     const { tone, icon } = STATE_LOOKS[state];
-    const backgroundColor = useColors()[`${tone}Tint`];
+    const tint = useTint(tone);
     const scale = useTextScale();
     const only = doses.length === 1 ? doses[0] : undefined;
     return (
         <Inline wrap fill gap="sm">
-            <Inline gap="xs" style={[styles.time, { backgroundColor }]}>
+            <Inline gap="xs" style={[styles.time, tint]}>
                 <Icon name={icon} color={tone} />
                 <Text variant="panelTitle" color={tone} style={styles.digits}>
                     {time}
@@ -38,7 +38,10 @@ export function GroupLine({ time, doses, named }: Props): ReactNode {
                 gap="xxs"
                 style={[styles.summary, { flexBasis: size.target * 2 * scale }]}
             >
-                <Text variant="rowTitle" color={tone}>
+                <Text
+                    variant="rowTitle"
+                    color={tone === 'success' ? 'text' : tone}
+                >
                     {only ? t(`medications.state.${state}`) : tallyText(doses)}
                 </Text>
                 {only && named && <Text variant="detail">{only.name}</Text>}
@@ -52,7 +55,8 @@ const styles = StyleSheet.create({
         flexShrink: 1,
         paddingHorizontal: space.sm,
         paddingVertical: space.xs,
-        borderRadius: radius.row,
+        borderWidth: size.hairline,
+        borderRadius: radius.group,
     },
     digits: { fontVariant: ['tabular-nums'] },
     // Two lines high, so that a longer tally moves no button under the finger.

@@ -67,6 +67,7 @@ export function MedicineFields({ form, planId }: Props): ReactNode {
                             key={usual}
                             compact
                             variant="tinted"
+                            style={{ flexGrow: 1 }}
                             label={label}
                             onPress={() => dose.onChange(label)}
                         />

@@ -76,6 +76,6 @@ export function TimesField({ control }: { control: PlanControl }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    preset: { flexGrow: 1, paddingHorizontal: space.sm },
+    preset: { paddingHorizontal: space.sm },
     time: { alignItems: 'flex-end' },
 });

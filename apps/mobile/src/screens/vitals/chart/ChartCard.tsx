@@ -1,5 +1,5 @@
 import { Card, Inline, Stack, Text } from '@/components/ui';
-import { lookOfSeries, RING } from '@/features/vitals/chartLayers';
+import { lookOfSeries, RING, TARGET_DOTS } from '@/features/vitals/chartLayers';
 import { useTargets, type VitalsTable } from '@/features/vitals/useReadings';
 import {
     groupName,
@@ -23,6 +23,7 @@ import {
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { Plot } from './Plot';
 
 interface Props {
@@ -114,20 +115,27 @@ function Legend({
                 const name = seriesName(type, series.field, series.context);
                 return (
                     <Inline key={name} gap="xs">
-                        <View
-                            style={[
-                                dash ? styles.dashed : styles.marker,
-                                !square && !dash && styles.round,
-                                { borderColor: colors[color] },
-                            ]}
-                        />
+                        {dash ? (
+                            <LineSample color={colors[color]} dash={dash} />
+                        ) : (
+                            <View
+                                style={[
+                                    styles.marker,
+                                    !square && styles.round,
+                                    { borderColor: colors[color] },
+                                ]}
+                            />
+                        )}
                         <Text variant="detail">{name}</Text>
                     </Inline>
                 );
             })}
             {chart.series.some((series) => series.band) && (
                 <Inline gap="xs">
-                    <View style={styles.band} />
+                    <LineSample
+                        color={colors.textSecondary}
+                        dash={TARGET_DOTS}
+                    />
                     <Text variant="detail">{t('vitals.chart.target')}</Text>
                 </Inline>
             )}
@@ -138,6 +146,25 @@ function Legend({
                 </Inline>
             )}
         </Inline>
+    );
+}
+
+function LineSample({
+    color,
+    dash,
+}: {
+    color: string;
+    dash: number[];
+}): ReactNode {
+    return (
+        <Svg aria-hidden width={size.icon} height={size.line}>
+            <Path
+                d={`M0 ${size.line / 2}h${size.icon}`}
+                stroke={color}
+                strokeWidth={size.line}
+                strokeDasharray={dash}
+            />
+        </Svg>
     );
 }
 
@@ -152,16 +179,5 @@ const useStyles = createStyles((colors) => ({
         height: RING,
         borderWidth: size.border,
         borderColor: colors.danger,
-    },
-    dashed: {
-        width: size.smallIcon,
-        borderWidth: size.border,
-        borderStyle: 'dashed',
-    },
-    band: {
-        width: size.smallIcon,
-        height: space.md,
-        backgroundColor: colors.success,
-        opacity: 0.25,
     },
 }));

@@ -44,7 +44,7 @@ function toDataSet(
             return { startIndex: endIndex - 1, endIndex, color: 'transparent' };
         }),
         color: colors[color],
-        thickness: size.border,
+        thickness: size.line,
         strokeDashArray: dash,
         dataPointsColor: colors[color],
         dataPointsShape: square ? 'rectangular' : 'circular',

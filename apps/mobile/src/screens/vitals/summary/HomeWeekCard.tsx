@@ -1,6 +1,14 @@
-import { Card, Icon, Inline, Section, Stack, Text } from '@/components/ui';
+import {
+    Card,
+    Figure,
+    Figures,
+    Icon,
+    Inline,
+    Section,
+    Stack,
+    Text,
+} from '@/components/ui';
 import { formatDate } from '@/i18n/dates';
-
 import {
     formatVital,
     HOME_WEEK,
@@ -39,14 +47,20 @@ export function HomeWeekCard({ type, rows }: Props): ReactNode {
                     {t('vitals.homeWeek.progress', { done, needed })}
                 </Text>
                 <Sittings days={days} />
-                {(['morning', 'evening', 'all'] as const).map((part) => (
-                    <Inline key={part} wrap style={styles.mean}>
-                        <Text>{t(`vitals.homeWeek.means.${part}`)}</Text>
-                        <Text variant="panelTitle">
-                            {means[part] ? formatVital(type, means[part]) : '–'}
-                        </Text>
-                    </Inline>
-                ))}
+                <Figures>
+                    {(['morning', 'evening', 'all'] as const).map((part) => (
+                        <Figure
+                            key={part}
+                            leads={part === 'all'}
+                            label={t(`vitals.homeWeek.means.${part}`)}
+                            value={
+                                means[part]
+                                    ? formatVital(type, means[part])
+                                    : '–'
+                            }
+                        />
+                    ))}
+                </Figures>
                 <Text variant="detail">{t('vitals.medical.homeWeek')}</Text>
             </Card>
         </Section>
@@ -96,5 +110,4 @@ function Sittings({ days }: Pick<HomeWeek, 'days'>): ReactNode {
 const styles = StyleSheet.create({
     grid: { alignItems: 'flex-end' },
     day: { alignItems: 'center' },
-    mean: { justifyContent: 'space-between', rowGap: 0 },
 });

@@ -1,6 +1,7 @@
 import {
     Card,
-    Divider,
+    Figure,
+    Figures,
     Inline,
     ProgressBar,
     Row,
@@ -54,11 +55,17 @@ export function SummaryCard({ type, rows }: Props): ReactNode {
                             {t('vitals.summary.columns')}
                         </Text>
                     </Inline>
-                    {groups.map((group) => (
-                        <GroupLine key={group.name} type={type} group={group} />
-                    ))}
+                    <Figures>
+                        {groups.map((group, index) => (
+                            <GroupFigure
+                                key={group.name}
+                                type={type}
+                                group={group}
+                                leads={index === 0 && groups.length % 2 === 1}
+                            />
+                        ))}
+                    </Figures>
                     {change && <Row flush {...changeText(type, change)} />}
-                    <Divider />
                 </>
             )}
             <TargetRow type={type} />
@@ -67,33 +74,25 @@ export function SummaryCard({ type, rows }: Props): ReactNode {
     );
 }
 
-function GroupLine({
-    type,
-    group,
-}: {
+interface GroupProps {
     type: VitalType;
     group: SummaryGroup;
-}): ReactNode {
+    leads: boolean;
+}
+
+function GroupFigure({ type, group, leads }: GroupProps): ReactNode {
+    const { name, mean, lowest, highest, count } = group;
     return (
-        <Stack
-            accessible
-            role="group"
-            aria-label={groupText(type, group)}
-            gap="xxs"
-        >
-            <Inline wrap style={styles.line}>
-                <Text variant="rowTitle">{groupName(group.name)}</Text>
-                <Text variant="panelTitle">
-                    {formatVital(type, group.mean)}
-                </Text>
-            </Inline>
-            <Inline wrap style={styles.line}>
-                <Text variant="detail">{readingsText(group.count)}</Text>
-                <Text variant="detail">
-                    {`${formatVital(type, group.lowest)} – ${formatVital(type, group.highest)}`}
-                </Text>
-            </Inline>
-        </Stack>
+        <Figure
+            leads={leads}
+            label={groupName(name)}
+            value={formatVital(type, mean)}
+            details={[
+                `${formatVital(type, lowest)} – ${formatVital(type, highest)}`,
+                readingsText(count),
+            ]}
+            spoken={groupText(type, group)}
+        />
     );
 }
 

@@ -145,7 +145,8 @@ function FilledCell({
     const hidden = hiddenDangers(readings).map(({ side, count }) =>
         t(`vitals.marks.hidden.${side}`, { count }),
     );
-    const tint = hidden.length > 0 ? 'danger' : mark?.kind;
+    // Only danger is tinted: a week above target would be a wall of amber.
+    const inDanger = hidden.length > 0 || mark?.kind === 'danger';
     const value = formatVital(latest.type, latest);
     return (
         <Touchable
@@ -157,7 +158,7 @@ function FilledCell({
                 ...details(false),
                 ...hidden,
             ])}
-            style={[styles.column, styles.cell, tint && styles[tint]]}
+            style={[styles.column, styles.cell, inDanger && styles.danger]}
             onPress={onPress}
         >
             <Text center variant="rowTitle">

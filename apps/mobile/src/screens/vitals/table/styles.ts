@@ -11,7 +11,7 @@ export const useTableStyles = createStyles((colors) => ({
         borderTopRightRadius: radius.card,
         borderWidth: size.border,
         borderColor: colors.border,
-        backgroundColor: colors.divider,
+        backgroundColor: colors.track,
     },
     row: {
         flexDirection: 'row',
@@ -50,7 +50,6 @@ export const useTableStyles = createStyles((colors) => ({
         borderColor: colors.divider,
     },
     words: { maxWidth: '100%' },
-    outside: { backgroundColor: colors.warningTint },
     danger: { backgroundColor: colors.dangerTint },
     centred: { justifyContent: 'center' },
 }));
