@@ -1,5 +1,13 @@
 import { expect, test } from 'vitest';
-import { profileInputSchema, registerSchema, verifyCodeSchema } from '.';
+import {
+    deleteAccountSchema,
+    loginSchema,
+    profileInputSchema,
+    registerSchema,
+    requestResetSchema,
+    resetPasswordSchema,
+    verifyCodeSchema,
+} from '.';
 import { refusalsOf } from '../common/testing/refusals';
 
 const ID = '00000000-0000-4000-8000-000000000001';
@@ -65,4 +73,29 @@ test('a viewer gives a name alone, and a patient declares eligibility', () => {
         'medicineIds: too_many:200',
         'eligibilityConfirmed: declaration_required',
     ]);
+});
+
+test('signing in and deleting take any password, and a reset only a long one', () => {
+    const empty = { identifier: '', password: '' };
+    expect(refusalsOf(loginSchema, empty)).toEqual([
+        'identifier: required',
+        'password: required',
+    ]);
+    expect(refusalsOf(requestResetSchema, empty)).toEqual([
+        'identifier: required',
+    ]);
+    expect(refusalsOf(deleteAccountSchema, empty)).toEqual([
+        'password: required',
+    ]);
+
+    const short = {
+        identifier: 'a',
+        challengeId: ID,
+        code: '1',
+        password: 'short',
+    };
+    expect(refusalsOf(loginSchema, short)).toEqual([]);
+    expect(
+        refusalsOf(resetPasswordSchema, { ...short, challengeId: '1' }),
+    ).toEqual(['challengeId: invalid_id', 'password: password_too_short:8']);
 });

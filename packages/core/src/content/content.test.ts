@@ -93,3 +93,11 @@ test('coordinates lose all but a tenth of a degree', () => {
         lon: 121.6,
     });
 });
+
+test('each of the 22 cities is found by its own Chinese name, which says its kind', () => {
+    expect(CITIES).toHaveLength(22);
+    for (const city of CITIES) {
+        expect(city.nameZh).toMatch(/^..[市縣]$/);
+        expect(findCity(city.nameZh)).toBe(city);
+    }
+});

@@ -52,3 +52,16 @@ test('a new partner is inactive, and links to an https page', () => {
         'url: https_only',
     ]);
 });
+
+test('what profiles and plans point at cannot be deleted, and an editor sets no id', () => {
+    const resources = Object.entries(CONTENT_RESOURCES);
+    expect(
+        resources
+            .filter(([, { deletable }]) => deletable)
+            .map(([name]) => name),
+    ).toEqual(['articles', 'partner-services']);
+    for (const [, { row, input }] of resources) {
+        expect(row.shape).toHaveProperty('id');
+        expect(input.shape).not.toHaveProperty('id');
+    }
+});

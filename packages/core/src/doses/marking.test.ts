@@ -190,3 +190,10 @@ describe('a recorded dose', () => {
         expect(row.asNeeded).toBe(true);
     });
 });
+
+it('lets a dose at the first midnight of the seven days be corrected', () => {
+    const atMidnight = doseAt(aPlan({ times: ['00:00'] }), '03-03 00:00');
+    expect(canCorrect(atMidnight, taipei('03-10 23:59'), 'Asia/Taipei')).toBe(
+        true,
+    );
+});

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { medPlanSchema, supplySchema } from '.';
+import { doseEventSchema, medPlanSchema, supplySchema } from '.';
 import { refusalsOf } from '../common/testing/refusals';
-import { aPlan } from './testing/builders';
+import { aPlan, marked, nextId } from './testing/builders';
 
 const refusals = (fields: object) =>
     refusalsOf(medPlanSchema, { ...aPlan(), ...fields });
@@ -44,4 +44,18 @@ it('counts a supply from nothing up, in doses that use some of it', () => {
             [28, 0],
         ].map(fits),
     ).toEqual([true, true, false, false]);
+});
+
+it('takes a skipped dose, and a made-up id only for one that says it is as needed', () => {
+    const plan = aPlan();
+    const { asNeeded: _, ...row } = {
+        ...marked(plan, '03-10 08:00', 'skipped'),
+        updatedAt: plan.updatedAt,
+    };
+    const madeUp = { ...row, id: nextId() };
+    expect(refusalsOf(doseEventSchema, row)).toEqual([]);
+    expect(refusalsOf(doseEventSchema, madeUp)).toEqual(['id: wrong_dose_id']);
+    expect(refusalsOf(doseEventSchema, { ...madeUp, asNeeded: true })).toEqual(
+        [],
+    );
 });

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import {
     definitionOf,
     isTableName,
+    syncAnswerSchema,
     syncRequestSchema,
     TABLE_NAMES,
     timeOfRow,
@@ -77,4 +78,25 @@ test('a sync request passes bad rows on, and refuses a bad cursor or too many', 
             changes: Array(501).fill(changes[0]),
         }),
     ).toEqual(['changes: too_many:500']);
+});
+
+test('a sync answer keeps the fields that this version lacks, and needs a stamp on each row', () => {
+    const row = { id: '1', updatedAt: 'written', newField: 1 };
+    const answer = {
+        serverTime: '2027-03-10T00:00:00.000Z',
+        cursor: 'next',
+        changes: [{ table: 'newer', row, moved: true }],
+        more: false,
+        refused: [{ index: 0, reason: 'in_future' }],
+    };
+    for (const reload of [null, 'long_history', 'restored'])
+        expect(syncAnswerSchema.parse({ ...answer, reload })).toEqual({
+            ...answer,
+            reload,
+        });
+    const changes = [{ table: 'vitals', row: { id: '1' } }];
+    expect(
+        syncAnswerSchema.safeParse({ ...answer, changes, reload: null })
+            .success,
+    ).toBe(false);
 });

@@ -16,6 +16,11 @@ function outlookAt(now: string, planned: Reminder[]) {
 
 test('reminders that run out end at the last dose, not at a distant visit', () => {
     const planned = plan({ plans: [aPlan()], visits, capacity: 5 });
+    expect(outlookAt('03-10 07:59', planned)).toEqual([
+        'dose 03-10 08:00',
+        'dose 03-12 08:00',
+        true,
+    ]);
     expect(outlookAt('03-10 08:00', planned)).toEqual([
         'dose 03-11 08:00',
         'dose 03-12 08:00',

@@ -1,5 +1,10 @@
 import { expect, test } from 'vitest';
-import { grantSchema, inviteInputSchema, scopeChangeSchema } from '.';
+import {
+    grantSchema,
+    inviteInputSchema,
+    redeemSchema,
+    scopeChangeSchema,
+} from '.';
 import { refusalsOf } from '../common/testing/refusals';
 
 test('scopes come without repeats, in one order', () => {
@@ -39,4 +44,14 @@ test("a received grant holds the patient's name, zone and last sync, and no more
             viewer: { name: 'Another', maskedContact: '0912•••678' },
         }),
     ).toEqual(grant);
+});
+
+test('a code to redeem may be a whole pasted message, but not nothing', () => {
+    const refusals = (length: number) =>
+        refusalsOf(redeemSchema, { code: 'x'.repeat(length) });
+    expect([0, 1000, 1001].map(refusals)).toEqual([
+        ['code: required'],
+        [],
+        ['code: too_long:1000'],
+    ]);
 });

@@ -41,6 +41,11 @@ it('counts a visit as past from its time on, or once attended', () => {
 
 it('never stores "missed", so moving such a visit opens it again', () => {
     expect(aVisit(at, { status: 'missed' }).status).toBe('upcoming');
+    expect(aVisit(at, { status: 'upcoming' })).toMatchObject({
+        status: 'upcoming',
+        department: '',
+    });
+    expect(aVisit(at).status).toBe('upcoming');
 });
 
 it('asks its owner about a visit from its time on, until it is missed', () => {

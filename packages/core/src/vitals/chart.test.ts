@@ -191,4 +191,7 @@ test('dates are marked at their middle, evenly, ending on the last', () => {
         { date: 'f', x: 5.5 / 8 },
         { date: 'h', x: 7.5 / 8 },
     ]);
+    expect(pickDateTicks([...'abcdefghijk']).map(({ date }) => date)).toEqual([
+        ...'behk',
+    ]);
 });

@@ -95,3 +95,16 @@ test.each([
 ] as const)('refusing %s %s adds the advice to seek care', (type, typed) => {
     expect(adviseOnRefusal(type, 'v1', typed).urgent).toBe(true);
 });
+
+test.each([
+    ['bp', '261', true],
+    ['glucose', '601', true],
+    ['hr', '221', true],
+    ['spo2', '101', false],
+    ['weight', '301', false],
+] as const)(
+    'a refused %s of %s may be an emergency: %s',
+    (type, typed, urgent) => {
+        expect(adviseOnRefusal(type, 'v1', typed).urgent).toBe(urgent);
+    },
+);

@@ -93,10 +93,12 @@ test('an empty cell opens at a time within it that has passed', () => {
         null,
     ]);
     expect(at('2027-03-10', '01:00')).toEqual([null, null, 'now']);
-    expect(at('2027-03-09', '01:00')[2]).toEqual({
-        date: '2027-03-09',
-        time: '21:00',
-    });
+    expect(at('2027-03-09', '01:00')).toEqual(
+        ['07:00', '14:00', '21:00'].map((time) => ({
+            date: '2027-03-09',
+            time,
+        })),
+    );
 });
 
 test('every reading in range lands in exactly one cell, in any pair of zones', () => {
