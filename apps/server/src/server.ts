@@ -6,6 +6,7 @@ import {
 } from 'fastify-type-provider-zod';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { z } from 'zod';
 import { authRoutes } from './accounts/authRoutes';
 import { loadKeys } from './accounts/keys';
 import { accountRoutes } from './accounts/routes';
@@ -77,7 +78,9 @@ export async function buildServer(
         app.decorate(name, service);
     await settleSampleContent(app);
 
-    app.setValidatorCompiler(validatorCompiler);
+    app.setValidatorCompiler<z.ZodType>((route) =>
+        validatorCompiler({ ...route, schema: z.compile(route.schema) }),
+    );
     app.setSerializerCompiler(serializerCompiler);
     app.setErrorHandler(answerError);
     app.setNotFoundHandler(() => {

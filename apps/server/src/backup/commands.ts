@@ -33,10 +33,7 @@ export async function backUp(
 ): Promise<void> {
     if (existsSync(file))
         throw new StartupError(`${file} exists. Give the backup a new name.`);
-    await db.privileged('operate').transaction(async (tx) => {
-        await tx.script(
-            'set transaction isolation level repeatable read, read only',
-        );
+    await db.privileged('operate').snapshot(async (tx) => {
         // A scheduled job that lacks its settings would save a new database.
         if (await isUnused(tx))
             throw new StartupError(

@@ -1,14 +1,13 @@
 import { drizzle, type PgRemoteDatabase } from 'drizzle-orm/pg-proxy';
-import type { Pool, PoolClient, QueryConfig, QueryResultRow } from 'pg';
+import type { Pool, PoolClient } from 'pg';
 import { asDatabaseFailure } from './failures';
+import { pipeline, type Query, type Rows } from './pipeline';
 import { CASING, prepare, type Statement } from './statements';
-
-type Rows = QueryResultRow[];
 
 export abstract class Queries {
     private builder?: PgRemoteDatabase;
 
-    protected abstract send(queries: QueryConfig[]): Promise<Rows[]>;
+    protected abstract send(queries: Query[]): Promise<Rows[]>;
 
     /** One round trip and one transaction. Gives each statement's rows. */
     run<Results extends object[][] = Rows[]>(
@@ -18,10 +17,7 @@ export abstract class Queries {
     }
 
     /** Runs SQL that is not worth preparing, or holds several statements. */
-    async script(text: string): Promise<Rows> {
-        const [rows = []] = await this.send([{ text }]);
-        return rows;
-    }
+    abstract script(text: string): Promise<Rows>;
 
     /** Drizzle's query builder. Each awaited query is one `run`. */
     get orm(): PgRemoteDatabase {
@@ -29,7 +25,7 @@ export abstract class Queries {
             async (text, values, method) => {
                 const query = {
                     ...prepare({ text, values }),
-                    ...(method === 'all' && { rowMode: 'array' }),
+                    asLists: method === 'all',
                 };
                 const [rows = []] = await this.send([query]);
                 return { rows };
@@ -39,52 +35,45 @@ export abstract class Queries {
     }
 }
 
-/** Writes all the queries before it reads any answer. */
-async function pipeline(
-    client: PoolClient,
-    queries: QueryConfig[],
-): Promise<Rows[]> {
-    // The embedded database has no socket to cork.
-    const { stream } = client.connection;
-    stream.cork?.();
-    const answers = queries.map((query) => client.query(query));
-    stream.uncork?.();
-    return (await Promise.allSettled(answers)).map((answer) => {
-        if (answer.status === 'rejected')
-            throw asDatabaseFailure(answer.reason);
-        return answer.value.rows;
-    });
+function throwFailure(error: unknown): never {
+    throw asDatabaseFailure(error);
 }
 
-class Transaction extends Queries {
+class Connection extends Queries {
     constructor(private readonly client: PoolClient) {
         super();
     }
 
-    protected send(queries: QueryConfig[]): Promise<Rows[]> {
-        return pipeline(this.client, queries);
+    send(queries: Query[]): Promise<Rows[]> {
+        return pipeline(this.client, queries).catch(throwFailure);
+    }
+
+    async script(text: string): Promise<Rows> {
+        const { rows = [] } = await this.client.query(text).catch(throwFailure);
+        return rows;
     }
 }
 
-// After a failed statement PostgreSQL takes this as a rollback.
-const COMMIT = { text: 'commit' };
-
-/** The database as one role and user. `opening` begins each transaction. */
+/** The database as one role and user. `opening` starts each transaction. */
 export class Access extends Queries {
     constructor(
         private readonly pool: Pool,
-        private readonly opening: QueryConfig[],
+        private readonly opening: Query[],
         /** Milliseconds after which a silent connection is given up. */
         private readonly deadline?: number,
     ) {
         super();
     }
 
-    protected async send(queries: QueryConfig[]): Promise<Rows[]> {
-        const results = await this.withClient((client) =>
-            pipeline(client, [...this.opening, ...queries, COMMIT]),
+    protected async send(queries: Query[]): Promise<Rows[]> {
+        const results = await this.withConnection((connection) =>
+            connection.send([...this.opening, ...queries]),
         );
-        return results.slice(this.opening.length, -1);
+        return results.slice(this.opening.length);
+    }
+
+    script(text: string): Promise<Rows> {
+        return this.transaction((tx) => tx.script(text));
     }
 
     /**
@@ -93,23 +82,32 @@ export class Access extends Queries {
      */
     transaction<Result>(
         work: (tx: Queries) => Promise<Result>,
+        begin = 'begin',
     ): Promise<Result> {
-        return this.withClient(async (client) => {
+        return this.withConnection(async (connection) => {
             try {
-                await pipeline(client, this.opening);
-                const result = await work(new Transaction(client));
+                await connection.send([{ text: begin }, ...this.opening]);
+                const result = await work(connection);
                 // The select fails if `work` swallowed a failed statement.
-                await pipeline(client, [{ text: 'select' }, COMMIT]);
+                await connection.script('select; commit');
                 return result;
             } catch (error) {
-                await pipeline(client, [{ text: 'rollback' }]);
+                await connection.script('rollback');
                 throw error;
             }
         });
     }
 
-    private async withClient<Result>(
-        work: (client: PoolClient) => Promise<Result>,
+    /** A transaction that only reads, and sees nothing that changes meanwhile. */
+    snapshot<Result>(work: (tx: Queries) => Promise<Result>): Promise<Result> {
+        return this.transaction(
+            work,
+            'begin isolation level repeatable read, read only',
+        );
+    }
+
+    private async withConnection<Result>(
+        work: (connection: Connection) => Promise<Result>,
     ): Promise<Result> {
         const client = await this.pool.connect().catch((error: unknown) => {
             throw asDatabaseFailure(error, { connecting: true });
@@ -118,7 +116,7 @@ export class Access extends Queries {
             this.deadline &&
             setTimeout(() => client.connection.stream.destroy(), this.deadline);
         try {
-            return await work(client);
+            return await work(new Connection(client));
         } finally {
             clearTimeout(timer);
             client.release();

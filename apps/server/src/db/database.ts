@@ -2,6 +2,7 @@ import type { PgRole } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import { Access } from './access';
 import { migrate } from './migrate';
+import type { Query } from './pipeline';
 import type { PrivilegedPurpose } from './privileged';
 import { contentRole, ownerRole, userRole } from './roles';
 import { prepare } from './statements';
@@ -43,15 +44,22 @@ function typeParsers(): pg.CustomTypesConfig {
     return types;
 }
 
-function beginAs(role: PgRole): pg.QueryConfig {
-    return { text: `begin; set local role ${role.name}` };
+function takeRole(role: PgRole): Query {
+    return prepare({ text: `select set_config('role', '${role.name}', true)` });
+}
+
+const AS_USER = takeRole(userRole);
+const ACT_AS = prepare({ text: 'select act_as($1, $2)' });
+
+/** What starts each transaction of somebody who is signed in. */
+export function openingFor({ id, signInId }: SignedInUser): Query[] {
+    return [AS_USER, { ...ACT_AS, values: [id, signInId] }];
 }
 
 /** Connects, and brings the schema up to date. */
 export async function connect(engine: Engine): Promise<Database> {
     const pool = new pg.Pool({
         ...engine.pool,
-        pipeline: true,
         types: typeParsers(),
     });
     // A lost connection fails its own queries, and the pool then replaces it.
@@ -70,23 +78,16 @@ export async function connect(engine: Engine): Promise<Database> {
         throw error;
     }
 
-    const access = (...opening: pg.QueryConfig[]): Access =>
+    const access = (...opening: Query[]): Access =>
         new Access(pool, opening, engine.deadline);
     return {
-        asUser: ({ id, signInId }) =>
-            access(
-                beginAs(userRole),
-                prepare({
-                    text: 'select act_as($1, $2)',
-                    values: [id, signInId],
-                }),
-            ),
-        asVisitor: () => access(beginAs(userRole)),
-        asContentTeam: () => access(beginAs(contentRole)),
+        asUser: (user) => access(...openingFor(user)),
+        asVisitor: () => access(AS_USER),
+        asContentTeam: () => access(takeRole(contentRole)),
         privileged: (purpose) =>
             purpose === 'operate'
-                ? new Access(pool, [beginAs(ownerRole)])
-                : access(beginAs(ownerRole)),
+                ? new Access(pool, [takeRole(ownerRole)])
+                : access(takeRole(ownerRole)),
         async maintain() {
             for (const text of engine.maintenance ?? []) await pool.query(text);
         },

@@ -57,8 +57,7 @@ export const LOCK_SCHEMA = `
     set local statement_timeout = 0;
     select pg_advisory_xact_lock(hashtext('medication-reminder schema'))`;
 
-const BEGIN = `
-    begin;
+const OPENING = `
     ${LOCK_SCHEMA};
     ${ENSURE_ROLES};
     set local role ${ownerRole.name};
@@ -105,7 +104,8 @@ export async function applyMigrations(
 
 /** One transaction under a lock: all or nothing, and one process at a time. */
 export function migrate(pool: Pool): Promise<void> {
-    return new Access(pool, [{ text: BEGIN }]).transaction((tx) =>
-        applyMigrations(tx, readMigrations()),
-    );
+    return new Access(pool, []).transaction(async (tx) => {
+        await tx.script(OPENING);
+        await applyMigrations(tx, readMigrations());
+    });
 }

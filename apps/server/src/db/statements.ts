@@ -1,6 +1,6 @@
 import type { SQLWrapper } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
-import type { QueryConfig } from 'pg';
+import type { Query } from './pipeline';
 
 /** Plain text spares a hot path the building of its SQL on every request. */
 export type Statement = SQLWrapper | { text: string; values?: unknown[] };
@@ -18,9 +18,11 @@ function nameFor(text: string): string | undefined {
     return names.get(text);
 }
 
-export function prepare(statement: Statement): QueryConfig {
-    if ('text' in statement)
-        return { ...statement, name: nameFor(statement.text) };
+export function prepare(statement: Statement): Query {
+    if ('text' in statement) {
+        const { text, values } = statement;
+        return { text, values, name: nameFor(text) };
+    }
     const { sql, params } = dialect.sqlToQuery(statement.getSQL());
     return prepare({ text: sql, values: params });
 }

@@ -4,6 +4,7 @@ import {
     isTimeZone,
     LIMITS,
     rowFields,
+    TABLE_NAMES,
     type AnyRow,
     type SyncAnswer,
     type SyncRequest,
@@ -17,7 +18,11 @@ import {
     type Write,
 } from './write';
 
-const markerSchema = z.object(rowFields);
+// A batch meets one schema hundreds of times, so compiling them pays.
+const markerSchema = z.compile(z.object(rowFields));
+const rowSchemas = Object.fromEntries(
+    TABLE_NAMES.map((table) => [table, z.compile(definitionOf(table).schema)]),
+);
 
 interface Pulled {
     epoch: string;
@@ -56,7 +61,7 @@ function admit(
     now: Date,
 ): Write | string {
     if (!isTableName(table)) return 'unknown_table';
-    const schema = deleted ? markerSchema : definitionOf(table).schema;
+    const schema = deleted ? markerSchema : rowSchemas[table]!;
     const { data, error } = schema.safeParse(row);
     if (error) {
         const message = error.issues[0]?.message ?? '';

@@ -91,7 +91,10 @@ export function writeStatement(
             updated_at: updatedAt,
             from_end: writes.length - 1 - index,
             at: deleted ? null : (timeOfRow(table, row) ?? NO_TIME),
-            data: deleted ? null : { ...row, updatedAt, profileId: ownerId },
+            // After a spread, V8 would make a new hidden class for every row.
+            data: deleted
+                ? null
+                : Object.assign({}, row, { updatedAt, profileId: ownerId }),
         };
     });
     const lastSyncAt = caughtUp ? now.toISOString() : null;

@@ -1,0 +1,87 @@
+import pg from 'pg';
+
+export type Rows = pg.QueryResultRow[];
+
+export interface Query {
+    text: string;
+    values?: unknown[];
+    /** Each connection parses and plans a named statement only once. */
+    name?: string;
+    /** Gives each row as a list of values, and not by column name. */
+    asLists?: boolean;
+}
+
+// Exported by node-postgres, but missing from its types.
+const { prepareValue } = (
+    pg as unknown as { utils: { prepareValue(value: unknown): string | null } }
+).utils;
+
+const preparedOn = new WeakMap<pg.ClientBase, Set<string>>();
+
+/**
+ * Sends statements in one write, and ends them with one Sync. PostgreSQL then
+ * answers in one write, skips all that follows a failure and, outside `begin`,
+ * takes them as one transaction. node-postgres's own pipelining puts a Sync
+ * after each, so this uses its interface for custom queries.
+ */
+export function pipeline(
+    client: pg.ClientBase,
+    queries: Query[],
+): Promise<Rows[]> {
+    const prepared = preparedOn.get(client) ?? new Set();
+    preparedOn.set(client, prepared);
+    const parameters = queries.map(({ values = [] }) =>
+        values.map((value) => prepareValue(value)),
+    );
+
+    function submit(connection: pg.Connection): void {
+        // The embedded database has no socket to cork.
+        connection.stream.cork?.();
+        queries.forEach(({ text, name = '' }, index) => {
+            if (!name || !prepared.has(name)) {
+                // A pipeline that failed may have got as far as preparing it.
+                connection.close({ type: 'S', name }, true);
+                connection.parse({ name, text, types: [] }, true);
+            }
+            const values = parameters[index];
+            connection.bind({ statement: name, values }, true);
+            connection.describe({ type: 'P' }, true);
+            connection.execute(null, true);
+        });
+        connection.sync();
+        connection.stream.uncork?.();
+    }
+
+    return new Promise((resolve, reject) => {
+        const results: Rows[] = [];
+        let columns: pg.FieldDef[] = [];
+        let rows: Rows = [];
+        client.query({
+            submit,
+            handleRowDescription({ fields }: { fields: pg.FieldDef[] }): void {
+                columns = fields;
+            },
+            handleDataRow({ fields }: { fields: (string | null)[] }): void {
+                const { asLists } = queries[results.length]!;
+                const row: pg.QueryResultRow = asLists ? [] : {};
+                columns.forEach(({ name, dataTypeID }, index) => {
+                    const text = fields[index] ?? null;
+                    row[asLists ? index : name] =
+                        text === null
+                            ? null
+                            : client.getTypeParser(dataTypeID)(text);
+                });
+                rows.push(row);
+            },
+            handleCommandComplete(): void {
+                results.push(rows);
+                rows = [];
+            },
+            handleReadyForQuery(): void {
+                for (const { name } of queries) if (name) prepared.add(name);
+                resolve(results);
+            },
+            handleError: reject,
+        });
+    });
+}
