@@ -55,6 +55,24 @@ test('a lost refresh reply signs nobody out', async () => {
     expect(state.ends).toEqual([]);
 });
 
+test("a Wi-Fi sign-in page's 200 deletes no account and replaces no setting", async () => {
+    const { api } = await signedIn();
+    for (const data of ['<html>Join our Wi-Fi</html>', '']) {
+        const adapter = async (config) => ({
+            data,
+            status: 200,
+            statusText: 'OK',
+            headers: {},
+            config,
+        });
+        for (const call of [
+            api.delete('/account', { adapter }),
+            api.get('/config', { adapter }),
+        ])
+            await expect(call).rejects.toMatchObject({ reason: 'unreachable' });
+    }
+});
+
 test('a wrong password and a 403 are given as they are, without a refresh', async () => {
     const { api, state } = await signedIn();
     const other = await server.signUpPatient();

@@ -8,6 +8,7 @@ import {
     create,
     isAxiosError,
     type AxiosInstance,
+    type AxiosResponse,
     type CreateAxiosDefaults,
     type InternalAxiosRequestConfig,
 } from 'axios';
@@ -50,6 +51,13 @@ function toApiError(error: unknown): unknown {
     return body
         ? new ApiError(error.response.status, body.reason, body.message)
         : new ApiError(0, 'unreachable');
+}
+
+/** A hotel's sign-in page answers 200 to anything. Ours is JSON, or else 204. */
+function ownAnswer(response: AxiosResponse): AxiosResponse {
+    if (typeof response.data === 'string' && response.status !== 204)
+        throw new ApiError(0, 'unreachable');
+    return response;
 }
 
 function isUnauthorized(error: unknown): error is ApiError {
@@ -132,7 +140,7 @@ export function createApiClient({
         return request;
     });
 
-    client.interceptors.response.use(undefined, (thrown: unknown) => {
+    client.interceptors.response.use(ownAnswer, (thrown: unknown) => {
         const error = toApiError(thrown);
         const request = isAxiosError(thrown) ? thrown.config : undefined;
         if (

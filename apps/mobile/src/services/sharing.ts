@@ -1,5 +1,4 @@
 import { api } from '@/api/client';
-import { ApiError } from '@/api/errors';
 import { readAllPages } from '@/api/pages';
 import type {
     AccessLine,
@@ -44,9 +43,7 @@ export async function acknowledgeGrant(id: string): Promise<void> {
 }
 
 export async function deleteGrant(id: string): Promise<void> {
-    const { status } = await api.delete(`/share/grants/${id}`);
-    // A hotel's sign-in page answers 200 to anything, and revokes nothing.
-    if (status !== 204) throw new ApiError(0, 'unreachable');
+    await api.delete(`/share/grants/${id}`);
 }
 
 export async function fetchAccessHistory(

@@ -13,6 +13,5 @@ export async function fetchWeather(
     const { data } = await api.get('/weather', {
         params: { ...place, language },
     });
-    // A hotel's sign-in page must not replace the cached values.
     return weatherSchema.parse(data);
 }

@@ -6,6 +6,7 @@ import {
     checkTakenAt,
     doseState,
     duplicatePlan,
+    isQuickRepeat,
     isTooEarly,
     lastTakenAt,
     planState,
@@ -196,4 +197,11 @@ it('lets a dose at the first midnight of the seven days be corrected', () => {
     expect(canCorrect(atMidnight, taipei('03-10 23:59'), 'Asia/Taipei')).toBe(
         true,
     );
+});
+
+it('questions an as-needed dose within an hour of the last', () => {
+    const lasts = [null, taipei('03-10 07:59'), taipei('03-10 08:00')];
+    expect(
+        lasts.map((last) => isQuickRepeat(last, taipei('03-10 09:00'))),
+    ).toEqual([false, false, true]);
 });

@@ -12,6 +12,7 @@ import { planAt } from './timeline';
 
 export const CORRECTABLE_DAYS = 7;
 const EARLY_BEFORE = 2 * HOUR;
+const REPEAT_WITHIN = HOUR;
 
 export type DoseRow = Omit<DoseEvent, 'updatedAt'>;
 
@@ -62,6 +63,11 @@ export function lastTakenAt(
 /** Marking it now would be more than two hours early, so the app asks first. */
 export function isTooEarly(dose: Dose, now: Date): boolean {
     return Date.parse(dose.scheduledAt) - now.getTime() > EARLY_BEFORE;
+}
+
+/** A second as-needed dose this soon is more likely a slip, so the app asks first. */
+export function isQuickRepeat(last: Date | null, now: Date): boolean {
+    return last !== null && now.getTime() - last.getTime() <= REPEAT_WITHIN;
 }
 
 /** Doses of today and of the seven dates before it can still be changed. */

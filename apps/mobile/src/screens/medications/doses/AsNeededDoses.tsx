@@ -2,14 +2,16 @@ import { Button, Card, confirm, Row, Text } from '@/components/ui';
 import { useDaysAround, useMomentText } from '@/features/clock/ownerClock';
 import { takeAsNeeded, useMedicineName } from '@/features/medications';
 import { useRecords } from '@/features/records';
-import { HOUR, lastTakenAt, type MedPlan } from '@medication-reminder/core';
+import {
+    isQuickRepeat,
+    lastTakenAt,
+    type MedPlan,
+} from '@medication-reminder/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 const DAYS_SEARCHED = 30;
-/** A second press this soon is more likely a slip than a second dose. */
-const ASK_WITHIN = HOUR;
 
 export function AsNeededDoses({ plans }: { plans: MedPlan[] }): ReactNode {
     const { rows, status } = useRecords(
@@ -42,8 +44,7 @@ function AsNeededCard({ plan, last, loaded }: Props): ReactNode {
     const record = useMutation({
         mutationFn: async () => {
             const agreed =
-                !last ||
-                Date.now() - last.getTime() > ASK_WITHIN ||
+                !isQuickRepeat(last, new Date()) ||
                 (await confirm({
                     title: t('medications.asNeeded.again'),
                     message: lastText,
