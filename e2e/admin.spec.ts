@@ -6,7 +6,6 @@ import {
     signInAsEditor,
 } from '../apps/server/src/admin/testing/editor';
 import {
-    axeFaults,
     choose,
     englishOnPage,
     link,
@@ -16,6 +15,7 @@ import {
     test,
 } from './support/admin';
 import { button, expect, field, succeeded, text } from './support/fixtures';
+import { axeFaults } from './tour/faults';
 
 async function confirmed(admin: Page, action: string) {
     await button(admin, action).click();
@@ -217,6 +217,8 @@ test.describe('in a Chinese browser with a new production database', () => {
         const faults: string[] = [];
         async function check(awaited: string) {
             await expect(text(admin, awaited).first()).toBeVisible();
+            // A fading toast or dialog has less contrast than it ends with.
+            await admin.waitForFunction(() => !document.getAnimations().length);
             const found = [
                 ...(await axeFaults(admin)),
                 ...(await admin.evaluate(englishOnPage)),

@@ -196,7 +196,7 @@ test('an as-needed dose says when it was last taken, and a low supply is recount
     const page = await openApp(patient, 'home');
 
     const painkiller = group(page, 'Painkiller');
-    await expect(painkiller).toContainText('Not taken in the last 30 days');
+    await expect(painkiller).toContainText('None recorded in the last 30 days');
     await button(painkiller, 'Took one now').click();
     await expect(painkiller).toContainText(/Last taken: Today 07:5\d/);
     await expect(text(page, '0 of 1 doses taken')).toBeVisible();

@@ -7,6 +7,7 @@ import {
 } from '@medication-reminder/core';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { bagNameOf } from '../catalog/names';
 import { medicinesQuery } from '../catalog/queries';
 
 export type PlanMedicine = Pick<
@@ -27,11 +28,7 @@ export function medicineNameOf(
     ),
 ): string {
     const entry = catalog?.find(({ id }) => id === medicineId) ?? medicineName;
-    // Medicine bags in Taiwan print the generic name in English, so it always leads.
-    if (entry)
-        return language === 'en' || entry.nameZh === entry.name
-            ? entry.name
-            : `${entry.name} ${entry.nameZh}`;
+    if (entry) return bagNameOf(entry, language);
     return customName ?? i18n.t('medications.unnamed', { lng: language });
 }
 

@@ -51,6 +51,14 @@ function readAmount(typed: string): number {
     return Number(AMOUNT.exec(text)?.[1]?.replace(',', '.'));
 }
 
+/** `2 顆` or `2 tablets` gives 2. `500 mg` or a bare `500` counts no tablets. */
+export function unitsInDose(doseText: string): string {
+    const counted = /^(.+?)\s*(?:顆|粒|錠|包|tablets?|capsules?)$/i.exec(
+        doseText.trim().replace(/^half a/i, '0.5'),
+    );
+    return String(readAmount(counted?.[1] ?? '') || '');
+}
+
 function amountSchema(limits: z.ZodNumber): z.ZodType<number, string> {
     const most = limits.maxValue ?? Infinity;
     return z
@@ -186,7 +194,12 @@ export const planFormSchema = z
     .transform((values, context): PlanEntry => {
         const plan = parsePlan(fieldsOf(values), new Date(), 'UTC');
         const supply = values.count.trim()
-            ? supplyFormSchema.safeParse(values)
+            ? supplyFormSchema.safeParse({
+                  count: values.count,
+                  unitsPerDose:
+                      values.unitsPerDose.trim() ||
+                      unitsInDose(values.doseText),
+              })
             : undefined;
         for (const error of [plan.error, supply?.error])
             for (const issue of error?.issues ?? [])

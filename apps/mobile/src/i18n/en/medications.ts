@@ -83,7 +83,7 @@ export const medications = {
     },
     asNeeded: {
         last: 'Last taken: {{when}}',
-        notLately: 'Not taken in the last {{days}} days',
+        notLately: 'None recorded in the last {{days}} days',
         record: 'Took one now',
         again: 'Record another dose?',
         againConfirm: 'Record another',

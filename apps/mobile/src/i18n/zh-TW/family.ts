@@ -18,11 +18,11 @@ export const family: Translation<typeof english> = {
         message: '這項分享已經停止或暫停。',
         back: '回上一頁',
     },
-    localTime: '當地時間：{{date}} {{time}}',
-    nameAndTime: '{{name}} · 當地 {{time}}',
+    localTime: '對方時間：{{date}} {{time}}',
+    nameAndTime: '{{name}} · 對方時間 {{time}}',
     lastSync: '上次同步：{{when}}',
     neverSynced: '尚未同步',
-    readOnly: '僅供查看。所有時間都是{{name}}的當地時間。',
+    readOnly: '僅供查看。所有時間都是{{name}}那裡的時間。',
     paused: '{{name}}目前沒有分享任何項目。',
     card: {
         meds: '今天的藥',
@@ -35,7 +35,7 @@ export const family: Translation<typeof english> = {
         vitals: '數值',
         meds: '用藥',
         visits: '回診',
-        dietExercise: '生活',
+        dietExercise: '飲食運動',
     },
     leave: {
         action: '退出這項分享',

@@ -26,8 +26,8 @@ export const medications: Translation<typeof english> = {
     repeat: {
         label: '多久吃一次',
         daily: '每天',
-        weekdays: '每週固定幾天',
-        interval: '幾天吃一次',
+        weekdays: '固定星期幾',
+        interval: '隔幾天一次',
         asNeeded: '需要時服用',
     },
     state: {
@@ -50,8 +50,8 @@ export const medications: Translation<typeof english> = {
     mark: {
         taken: '吃了',
         skipped: '略過',
-        all_other: '這 {{count}} 種都吃了，請按這裡',
-        late_other: '這 {{count}} 種其實有吃',
+        all_other: '這 {{count}} 項都吃了，請按這裡',
+        late_other: '這 {{count}} 項其實有吃',
         named: '{{action}}：{{subject}}',
     },
     marked: {
@@ -79,7 +79,7 @@ export const medications: Translation<typeof english> = {
     },
     asNeeded: {
         last: '上次服用：{{when}}',
-        notLately: '最近 {{days}} 天沒有服用',
+        notLately: '最近 {{days}} 天沒有服用紀錄',
         record: '剛吃了一次',
         again: '要再記錄一次嗎？',
         againConfirm: '再記錄一次',

@@ -74,7 +74,7 @@ export const reminders: Translation<typeof english> = {
         rowDetail: '服藥時間依照{{home}}時間',
     },
     check: {
-        title: '提醒檢查',
+        title: '通知提醒',
         on: '提醒已開啟',
         waiting: '正在等待您的紀錄',
         waitingHelp: '藥品設定下載到這台裝置後，就會排定提醒。請確認網路連線。',

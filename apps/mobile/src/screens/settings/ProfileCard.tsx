@@ -1,14 +1,10 @@
 import { Avatar, HeroCard, Inline, Row, Stack, Text } from '@/components/ui';
+import { bagNameOf } from '@/features/catalog/names';
 import { conditionsQuery, medicinesQuery } from '@/features/catalog/queries';
 import { useLanguage } from '@/i18n';
 import { listText } from '@/i18n/lists';
 import { useSession } from '@/stores/session';
-import {
-    nameIn,
-    type Condition,
-    type Language,
-    type Profile,
-} from '@medication-reminder/core';
+import { nameIn, type Profile } from '@medication-reminder/core';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -21,20 +17,14 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
     const identifier = useSession((session) => session.account?.identifier);
     const medicines = useQuery(medicinesQuery).data ?? [];
     const conditions = useQuery(conditionsQuery).data ?? [];
-    const namesOf = (
-        catalog: Condition[],
-        ids: string[],
-        shownIn: Language,
-    ): string =>
-        listText(
-            catalog
-                .filter(({ id }) => ids.includes(id))
-                .map((entry) => nameIn(shownIn, entry)),
-        );
     const chosen = [
-        namesOf(medicines, profile.medicineIds, 'en'),
-        namesOf(conditions, profile.conditionIds, language),
-    ];
+        medicines
+            .filter(({ id }) => profile.medicineIds.includes(id))
+            .map((medicine) => bagNameOf(medicine, language)),
+        conditions
+            .filter(({ id }) => profile.conditionIds.includes(id))
+            .map((condition) => nameIn(language, condition)),
+    ].map((names) => listText(names));
 
     return (
         <HeroCard
