@@ -1,26 +1,18 @@
-import { showError, showToast } from '@/components/ui';
 import { i18n } from '@/i18n';
-import { deleteRecord, saveRecord, useRecords } from '../records';
+import { useRecords, type RecordEdit } from '../records';
+import { saveAndTell } from '../records/saveAndTell';
 
-async function setBookmark(articleId: string, saved: boolean): Promise<void> {
-    try {
-        if (saved) {
-            const createdAt = new Date().toISOString();
-            await saveRecord('bookmarks', {
-                id: articleId,
-                articleId,
-                createdAt,
-            });
-            showToast(i18n.t('education.added'));
-        } else {
-            await deleteRecord('bookmarks', articleId);
-            showToast(i18n.t('education.removed'), {
-                onUndo: () => void setBookmark(articleId, true),
-            });
-        }
-    } catch (error) {
-        showError(error);
-    }
+function added(id: string): RecordEdit[] {
+    const createdAt = new Date().toISOString();
+    return [{ table: 'bookmarks', row: { id, articleId: id, createdAt } }];
+}
+
+function remove(id: string): Promise<boolean> {
+    return saveAndTell(
+        [{ table: 'bookmarks', row: { id }, deleted: true }],
+        i18n.t('education.removed'),
+        () => added(id),
+    );
 }
 
 export function useBookmark(articleId: string): {
@@ -29,5 +21,9 @@ export function useBookmark(articleId: string): {
 } {
     const { rows } = useRecords('bookmarks');
     const saved = rows.some(({ id }) => id === articleId);
-    return { saved, toggle: () => void setBookmark(articleId, !saved) };
+    const toggle = (): Promise<boolean> =>
+        saved
+            ? remove(articleId)
+            : saveAndTell(added(articleId), i18n.t('education.added'));
+    return { saved, toggle };
 }

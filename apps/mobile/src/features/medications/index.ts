@@ -4,5 +4,5 @@ export * from './supplies';
 export * from './tally';
 export * from './useDoses';
 export * from './usePlans';
-export * from './useToday';
+export * from './useTodaysDoses';
 export * from './wording';
