@@ -153,7 +153,7 @@ test('an editor keeps conditions, medicines and partners, and signs out', async 
     await expect(button(admin, 'Sign in')).toBeVisible();
 });
 
-test('typed text outlasts a switch of language, an ended sign-in and a colleague’s save', async ({
+test('typed text outlasts a switch of language, a lost connection, an ended sign-in and a colleague’s save', async ({
     admin,
     password,
     server,
@@ -168,6 +168,11 @@ test('typed text outlasts a switch of language, an ended sign-in and a colleague
     await switchLanguage(admin, 'English', '繁體中文');
     await expect(field(admin, '內文')).toHaveValue(typed);
     await switchLanguage(admin, '繁體中文', 'English');
+
+    await admin.context().setOffline(true);
+    await button(admin, 'Save').click();
+    await expect(text(admin, 'could not be reached')).toBeVisible();
+    await admin.context().setOffline(false);
 
     server.clock.advance(13 * HOUR);
     await button(admin, 'Save').click();

@@ -25,6 +25,9 @@ interface Layout {
     afterSave?: 'list' | 'show';
 }
 
+/** Offline, a save would otherwise wait without a word. */
+const FAILING_AT_ONCE = { networkMode: 'always' } as const;
+
 function EditPage({
     afterSave,
     children,
@@ -40,7 +43,7 @@ function EditPage({
         <Edit
             redirect={afterSave}
             mutationMode="pessimistic"
-            mutationOptions={{ onError }}
+            mutationOptions={{ ...FAILING_AT_ONCE, onError }}
         >
             {children}
         </Edit>
@@ -72,7 +75,11 @@ export function pagesFor({
             </List>
         ),
         create: (
-            <Create redirect={afterSave} record={defaults}>
+            <Create
+                redirect={afterSave}
+                record={defaults}
+                mutationOptions={FAILING_AT_ONCE}
+            >
                 {form}
             </Create>
         ),

@@ -24,8 +24,8 @@ export function Preview({
             component="article"
             variant="outlined"
             sx={{
-                width: PHONE_WIDTH,
-                maxWidth: '100%',
+                width: { md: PHONE_WIDTH },
+                maxWidth: PHONE_WIDTH,
                 minHeight: 120,
                 boxSizing: 'border-box',
                 px: 2.5,
