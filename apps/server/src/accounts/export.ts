@@ -45,26 +45,32 @@ export const exportSchema = z.object({
     ),
 });
 
-/** A person's own data, and none of what is shared with them. */
+const withoutRecords = exportSchema.omit({ records: true });
+
+/**
+ * A person's own data as JSON text, and none of what is shared with them.
+ * Parsing years of records would hold up everybody else's requests.
+ */
 export async function exportAccount(
     db: Queries,
     id: string,
     now: Date,
-): Promise<z.infer<typeof exportSchema>> {
+): Promise<string> {
     const { orm } = db;
     // The policies limit each of these tables to the person's own rows.
     const [consent] = await orm.select().from(accounts);
     const [syncState] = await orm.select().from(syncStates);
-    return {
+    const rest = withoutRecords.encode({
         exportedAt: now.toISOString(),
         account: { ...consent!, ...(await readAccount(db, id)) },
         lastSyncAt: syncState?.lastSyncAt ?? null,
-        records: await exportRecords(db, id, now),
         invites: await orm.select().from(shareInvites),
         grants: await orm.select().from(shareGrants),
         accessHistory: await orm
             .select()
             .from(accessLog)
             .orderBy(accessLog.readAt),
-    };
+    });
+    const records = await exportRecords(db, id, now);
+    return `${JSON.stringify(rest).slice(0, -1)},"records":${records}}`;
 }

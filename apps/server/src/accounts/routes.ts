@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { HttpError } from '../http/errors';
 import { addressOf } from '../http/guards';
 import type { Routes } from '../http/routes';
+import { sendJson } from '../records/lists';
 import { checkPassword } from './credentials';
 import { deleteAccount } from './deletion';
 import { exportAccount, exportSchema } from './export';
@@ -33,7 +34,8 @@ export const accountRoutes: Routes = async (app) => {
                 response: { 200: exportSchema },
             },
         },
-        ({ db, user }) => exportAccount(db, user.id, app.clock.now()),
+        async ({ db, user }, reply) =>
+            sendJson(reply, await exportAccount(db, user.id, app.clock.now())),
     );
 
     app.delete(

@@ -1,13 +1,13 @@
 import { TABLE_NAMES, type TableName } from '@medication-reminder/core';
 import type { Queries } from '../db/access';
-import { readPages, rowsOf, type RowFilter } from './read';
+import { readPages, type RowFilter } from './read';
 
-/** All of a person's own rows, by table. */
+/** All of a person's own rows by table, as JSON text. */
 export async function exportRecords(
     db: Queries,
     ownerId: string,
     now: Date,
-): Promise<Record<string, object[]>> {
+): Promise<string> {
     const pages = await readPages(
         { db, userId: ownerId, ownerId, now },
         ...TABLE_NAMES.map((table): [TableName, RowFilter] => [
@@ -15,7 +15,8 @@ export async function exportRecords(
             { all: true },
         ]),
     );
-    return Object.fromEntries(
-        pages.map((page, index) => [TABLE_NAMES[index], rowsOf(page)]),
+    const tables = pages.map(
+        ({ items }, index) => `"${TABLE_NAMES[index]}":[${items}]`,
     );
+    return `{${tables.join()}}`;
 }

@@ -25,13 +25,18 @@ export async function readAccessHistory(
     cursor?: string,
 ): Promise<Page<AccessLine>> {
     const start = cursor ? positionSchema.parse(cursor.split('_')) : undefined;
-    // Sorting by the hour first lets the primary key do most of the work.
+    // Naming the hour lets the primary key find the page and keep its order.
+    const fromStart = start
+        ? sql`hour <= ${start[0]} and (read_at, viewer_id, scope) <= ${start}`
+        : sql`true`;
+    const newestFirst = sql`hour desc, read_at desc, viewer_id desc, scope desc`;
     const [lines] = await db.run<[AccessLine[]]>(sql`
         select viewer_id as "viewerId", viewers.name as "viewerName", scope, read_at as at
-        from access_log join my_viewers() viewers on viewers.id = viewer_id
-        where ${start ? sql`(read_at, viewer_id, scope) <= ${start}` : sql`true`}
-        order by hour desc, read_at desc, viewer_id desc, scope desc
-        limit ${LIMITS.pageRows + 1}`);
+        from (
+            select * from access_log where ${fromStart}
+            order by ${newestFirst} limit ${LIMITS.pageRows + 1}
+        ) as page join my_viewers() viewers on viewers.id = viewer_id
+        order by ${newestFirst}`);
     const next = lines[LIMITS.pageRows];
     return {
         items: lines.slice(0, LIMITS.pageRows),
