@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { MINUTE } from '../time';
+import { vitalReadingSchema } from '../vitals';
 import { readingsFromSamples, type HealthSample } from './samples';
 
 const at = new Date('2027-03-10T00:00:00Z');
@@ -67,4 +68,12 @@ test("a watch's hour keeps its lowest and highest; a person's keeps all", () => 
     expect(convert(...watch, ...person).map(({ v1 }) => v1)).toEqual([
         38, 141, 70, 71, 72, 73, 74, 75,
     ]);
+});
+
+test('a sample that is thinned away never becomes a row, and one out of range is not its highest', () => {
+    const parse = vi.spyOn(vitalReadingSchema, 'safeParse');
+    const stream = Array.from({ length: 60 }, (_, i) => pulse(60 + i, i));
+    const kept = convert(...stream, pulse(250, 0.5));
+    expect(kept.map(({ v1 }) => v1)).toEqual([60, 119]);
+    expect(parse).toHaveBeenCalledTimes(2);
 });

@@ -1,6 +1,8 @@
+import { gatherBy } from '../common';
 import { derivedId } from '../doses/ids';
 import { HOUR, isTimeZone } from '../time';
 import {
+    checkValues,
     convertVital,
     vitalReadingSchema,
     type GlucoseContext,
@@ -23,11 +25,25 @@ export interface HealthSample {
 /** More than this in an hour comes from a watch or a sensor, not a person. */
 const MOST_PER_HOUR = 6;
 
+/** A sample with its numbers in the app's own unit. */
+interface Converted extends Pick<VitalReading, 'v1' | 'v2'> {
+    sample: HealthSample;
+}
+
+function convert(sample: HealthSample): Converted {
+    const { type, v1, v2, unit } = sample;
+    return {
+        sample,
+        v1: convertVital(type, v1, unit),
+        v2: v2 === undefined ? null : convertVital(type, v2, unit),
+    };
+}
+
 function toReading(
-    sample: HealthSample,
+    { sample, v1, v2 }: Converted,
     deviceZone: string,
 ): VitalReading | undefined {
-    const { type, v1, v2, unit, timeZone = '' } = sample;
+    const { type, timeZone = '' } = sample;
     const takenAt = sample.at.toISOString();
     return vitalReadingSchema.safeParse({
         // The same on every device, and for every app that copied the sample.
@@ -36,8 +52,8 @@ function toReading(
         // always wins over a later import.
         updatedAt: takenAt,
         type,
-        v1: convertVital(type, v1, unit),
-        v2: v2 === undefined ? null : convertVital(type, v2, unit),
+        v1,
+        v2,
         glucoseContext:
             type === 'glucose' ? (sample.glucoseContext ?? 'random') : null,
         takenAt,
@@ -47,14 +63,13 @@ function toReading(
 }
 
 /** Of a stream, the lowest and highest: they are what could be dangerous. */
-function thin(hour: VitalReading[]): VitalReading[] {
-    if (hour.length <= MOST_PER_HOUR) return hour;
-    return hour
-        .sort(
-            (a, b) =>
-                a.v1 - b.v1 || Date.parse(a.takenAt) - Date.parse(b.takenAt),
-        )
-        .filter((_, index) => index === 0 || index === hour.length - 1);
+function thin(hour: Converted[]): Converted[] {
+    const byInstant = new Map(hour.map((one) => [+one.sample.at, one]));
+    const distinct = [...byInstant.values()];
+    if (distinct.length <= MOST_PER_HOUR) return distinct;
+    return distinct
+        .sort((a, b) => a.v1 - b.v1 || +a.sample.at - +b.sample.at)
+        .filter((_, index) => index === 0 || index === distinct.length - 1);
 }
 
 /** Converted and range-checked. What the form would refuse is left out. */
@@ -62,13 +77,16 @@ export function readingsFromSamples(
     samples: readonly HealthSample[],
     { now, timeZone }: { now: Date; timeZone: string },
 ): VitalReading[] {
-    const hours = new Map<string, Map<string, VitalReading>>();
-    for (const sample of samples) {
-        const reading = sample.at <= now && toReading(sample, timeZone);
-        if (!reading) continue;
-        const key = `${sample.type} ${Math.floor(sample.at.getTime() / HOUR)}`;
-        const hour = hours.get(key) ?? new Map<string, VitalReading>();
-        hours.set(key, hour.set(reading.id, reading));
-    }
-    return [...hours.values()].flatMap((hour) => thin([...hour.values()]));
+    const inRange = samples
+        .filter(({ at }) => at <= now)
+        .map(convert)
+        .filter((one) => checkValues(one.sample.type, one).length === 0);
+    const hours = gatherBy(
+        inRange,
+        ({ sample }) => `${sample.type} ${Math.floor(+sample.at / HOUR)}`,
+    );
+    // Thinned first: a watch gives thousands of samples a day, and ids are slow.
+    return [...hours.values()]
+        .flatMap(thin)
+        .flatMap((kept) => toReading(kept, timeZone) ?? []);
 }
