@@ -1,6 +1,8 @@
 import { MINUTE } from '@medication-reminder/core';
-import { button, expect, taipei, test, text } from './support/fixtures';
-import { recordBloodPressure, storedReadings } from './support/vitals';
+import { rowFor } from '../apps/server/src/records/testing/rows';
+import { button, expect, tab, taipei, test, text } from './support/fixtures';
+import { group, seedPlan } from './support/medications';
+import { recordBloodPressure, store, storedReadings } from './support/vitals';
 
 const isSync = (url: URL) => url.pathname === '/sync';
 
@@ -86,4 +88,45 @@ test('a wrong clock is pointed out, and what it dated ahead is kept until discar
     await button(page.getByRole('dialog'), 'Discard').click();
     await expect(text(page, 'Everything is uploaded')).toBeVisible();
     expect(await storedReadings(patient)).toEqual(['bp 131/81']);
+});
+
+test('more readings than localStorage holds stop no reminder, mark or table, and go at sign-out', async ({
+    openApp,
+    patient,
+    travelTo,
+}) => {
+    // With long notes, 60 days fill as much room as months of a sensor's readings.
+    const note = 'x'.repeat(500);
+    const now = +taipei('2027-03-10 07:50');
+    const readings = Array.from({ length: 60 * 144 }, (_, index) =>
+        rowFor('vitals', new Date(now - index * 10 * MINUTE), { note }),
+    );
+    await store(patient, 'vitals', readings);
+    await seedPlan(patient, 'Aspirin');
+    const page = await openApp(patient, 'home', { serviceWorkers: 'allow' });
+    await expect(button(page, 'Taken: Aspirin')).toBeVisible();
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await page.context().setOffline(true);
+    await page.reload();
+
+    await expect(text(page, /names in reminders\?/)).toBeVisible();
+    await travelTo(taipei('2027-03-10 08:00'));
+    await button(group(page, 'Reminder'), 'Taken').click();
+    await expect(text(page, 'Marked as taken: Aspirin')).toBeVisible();
+    await tab(page, 'Health log').click();
+    await tab(page, '90 days').click();
+    await expect(text(page, /8,?640 readings/)).toBeVisible();
+
+    const monthsAside = () =>
+        page.evaluate<number>(`new Promise((resolve) => {
+            indexedDB.open('records').onsuccess = ({ target: { result: db } }) => {
+                const count = db.transaction('months').objectStore('months').count();
+                count.onsuccess = () => resolve(count.result);
+            };
+        })`);
+    expect(await monthsAside()).toBe(2);
+    await tab(page, 'Settings').click();
+    await button(page, 'Sign out').click();
+    await button(page, 'Delete them and sign out').click();
+    await expect.poll(monthsAside).toBe(0);
 });

@@ -194,7 +194,7 @@ const withRoomForRecords: ConfigPlugin = (base) =>
         AndroidConfig.BuildProperties.updateAndroidBuildProperty(
             mod.modResults,
             'AsyncStorage_db_size_in_MB',
-            '64',
+            '256',
         );
         return mod;
     });

@@ -107,6 +107,43 @@ test('an unsynced row stays in view in a month that the device does not keep', a
     expect(await phone.read('vitals', range)).toHaveLength(1);
 });
 
+test('a month that the storage has lost is fetched again, and never read as empty', async () => {
+    await seedHeavyUser(server.db.asUser(patient().user), patient().id, {
+        days: 40,
+        now: at(0),
+    });
+    const phone = await newDevice();
+    await phone.sync();
+    const { disk } = phone.device;
+    disk.delete([...disk.keys()].find((key) => key.endsWith('vitals/2027-02')));
+    const offline = () => phone.device.launch(patient().id, OFFLINE);
+    await expect(offline().read('vitals', daysBack(30))).rejects.toThrow(
+        'unreachable',
+    );
+    expect(await offline().read('vitals', daysBack(7))).toHaveLength(7 * 8);
+
+    await phone.device.launch(patient().id).engine.fillHistory();
+    expect(await offline().read('vitals', daysBack(30))).toHaveLength(30 * 8);
+});
+
+test('a delete opens only the month that holds the row', async () => {
+    await seedHeavyUser(server.db.asUser(patient().user), patient().id, {
+        days: 40,
+        now: at(0),
+    });
+    const { device, sync, read } = await newDevice();
+    await sync();
+    const [{ id }] = await read('vitals', daysBack(20));
+    const phone = device.launch(patient().id);
+    await phone.remove('vitals', id);
+    await phone.sync();
+    expect(phone.store.missing('vitals', daysBack(40))).toEqual([
+        'vitals/2027-01',
+        'vitals/2027-03',
+    ]);
+    expect(await phone.read('vitals', daysBack(40))).toHaveLength(40 * 8 - 1);
+});
+
 test('a clock years ahead does not decide which months are recent', async () => {
     await seedHeavyUser(server.db.asUser(patient().user), patient().id, {
         days: 40,

@@ -84,9 +84,11 @@ export async function loadOlder(
         month = FIRST_MONTH;
         chunks = await fetchChunks(transport, MONTHLY_TABLES, { to });
     }
-    await store.atCursor(cursor, () =>
-        store.replica.write(chunks, { keptFrom: month }),
-    );
+    await store.atCursor(cursor, async () => {
+        // If months were dropped meanwhile, these would leave a gap.
+        if (store.manifest.data.keptFrom === keptFrom)
+            await store.replica.write(chunks, { keptFrom: month });
+    });
     return true;
 }
 

@@ -1,3 +1,4 @@
+import type { KeyValueStorage } from '@/device/recordStorage/types';
 import type { WithLock } from '@/lib/locks';
 import type {
     AnyRow,
@@ -7,13 +8,7 @@ import type {
     TableName,
 } from '@medication-reminder/core';
 
-/** Each call is atomic; nothing is assumed of two calls together. */
-export interface KeyValueStorage {
-    getItem(key: string): Promise<string | null>;
-    setItem(key: string, value: string): Promise<void>;
-    removeItem(key: string): Promise<void>;
-    getAllKeys(): Promise<readonly string[]>;
-}
+export type { KeyValueStorage };
 
 export interface Transport {
     sync(request: SyncRequest): Promise<SyncAnswer>;

@@ -18,11 +18,23 @@ import type { KeyValueStorage } from './ports';
 
 export type Chunks = Map<string, AnyRow[]>;
 
-/** Characters. A browser gives about five million in all, and Android 6 MB. */
+/** Characters. Older months are kept while everything fits in this. */
 const STORAGE_BUDGET = 2_000_000;
 const MONTHS_ALWAYS_KEPT = 6;
 
 const ROWS = 'rows/';
+
+type Sizes = ManifestData['sizes'];
+
+/** Those of the small tables, and of later months. */
+function sizesAfter(month: string, sizes: Sizes): Sizes {
+    return Object.fromEntries(
+        Object.entries(sizes).filter(([chunk]) => {
+            const own = monthOfChunk(chunk);
+            return !own || own > month;
+        }),
+    );
+}
 
 /**
  * The rows that the server has confirmed. Recent months are stored and read
@@ -59,7 +71,10 @@ export class Replica {
             if (this.memory.has(chunk) || !this.manifest.data.sizes[chunk])
                 continue;
             const text = await this.storage.getItem(ROWS + chunk);
-            this.remember(chunk, JSON.parse(text ?? '[]'));
+            const month = monthOfChunk(chunk);
+            // A browser can lose its IndexedDB alone. The month is not empty.
+            if (text === null && month) await this.dropThrough(month, false);
+            else this.remember(chunk, JSON.parse(text ?? '[]'));
         }
     }
 
@@ -131,26 +146,32 @@ export class Replica {
         for (const [chunk, rows] of chunks)
             if (this.isKept(chunk) || this.memory.has(chunk))
                 this.remember(chunk, rows);
-        if ((await this.trim()) || update.sizes) await this.removeUnlisted();
+        if (update.sizes) await this.removeUnlisted();
+        await this.trim();
     }
 
-    /** Drops the oldest months until the rest fit. The server has them. */
-    private async trim(): Promise<boolean> {
+    /** Drops the oldest months until the rest fit. */
+    private async trim(): Promise<void> {
         const alwaysKept = shiftMonth(this.thisMonth(), -MONTHS_ALWAYS_KEPT);
-        let kept = Object.entries(this.manifest.data.sizes);
-        let keptFrom: string | undefined;
-        while (kept.reduce((sum, [, size]) => sum + size, 0) > STORAGE_BUDGET) {
-            const months = kept.flatMap(([chunk]) => monthOfChunk(chunk) ?? []);
-            const [oldest] = months.sort();
-            if (!oldest || oldest >= alwaysKept) break;
-            keptFrom = shiftMonth(oldest, 1);
-            kept = kept.filter(([chunk]) => monthOfChunk(chunk) !== oldest);
+        const { sizes } = this.manifest.data;
+        const months = Object.keys(sizes).flatMap((c) => monthOfChunk(c) ?? []);
+        let last = '';
+        for (const month of [...new Set(months)].sort()) {
+            const kept = Object.values(sizesAfter(last, sizes));
+            const total = kept.reduce((sum, size) => sum + size, 0);
+            if (total <= STORAGE_BUDGET || month >= alwaysKept) break;
+            last = month;
         }
-        if (!keptFrom) return false;
-        const sizes = Object.fromEntries(kept);
-        await this.manifest.commit({ keptFrom, sizes, full: true });
+        if (last) await this.dropThrough(last, true);
+    }
+
+    /** Leaves this month and all before it to the server. */
+    private async dropThrough(month: string, full: boolean): Promise<void> {
+        const sizes = sizesAfter(month, this.manifest.data.sizes);
+        const keptFrom = shiftMonth(month, 1);
+        await this.manifest.commit({ keptFrom, sizes, full });
         TABLE_NAMES.forEach(this.onChange);
-        return true;
+        await this.removeUnlisted();
     }
 
     private async removeUnlisted(): Promise<void> {
@@ -179,7 +200,13 @@ export class Replica {
     ): Promise<string[]> {
         if (ids.size === 0) return [];
         const isOwn = (chunk: string): boolean => tableOfChunk(chunk) === table;
-        await this.read(Object.keys(this.manifest.data.sizes).filter(isOwn));
+        // Every month is searched, since a row that moved can be in two.
+        for (const chunk of Object.keys(this.manifest.data.sizes)) {
+            if (!isOwn(chunk) || this.memory.has(chunk)) continue;
+            const text = await this.storage.getItem(ROWS + chunk);
+            if ([...ids].some((id) => text?.includes(id)))
+                await this.read([chunk]);
+        }
         return [...this.memory.keys()].filter(
             (chunk) =>
                 isOwn(chunk) &&

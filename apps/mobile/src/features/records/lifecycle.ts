@@ -1,4 +1,5 @@
 import { api } from '@/api/client';
+import { recordStorage } from '@/device/recordStorage';
 import { onOtherTabWrite, withLock } from '@/device/tabs';
 import { NO_RECORDS, publish, useRecordsState } from '@/stores/records';
 import { useSession, type Session } from '@/stores/session';
@@ -7,7 +8,6 @@ import { SyncEngine } from '@/sync/engine';
 import { RecordStore } from '@/sync/store';
 import { createTransport } from '@/sync/transport';
 import { HOUR } from '@medication-reminder/core';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { syncNow } from './syncing';
@@ -15,7 +15,11 @@ import { syncNow } from './syncing';
 let started = false;
 
 function createStore(accountId: string): RecordStore {
-    const platform = { storage: AsyncStorage, withLock, now: () => Date.now() };
+    const platform = {
+        storage: recordStorage,
+        withLock,
+        now: () => Date.now(),
+    };
     const store: RecordStore = new RecordStore(accountId, platform, (tables) =>
         publish(store, tables),
     );

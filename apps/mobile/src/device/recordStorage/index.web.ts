@@ -1,0 +1,56 @@
+import { compareText } from '@medication-reminder/core';
+import { createStore, del, get, set } from 'idb-keyval';
+import type { KeyValueStorage } from './types';
+
+// localStorage is quickest, but holds about five million characters, and some
+// browsers half of that. Months that would crowd out a save are kept in
+// IndexedDB instead, and their keys hold a marker.
+
+const ROOM_FOR_MONTHS = 2_000_000;
+const MARKER = 'in IndexedDB';
+const overflow = createStore('records', 'months');
+
+const monthOf = (key: string): string => /\/(\d{4}-\d\d)$/.exec(key)?.[1] ?? '';
+
+async function moveOut(key: string, value: string): Promise<void> {
+    // Whatever IndexedDB holds has a key here, so that a wipe finds it.
+    if (localStorage.getItem(key) === null) localStorage.setItem(key, MARKER);
+    await set(key, value, overflow);
+    localStorage.setItem(key, MARKER);
+}
+
+/** The oldest months, of those here and this one, that leave the rest room. */
+function surplusWith(key: string, value: string): Map<string, string> {
+    const months = Object.entries<string>({ ...localStorage, [key]: value })
+        .filter(([name, text]) => monthOf(name) && text !== MARKER)
+        .sort(
+            ([a, aText], [b, bText]) =>
+                compareText(monthOf(b), monthOf(a)) ||
+                aText.length - bText.length,
+        );
+    let used = 0;
+    return new Map(
+        months.filter(([, text]) => (used += text.length) > ROOM_FOR_MONTHS),
+    );
+}
+
+export const recordStorage: KeyValueStorage = {
+    async getItem(key) {
+        const value = localStorage.getItem(key);
+        return value === MARKER ? ((await get(key, overflow)) ?? null) : value;
+    },
+    async setItem(key, value) {
+        if (!monthOf(key)) return localStorage.setItem(key, value);
+        const surplus = surplusWith(key, value);
+        for (const [name, text] of surplus) await moveOut(name, text);
+        if (surplus.has(key)) return;
+        const wasOut = localStorage.getItem(key) === MARKER;
+        localStorage.setItem(key, value);
+        if (wasOut) await del(key, overflow);
+    },
+    async removeItem(key) {
+        if (monthOf(key)) await del(key, overflow);
+        localStorage.removeItem(key);
+    },
+    getAllKeys: async () => Object.keys(localStorage),
+};

@@ -1,0 +1,7 @@
+/** Each call is atomic; nothing is assumed of two calls together. */
+export interface KeyValueStorage {
+    getItem(key: string): Promise<string | null>;
+    setItem(key: string, value: string): Promise<void>;
+    removeItem(key: string): Promise<void>;
+    getAllKeys(): Promise<readonly string[]>;
+}
