@@ -1,4 +1,8 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { backUp, restore } from '../apps/server/src/backup/commands';
 import { enterCode, signIn, signUp } from './support/account';
+import { addMealWithPhoto, openSegment, shownPhoto } from './support/diary';
 import {
     button,
     expect,
@@ -8,6 +12,7 @@ import {
     TEST_PASSWORD,
     text,
 } from './support/fixtures';
+import { seedPlan } from './support/medications';
 
 async function chooseMedicine(page, typed, name) {
     await button(page, 'Choose medicines').click();
@@ -147,6 +152,42 @@ test('a password reset signs in here, and another device stays open but asks aga
     await button(tablet, 'Sign in').click();
     await expect(tab(tablet, 'Home')).toBeVisible();
     await expect(text(tablet, 'Please sign in again')).toBeHidden();
+});
+
+test('a patient whose account a restore has lost signs up again, and keeps the records', async ({
+    openApp,
+    server,
+}, { outputDir }) => {
+    mkdirSync(outputDir, { recursive: true });
+    const backup = join(outputDir, 'backup.gz');
+    await backUp(server.db, [backup]);
+    const patient = await server.signUpPatient();
+    await seedPlan(patient, 'Aspirin');
+    const page = await openApp(patient, 'health');
+    await openSegment(page, 'Meals');
+    await addMealWithPhoto(page, '魚湯');
+    await restore(server.db, [backup]);
+
+    await page.goto('/app/home');
+    await button(page, 'Sign in').click();
+    await tab(page, 'Sign up').click();
+    await field(page, 'Password').fill(TEST_PASSWORD);
+    await page.getByRole('checkbox', { name: /privacy policy/ }).click();
+    await button(page, 'Send me a code').click();
+    await enterCode(page, server, patient.identifier);
+    await expect(text(page, 'Keep the records of Test Patient?')).toBeVisible();
+    await button(page, 'Keep the records').click();
+    await expect(button(page, 'Taken: Aspirin')).toBeVisible();
+    await openSegment(page, 'Meals');
+    await button(page, /魚湯/).click();
+    await expect(shownPhoto(page).last()).toHaveJSProperty(
+        'naturalWidth',
+        1024,
+    );
+
+    const tablet = await openApp(null, 'sign-in');
+    await signIn(tablet, patient.identifier);
+    await expect(button(tablet, 'Taken: Aspirin')).toBeVisible();
 });
 
 test('the app follows the device into Chinese, and the switch outlasts a reload', async ({

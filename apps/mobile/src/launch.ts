@@ -1,6 +1,7 @@
 import { startCrashReports } from './device/crashReports';
 import { keepFilesOffline } from './device/offlineFiles';
 import { restoreSession } from './features/account/session';
+import { startPhotoCleanup } from './features/diary/deletedPhotos';
 import { startInviteLinks } from './features/family/inviteLinks';
 import { startHealthImport } from './features/healthPlatform/link';
 import { startRecords } from './features/records';
@@ -12,6 +13,7 @@ export function launch(): void {
     keepFilesOffline();
     startRecords();
     startReminders();
+    startPhotoCleanup();
     startInviteLinks();
     startHealthImport();
     void restoreSession();

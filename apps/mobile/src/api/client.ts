@@ -1,5 +1,7 @@
 import { tokenStore } from '@/device/tokens';
 import { serverUrl } from '@/lib/serverUrl';
+import type { Tokens } from '@medication-reminder/core';
+import type { AxiosInstance } from 'axios';
 import { createApiClient, type SessionEnd } from './createApiClient';
 
 const listeners = new Set<(end: SessionEnd) => void>();
@@ -17,3 +19,12 @@ export const api = createApiClient({
     tokens: tokenStore,
     onSessionEnded: (end) => listeners.forEach((listener) => listener(end)),
 });
+
+/** For a sign-in that has just been made, and is not yet the device's own. */
+export function apiWith(tokens: Tokens): AxiosInstance {
+    return createApiClient({
+        baseURL: serverUrl,
+        tokens: { read: async () => tokens, write: async () => {} },
+        onSessionEnded: () => {},
+    });
+}

@@ -44,10 +44,13 @@ export const resetPassword = (
     body: Answer & { password: string },
 ): Promise<Tokens> => post('/auth/reset-password', body);
 
-export async function fetchAccount(): Promise<Account> {
-    return (await api.get<Account>('/account')).data;
+export async function fetchAccount(client = api): Promise<Account> {
+    return (await client.get<Account>('/account')).data;
 }
 
-export async function putProfile(body: ProfileInput): Promise<Profile> {
-    return (await api.put<Profile>('/profile', body)).data;
+export async function putProfile(
+    body: ProfileInput,
+    client = api,
+): Promise<Profile> {
+    return (await client.put<Profile>('/profile', body)).data;
 }

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
-import { dirname, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { photoStore } from './store';
 
@@ -24,6 +24,12 @@ vi.mock('expo-file-system', () => {
         get exists() {
             return fs.existsSync(this.uri);
         }
+        get name() {
+            return basename(this.uri);
+        }
+        get lastModified() {
+            return fs.statSync(this.uri).mtimeMs;
+        }
         get parentDirectory() {
             return new Entry(dirname(this.uri));
         }
@@ -46,7 +52,9 @@ vi.mock('expo-file-system', () => {
             fs.rmSync(this.uri, { recursive: true });
         }
         list() {
-            return fs.readdirSync(this.uri);
+            return fs
+                .readdirSync(this.uri)
+                .map((name) => new Entry(this, name));
         }
     }
     return {
@@ -112,16 +120,32 @@ test('a photo can be replaced, removed and brought back', async () => {
     await photoStore.keep(lunch, picked('rice'));
     await photoStore.keep(lunch, picked('noodles'));
     const aside = await photoStore.remove(lunch);
-    expect([await shown(), await photoStore.hasAny('mother')]).toEqual([
+    expect([await shown(), await photoStore.list('mother')]).toEqual([
         null,
-        false,
+        [],
     ]);
     expect(await photoStore.remove(lunch)).toBeNull();
     await photoStore.keep(lunch, aside!);
-    expect([await shown(), await photoStore.hasAny('mother')]).toEqual([
+    expect([await shown(), await photoStore.list('mother')]).toEqual([
         'noodles',
-        true,
+        ['lunch'],
     ]);
+});
+
+test('a discarded photo leaves no copy, but what a form or an undo may need stays', async () => {
+    const HOUR = 3_600_000;
+    const copies = () => fs.readdirSync(join(phone.home, 'Caches/ImagePicker'));
+    await photoStore.keep(lunch, picked('rice'));
+    const aside = await photoStore.remove(lunch);
+    fs.utimesSync(aside!, 0, 0);
+    await photoStore.clearCopies(Date.now() - HOUR);
+    await photoStore.keep(lunch, aside!);
+
+    await photoStore.discard(lunch);
+    const tomorrow = new Date(Date.now() + 24 * HOUR);
+    fs.utimesSync(picked('soup'), tomorrow, tomorrow);
+    await photoStore.clearCopies(Date.now() + HOUR);
+    expect([await shown(), copies()]).toEqual([null, ['soup']]);
 });
 
 test("another account sees none, and a wipe takes the picker's copies too", async () => {

@@ -12,7 +12,12 @@ export interface PhotoStore {
     keep(key: PhotoKey, uri: string): Promise<void>;
     /** Gives a short-lived address from which it can be kept again. */
     remove(key: PhotoKey): Promise<string | null>;
-    hasAny(accountId: string): Promise<boolean>;
+    /** Removes it for good. */
+    discard(key: PhotoKey): Promise<void>;
+    /** The ids of the meals that have one. */
+    list(accountId: string): Promise<string[]>;
+    /** Deletes the copies that picking or removing left before this time. */
+    clearCopies(before: number): Promise<void>;
     wipe(accountId: string): Promise<void>;
 }
 
@@ -39,7 +44,12 @@ const fileOf = ({ accountId, mealId }: PhotoKey): File =>
 const scratchFolder = (): Directory =>
     new Directory(Paths.cache, 'ImagePicker');
 
+const filesIn = (folder: Directory): File[] =>
+    folder.exists ? folder.list().filter((one) => one instanceof File) : [];
+
 const IF_MISSING = { intermediates: true, idempotent: true };
+
+let removedAt = -Infinity;
 
 export const photoStore: PhotoStore = {
     async find(key) {
@@ -55,12 +65,20 @@ export const photoStore: PhotoStore = {
         if (!file.exists) return null;
         scratchFolder().create(IF_MISSING);
         const aside = new File(scratchFolder(), 'removed.jpg');
+        removedAt = Date.now();
         await file.move(aside, { overwrite: true });
         return aside.uri;
     },
-    async hasAny(accountId) {
-        const folder = folderOf(accountId);
-        return folder.exists && folder.list().length > 0;
+    discard: async (key) => fileOf(key).delete(),
+    list: async (accountId) =>
+        filesIn(folderOf(accountId)).map(({ name }) =>
+            name.replace('.jpg', ''),
+        ),
+    async clearCopies(before) {
+        // A moved file keeps its date, and an undo may still need it.
+        if (removedAt >= before) return;
+        for (const file of filesIn(scratchFolder()))
+            if ((file.lastModified ?? 0) < before) file.delete();
     },
     async wipe(accountId) {
         for (const folder of [folderOf(accountId), scratchFolder()])

@@ -30,7 +30,13 @@ export const photoStore: PhotoStore = {
         await del(nameOf(key), photos);
         return address;
     },
-    hasAny: async (accountId) => (await namesOf(accountId)).length > 0,
+    discard: (key) => del(nameOf(key), photos),
+    list: async (accountId) =>
+        (await namesOf(accountId)).map((name) =>
+            name.slice(accountId.length + 1),
+        ),
+    // Copies are in memory, and go with the page.
+    async clearCopies() {},
     async wipe(accountId) {
         addresses.forEach((address) => URL.revokeObjectURL(address));
         addresses.clear();

@@ -4,6 +4,7 @@ import { i18n } from '@/i18n';
 import { useSession } from '@/stores/session';
 import type { Account } from '@medication-reminder/core';
 import { syncNow } from '../records';
+import { holdsRecordsOf } from './wipe';
 
 /** Tries to sync, then names what signing out would lose, and asks. */
 export async function confirmSignOut({
@@ -11,17 +12,22 @@ export async function confirmSignOut({
     profile,
 }: Account): Promise<boolean> {
     const { t } = i18n;
-    const { waiting, refused } = await syncNow();
+    const { waiting, refused, failing } = await syncNow();
     const count = waiting.length + refused.length;
-    const hasPhotos = await photoStore.hasAny(id).catch(() => false);
+    const hasPhotos = (await photoStore.list(id).catch(() => [])).length > 0;
     const isPatient = profile?.role === 'patient';
-    // A restore ends every sign-in, and may have lost what this device holds.
-    const isUnchecked = isPatient && useSession.getState().expired;
-    const loses = count > 0 || hasPhotos || isUnchecked;
+    // A restore may have lost what this device holds, and only a sync tells.
+    const { expired } = useSession.getState();
+    const isUnchecked = isPatient && (expired || failing);
+    // Those of a lost account, which wait for the new one to be set up.
+    const isStranded = !isPatient && (await holdsRecordsOf(id));
+    const loses = count > 0 || hasPhotos || isUnchecked || isStranded;
     const lines = [
         count > 0 && t('settings.signOut.unsynced', { count }),
+        isStranded && t('settings.signOut.stranded'),
         hasPhotos && t('settings.signOut.photos'),
-        isUnchecked && t('settings.signOut.unchecked'),
+        isUnchecked &&
+            t(`settings.signOut.${expired ? 'unchecked' : 'unreached'}`),
         isPatient && !isUnchecked && t('settings.signOut.reminders'),
     ];
     return confirm({

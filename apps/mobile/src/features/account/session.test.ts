@@ -21,7 +21,7 @@ async function phoneInUse(patient: Person) {
     await app.beginSession(await patient.signIn());
     await app.syncNow();
     await app.setDeviceLinks({ biometrics: true });
-    phone.photoOwners.add(patient.id);
+    phone.photos.add(`${patient.id}/lunch`);
     phone.online = false;
     await app.saveRecord('exercise-logs', {
         id: randomUUID(),
@@ -37,11 +37,11 @@ async function phoneInUse(patient: Person) {
 const traces = ({
     storage,
     tokens,
-    photoOwners,
+    photos,
 }: ReturnType<typeof createPhone>) => ({
     keys: [...storage.keys()].filter((key) => key !== 'preferences'),
     tokens,
-    photos: photoOwners.size,
+    photos: photos.size,
 });
 const NO_TRACE = { keys: [], tokens: null, photos: 0 };
 
@@ -109,9 +109,9 @@ test('another account signs in over an expired one only after a question', async
         expired: false,
     });
     expect(app.useDeviceLinks.getState().biometrics).toBe(false);
-    expect(
-        JSON.stringify([...phone.storage, ...phone.photoOwners]),
-    ).not.toContain(first.id);
+    expect(JSON.stringify([...phone.storage, ...phone.photos])).not.toContain(
+        first.id,
+    );
     expect((await second.get('/exercise-logs')).body.items).toEqual([]);
 });
 
@@ -158,4 +158,19 @@ test('once the sign-in has ended, signing out does not promise the records back'
     const today = { from: new Date(Date.now() - DAY), to: new Date() };
     const { rows } = await app.readRecords('exercise-logs', today);
     expect(rows).toHaveLength(1);
+});
+
+test('offline, signing out does not promise the records back either', async () => {
+    const phone = createPhone(server.url);
+    const app = await phone.launch();
+    await app.beginSession(await (await server.signUpPatient()).signIn());
+    await app.syncNow();
+    const { confirmSignOut } = await import('./confirmSignOut');
+    const toneOfQuestion = async () => {
+        await confirmSignOut(app.useSession.getState().account!);
+        return phone.confirm.mock.lastCall?.[0].tone;
+    };
+    expect(await toneOfQuestion()).toBe('neutral');
+    phone.online = false;
+    expect(await toneOfQuestion()).toBe('danger');
 });

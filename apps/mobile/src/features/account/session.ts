@@ -10,6 +10,7 @@ import { SECOND, type Account, type Tokens } from '@medication-reminder/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { loadDeviceLinks } from '../settings/deviceLinks';
 import { confirmSignOut } from './confirmSignOut';
+import { inheritLostAccount } from './lostAccount';
 import {
     dropWipeNote,
     noteWipe,
@@ -57,6 +58,24 @@ export async function rememberAccount(account: Account): Promise<void> {
     if (isCurrent()) useSession.setState({ account });
 }
 
+/** Storing the heir is the one write that decides which copy the device keeps. */
+async function passTo(
+    heir: Account,
+    tokens: Tokens,
+    lostId: string,
+): Promise<void> {
+    await storeAccount(heir);
+    closeSession();
+    const [written] = await Promise.allSettled([tokenStore.write(tokens)]);
+    await noteWipe(lostId);
+    await wipeAccountData(lostId);
+    await loadDeviceLinks(heir.id);
+    useSession.setState({
+        account: heir,
+        expired: written.status === 'rejected',
+    });
+}
+
 /**
  * Over another account that is locked or expired, it first asks to sign that
  * one out, and changes nothing if the answer is no.
@@ -64,7 +83,10 @@ export async function rememberAccount(account: Account): Promise<void> {
 export async function beginSession(tokens: Tokens): Promise<void> {
     const previous = useSession.getState().account;
     if (previous && previous.id !== accountOf(tokens)) {
-        if (!(await confirmSignOut(previous))) return revoke(tokens);
+        const heir = await inheritLostAccount(previous, tokens);
+        if (!heir && !(await confirmSignOut(previous))) return revoke(tokens);
+        if (heir && heir !== 'deleted')
+            return passTo(heir, tokens, previous.id);
         await forgetAccount();
     }
     await wiped;
@@ -111,11 +133,8 @@ async function followOtherTab(): Promise<void> {
 }
 
 async function resume(): Promise<void> {
-    const [stored, leaving] = await Promise.all([
-        storedAccount(),
-        unfinishedWipes(),
-        preferencesLoaded,
-    ]);
+    const [stored] = await Promise.all([storedAccount(), preferencesLoaded]);
+    const leaving = await unfinishedWipes(stored?.id);
     const account = stored && !leaving.includes(stored.id) ? stored : null;
     if (stored && !account) await AsyncStorage.removeItem(ACCOUNT_KEY);
     // The iOS keychain also outlives an uninstall.

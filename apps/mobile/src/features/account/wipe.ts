@@ -1,5 +1,6 @@
 import { photoStore } from '@/device/photos/store';
 import { clearSharedFiles } from '@/device/shareFile';
+import { ownerOfKey } from '@/sync/accountStorage';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { wipeRecords } from '../records';
 import { wipeDeviceLinks } from '../settings/deviceLinks';
@@ -16,10 +17,19 @@ export function dropWipeNote(accountId: string): Promise<void> {
     return AsyncStorage.removeItem(NOTE + accountId);
 }
 
-export async function unfinishedWipes(): Promise<string[]> {
-    return (await AsyncStorage.getAllKeys())
-        .filter((key) => key.startsWith(NOTE))
-        .map((key) => key.slice(NOTE.length));
+/** The accounts noted for a wipe, and any with records here beside the holder's. */
+export async function unfinishedWipes(holderId?: string): Promise<string[]> {
+    const ids = (await AsyncStorage.getAllKeys()).flatMap((key) => {
+        if (key.startsWith(NOTE)) return key.slice(NOTE.length);
+        const owner = ownerOfKey(key);
+        return owner && holderId && owner !== holderId ? owner : [];
+    });
+    return [...new Set(ids)];
+}
+
+export async function holdsRecordsOf(accountId: string): Promise<boolean> {
+    const keys = await AsyncStorage.getAllKeys();
+    return keys.some((key) => ownerOfKey(key) === accountId);
 }
 
 /** If any part fails the others go ahead, and the note stays. */

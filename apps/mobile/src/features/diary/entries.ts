@@ -60,7 +60,7 @@ export async function deleteMeal(
 ): Promise<Undo> {
     await deleteRecord('meal-logs', meal.id);
     const key = { accountId, mealId: meal.id };
-    // One that cannot be removed is no longer shown, and goes at sign-out.
+    // One that cannot be removed is no longer shown, and goes a day later.
     const photo = await removePhoto(key).catch(() => null);
     return () => saveMeal(accountId, { ...meal, photo }, null);
 }

@@ -30,6 +30,12 @@ export async function setDeviceLinks(
     useDeviceLinks.setState(links);
 }
 
+/** Gives another account the switches of the one that is signed in. */
+export function copyDeviceLinks(accountId: string): Promise<void> {
+    const links = useDeviceLinks.getState();
+    return AsyncStorage.setItem(keyOf(accountId), JSON.stringify(links));
+}
+
 export async function wipeDeviceLinks(accountId: string): Promise<void> {
     useDeviceLinks.setState(UNLINKED);
     await AsyncStorage.removeItem(keyOf(accountId));

@@ -49,6 +49,15 @@ export const account = {
         message:
             'Reminders and recording still work, but nothing is backed up or shared until you do.',
     },
+    lost: {
+        hint: 'If your account is no longer found, sign up again here. You can keep the records on this device.',
+        title: 'Keep the records of {{name}}?',
+        message:
+            'This device holds records from an earlier account for {{identifier}}, which the server no longer has. Keep them only if the new account is also for {{name}}.',
+        named: 'The new account is in the name of {{name}}, and anyone it shares with will see them.',
+        keep: 'Keep the records',
+        somebodyElse: 'It is for somebody else',
+    },
     role: {
         title: 'How will you use the app?',
         help: 'You can do both later.',

@@ -47,6 +47,15 @@ export const account: Translation<typeof english> = {
         message:
             '提醒照常，也可以繼續記錄；但重新登入前不會上傳，家人也看不到新紀錄。',
     },
+    lost: {
+        hint: '如果找不到您的帳號，請在這裡重新註冊。這台裝置上的紀錄可以保留。',
+        title: '要保留「{{name}}」的紀錄嗎？',
+        message:
+            '這台裝置上有 {{identifier}} 舊帳號的紀錄，但伺服器上已經沒有那個帳號。新帳號也是「{{name}}」本人使用，才可以保留。',
+        named: '新帳號的姓名是「{{name}}」，分享給家人時，家人也會看到這些紀錄。',
+        keep: '保留紀錄',
+        somebodyElse: '新帳號是別人的',
+    },
     role: {
         title: '您要怎麼使用？',
         help: '先選一種，之後兩種都能用。',

@@ -1,9 +1,10 @@
-import { Button, Screen, Segments } from '@/components/ui';
+import { Button, Screen, Segments, Text } from '@/components/ui';
 import {
     useSendCode,
     useSignIn,
     type Credentials,
 } from '@/features/account/useAuth';
+import { useSession } from '@/stores/session';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { loginSchema, registerSchema } from '@medication-reminder/core';
 import { useNavigation, useRoute } from '@react-navigation/native';
@@ -28,6 +29,8 @@ export function SignInScreen(): ReactNode {
     );
     const isNew = mode === 'signUp';
     const held = useHeldIdentifier();
+    // A restored backup ends every sign-in, and may lack the account itself.
+    const mayBeLost = useSession((session) => session.expired) && !!held;
     const form = useForm<Credentials>({
         resolver: zodResolver(
             (isNew ? registerSchema : loginSchema) as typeof loginSchema,
@@ -51,7 +54,7 @@ export function SignInScreen(): ReactNode {
                 lead={t(`account.${mode}.lead`)}
                 accent={t(`account.${mode}.accent`)}
             />
-            {!held && (
+            {(!held || mayBeLost) && (
                 <Segments
                     label={t('account.modes')}
                     options={MODES.map((value) => ({
@@ -64,6 +67,9 @@ export function SignInScreen(): ReactNode {
                         setMode(next);
                     }}
                 />
+            )}
+            {mayBeLost && isNew && (
+                <Text color="textSecondary">{t('account.lost.hint')}</Text>
             )}
             <FormProvider {...form}>
                 <CredentialFields

@@ -72,7 +72,7 @@ const onAndroid = Platform.OS === 'android';
 const signIn = () =>
     useSession.setState({
         restored: true,
-        account: { id: 'patient', profile: { role: 'patient' } } as any,
+        account: { id: 'patient', profile: { role: 'patient' } },
     });
 const client = new QueryClient({
     defaultOptions: { queries: { gcTime: Infinity } },
@@ -102,7 +102,7 @@ test('a background run waits for the stored account, then tops the reminders up'
     useSession.setState({ restored: false, account: null });
     system.emptyQueue();
     const finished = jest.fn(() => system.alarms.size);
-    const run = topUp({} as any).then((result) => [result, finished()]);
+    const run = topUp({}).then((result) => [result, finished()]);
     await jest.advanceTimersByTimeAsync(1000);
     expect(finished).not.toHaveBeenCalled();
     signIn();
@@ -142,7 +142,7 @@ test("Home's banner leads to the system's page when notifications are refused", 
     const allow = async () => void (system.permission = 'granted');
     jest.mocked(
         onAndroid ? startActivityAsync : openSettings,
-    ).mockImplementationOnce(allow as any);
+    ).mockImplementationOnce(allow);
     await press(/Turn on reminders/);
     await waitFor(() =>
         expect(screen.queryByText('Reminders are off')).toBeNull(),
@@ -162,7 +162,7 @@ test('a phone that has silenced the reminders is told so, until their sound is b
     expect(screen.queryByText('Reminders are on')).toBeNull();
     jest.mocked(
         onAndroid ? startActivityAsync : openSettings,
-    ).mockImplementationOnce((() => setSound(true)) as any);
+    ).mockImplementationOnce(() => setSound(true));
     await press(/Open settings/);
     await screen.findByText('Reminders are on');
 });
@@ -196,7 +196,7 @@ test('an action waits until a screen can show what it marked', async () => {
     const request = system.listed.get(
         `dose:${taipei('03-10 08:00').toISOString()}`,
     );
-    system.respond({ request } as any, 'taken');
+    system.respond({ request }, 'taken');
     await jest.advanceTimersByTimeAsync(1000);
     expect(markDoses).not.toHaveBeenCalled();
     show(<ReminderHost />);

@@ -138,7 +138,7 @@ beforeEach(() => {
     platform.isAvailable.mockResolvedValue(true);
     picker.getPendingResultAsync.mockResolvedValue(null);
     jest.mocked(photoStore.find).mockResolvedValue(null);
-    jest.mocked(photoStore.hasAny).mockResolvedValue(false);
+    jest.mocked(photoStore.list).mockResolvedValue([]);
     jest.mocked(photoStore.keep).mockReset().mockResolvedValue();
 });
 afterEach(async () => {

@@ -1,3 +1,4 @@
+import type { PhotoKey } from '@/device/photos/store';
 import type { HealthSample } from '@medication-reminder/core';
 import { vi } from 'vitest';
 
@@ -6,7 +7,8 @@ export function createPhone(serverUrl: string) {
     const phone = {
         storage: new Map<string, string>(),
         tokens: null as object | null,
-        photoOwners: new Set<string>(),
+        /** As `<account id>/<meal id>`. */
+        photos: new Set<string>(),
         samples: [] as HealthSample[],
         online: true,
         /** Writes left before the app is killed, after which none ever ends. */
@@ -31,7 +33,11 @@ export function createPhone(serverUrl: string) {
                 await new Promise(() => {});
             };
         const appListeners: ((state: string) => void)[] = [];
-        const { storage, photoOwners } = phone;
+        const { storage, photos } = phone;
+        const nameOf = ({ accountId, mealId }: PhotoKey) =>
+            `${accountId}/${mealId}`;
+        const namesOf = (id: string) =>
+            [...photos].filter((name) => name.startsWith(id));
 
         vi.resetModules();
         const mocks: Record<string, object> = {
@@ -69,8 +75,17 @@ export function createPhone(serverUrl: string) {
             },
             '@/device/photos/store': {
                 photoStore: {
-                    hasAny: async (id: string) => photoOwners.has(id),
-                    wipe: write((id: string) => photoOwners.delete(id)),
+                    find: async (key: PhotoKey) => nameOf(key),
+                    keep: write((key: PhotoKey) => photos.add(nameOf(key))),
+                    discard: write((key: PhotoKey) =>
+                        photos.delete(nameOf(key)),
+                    ),
+                    list: async (id: string) =>
+                        namesOf(id).map((name) => name.split('/')[1]),
+                    clearCopies: async () => {},
+                    wipe: write((id: string) =>
+                        namesOf(id).forEach((name) => photos.delete(name)),
+                    ),
                 },
             },
             '@/device/healthPlatform': {
@@ -94,12 +109,14 @@ export function createPhone(serverUrl: string) {
             ...(await import('@/stores/session')),
             ...(await import('@/features/records')),
             ...(await import('@/features/account/session')),
+            ...(await import('@/features/diary/deletedPhotos')),
             ...(await import('@/features/healthPlatform/link')),
             ...(await import('@/features/settings/deviceLinks')),
             returnToApp: () =>
                 appListeners.forEach((listener) => listener('active')),
         };
         app.startRecords();
+        app.startPhotoCleanup();
         app.startHealthImport();
         await app.restoreSession();
         return app;
