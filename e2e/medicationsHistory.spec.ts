@@ -149,3 +149,28 @@ test('a viewer far away sees the patient’s times, no control, and no word of w
         group(page, 'Clinic').or(group(page, 'Hospital')).getByRole('button'),
     ).toHaveCount(0);
 });
+
+test('the calendar keeps full-size days on narrow phones, by turning seven at a time', async ({
+    patient,
+    openApp,
+}) => {
+    await seedPlan(patient, 'Alpha', { since: '2027-02-20' });
+    const page = await openApp(patient, 'medications', {
+        viewport: { width: 360, height: 740 },
+    });
+    await tab(page, 'History').click();
+    const days = page
+        .getByRole('radiogroup', { name: 'Date' })
+        .getByRole('radio');
+    await expect(days).toHaveCount(31);
+    expect((await days.first().boundingBox()).width).toBeGreaterThanOrEqual(48);
+
+    await page.setViewportSize({ width: 320, height: 640 });
+    await button(page, 'Earlier 7 days').click();
+    await expect(text(page, /Feb\s25\s–\sMar\s3/)).toBeVisible();
+    await expect(days).toHaveCount(7);
+    await choice(page, 'Feb 26: 1 missed').click();
+    await button(page, 'Later 7 days').click();
+    await expect(choice(page, /^Mar 10/)).toBeChecked();
+    await expect(button(page, 'Later 7 days')).toBeDisabled();
+});

@@ -24,6 +24,12 @@ function layoutFaults(): string[] {
         document.documentElement.scrollWidth > innerWidth
             ? ['the page scrolls sideways']
             : [];
+    // The tour asks for reduced motion, under which only a spinner may move.
+    for (const { effect } of document.getAnimations()) {
+        const { target } = effect as KeyframeEffect;
+        if (!target.closest('[role=progressbar]'))
+            faults.push(`moves: ${name(target as HTMLElement)}`);
+    }
     for (const node of shown) {
         const { left, right, bottom, width, height } =
             node.getBoundingClientRect();
@@ -31,11 +37,8 @@ function layoutFaults(): string[] {
             'button, input, textarea, [role=tab], [role=checkbox], [role=radio], [role=switch], [role=button]',
         );
         const isText = node.matches('[dir=auto]');
-        // A calendar's seven days share the width of the screen.
-        if (
-            isControl &&
-            (height < 47.5 || width < Math.min(47.5, innerWidth / 10))
-        )
+
+        if (isControl && Math.min(width, height) < 47.5)
             faults.push(`small target: ${name(node)}`);
         if (
             (isControl || isText) &&

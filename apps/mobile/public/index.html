@@ -23,6 +23,14 @@
             #root {
                 display: flex;
             }
+            /* Half inside, since cards clip what lies outside. A field's box shows its own. */
+            :focus-visible:not(input, textarea) {
+                outline: 4px solid CanvasText;
+                outline-offset: -2px;
+            }
+            h1:focus-visible:not(input) {
+                outline: none;
+            }
         </style>
     </head>
     <body>

@@ -1,10 +1,11 @@
+import { useKeyboardControl } from '@/device/focus';
 import { navigationRef } from '@/lib/navigationRef';
 import { ReminderHost } from '@/screens/reminders/ReminderHost';
 import { useColors } from '@/styles/theme';
 import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+
 import { enableScreens } from 'react-native-screens';
 import { useIsPatient } from './guards';
 import { RootStack } from './RootStack';
@@ -21,7 +22,7 @@ const linking = {
 };
 
 export function Navigation(): ReactNode {
-    const { t } = useTranslation();
+    useKeyboardControl();
     const { page, primary } = useColors();
     const isPatient = useIsPatient();
     const theme = useMemo(
@@ -37,7 +38,8 @@ export function Navigation(): ReactNode {
                 ref={navigationRef}
                 linking={linking}
                 theme={theme}
-                documentTitle={{ formatter: () => t('common.appName') }}
+                // Each screen names the page.
+                documentTitle={{ enabled: false }}
             />
             {isPatient && <ReminderHost />}
         </>

@@ -8,7 +8,8 @@ import { useSession } from '@/stores/session';
 import * as seeded from '@/testing/fullAccount';
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler, Linking, Modal } from 'react-native';
+import { BackHandler, Linking, Modal, StyleSheet } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { RootStack } from './RootStack';
 import { Tabs } from './Tabs';
 
@@ -116,6 +117,57 @@ function buriedControls() {
         .map(({ props }) => props.accessibilityLabel ?? props.role);
 }
 
+const wordsIn = (node) =>
+    node.props['aria-label'] ??
+    node.props.accessibilityLabel ??
+    hosts(node, ({ type, props }) => type === 'Text' && !props['aria-hidden'])
+        .flatMap(({ children }) =>
+            children.filter((child) => typeof child === 'string'),
+        )
+        .join('');
+
+const STATE_OF_ROLE = {
+    checkbox: 'checked',
+    radio: 'checked',
+    switch: 'checked',
+    tab: 'selected',
+};
+
+/** What a screen reader could not name, or tell the role or state of. */
+function muteControls() {
+    const isMute = (node) => {
+        const { role, accessibilityState } = node.props;
+        const state = STATE_OF_ROLE[role];
+        if (!wordsIn(node)) return true;
+        if (node.type === 'TextInput') return false;
+        return !role || (state && accessibilityState[state] === undefined);
+    };
+    return hosts(
+        screen.UNSAFE_root,
+        ({ type, props }) =>
+            type === 'TextInput' ||
+            (type === 'View' && props.onClick && props.accessible) ||
+            props.role === 'img',
+    )
+        .filter(isMute)
+        .map((node) => `${node.props.role}: ${wordsIn(node)}`);
+}
+
+/** The sides on which something stays clear of the notch and the home bar. */
+const clearedSides = () =>
+    ['Top', 'Bottom'].filter(
+        (side) =>
+            hosts(
+                screen.UNSAFE_root,
+                ({ props }) =>
+                    StyleSheet.flatten(props.style)?.[`padding${side}`] ===
+                    INSETS[side.toLowerCase()],
+            ).length > 0,
+    );
+
+const INSETS = { top: 59, bottom: 35 };
+Object.assign(initialWindowMetrics.insets, INSETS);
+
 const backListeners = new Set<() => boolean>();
 const linkListeners = new Set<(event: { url: string }) => void>();
 const keptIn = (listeners) => (_, listener) => {
@@ -169,6 +221,9 @@ test.each(
     ).toBeNull();
     expect(bareStrings()).toEqual([]);
     expect(buriedControls()).toEqual([]);
+    expect(muteControls()).toEqual([]);
+    expect(screen.getAllByRole('heading')).not.toEqual([]);
+    expect(clearedSides()).toEqual(['Top', 'Bottom']);
 });
 
 test.each(['Article', 'EditMeal', 'EditExercise', 'VitalEntry'])(
@@ -215,6 +270,27 @@ test('Back from the one-time code returns to the filled form', async () => {
     expect(screen.getByDisplayValue('new@example.com')).toBeTruthy();
     await pressAndroidBack();
     expect(currentRoute()).toBe('Welcome');
+});
+
+test('Back from the password returns to the lock, and never gets past it', async () => {
+    await open('Lock', SESSIONS.Locked);
+    await press('Use my password');
+    expect(currentRoute()).toBe('SignIn');
+
+    await pressAndroidBack();
+    await pressAndroidBack();
+    expect(currentRoute()).toBe('Lock');
+});
+
+test('a sheet closes when a link leads to another screen', async () => {
+    await open('Health');
+    await press('Report');
+    expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(1);
+
+    const url = 'medication-reminder://app/visits';
+    act(() => linkListeners.forEach((hear) => hear({ url })));
+    await settle();
+    expect(screen.UNSAFE_queryAllByType(Modal)).toEqual([]);
 });
 
 test('a sheet waits for an open dialog, since iOS shows no modal beside another', async () => {

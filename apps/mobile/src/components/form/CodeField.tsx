@@ -1,7 +1,13 @@
 import { createStyles } from '@/styles/theme';
 import { radius, size, space, typeScale } from '@/styles/tokens';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useId, useState, type ReactNode } from 'react';
+import {
+    Platform,
+    StyleSheet,
+    TextInput,
+    View,
+    type TextInputProps,
+} from 'react-native';
 import { Inline, Text } from '../ui';
 import { Field, useBoxStyles, type FieldProps } from './Field';
 
@@ -21,10 +27,11 @@ export function CodeField({
 }: Props): ReactNode {
     const box = useBoxStyles();
     const styles = useStyles();
+    const noteId = useId();
     const [focused, setFocused] = useState(false);
     const active = Math.min(value.length, length - 1);
     return (
-        <Field label={label} hint={hint} error={error}>
+        <Field label={label} hint={hint} error={error} noteId={noteId}>
             <View>
                 <Inline aria-hidden gap="xs">
                     {Array.from({ length }, (_, index) => (
@@ -33,6 +40,7 @@ export function CodeField({
                             style={[
                                 box.box,
                                 styles.cell,
+                                index === length / 2 && styles.secondHalf,
                                 focused && index === active && box.focused,
                                 !!error && box.invalid,
                             ]}
@@ -46,6 +54,9 @@ export function CodeField({
                 <TextInput
                     aria-label={label}
                     aria-invalid={!!error}
+                    aria-describedby={(error || hint) && noteId}
+                    accessibilityHint={error ?? hint}
+                    blurOnSubmit={Platform.OS !== 'web'}
                     value={value}
                     caretHidden
                     autoCorrect={false}
@@ -67,6 +78,7 @@ const useStyles = createStyles(() => ({
         paddingLeft: 0,
         borderRadius: radius.small,
     },
+    secondHalf: { marginLeft: space.sm },
     // iOS gives no touches to a view under 0.01 opacity.
     input: {
         opacity: 0.02,

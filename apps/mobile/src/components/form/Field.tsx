@@ -3,6 +3,7 @@ import { radius, size, space } from '@/styles/tokens';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Icon, Inline, Stack, Text } from '../ui';
 import { useAnnouncement } from '../ui/useAnnouncement';
+import { useErrorTarget, type ErrorTarget } from './useErrorTarget';
 
 export interface FieldProps {
     label: string;
@@ -11,37 +12,51 @@ export interface FieldProps {
     error?: string;
 }
 
+interface Props extends FieldProps, PropsWithChildren {
+    ref?: ErrorTarget;
+    /** For the `aria-describedby` of its input. */
+    noteId?: string;
+}
+
 /** A label above any control, and its hint or error below. */
 export function Field({
     label,
     hint,
     error,
+    ref,
+    noteId,
     children,
-}: PropsWithChildren<FieldProps>): ReactNode {
+}: Props): ReactNode {
     return (
-        <Stack gap="xs">
+        <Stack ref={useErrorTarget(ref)} gap="sm">
             <Text variant="label" color="textSecondary">
                 {label}
             </Text>
             {children}
             {error ? (
-                <FieldError error={error} />
+                <FieldError id={noteId} error={error} />
             ) : (
-                !!hint && <Text variant="detail">{hint}</Text>
+                !!hint && (
+                    <Text id={noteId} variant="detail">
+                        {hint}
+                    </Text>
+                )
             )}
         </Stack>
     );
 }
 
 export function FieldError({
+    id,
     error,
 }: {
+    id?: string;
     error: string | undefined;
 }): ReactNode {
     useAnnouncement(error);
     if (!error) return null;
     return (
-        <Inline gap="xs" role="alert">
+        <Inline id={id} gap="xs" role="alert">
             <Icon name="alert-circle" color="danger" size={size.smallIcon} />
             <Text variant="label" color="danger">
                 {error}

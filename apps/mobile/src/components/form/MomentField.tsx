@@ -7,17 +7,25 @@ import { View } from 'react-native';
 import { Inline, Stack } from '../ui';
 import { FieldError } from './Field';
 import { PickerField } from './PickerField';
+import type { ErrorTarget } from './useErrorTarget';
 
 interface Props {
     /** Either half is empty while it is incomplete. */
     value: WallClock;
     onChange: (value: WallClock) => void;
     error?: string;
+    ref?: ErrorTarget;
     max?: string;
 }
 
 /** A date and a time, side by side where they fit. */
-export function MomentField({ value, onChange, error, max }: Props): ReactNode {
+export function MomentField({
+    value,
+    onChange,
+    error,
+    max,
+    ref,
+}: Props): ReactNode {
     const { t } = useTranslation();
     const half = {
         flexGrow: 1,
@@ -29,6 +37,7 @@ export function MomentField({ value, onChange, error, max }: Props): ReactNode {
             <Inline wrap>
                 <View style={half}>
                     <PickerField
+                        ref={ref}
                         mode="date"
                         label={t('common.date')}
                         value={value.date}

@@ -49,6 +49,9 @@ export function PickerField({
             value: start,
             maximumDate,
             is24Hour: true,
+            // In the app's language, which may not be the phone's.
+            positiveButton: { label: t('common.ok') },
+            negativeButton: { label: t('common.cancel') },
             onValueChange: (_, date) => choose(date),
         });
     };
@@ -58,6 +61,7 @@ export function PickerField({
             <Touchable
                 aria-label={field.label}
                 aria-valuetext={shown}
+                accessibilityHint={field.error ?? field.hint}
                 style={[box.box, !!field.error && box.invalid]}
                 onPress={open}
             >

@@ -1,7 +1,7 @@
 import { useColors } from '@/styles/theme';
 import { size, space } from '@/styles/tokens';
 import { useTextStyle } from '@/styles/typography';
-import { useState, type ReactNode } from 'react';
+import { useId, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Field, useBoxStyles } from './Field';
 import type { PickerFieldProps } from './pickerProps';
@@ -17,9 +17,10 @@ export function PickerField({
     const colors = useColors();
     const { fontSize, fontFamily = 'system-ui, sans-serif' } =
         useTextStyle('body');
+    const noteId = useId();
     const [focused, setFocused] = useState(false);
     return (
-        <Field {...field}>
+        <Field {...field} noteId={noteId}>
             <View
                 style={[
                     box.box,
@@ -31,6 +32,7 @@ export function PickerField({
                     type={mode}
                     aria-label={field.label}
                     aria-invalid={!!field.error}
+                    aria-describedby={(field.error || field.hint) && noteId}
                     value={value}
                     max={max}
                     onChange={(event) => onChange(event.target.value)}

@@ -1,7 +1,8 @@
+import { enterSubmits } from '@/device/focus';
 import { createStyles, useColors } from '@/styles/theme';
 import { MAX_TEXT_SCALE, size, space } from '@/styles/tokens';
 import { useTextStyle } from '@/styles/typography';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useId, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon, IconButton, Text, type IconName } from '../ui';
@@ -35,10 +36,11 @@ export function TextField({
     const styles = useStyles();
     // A line height shifts a single line off centre on iOS.
     const { lineHeight: _, ...face } = useTextStyle(large ? 'number' : 'body');
+    const noteId = useId();
     const [focused, setFocused] = useState(false);
     const [revealed, setRevealed] = useState(false);
     return (
-        <Field label={label} hint={hint} error={error}>
+        <Field label={label} hint={hint} error={error} noteId={noteId}>
             <View
                 style={[
                     box.box,
@@ -50,6 +52,7 @@ export function TextField({
                 <TextInput
                     aria-label={label}
                     aria-invalid={!!error}
+                    aria-describedby={(error || hint) && noteId}
                     accessibilityHint={error ?? hint}
                     maxFontSizeMultiplier={MAX_TEXT_SCALE}
                     // An iPhone's number pads have no key that closes them.
@@ -69,6 +72,7 @@ export function TextField({
                         styles.input,
                         input.multiline && styles.multiline,
                     ]}
+                    {...(input.enterKeyHint !== 'search' && enterSubmits)}
                     {...input}
                 />
                 {!!unit && (
@@ -112,6 +116,8 @@ const useStyles = createStyles((colors) => ({
     unit: {
         alignSelf: 'stretch',
         justifyContent: 'center',
+        alignItems: 'center',
+        minWidth: size.largeTile,
         paddingHorizontal: space.md,
         backgroundColor: colors.divider,
     },

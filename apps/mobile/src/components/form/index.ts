@@ -6,4 +6,5 @@ export * from './MomentField';
 export * from './PickerField';
 export * from './SaveButton';
 export * from './TextField';
+export * from './useErrorTarget';
 export * from './useLeaveGuard';

@@ -41,7 +41,11 @@ export function StatePanel({
                     color={primary}
                 />
             )}
-            <Text variant="panelTitle" center>
+            <Text
+                {...(icon && { role: 'heading', 'aria-level': 2 })}
+                variant="panelTitle"
+                center
+            >
                 {title}
             </Text>
             {!!message && (

@@ -8,7 +8,14 @@ import {
     type PropsWithChildren,
     type ReactNode,
 } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import {
+    Keyboard,
+    Modal,
+    Platform,
+    Pressable,
+    StyleSheet,
+    View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { AboveKeyboard } from './keyboard';
@@ -18,6 +25,9 @@ interface Props extends PropsWithChildren {
     align: 'center' | 'flex-end';
     onClose: () => void;
 }
+
+// With any index at all, a browser's focus trap would stop at the scrim.
+const NO_FOCUS = Platform.OS === 'web' ? null! : -1;
 
 /** The id of the overlay around this point, if any. */
 const Around = createContext('');
@@ -50,6 +60,10 @@ export function Overlay({ label, align, onClose, children }: Props): ReactNode {
         // A sheet reaches the edge, and keeps its own content off the home bar.
         paddingBottom: align === 'center' ? bottom : 0,
     };
+    useLayoutEffect(() => {
+        // A keyboard that is already open would cover the buttons, unknown to AboveKeyboard.
+        if (Keyboard.isVisible()) Keyboard.dismiss();
+    }, []);
     const isCovered = useWaiting((all) =>
         all.some(({ around }) => around === id),
     );
@@ -70,7 +84,7 @@ export function Overlay({ label, align, onClose, children }: Props): ReactNode {
                         <Pressable
                             aria-hidden
                             accessible={false}
-                            tabIndex={-1}
+                            tabIndex={NO_FOCUS}
                             style={StyleSheet.absoluteFill}
                             onPress={onClose}
                         />

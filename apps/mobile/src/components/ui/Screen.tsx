@@ -1,7 +1,8 @@
+import { asPart, useArrival } from '@/device/focus';
 import { createStyles } from '@/styles/theme';
 import { size, space, type Space } from '@/styles/tokens';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type PropsWithChildren, type ReactNode } from 'react';
+import { use, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScroll } from './keyboard';
@@ -13,7 +14,7 @@ interface Props extends PropsWithChildren {
     actions?: ReactNode;
     /** In place of the top bar. */
     header?: ReactNode;
-    /** Stays in view, above the keyboard: the place for Save. */
+    /** Stays in view, above the keyboard. Enter in a browser's field presses its last button. */
     footer?: ReactNode;
     /** False hands all the room, without a gutter, to a list that scrolls by itself. */
     scroll?: boolean;
@@ -33,9 +34,13 @@ export function Screen({
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const inTabs = use(BottomTabBarHeightContext) !== undefined;
+    const frame = useRef<View>(null);
+    useArrival(frame, title);
     const sides = { paddingHorizontal: space[gutter] };
     return (
         <View
+            ref={frame}
+            {...asPart('frame')}
             style={[
                 styles.page,
                 {
@@ -55,7 +60,11 @@ export function Screen({
             ) : (
                 <View style={styles.fill}>{children}</View>
             )}
-            {footer && <View style={[styles.footer, sides]}>{footer}</View>}
+            {footer && (
+                <View {...asPart('footer')} style={[styles.footer, sides]}>
+                    {footer}
+                </View>
+            )}
         </View>
     );
 }

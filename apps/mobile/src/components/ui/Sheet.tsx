@@ -1,6 +1,8 @@
+import { asPart } from '@/device/focus';
 import { createStyles } from '@/styles/theme';
 import { radius, size, space } from '@/styles/tokens';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,9 +25,18 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
     const { bottom } = useSafeAreaInsets();
+    const navigation = use(NavigationContext);
+    // A link, a notification or a browser's Back would leave it over another screen.
+    useEffect(
+        () => navigation?.addListener('blur', () => onClose()),
+        [navigation, onClose],
+    );
     return (
         <Overlay label={title} align="flex-end" onClose={onClose}>
-            <View style={[styles.sheet, { paddingBottom: bottom + space.lg }]}>
+            <View
+                {...asPart('frame')}
+                style={[styles.sheet, { paddingBottom: bottom + space.lg }]}
+            >
                 <View style={styles.handle} />
                 <Inline style={styles.head}>
                     <Text role="heading" variant="barTitle">
@@ -42,7 +53,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
                     {children}
                 </FormScroll>
                 {footer && (
-                    <Inline wrap style={styles.footer}>
+                    <Inline wrap {...asPart('footer')} style={styles.footer}>
                         {footer}
                     </Inline>
                 )}

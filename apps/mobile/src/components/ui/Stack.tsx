@@ -1,8 +1,9 @@
 import { space, type Space } from '@/styles/tokens';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 interface Props extends ViewProps {
+    ref?: Ref<View>;
     gap?: Space;
     /** Takes the room that its siblings leave. */
     fill?: boolean;

@@ -1,6 +1,6 @@
 import { size, space } from '@/styles/tokens';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 // Long enough that an unsteady scroll swipes nothing.
@@ -22,6 +22,17 @@ export function Swipe({ onSwipe, underlay, children }: Props): ReactNode {
     const [dragged, setDragged] = useState<SwipeDirection>();
     const directionOf = (x: number): SwipeDirection =>
         x > 0 ? 'right' : 'left';
+    async function putBack(): Promise<void> {
+        if (await AccessibilityInfo.isReduceMotionEnabled()) {
+            translateX.setValue(0);
+            return setDragged(undefined);
+        }
+        Animated.spring(translateX, {
+            toValue: 0,
+            overshootClamping: true,
+            useNativeDriver: false,
+        }).start(() => setDragged(undefined));
+    }
     const pan = Gesture.Pan()
         .runOnJS(true)
         .activeOffsetX([-START_AFTER, START_AFTER])
@@ -35,11 +46,7 @@ export function Swipe({ onSwipe, underlay, children }: Props): ReactNode {
         .onEnd(({ translationX }, released) => {
             if (released && Math.abs(translationX) >= COUNTS_AFTER)
                 onSwipe(directionOf(translationX));
-            Animated.spring(translateX, {
-                toValue: 0,
-                overshootClamping: true,
-                useNativeDriver: false,
-            }).start(() => setDragged(undefined));
+            void putBack();
         });
     return (
         <View>

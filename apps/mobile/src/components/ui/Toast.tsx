@@ -1,9 +1,9 @@
-import { type Area, i18n } from '@/i18n';
+import { i18n, type Area } from '@/i18n';
 import { errorText } from '@/i18n/reasons';
 import { createStyles, useTextScale } from '@/styles/theme';
 import { radius, shadow, size, space } from '@/styles/tokens';
 import { SECOND } from '@medication-reminder/core';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -12,6 +12,7 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Inline } from './Stack';
 import { Text } from './Text';
+import { followTimeToAct, timeToAct } from './timeToAct';
 import { toast, Toaster } from './toaster';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -31,7 +32,7 @@ export function showToast(message: string, options: Options = {}): void {
     toast.dismiss();
     useAtTop.setState(!!options.atTop);
     toast.custom(<Toast message={message} {...options} />, {
-        duration: (options.onUndo || options.failed ? 10 : 4) * SECOND,
+        duration: options.onUndo || options.failed ? timeToAct() : 4 * SECOND,
     });
 }
 
@@ -85,6 +86,7 @@ function OverEverything({ children }: PropsWithChildren): ReactNode {
 
 export function ToastHost(): ReactNode {
     const atTop = useAtTop();
+    useEffect(() => followTimeToAct(), []);
     const { top, bottom } = useSafeAreaInsets();
     // At the bottom it is clear of the tab bar and of a form's Save button.
     const offset = atTop ? top + space.xs : bottom + size.largeTile + space.lg;

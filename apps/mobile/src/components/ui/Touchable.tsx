@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import {
-    Platform,
     Pressable,
     StyleSheet,
     type PressableProps,
@@ -23,15 +22,6 @@ export function Touchable({
     onPress,
     ...rest
 }: TouchableProps): ReactNode {
-    // react-native-web lets the space bar press buttons only.
-    const spaceBar = Platform.OS === 'web' &&
-        role !== 'button' && {
-            onKeyDown: (event: KeyboardEvent) => {
-                if (event.key !== ' ') return;
-                event.preventDefault();
-                onPress();
-            },
-        };
     return (
         <Pressable
             role={role}
@@ -41,7 +31,7 @@ export function Touchable({
                 pressed && styles.pressed,
                 rest.disabled && styles.disabled,
             ]}
-            {...spaceBar}
+
             {...rest}
         />
     );

@@ -1,9 +1,10 @@
 import { space } from '@/styles/tokens';
 import {
+    createContext,
+    useCallback,
     useRef,
     type PropsWithChildren,
     type ReactNode,
-    type RefAttributes,
 } from 'react';
 import {
     KeyboardAvoidingView,
@@ -34,14 +35,27 @@ export function AboveKeyboard({ children }: PropsWithChildren): ReactNode {
     );
 }
 
-/** Android and browsers bring the focused field back into view by themselves. */
-function useFieldKeptInView(): ScrollViewProps & RefAttributes<ScrollView> {
+/** Brings a field to the top of the scrolling body around it. */
+export const RevealContext = createContext<(field: View) => void>(() => {});
+
+/** The scrolling body of a screen or sheet, which may hold fields. */
+export function FormScroll(props: ScrollViewProps): ReactNode {
     const scroller = useRef<ScrollView>(null);
     const content = useRef<View>(null!);
     const offset = useRef(0);
-    if (Platform.OS !== 'ios') return {};
 
-    function reveal({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const reveal = useCallback((field: View): void => {
+        field.measureLayout(content.current, (_left, top) =>
+            scroller.current?.scrollTo({
+                y: Math.max(0, top - space.xxl),
+                animated: false,
+            }),
+        );
+    }, []);
+
+    function keepFocusedInView({
+        nativeEvent: { layout },
+    }: LayoutChangeEvent): void {
         TextInput.State.currentlyFocusedInput()?.measureLayout(
             content.current,
             (_left, top, _width, height) => {
@@ -54,25 +68,24 @@ function useFieldKeptInView(): ScrollViewProps & RefAttributes<ScrollView> {
         );
     }
 
-    return {
-        ref: scroller,
-        innerViewRef: content,
-        onLayout: reveal,
+    // Android and browsers bring the focused field back into view by themselves.
+    const onIos: ScrollViewProps = {
+        onLayout: keepFocusedInView,
         onScroll: ({ nativeEvent }) => {
             offset.current = nativeEvent.contentOffset.y;
         },
     };
-}
-
-/** The scrolling body of a screen or sheet, which may hold fields. */
-export function FormScroll(props: ScrollViewProps): ReactNode {
     return (
-        <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            {...useFieldKeptInView()}
-            {...props}
-        />
+        <RevealContext value={reveal}>
+            <ScrollView
+                ref={scroller}
+                innerViewRef={content}
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                {...(Platform.OS === 'ios' && onIos)}
+                {...props}
+            />
+        </RevealContext>
     );
 }
 

@@ -1,11 +1,12 @@
+import { asPart } from '@/device/focus';
 // The library would bring Reanimated, a fifth of the whole script, to a browser.
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { Swipe } from './Swipe';
 
 interface Shown {
-    key: number;
+    id: number;
     content: ReactNode;
     duration: number;
 }
@@ -15,7 +16,7 @@ let count = 0;
 
 export const toast = {
     custom(content: ReactNode, { duration }: { duration: number }): void {
-        useShown.setState({ key: ++count, content, duration }, true);
+        useShown.setState({ id: ++count, content, duration }, true);
     },
     dismiss(): void {
         useShown.setState(null, true);
@@ -29,19 +30,35 @@ interface Props {
 
 export function Toaster({ position, offset }: Props): ReactNode {
     const shown = useShown();
-    useEffect(() => {
-        if (!shown) return;
-        const timer = setTimeout(toast.dismiss, shown.duration);
-        return () => clearTimeout(timer);
-    }, [shown]);
     const edge = position === 'top-center' ? 'top' : 'bottom';
     return (
         <View aria-live="polite" style={[styles.place, { [edge]: offset }]}>
-            {shown && (
-                <Swipe key={shown.key} onSwipe={toast.dismiss}>
-                    {shown.content}
-                </Swipe>
-            )}
+            {shown && <Timed key={shown.id} {...shown} />}
+        </View>
+    );
+}
+
+/** It stays while it has the focus, and Escape clears it from what it covers. */
+function Timed({ content, duration }: Shown): ReactNode {
+    const [held, setHeld] = useState(false);
+    useEffect(() => {
+        const timer = held ? undefined : setTimeout(toast.dismiss, duration);
+        const onKey = ({ key }: KeyboardEvent): void => {
+            if (key === 'Escape') toast.dismiss();
+        };
+        document.addEventListener('keydown', onKey, true);
+        return () => {
+            clearTimeout(timer);
+            document.removeEventListener('keydown', onKey, true);
+        };
+    }, [held, duration]);
+    return (
+        <View
+            {...asPart('floating')}
+            onFocus={() => setHeld(true)}
+            onBlur={() => setHeld(false)}
+        >
+            <Swipe onSwipe={toast.dismiss}>{content}</Swipe>
         </View>
     );
 }

@@ -1,9 +1,13 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 /** Has a phone's screen reader say the text. A browser needs `role="alert"`. */
 export function useAnnouncement(text: string | undefined): void {
     useEffect(() => {
-        if (text) AccessibilityInfo.announceForAccessibility(text);
+        // Queued, or of a form's errors an iPhone would finish only the last.
+        if (text && Platform.OS !== 'web')
+            AccessibilityInfo.announceForAccessibilityWithOptions(text, {
+                queue: true,
+            });
     }, [text]);
 }

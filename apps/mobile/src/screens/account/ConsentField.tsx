@@ -1,4 +1,4 @@
-import { FieldError } from '@/components/form';
+import { FieldError, useErrorTarget } from '@/components/form';
 import { CheckRow, Stack } from '@/components/ui';
 import { reasonText } from '@/i18n/reasons';
 import type { ReactNode } from 'react';
@@ -15,7 +15,7 @@ export function ConsentField({
     const { field, fieldState } = useController({ name });
     const reason = fieldState.error?.message;
     return (
-        <Stack gap="xs">
+        <Stack ref={useErrorTarget(field.ref)} gap="xs">
             <CheckRow
                 flush
                 title={statement}

@@ -39,7 +39,10 @@ export function EntryScreen<Form extends TimedForm, Entry>({
     const { t } = useTranslation();
     const { timeZone } = useRecordOwner();
     const now = useNow();
-    const { field, fieldState } = useController({
+    const {
+        field: { ref, ...field },
+        fieldState,
+    } = useController({
         control,
         name: 'at' as FieldPath<Form>,
     });
@@ -81,6 +84,7 @@ export function EntryScreen<Form extends TimedForm, Entry>({
         >
             {children}
             <MomentField
+                ref={ref}
                 value={
                     (field.value as TimedForm['at']) ??
                     toWallClock(saved?.at ?? now, timeZone)

@@ -8,6 +8,7 @@ import {
     Screen,
     Text,
 } from '@/components/ui';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useJoin, type Joining } from '@/features/family/useJoin';
 import { SCOPE_TILES, scopeName } from '@/features/sharing/scopes';
 import {
@@ -79,6 +80,8 @@ function Joined({ grant }: { grant: ReceivedGrant }): ReactNode {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { name } = grant.patient;
+    const news = t('family.joined.title', { name });
+    useAnnouncement(news);
     const openFamily = (): void =>
         navigation.navigate('Tabs', { screen: 'Family' }, { pop: true });
     return (
@@ -92,7 +95,7 @@ function Joined({ grant }: { grant: ReceivedGrant }): ReactNode {
                 head={
                     <>
                         <Text role="alert" variant="headline" color="onBrand">
-                            {t('family.joined.title', { name })}
+                            {news}
                         </Text>
                         <Text color="onBrand">
                             {t('family.joined.message', { name })}

@@ -1,5 +1,6 @@
 import { Later, Screen } from '@/components/ui';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { SignInAgainNotice } from '../account/SignInAgainNotice';
 import { RecommendedArticles } from '../education/RecommendedArticles';
 import { HotlineBanner } from '../hotline/HotlineBanner';
@@ -20,7 +21,11 @@ import { HomeHeader } from './HomeHeader';
 
 export function HomeScreen(): ReactNode {
     return (
-        <Screen gutter="lg" header={<HomeHeader />}>
+        <Screen
+            title={useTranslation().t('common.tabs.Home')}
+            gutter="lg"
+            header={<HomeHeader />}
+        >
             <Greeting>
                 <TodayProgress />
             </Greeting>

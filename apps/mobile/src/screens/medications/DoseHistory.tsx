@@ -4,18 +4,14 @@ import { useToday } from '@/features/clock/ownerClock';
 import { useDoses } from '@/features/medications';
 import { useRecordOwner } from '@/features/records';
 import { formatDay } from '@/i18n/dates';
-import {
-    datesOfMonth,
-    gatherBy,
-    rangeOfDates,
-    toWallClock,
-} from '@medication-reminder/core';
+import { gatherBy, rangeOfDates, toWallClock } from '@medication-reminder/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DoseGroups } from './doses/DoseGroups';
 import { AdherenceCard } from './history/AdherenceCard';
+import { DoseCalendar } from './history/DoseCalendar';
 import { MedicineFilter } from './history/MedicineFilter';
-import { MonthCalendar } from './history/MonthCalendar';
+import { useCalendarPage } from './history/useCalendarPage';
 
 /** The record owner's doses by date. It sits inside a scrolling screen. */
 export function DoseHistory(): ReactNode {
@@ -26,9 +22,10 @@ export function DoseHistory(): ReactNode {
     // Unset, it follows today across midnight.
     const [chosen, setChosen] = useState<string>();
     const date = chosen ?? today;
-    const month = datesOfMonth(date).filter((day) => day <= today);
+    const page = useCalendarPage(date, today);
+    const past = page.dates.filter((day) => day <= today);
     const { doses, plans, ...load } = useDoses(
-        rangeOfDates(month[0] ?? date, month.at(-1) ?? date, timeZone),
+        rangeOfDates(past[0] ?? date, past.at(-1) ?? date, timeZone),
         planId,
     );
     const days = useMemo(
@@ -49,7 +46,8 @@ export function DoseHistory(): ReactNode {
                     onChange={setPlanId}
                 />
             )}
-            <MonthCalendar
+            <DoseCalendar
+                {...page}
                 date={date}
                 today={today}
                 days={days}

@@ -67,7 +67,9 @@ export function ReminderPrimer(): ReactNode {
                 gap="xxs"
                 {...groupNamed(t('reminders.privacy.question'), 'radiogroup')}
             >
-                <Text variant="section">{t('reminders.privacy.question')}</Text>
+                <Text role="heading" aria-level={2} variant="section">
+                    {t('reminders.privacy.question')}
+                </Text>
                 <Text variant="detail">{t('reminders.privacy.help')}</Text>
                 {(['hide', 'show'] as const).map((option) => (
                     <CheckRow

@@ -7,6 +7,7 @@ import {
     Stack,
     Text,
 } from '@/components/ui';
+import { asPart } from '@/device/focus';
 import {
     answerPrompt,
     closePrompt,
@@ -28,7 +29,11 @@ export function ReminderPrompt({
     const { t } = useTranslation();
     const styles = useStyles();
     return (
-        <Card aria-label={t('reminders.prompt.label')} style={styles.card}>
+        <Card
+            {...asPart('floating')}
+            aria-label={t('reminders.prompt.label')}
+            style={styles.card}
+        >
             <ScrollView tabIndex={0}>
                 <Stack role="alert" gap="sm">
                     <Inline>

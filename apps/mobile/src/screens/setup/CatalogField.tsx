@@ -75,6 +75,7 @@ export function CatalogField({ name, catalog, hint }: Props): ReactNode {
                 >
                     <TextField
                         icon="search"
+                        enterKeyHint="search"
                         label={t('account.profile.search')}
                         hint={
                             ofMedicines

@@ -123,6 +123,7 @@ function SexField(): ReactNode {
             name="sex"
             render={({ field, fieldState }) => (
                 <ChipsField
+                    ref={field.ref}
                     label={t('account.profile.sex')}
                     error={
                         fieldState.error &&

@@ -8,7 +8,12 @@ export function InviteBanner(): ReactNode {
     const navigation = useNavigation();
     return (
         <Hero>
-            <Text variant="headline" color="onBrand">
+            <Text
+                role="heading"
+                aria-level={2}
+                variant="headline"
+                color="onBrand"
+            >
                 {t('sharing.intro.title')}
             </Text>
             <Text color="onBrand">{t('sharing.intro.message')}</Text>

@@ -18,7 +18,7 @@ interface Props {
 /** Dark on light in both colour schemes, as cameras expect. */
 export function QrCode({ value, label }: Props): ReactNode {
     return (
-        <View role="img" aria-label={label} style={styles.frame}>
+        <View accessible role="img" aria-label={label} style={styles.frame}>
             <Suspense>
                 <Drawing
                     value={value}

@@ -125,7 +125,7 @@ function TimeFields({ form: { control } }: { form: VisitForm }): ReactNode {
     const now = useNow();
     const momentText = useMomentText();
     const {
-        field: clock,
+        field: { ref, ...clock },
         fieldState: { error },
     } = useController({ control, name: 'clock' });
     const { field: lead } = useController({ control, name: 'leadMinutes' });
@@ -141,6 +141,7 @@ function TimeFields({ form: { control } }: { form: VisitForm }): ReactNode {
     return (
         <>
             <MomentField
+                ref={ref}
                 value={clock.value}
                 onChange={clock.onChange}
                 error={error && reasonText(error.message ?? '')}

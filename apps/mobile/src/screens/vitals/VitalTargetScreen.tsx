@@ -88,7 +88,11 @@ function TargetForm({ title, type, targets }: FormProps): ReactNode {
                     const limit = { type, field, index, control: form.control };
                     return (
                         <Card key={name} aria-label={name}>
-                            <Text variant="section">
+                            <Text
+                                role="heading"
+                                aria-level={2}
+                                variant="section"
+                            >
                                 {`${name} (${VITALS[type].unit})`}
                             </Text>
                             <Inline wrap style={styles.limits}>

@@ -7,13 +7,14 @@ import {
     Stack,
     Text,
 } from '@/components/ui';
-import { useRecentReadings } from '@/features/vitals/useReadings';
-import { valueText, vitalName } from '@/features/vitals/words';
+import { useRecentReadings, useTargets } from '@/features/vitals/useReadings';
+import { markText, valueText, vitalName } from '@/features/vitals/words';
 import { listText } from '@/i18n/lists';
 import { useTextScale } from '@/styles/theme';
 import { size, space } from '@/styles/tokens';
 import {
     latestReading,
+    markOf,
     VITAL_TYPES,
     type VitalReading,
     type VitalType,
@@ -65,6 +66,8 @@ function Tile({ type, wide, reading, loaded }: TileProps): ReactNode {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const minWidth = size.control * 2.5 * useTextScale();
+    const targets = useTargets();
+    const mark = reading && markOf(reading, targets);
     const record = t(`vitals.record.${type}`);
     return (
         <Card
@@ -72,6 +75,7 @@ function Tile({ type, wide, reading, loaded }: TileProps): ReactNode {
                 record,
                 reading &&
                     t('vitals.form.last', { value: valueText(type, reading) }),
+                mark && markText(mark),
             ])}
             style={wide ? styles.wide : [styles.half, { minWidth }]}
             onPress={() => navigation.navigate('VitalEntry', { type })}

@@ -21,7 +21,10 @@ export function MedicineFields({ form, planId }: Props): ReactNode {
     const box = useBoxStyles();
     const nameOf = useMedicineName();
     const [picking, setPicking] = useState(false);
-    const { value, onChange, error } = usePlanField(form.control, 'medicine');
+    const { ref, value, onChange, error } = usePlanField(
+        form.control,
+        'medicine',
+    );
     const dose = usePlanField(form.control, 'doseText');
     const duplicate = duplicatePlan(
         usePlans().plans,
@@ -31,9 +34,10 @@ export function MedicineFields({ form, planId }: Props): ReactNode {
     const name = (value.medicineId ?? value.customName) && nameOf(value);
     return (
         <>
-            <Field label={t('medications.editor.name')} error={error}>
+            <Field ref={ref} label={t('medications.editor.name')} error={error}>
                 <Touchable
                     style={[box.box, !!error && box.invalid]}
+                    accessibilityHint={error ?? t('medications.editor.name')}
                     onPress={() => setPicking(true)}
                 >
                     <Icon name="search" color="hint" />

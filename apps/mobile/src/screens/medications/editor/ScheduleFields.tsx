@@ -25,7 +25,7 @@ export function ScheduleFields({ form, timeZone }: Props): ReactNode {
     const { t } = useTranslation();
     const { control } = form;
     const repeat = usePlanField(control, 'repeat');
-    const weekdays = usePlanField(control, 'weekdays');
+    const { ref, ...weekdays } = usePlanField(control, 'weekdays');
     // The API also allows an interval that is limited to some weekdays.
     const byWeekday =
         repeat.value === 'weekdays' ||
@@ -52,6 +52,7 @@ export function ScheduleFields({ form, timeZone }: Props): ReactNode {
             />
             {byWeekday && (
                 <Field
+                    ref={ref}
                     label={t('medications.editor.weekdays')}
                     error={weekdays.error}
                 >

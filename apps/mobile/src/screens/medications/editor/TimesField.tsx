@@ -13,11 +13,16 @@ import { usePlanField } from './usePlanField';
 
 export function TimesField({ control }: { control: PlanControl }): ReactNode {
     const { t } = useTranslation();
-    const { value: times, onChange, error } = usePlanField(control, 'times');
+    const {
+        ref,
+        value: times,
+        onChange,
+        error,
+    } = usePlanField(control, 'times');
     // Columns, so that a tick moves no other preset.
     const flexBasis = size.control * 2.5 * useTextScale();
     return (
-        <Field label={t('medications.editor.times')} error={error}>
+        <Field ref={ref} label={t('medications.editor.times')} error={error}>
             <Stack>
                 <Inline wrap gap="sm">
                     {USUAL_TIMES.map(({ name, time }) => (

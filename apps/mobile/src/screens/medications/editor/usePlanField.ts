@@ -1,9 +1,11 @@
+import type { ErrorTarget } from '@/components/form';
 import type { PlanValues } from '@/features/medications/planForm';
 import type { PlanControl } from '@/features/medications/usePlanEditor';
 import { reasonText } from '@/i18n/reasons';
 import { useController } from 'react-hook-form';
 
 interface PlanField<Value> {
+    ref: ErrorTarget;
     value: Value;
     onChange: (value: Value) => void;
     error: string | undefined;
@@ -17,6 +19,7 @@ export function usePlanField<Name extends keyof PlanValues>(
     const { field, fieldState } = useController({ control, name });
     const reason = fieldState.error?.message;
     return {
+        ref: field.ref,
         value: field.value as PlanValues[Name],
         onChange: field.onChange,
         error: reason && reasonText(reason, 'medications'),

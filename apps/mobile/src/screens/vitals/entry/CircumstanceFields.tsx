@@ -26,7 +26,10 @@ export function ContextField({
     form: { control },
 }: Props & { type: VitalType }): ReactNode {
     const { t } = useTranslation();
-    const { field, fieldState } = useController({
+    const {
+        field: { ref, ...field },
+        fieldState,
+    } = useController({
         control,
         name: 'glucoseContext',
     });
@@ -35,6 +38,7 @@ export function ContextField({
     const reason = fieldState.error?.message;
     return (
         <ChipsField
+            ref={ref}
             label={t('vitals.form.context')}
             error={reason && reasonText(reason, 'vitals')}
             options={contexts.map((context) => ({
@@ -56,11 +60,15 @@ export function WhenField({
     const { t } = useTranslation();
     const now = useNow();
     const here = useRecordOwner().timeZone;
-    const { field, fieldState } = useController({ control, name: 'when' });
+    const {
+        field: { ref, ...field },
+        fieldState,
+    } = useController({ control, name: 'when' });
     const reason = fieldState.error?.message;
     return (
         <>
             <MomentField
+                ref={ref}
                 value={
                     field.value ??
                     toWallClock(editing?.takenAt ?? now, timeZone)

@@ -1,4 +1,5 @@
 import { Icon, Inline, Text, Touchable } from '@/components/ui';
+import { groupNamed } from '@/components/ui/groupNamed';
 import {
     groupName,
     markText,
@@ -57,8 +58,7 @@ export const TableRow = memoByValue(function TableRow({
     const day = formatDay(row.date, today);
     return (
         <View
-            role="group"
-            aria-label={day}
+            {...groupNamed(day)}
             style={[styles.row, isLast && styles.lastRow]}
         >
             <View

@@ -1,0 +1,156 @@
+import '@/i18n';
+import { usePreferences } from '@/stores/preferences';
+import { afterEach, expect, jest, test } from '@jest/globals';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useController, useForm } from 'react-hook-form';
+import {
+    AccessibilityInfo,
+    Animated,
+    Dimensions,
+    Keyboard,
+    ScrollView,
+    StyleSheet,
+    View,
+} from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { toast } from 'sonner-native';
+import { AppearanceProvider } from './AppearanceProvider';
+import { ChipsField } from './form';
+import {
+    ask,
+    Button,
+    DialogHost,
+    Screen,
+    showToast,
+    Swipe,
+    Text,
+    ToastHost,
+} from './ui';
+
+const system = jest.mocked(AccessibilityInfo);
+
+afterEach(() => void jest.clearAllMocks());
+
+test('a dialog puts away the keyboard that would cover its buttons, and Back answers nothing', async () => {
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+    const dismiss = jest.spyOn(Keyboard, 'dismiss');
+    render(<DialogHost />);
+    let answer: Promise<unknown>;
+    act(() => {
+        answer = ask({
+            title: 'Call?',
+            choices: [{ label: 'Yes', value: true }],
+        });
+    });
+    expect(dismiss).toHaveBeenCalledTimes(1);
+
+    fireEvent(screen.getByText('Call?'), 'requestClose');
+    expect(await answer).toBeUndefined();
+});
+
+test('a refused form scrolls to a choice that was left out, and says so', async () => {
+    function Choice({ control }) {
+        const { field, fieldState } = useController({
+            control,
+            name: 'choice',
+            rules: { required: 'Choose one' },
+        });
+        return (
+            <ChipsField
+                {...field}
+                label="Choice"
+                options={[]}
+                error={fieldState.error?.message}
+            />
+        );
+    }
+    function Form() {
+        const { control, handleSubmit } = useForm();
+        return (
+            <Screen
+                footer={
+                    <Button label="Save" onPress={handleSubmit(() => {})} />
+                }
+            >
+                <Choice control={control} />
+            </Screen>
+        );
+    }
+    jest.mocked((View as any).prototype.measureLayout).mockImplementation(
+        (_, tell: any) => tell(0, 900),
+    );
+    render(<Form />);
+    await act(async () => fireEvent.press(screen.getByText('Save')));
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({
+        y: 876,
+        animated: false,
+    });
+    expect(system.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+        'Choose one',
+        { queue: true },
+    );
+});
+
+test.each([
+    ['nothing', false, 0, 10_000],
+    ['a screen reader', true, 0, 60_000],
+    ['a longer time to act', false, 120_000, 120_000],
+])(
+    'with %s set, Undo stays long enough',
+    async (_, reads, setting, duration) => {
+        system.isScreenReaderEnabled.mockResolvedValue(reads);
+        system.getRecommendedTimeoutMillis.mockImplementation(async (usual) =>
+            Math.max(usual, setting),
+        );
+        render(<ToastHost />);
+        await act(async () => {});
+        showToast('Marked', { onUndo() {} });
+        expect(toast.custom).toHaveBeenLastCalledWith(expect.anything(), {
+            duration,
+        });
+    },
+);
+
+test.each([
+    [false, 1],
+    [true, 0],
+])(
+    'with reduced motion %s, a swiped row springs back %i times',
+    async (reduced, springs) => {
+        system.isReduceMotionEnabled.mockResolvedValue(reduced);
+        const spring = jest
+            .spyOn(Animated, 'spring')
+            .mockReturnValue({ start() {} } as never);
+        render(<Swipe onSwipe={() => {}} />);
+        const { onEnd } =
+            screen.UNSAFE_getByType(GestureDetector).props.gesture.handlers;
+        await act(async () => onEnd({ translationX: 40 }, true));
+        expect(spring).toHaveBeenCalledTimes(springs);
+    },
+);
+
+test.each([
+    [1, false, 16],
+    [1, true, 20],
+    [1.5, true, 30],
+    [2, true, 32],
+    [3, false, 32],
+])(
+    'at a system size of %d, with large text %s, body text is %d',
+    (fontScale, largeText, drawn) => {
+        Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+        usePreferences.setState({ largeText });
+        render(
+            <AppearanceProvider>
+                <Text>Words</Text>
+            </AppearanceProvider>,
+        );
+        const { style, maxFontSizeMultiplier } =
+            screen.getByText('Words').props;
+        expect(
+            StyleSheet.flatten(style).fontSize *
+                Math.min(fontScale, maxFontSizeMultiplier),
+        ).toBe(drawn);
+    },
+);

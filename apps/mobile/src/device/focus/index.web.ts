@@ -1,0 +1,3 @@
+export { useArrival } from './arrival.web';
+export { useKeyboardControl } from './keys.web';
+export { asPart, enterSubmits, focusInside } from './page.web';
