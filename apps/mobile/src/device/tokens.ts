@@ -1,5 +1,6 @@
 import type { Tokens } from '@medication-reminder/core';
 import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
 
 const KEY = 'tokens';
 
@@ -9,9 +10,17 @@ const OPTIONS = {
     keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
 };
 
+/** A key that Android's keystore has damaged throws at every read until replaced. */
+function noneOnAndroid(failure: unknown): null {
+    if (Platform.OS === 'android') return null;
+    throw failure;
+}
+
 export const tokenStore = {
     async read(): Promise<Tokens | null> {
-        const stored = await SecureStore.getItemAsync(KEY, OPTIONS);
+        const stored = await SecureStore.getItemAsync(KEY, OPTIONS).catch(
+            noneOnAndroid,
+        );
         return stored ? JSON.parse(stored) : null;
     },
     write: (tokens: Tokens): Promise<void> =>

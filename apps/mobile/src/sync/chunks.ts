@@ -67,15 +67,3 @@ export function chunksOfRange(
     }
     return chunks;
 }
-
-export function groupByChunk(
-    table: TableName,
-    rows: AnyRow[],
-): Map<string, AnyRow[]> {
-    const groups = new Map<string, AnyRow[]>();
-    for (const row of rows) {
-        const chunk = chunkOfRow(table, row);
-        if (!groups.get(chunk)?.push(row)) groups.set(chunk, [row]);
-    }
-    return groups;
-}

@@ -1,5 +1,6 @@
 import {
     DAY,
+    gatherBy,
     TABLE_NAMES,
     TABLES,
     type InstantRange,
@@ -7,8 +8,8 @@ import {
     type TableName,
 } from '@medication-reminder/core';
 import {
+    chunkOfRow,
     FIRST_MONTH,
-    groupByChunk,
     monthAt,
     MONTHLY_TABLES,
     monthOfChunk,
@@ -35,7 +36,7 @@ async function fetchChunks(
         tables.map(async (table) => {
             const within = TABLES[table].monthly ? range : {};
             const rows = await transport.list(table, within);
-            return [...groupByChunk(table, rows)];
+            return [...gatherBy(rows, (row) => chunkOfRow(table, row))];
         }),
     );
     return new Map(fetched.flat());

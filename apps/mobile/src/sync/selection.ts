@@ -1,14 +1,11 @@
 import {
+    compareText,
     definitionOf,
     timeOfRow,
     type AnyRow,
     type InstantRange,
     type TableName,
 } from '@medication-reminder/core';
-
-function compare(a: string, b: string): number {
-    return a < b ? -1 : Number(a > b);
-}
 
 /** The rows in the range that this app can show, oldest first. */
 export function selectRows(
@@ -26,7 +23,10 @@ export function selectRows(
         choices.every(([field, known]) => known.includes(String(row[field])));
     return [...rows]
         .filter((row) => inRange(timeOf(row)) && isKnown(row))
-        .sort((a, b) => compare(timeOf(a), timeOf(b)) || compare(a.id, b.id));
+        .sort(
+            (a, b) =>
+                compareText(timeOf(a), timeOf(b)) || compareText(a.id, b.id),
+        );
 }
 
 /** `next`, but made of the same objects as `previous` wherever they agree. */

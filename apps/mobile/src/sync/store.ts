@@ -18,10 +18,10 @@ import { Replica } from './replica';
 import { selectRows } from './selection';
 import { Stamper } from './stamper';
 
-/** A save is one stored value, and Android reads none over about 2 MB. */
+/** A save is one stored value, which is rewritten after each batch sent. */
 const MAX_ROWS_PER_SAVE = 2000;
 
-/** How far around today those look at doses. */
+/** How far around today Home and the reminders look at doses. */
 const NEAR = (CORRECTABLE_DAYS + 2) * DAY;
 
 export type RefusalChoice = 'retry' | 'discard';
