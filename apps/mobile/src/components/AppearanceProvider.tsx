@@ -10,6 +10,7 @@ import {
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_900Black } from '@expo-google-fonts/inter/900Black';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
@@ -19,6 +20,8 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
         Inter_400Regular,
         Inter_700Bold,
         Inter_900Black,
+        // Or else each icon is drawn empty first, and again once its font is there.
+        ...Ionicons.font,
     });
     const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
     const { fontScale, width } = useWindowDimensions();

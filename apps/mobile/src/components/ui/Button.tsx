@@ -1,7 +1,7 @@
 import { createStyles, useColors, useIsCramped } from '@/styles/theme';
 import { radius, shadow, size, space, type ColorName } from '@/styles/tokens';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -44,6 +44,8 @@ export function Button({
     const colors = useColors();
     const ink = INK[variant];
     const cramped = useIsCramped();
+    // A spinner beside the label would widen it, and move its neighbours.
+    const noRoom = compact && !icon;
     return (
         <Touchable
             aria-busy={busy}
@@ -58,11 +60,20 @@ export function Button({
             {...rest}
         >
             {busy ? (
-                <ActivityIndicator aria-hidden color={colors[ink]} />
+                <ActivityIndicator
+                    aria-hidden
+                    color={colors[ink]}
+                    style={noRoom && StyleSheet.absoluteFill}
+                />
             ) : (
                 icon && !cramped && <Icon name={icon} color={ink} />
             )}
-            <Text variant="rowTitle" color={ink} center>
+            <Text
+                variant="rowTitle"
+                color={ink}
+                center
+                style={busy && noRoom && styles.unseen}
+            >
                 {label}
             </Text>
         </Touchable>
@@ -87,6 +98,7 @@ const useStyles = createStyles((colors) => ({
         paddingHorizontal: space.md,
         borderRadius: radius.row,
     },
+    unseen: { opacity: 0 },
     glow: { boxShadow: shadow.glow },
     grow: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
     primary: { backgroundColor: colors.primary },

@@ -15,6 +15,9 @@ export interface TouchableProps extends Omit<
     style?: StyleProp<ViewStyle>;
 }
 
+/** A phone shows the press at once, and react-native-web would wait 50 ms. */
+const AT_ONCE = Platform.select({ web: { delayPressIn: 0 } });
+
 /** Everything that can be pressed: it has a role and shows the press. */
 export function Touchable({
     role = 'button',
@@ -24,6 +27,7 @@ export function Touchable({
 }: TouchableProps): ReactNode {
     return (
         <Pressable
+            {...AT_ONCE}
             role={role}
             onPress={() => onPress()}
             style={({ pressed }) => [

@@ -14,11 +14,26 @@ import {
     type MedPlan,
 } from '@medication-reminder/core';
 import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
 import { readRecords, type RecordEdit } from '../records';
 import { saveAndTell } from '../records/saveAndTell';
 import { medicineNameOf } from './names';
 
 const MOST_NAMED = 3;
+
+/** The mark that is being stored. */
+const useMarking = create<string | null>(() => null);
+
+function nameOfMark(doses: readonly Dose[], status: DoseMark): string {
+    return [status, ...doses.map(({ id }) => id)].join();
+}
+
+export function useIsMarking(
+    doses: readonly Dose[],
+    status: DoseMark,
+): boolean {
+    return useMarking((mark) => mark === nameOfMark(doses, status));
+}
 
 function marked(dose: Dose, status: DoseMark, at: Date): RecordEdit {
     // An as-needed dose has no time but the one at which it was taken.
@@ -58,12 +73,14 @@ export async function markDoses(
     status: DoseMark,
     actedAt = new Date(),
 ): Promise<boolean> {
+    useMarking.setState(nameOfMark(doses, status));
     const saved = await saveAndTell(
         doses.map((dose) => marked(dose, status, actedAt)),
         i18n.t(`medications.marked.${status}`, { names: await namesOf(doses) }),
         () => doses.map(asItWas),
         { atTop: true },
     );
+    useMarking.setState(null);
     if (saved) tapLightly();
     return saved;
 }

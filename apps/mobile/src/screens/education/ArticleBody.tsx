@@ -1,26 +1,16 @@
 import { LoadingPanel } from '@/components/state';
 import { Text } from '@/components/ui';
-import { lazy, Suspense, type ComponentType, type ReactNode } from 'react';
+import { useOnDemand } from '@/lib/useOnDemand';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 
-interface Props {
-    markdown: string;
+export function useMarkdown(): UseQueryResult<typeof import('./MarkdownBody')> {
+    return useOnDemand('markdown', () => import('./MarkdownBody'));
 }
 
-function PlainBody({ markdown }: Props): ReactNode {
-    return <Text>{markdown}</Text>;
-}
-
-/** A browser that cannot fetch the renderer still shows the text. */
-export function loadMarkdown(): Promise<{ default: ComponentType<Props> }> {
-    return import('./MarkdownBody').catch(() => ({ default: PlainBody }));
-}
-
-const Body = lazy(loadMarkdown);
-
-export function ArticleBody(props: Props): ReactNode {
-    return (
-        <Suspense fallback={<LoadingPanel />}>
-            <Body {...props} />
-        </Suspense>
-    );
+export function ArticleBody({ markdown }: { markdown: string }): ReactNode {
+    const { data: renderer, isPending } = useMarkdown();
+    if (renderer) return <renderer.MarkdownBody markdown={markdown} />;
+    // A browser that cannot fetch the renderer still shows the text.
+    return isPending ? <LoadingPanel /> : <Text>{markdown}</Text>;
 }

@@ -5,10 +5,10 @@ import {
     useSavedArticles,
 } from '@/features/education/useArticles';
 import { ARTICLE_CATEGORIES } from '@medication-reminder/core';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MedicineAdvice } from '../hotline/MedicineAdvice';
-import { loadMarkdown } from './ArticleBody';
+import { useMarkdown } from './ArticleBody';
 import { ArticleList } from './ArticleList';
 
 const VIEWS = ['matched', 'saved'] as const;
@@ -18,7 +18,7 @@ export function EducationScreen(): ReactNode {
     const { t } = useTranslation();
     const [view, setView] = useState<(typeof VIEWS)[number]>('matched');
     // A browser fetches the renderer now, in case it is offline when one opens.
-    useEffect(() => void loadMarkdown(), []);
+    useMarkdown();
     return (
         <Screen title={t('common.tabs.Education')}>
             <Segments

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Image } from 'react-native';
-import MarkdownBody from './MarkdownBody';
+import { MarkdownBody } from './MarkdownBody';
 
 jest.mock('expo-web-browser', () => ({
     openBrowserAsync: jest.fn(async () => ({ type: 'opened' })),

@@ -84,11 +84,7 @@ function useMarkdownStyles(): MarkdownProps['style'] {
     };
 }
 
-export default function MarkdownBody({
-    markdown,
-}: {
-    markdown: string;
-}): ReactNode {
+export function MarkdownBody({ markdown }: { markdown: string }): ReactNode {
     return (
         <Markdown
             markdownit={parser}

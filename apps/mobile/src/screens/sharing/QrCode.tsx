@@ -1,14 +1,9 @@
+import { useOnDemand } from '@/lib/useOnDemand';
 import { palettes, size, space } from '@/styles/tokens';
-import { lazy, Suspense, type ComponentType, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { QRCodeProps } from 'react-native-qrcode-svg';
 
 const SIDE = 3 * size.largeTile;
-
-// If the library cannot be fetched, the code and the link still serve.
-const Drawing = lazy<ComponentType<QRCodeProps>>(() =>
-    import('react-native-qrcode-svg').catch(() => ({ default: () => null })),
-);
 
 interface Props {
     value: string;
@@ -17,17 +12,22 @@ interface Props {
 
 /** Dark on light in both colour schemes, as cameras expect. */
 export function QrCode({ value, label }: Props): ReactNode {
+    // If the library cannot be fetched, the code and the link still serve.
+    const { data: library } = useOnDemand(
+        'qr',
+        () => import('react-native-qrcode-svg'),
+    );
     return (
         <View accessible role="img" aria-label={label} style={styles.frame}>
-            <Suspense>
-                <Drawing
+            {library && (
+                <library.default
                     value={value}
                     size={SIDE}
                     quietZone={space.xxl}
                     color={palettes.light.text}
                     backgroundColor={palettes.light.card}
                 />
-            </Suspense>
+            )}
         </View>
     );
 }

@@ -1,10 +1,6 @@
 import { Button, Divider, Icon, Touchable } from '@/components/ui';
 import { groupNamed } from '@/components/ui/groupNamed';
-import {
-    leadingState,
-    markDosesNow,
-    type ShownDose,
-} from '@/features/medications';
+import { leadingState, type ShownDose } from '@/features/medications';
 import { createStyles } from '@/styles/theme';
 import { radius, shadow, size, space } from '@/styles/tokens';
 import { isRecorded } from '@medication-reminder/core';
@@ -14,6 +10,7 @@ import { View } from 'react-native';
 import { CorrectionSheet } from './CorrectionSheet';
 import { DoseRow } from './DoseRow';
 import { GroupLine } from './GroupLine';
+import { MarkButton } from './MarkButton';
 import { memoByValue } from './memoByValue';
 
 interface Props {
@@ -38,6 +35,13 @@ export const DoseGroupCard = memoByValue(function DoseGroupCard({
     const [correcting, setCorrecting] = useState<ShownDose[]>();
     const unmarked = doses.filter((dose) => !isRecorded(dose));
     const late = state === 'missed';
+    const forAll = {
+        variant: state === 'overdue' ? 'primary' : 'tinted',
+        label: t(`medications.mark.${late ? 'late' : 'all'}`, {
+            count: unmarked.length,
+        }),
+        style: styles.all,
+    } as const;
     return (
         <View
             {...groupNamed(time)}
@@ -54,20 +58,18 @@ export const DoseGroupCard = memoByValue(function DoseGroupCard({
                     color="hint"
                 />
             </Touchable>
-            {open && editable && doses.length > 1 && unmarked.length > 0 && (
-                <Button
-                    variant={state === 'overdue' ? 'primary' : 'tinted'}
-                    label={t(`medications.mark.${late ? 'late' : 'all'}`, {
-                        count: unmarked.length,
-                    })}
-                    style={styles.all}
-                    onPress={() =>
-                        late
-                            ? setCorrecting(unmarked)
-                            : markDosesNow(unmarked, 'taken')
-                    }
-                />
-            )}
+            {open &&
+                editable &&
+                doses.length > 1 &&
+                unmarked.length > 0 &&
+                (late ? (
+                    <Button
+                        {...forAll}
+                        onPress={() => setCorrecting(unmarked)}
+                    />
+                ) : (
+                    <MarkButton {...forAll} doses={unmarked} status="taken" />
+                ))}
             {open &&
                 doses.map((dose) => (
                     <Fragment key={dose.id}>

@@ -1,12 +1,4 @@
-import {
-    Button,
-    Icon,
-    Inline,
-    Pill,
-    Stack,
-    Text,
-    Touchable,
-} from '@/components/ui';
+import { Icon, Inline, Pill, Stack, Text, Touchable } from '@/components/ui';
 import { markDosesNow, type ShownDose } from '@/features/medications';
 import { useRecordOwner } from '@/features/records';
 import { formatDate } from '@/i18n/dates';
@@ -15,6 +7,7 @@ import { size, space } from '@/styles/tokens';
 import { toWallClock, type DoseMark } from '@medication-reminder/core';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MarkButton } from './MarkButton';
 import { memoByValue } from './memoByValue';
 import { STATE_LOOKS } from './stateLooks';
 import { SwipeToMark } from './SwipeToMark';
@@ -52,9 +45,9 @@ export const DoseRow = memoByValue(function DoseRow({
     );
 
     if (editable && (state === 'upcoming' || state === 'overdue')) {
-        const mark = (status: DoseMark): void =>
-            void markDosesNow([dose], status);
-        const propsFor = (status: DoseMark): ComponentProps<typeof Button> => {
+        const propsFor = (
+            status: DoseMark,
+        ): ComponentProps<typeof MarkButton> => {
             const action = t(`medications.mark.${status}`);
             return {
                 label: action,
@@ -62,20 +55,21 @@ export const DoseRow = memoByValue(function DoseRow({
                     action,
                     subject: name,
                 }),
-                onPress: () => mark(status),
+                doses: [dose],
+                status,
             };
         };
         return (
-            <SwipeToMark onMark={mark}>
+            <SwipeToMark onMark={(status) => markDosesNow([dose], status)}>
                 <Inline wrap gap="sm" style={styles.row}>
                     {medicine}
                     <Inline wrap gap="sm" style={styles.end}>
-                        <Button
+                        <MarkButton
                             compact
                             variant="outline"
                             {...propsFor('skipped')}
                         />
-                        <Button
+                        <MarkButton
                             compact
                             variant={state === 'overdue' ? 'primary' : 'tinted'}
                             style={styles.taken}

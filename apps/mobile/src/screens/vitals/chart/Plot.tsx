@@ -6,6 +6,7 @@ import {
     PLOT_INSET,
 } from '@/features/vitals/chartLayers';
 import { formatDate } from '@/i18n/dates';
+import { useOnDemand } from '@/lib/useOnDemand';
 import { useColors, useTextScale } from '@/styles/theme';
 import { size, typeScale } from '@/styles/tokens';
 import {
@@ -13,27 +14,11 @@ import {
     type ChartStop,
     type VitalsChart,
 } from '@medication-reminder/core';
-import {
-    lazy,
-    Suspense,
-    useMemo,
-    useState,
-    type ComponentType,
-    type ReactNode,
-} from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { LinesProps } from './Lines';
 
 const HEIGHT = size.target * 4.5;
-
-// A browser that is offline may lack the library. The dots still show.
-const Lines = lazy<ComponentType<LinesProps>>(() =>
-    import('./Lines').then(
-        (module) => ({ default: module.Lines }),
-        () => ({ default: () => null }),
-    ),
-);
 
 interface Props {
     chart: VitalsChart;
@@ -46,6 +31,8 @@ interface Props {
 export function Plot({ chart, label, touched, onTouch }: Props): ReactNode {
     const colors = useColors();
     const scale = useTextScale();
+    // A browser that is offline may lack the library. The dots still show.
+    const { data: library } = useOnDemand('chart', () => import('./Lines'));
     const [width, setWidth] = useState(0);
     const box = useMemo(() => ({ width, height: HEIGHT }), [width]);
     const layers = backdropLayers(chart, box, colors);
@@ -101,9 +88,7 @@ export function Plot({ chart, label, touched, onTouch }: Props): ReactNode {
                                 <Path key={index} {...layer} />
                             ))}
                         </Svg>
-                        <Suspense>
-                            <Lines chart={chart} box={box} />
-                        </Suspense>
+                        {library && <library.Lines chart={chart} box={box} />}
                     </>
                 )}
                 {chart.dateTicks
