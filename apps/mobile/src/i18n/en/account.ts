@@ -80,16 +80,18 @@ export const account = {
         medicineIds: {
             label: 'Medicines your doctor prescribed',
             choose: 'Choose medicines',
+            nothingFound:
+                'Nothing matches. Try the generic name. An unlisted medicine can be added later, with its reminders.',
         },
         conditionIds: {
             label: 'Conditions (optional)',
             choose: 'Choose conditions',
+            nothingFound:
+                'Nothing matches. Try part of the name, or leave it out.',
         },
         sampleSponsors:
             'A sample list, unreviewed and from no drug maker. {{names}} qualify.',
         search: 'Search',
-        nothingFound:
-            'Nothing matches. Try part of the name, in English or Chinese.',
         declaration:
             'I confirm that my doctor prescribed these medicines for an approved use',
         finish: 'Finish',

@@ -9,7 +9,7 @@ import {
     Stack,
     Text,
 } from '@/components/ui';
-import { otherNameOf } from '@/features/catalog/names';
+import { bagNameOf, otherNameOf } from '@/features/catalog/names';
 import { searchCatalog } from '@/features/catalog/search';
 import { useLanguage } from '@/i18n';
 import { loadOf } from '@/lib/load';
@@ -53,7 +53,11 @@ export function CatalogField({ name, catalog, hint }: Props): ReactNode {
                     <Chip
                         key={entry.id}
                         selected
-                        label={nameIn(language, entry)}
+                        label={
+                            ofMedicines
+                                ? bagNameOf(entry, appLanguage)
+                                : nameIn(language, entry)
+                        }
                         onPress={() => toggle(entry)}
                     />
                 ))}
@@ -85,11 +89,13 @@ export function CatalogField({ name, catalog, hint }: Props): ReactNode {
                         value={search}
                         onChangeText={setSearch}
                         autoCorrect={false}
+                        // The next name replaces the one that was just ticked.
+                        selectTextOnFocus
                     />
                     {!catalog.data && <WhenLoaded {...loadOf(catalog)} />}
                     {catalog.data && found.length === 0 && (
                         <Text color="textSecondary">
-                            {t('account.profile.nothingFound')}
+                            {t(`account.profile.${name}.nothingFound`)}
                         </Text>
                     )}
                     <Stack gap="xs">

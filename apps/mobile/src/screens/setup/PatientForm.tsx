@@ -3,11 +3,13 @@ import { Button, Screen, Sheet, Stack, Text } from '@/components/ui';
 import { patientFormSchema } from '@/features/account/patientForm';
 import { useProfile } from '@/features/account/useProfile';
 import { useSaveProfile } from '@/features/account/useSaveProfile';
+import { bagNameOf } from '@/features/catalog/names';
 import {
     conditionsQuery,
     medicinesQuery,
     operatorConfigQuery,
 } from '@/features/catalog/queries';
+import { useLanguage } from '@/i18n';
 import { listText } from '@/i18n/lists';
 import { reasonText } from '@/i18n/reasons';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -142,10 +144,11 @@ function SexField(): ReactNode {
 function MedicinesField(): ReactNode {
     const { t } = useTranslation();
     const medicines = useQuery(medicinesQuery);
+    const language = useLanguage();
     const sample = useQuery(operatorConfigQuery).data?.sample;
     const names = medicines.data
         ?.filter((medicine) => medicine.sponsorProduct)
-        .map((medicine) => medicine.name);
+        .map((medicine) => bagNameOf(medicine, language));
     const hint =
         sample && names
             ? t('account.profile.sampleSponsors', {
