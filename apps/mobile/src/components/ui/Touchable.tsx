@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+    Platform,
     Pressable,
     StyleSheet,
     type PressableProps,
