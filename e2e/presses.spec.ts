@@ -1,0 +1,35 @@
+import { button, expect, taipei, test } from './support/fixtures';
+import { group, seedPlan } from './support/medications';
+
+test.use({ now: taipei('2027-03-10 08:05') });
+
+test('a pressed button is busy and keeps its place, and the tick waits until the mark is stored', async ({
+    patient,
+    openApp,
+}) => {
+    await seedPlan(patient, 'Alpha', { times: ['08:00'] });
+    const page = await openApp(patient, 'home');
+    const taken = button(page, 'Taken: Alpha');
+    const skip = button(page, /^Skip.*Alpha/);
+    await expect(taken).toBeVisible();
+    // As another tab would while it writes.
+    const lock = await page.evaluateHandle(
+        (name) =>
+            new Promise<{ release: (value?: never) => void }>((held) =>
+                navigator.locks.request(
+                    name,
+                    () => new Promise((release) => held({ release })),
+                ),
+            ),
+        `records/1/${patient.id}/`,
+    );
+    const widthBefore = (await skip.boundingBox())!.width;
+
+    await skip.click();
+    await expect(skip).toHaveAttribute('aria-busy', 'true');
+    await expect(taken).toHaveAttribute('aria-busy', 'false');
+    expect((await skip.boundingBox())!.width).toBe(widthBefore);
+
+    await lock.evaluate(({ release }) => release());
+    await expect(group(page, '08:00')).toContainText('Skipped');
+});
