@@ -17,6 +17,8 @@ const light = {
     inputBorder: '#868E9B',
     controlBorder: '#C5CDD8',
     divider: '#F3F4F6',
+    /** A panel inside a card. */
+    inset: '#F8FAFC',
     /** The chosen segment, raised from its track. */
     thumb: '#FFFFFF',
     track: '#E9EDF2',
@@ -70,6 +72,7 @@ const dark: Colors = {
     inputBorder: '#748096',
     controlBorder: '#46546C',
     divider: '#1F2A3C',
+    inset: '#1A2537',
     thumb: '#2F3D54',
     track: '#151E2E',
     scrim: 'rgba(0, 0, 0, 0.7)',

@@ -26,6 +26,7 @@ function face(variant: TextVariant, { systemFont }: Appearance): TextStyle {
 /** As on the phones, text that is large already grows less than the rest. */
 const HEADLINE_SCALES: Partial<Record<TextVariant, number>> = {
     title: 1.35,
+    number: 1.7,
     figure: 1.7,
     headline: 1.5,
     barTitle: 1.5,

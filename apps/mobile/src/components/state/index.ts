@@ -1,2 +1,3 @@
+export * from './EmptyNote';
 export { LoadingPanel, StatePanel } from './StatePanel';
 export * from './WhenLoaded';

@@ -86,11 +86,16 @@ const useStyles = createStyles((colors) => ({
         minHeight: size.target,
         minWidth: size.target,
         maxWidth: '100%',
-        paddingHorizontal: space.md,
+        paddingHorizontal: space.lg,
         borderRadius: radius.sheet,
         borderWidth: size.border,
         borderColor: colors.controlBorder,
         backgroundColor: colors.card,
     },
-    selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+    selected: {
+        // Makes room for the tick, so that choosing moves no other chip.
+        paddingHorizontal: space.lg - (size.smallIcon + space.xs) / 2,
+        backgroundColor: colors.primary,
+        borderColor: colors.primary,
+    },
 }));

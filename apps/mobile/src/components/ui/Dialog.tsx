@@ -109,7 +109,7 @@ export function DialogHost(): ReactNode {
                     <Text role="heading" variant="panelTitle">
                         {title}
                     </Text>
-                    {!!message && <Text color="textSecondary">{message}</Text>}
+                    {!!message && <Text>{message}</Text>}
                     <Stack gap="sm" style={styles.choices}>
                         {choices.map(({ label, value, variant }, index) => (
                             <Button

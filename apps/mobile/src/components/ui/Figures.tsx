@@ -60,7 +60,7 @@ const useStyles = createStyles((colors) => ({
         flexShrink: 1,
         padding: space.md,
         borderRadius: radius.row,
-        backgroundColor: colors.page,
+        backgroundColor: colors.inset,
         borderWidth: size.hairline,
         borderColor: colors.divider,
     },

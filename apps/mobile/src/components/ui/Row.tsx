@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
         gap: space.md,
         minHeight: size.target,
     },
-    wraps: { flexWrap: 'wrap', rowGap: space.xs },
+    wraps: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: space.xs },
     words: { flexGrow: 1, flexShrink: 1 },
     aside: { marginHorizontal: -space.md },
     padded: { paddingVertical: space.md },

@@ -1,14 +1,21 @@
 import { createStyles } from '@/styles/theme';
-import { radius, shadow, size, space } from '@/styles/tokens';
+import { radius, shadow, size, space, type ColorName } from '@/styles/tokens';
 import { startTransition, useOptimistic, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ChoiceProps } from './Chips';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** The colours of a label: chosen, and not. */
+const INKS = {
+    track: ['primary', 'textSecondary'],
+    underline: ['primary', 'textSecondary'],
+    onBrand: ['brand', 'onBrand'],
+} satisfies Record<string, [ColorName, ColorName]>;
+
 interface Props<Value> extends ChoiceProps<Value> {
-    /** A bordered track with a white thumb, or underlined tabs. */
-    look?: 'track' | 'underline';
+    /** A bordered track with a white thumb, underlined tabs, or a track on the hero. */
+    look?: keyof typeof INKS;
     /** For views that are slow to draw: the choice shows first. */
     deferred?: boolean;
 }
@@ -55,7 +62,7 @@ export function Segments<Value>({
                     >
                         <Text
                             variant={selected ? 'rowTitle' : 'body'}
-                            color={selected ? 'primary' : 'textSecondary'}
+                            color={INKS[look][selected ? 0 : 1]}
                             center
                         >
                             {option.label}
@@ -86,6 +93,13 @@ const useStyles = createStyles((colors) => ({
     },
     trackItem: { paddingHorizontal: space.sm, borderRadius: radius.row },
     trackSelected: { backgroundColor: colors.thumb, boxShadow: shadow.thumb },
+    onBrand: {
+        padding: space.xxs,
+        borderRadius: radius.sheet + space.xxs,
+        backgroundColor: colors.brandShade,
+    },
+    onBrandItem: { paddingHorizontal: space.sm, borderRadius: radius.sheet },
+    onBrandSelected: { backgroundColor: colors.onBrand },
     underline: { borderBottomWidth: size.hairline, borderColor: colors.border },
     underlineItem: {
         marginBottom: -size.hairline,

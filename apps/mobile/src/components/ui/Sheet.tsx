@@ -82,6 +82,9 @@ const useStyles = createStyles((colors) => ({
         justifyContent: 'space-between',
         paddingLeft: space.xl,
         paddingRight: space.sm,
+        marginBottom: space.sm,
+        borderBottomWidth: size.hairline,
+        borderColor: colors.border,
     },
     body: {
         gap: space.md,

@@ -1,5 +1,5 @@
 import { CodeField } from '@/components/form';
-import { Button, Screen, showToast, Text } from '@/components/ui';
+import { Button, Headline, IconTile, Screen, showToast } from '@/components/ui';
 import {
     useAnswerCode,
     useSendCode,
@@ -49,12 +49,14 @@ export function CodeStep({ first, onBack }: Props): ReactNode {
 
     return (
         <Screen title="" gutter="xxl">
-            <Text role="heading" variant="title">
-                {t('account.code.title')}
-            </Text>
-            <Text color="textSecondary">
-                {t('account.code.help', { identifier: sent.identifier })}
-            </Text>
+            <Headline
+                lead={t('account.code.title')}
+                message={t('account.code.help', {
+                    identifier: sent.identifier,
+                })}
+            >
+                <IconTile large icon="chatbubble-ellipses" />
+            </Headline>
             <CodeField
                 autoFocus
                 label={t('account.code.label')}

@@ -8,6 +8,7 @@ import {
     Touchable,
 } from '@/components/ui';
 import type { Articles } from '@/features/education/useArticles';
+import { useIsCramped } from '@/styles/theme';
 import { space } from '@/styles/tokens';
 import type { Article } from '@medication-reminder/core';
 import { useNavigation } from '@react-navigation/native';
@@ -37,12 +38,13 @@ export function ArticleList({
 function ArticleRow({ article }: { article: Article }): ReactNode {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const cramped = useIsCramped();
     const { id, title, category, sample } = article;
     return (
-        <Inline gap="xxs" style={styles.row}>
+        <Inline gap="xxs" style={cramped ? styles.stacked : styles.row}>
             <Touchable
                 testID="article"
-                style={styles.opener}
+                style={[styles.opener, !cramped && styles.beside]}
                 onPress={() => navigation.navigate('Article', { id })}
             >
                 <Inline>
@@ -63,5 +65,7 @@ function ArticleRow({ article }: { article: Article }): ReactNode {
 
 const styles = StyleSheet.create({
     row: { marginRight: -space.md },
-    opener: { flex: 1, paddingVertical: space.md },
+    stacked: { flexDirection: 'column', alignItems: 'flex-end' },
+    beside: { flex: 1 },
+    opener: { alignSelf: 'stretch', paddingVertical: space.md },
 });

@@ -15,6 +15,7 @@ export function AudienceTabs({
     const navigation = useNavigation();
     return (
         <Segments
+            look={current === 'Home' ? 'onBrand' : 'track'}
             label={t('family.audience.label')}
             options={AUDIENCES.map((value) => ({
                 value,

@@ -53,6 +53,7 @@ export function PatientCard({ share }: { share: Share }): ReactNode {
                         <Fragment key={scope}>
                             <Row
                                 flush
+                                style={styles.part}
                                 title={t(`family.card.${scope}`)}
                                 onPress={() => open(scope)}
                             />
@@ -112,6 +113,7 @@ function Leave({ share }: { share: Share }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+    part: { paddingVertical: space.sm },
     foot: { paddingTop: space.md, paddingBottom: space.xs },
     summary: { paddingBottom: space.md },
 });

@@ -1,4 +1,5 @@
 import { Segments, Stack } from '@/components/ui';
+import { useRecordOwner } from '@/features/records';
 import { space } from '@/styles/tokens';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,7 @@ interface Props {
 /** Fills a `<Screen scroll={false}>`: each panel scrolls by itself. */
 export function HealthLog({ segments = SEGMENTS }: Props): ReactNode {
     const { t } = useTranslation();
+    const { readOnly } = useRecordOwner();
     const [chosen, setChosen] = useState<HealthSegment>();
     const shown = segments.find((segment) => segment === chosen) ?? segments[0];
     return (
@@ -25,6 +27,8 @@ export function HealthLog({ segments = SEGMENTS }: Props): ReactNode {
             {segments.length > 1 && (
                 <View style={styles.segments}>
                     <Segments
+                        // A viewer has a track of shared pages just above.
+                        look={readOnly ? 'underline' : 'track'}
                         label={t('common.tabs.Health')}
                         options={segments.map((value) => ({
                             value,

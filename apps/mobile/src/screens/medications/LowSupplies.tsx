@@ -1,5 +1,5 @@
 import { FormTextField } from '@/components/form';
-import { Button, Notice, Row, Sheet } from '@/components/ui';
+import { Button, Notice, Row, RowGroup, Sheet } from '@/components/ui';
 import {
     supplyEdit,
     useMedicineName,
@@ -48,15 +48,16 @@ export function LowSupplies({ plans }: { plans: MedPlan[] }): ReactNode {
                     title={t('medications.supply.low')}
                     message={t('medications.supply.lowHelp')}
                 >
-                    {shortages.map((shortage) => (
-                        <Row
-                            key={shortage.level.id}
-                            flush
-                            title={shortage.name}
-                            detail={supplyText(shortage.level)}
-                            onPress={() => setRecounting(shortage)}
-                        />
-                    ))}
+                    <RowGroup>
+                        {shortages.map((shortage) => (
+                            <Row
+                                key={shortage.level.id}
+                                title={shortage.name}
+                                detail={supplyText(shortage.level)}
+                                onPress={() => setRecounting(shortage)}
+                            />
+                        ))}
+                    </RowGroup>
                 </Notice>
             )}
             {recounting && (

@@ -169,6 +169,6 @@ const useStyles = createStyles((colors) => ({
         paddingVertical: space.sm,
         borderTopWidth: size.hairline,
         borderColor: colors.border,
-        backgroundColor: colors.page,
+        backgroundColor: colors.inset,
     },
 }));

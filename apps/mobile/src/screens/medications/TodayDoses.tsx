@@ -1,5 +1,5 @@
-import { WhenLoaded } from '@/components/state';
-import { Card, Section, Text } from '@/components/ui';
+import { EmptyNote, WhenLoaded } from '@/components/state';
+import { Section, Text } from '@/components/ui';
 import { useToday } from '@/features/clock/ownerClock';
 import { planInEffect, useTodaysDoses } from '@/features/medications';
 import { useUnplanned } from '@/features/medications/useUnplanned';
@@ -34,11 +34,7 @@ export function TodayDoses(): ReactNode {
                 ) : plans.every(({ removed }) => removed) ? (
                     unplanned.length === 0 && <NoPlans />
                 ) : (
-                    <Card>
-                        <Text color="textSecondary">
-                            {t('medications.today.nothing')}
-                        </Text>
-                    </Card>
+                    <EmptyNote message={t('medications.today.nothing')} />
                 )}
                 {planned.some(({ state }) => state === 'missed') && (
                     <Text variant="detail">

@@ -1,4 +1,4 @@
-import { Button, Notice, Row } from '@/components/ui';
+import { Button, Notice, Row, RowGroup } from '@/components/ui';
 import { planMedicineOf, useMedicineName } from '@/features/medications';
 import type { Medicine } from '@medication-reminder/core';
 import { useNavigation } from '@react-navigation/native';
@@ -26,21 +26,25 @@ export function Unplanned({ medicines }: { medicines: Medicine[] }): ReactNode {
             })}
             message={t('medications.unplanned.help')}
         >
-            {medicines.map((medicine) => {
-                const name = nameOf(planMedicineOf(medicine));
-                return (
-                    <Row
-                        key={medicine.id}
-                        flush
-                        title={name}
-                        aria-label={t('medications.unplanned.set', { name })}
-                        onPress={() => addPlan(medicine.id)}
-                    />
-                );
-            })}
+            <RowGroup>
+                {medicines.map((medicine) => {
+                    const name = nameOf(planMedicineOf(medicine));
+                    return (
+                        <Row
+                            key={medicine.id}
+                            icon="capsule"
+                            title={name}
+                            aria-label={t('medications.unplanned.set', {
+                                name,
+                            })}
+                            onPress={() => addPlan(medicine.id)}
+                        />
+                    );
+                })}
+            </RowGroup>
             <Button
                 compact
-                variant="outline"
+                variant="plain"
                 icon="add"
                 label={t('medications.unplanned.other')}
                 onPress={() => addPlan()}

@@ -1,5 +1,5 @@
-import { WhenLoaded } from '@/components/state';
-import { Card, Row, RowGroup, Screen, Section } from '@/components/ui';
+import { EmptyNote, WhenLoaded } from '@/components/state';
+import { Row, RowGroup, Screen, Section } from '@/components/ui';
 import { useGivenGrants } from '@/features/sharing/queries';
 import { loadOf } from '@/lib/load';
 import { useNavigation } from '@react-navigation/native';
@@ -45,14 +45,7 @@ function Viewers(): ReactNode {
     // "Nobody" is a promise, so an old answer will not do for it.
     return (
         <WhenLoaded {...loadOf(query)}>
-            <Card>
-                <Row
-                    flush
-                    icon="lock-closed"
-                    tone="neutral"
-                    title={t('sharing.viewers.none')}
-                />
-            </Card>
+            <EmptyNote message={t('sharing.viewers.none')} />
         </WhenLoaded>
     );
 }

@@ -1,5 +1,5 @@
-import { StatePanel, WhenLoaded } from '@/components/state';
-import { Button, Section, Stack, Text } from '@/components/ui';
+import { EmptyNote, StatePanel, WhenLoaded } from '@/components/state';
+import { Button, Section, Stack } from '@/components/ui';
 import { useRecordOwner } from '@/features/records';
 import { useVisits } from '@/features/visits/useVisits';
 import { useState, type ReactNode } from 'react';
@@ -27,9 +27,7 @@ export function VisitList(): ReactNode {
                 <Stack>
                     <Section title={t('visits.upcoming')}>
                         {upcoming.length === 0 && (
-                            <Text color="textSecondary">
-                                {t('visits.noneAhead')}
-                            </Text>
+                            <EmptyNote message={t('visits.noneAhead')} />
                         )}
                         {upcoming.map((visit) => (
                             <VisitCard key={visit.id} visit={visit} />

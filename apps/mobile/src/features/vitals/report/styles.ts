@@ -17,12 +17,13 @@ body {
 }
 h1 { font-size: 15pt; }
 h2 { font-size: 10.5pt; break-after: avoid; }
-h2 small { font-size: 9pt; font-weight: 400; margin-left: 1.5mm; }
+section h2 { color: ${PAPER.primary}; }
+h2 small { color: ${PAPER.text}; font-size: 9pt; font-weight: 400; margin-left: 1.5mm; }
 header { display: flex; justify-content: space-between; align-items: end; gap: 6mm; padding-bottom: 2mm; border-bottom: 1.5pt solid ${PAPER.primary}; }
 header > :last-child { text-align: right; }
 section { padding: 2mm 0; border-bottom: 0.5pt solid ${PAPER.border}; }
 section:last-child { border: 0; }
-.quiet, th { color: ${PAPER.textSecondary}; }
+.quiet, h2 .quiet, th { color: ${PAPER.textSecondary}; }
 .small { font-size: 7.5pt; }
 .danger { color: ${PAPER.danger}; font-weight: 700; }
 td.danger { background: ${PAPER.dangerTint}; }
@@ -40,6 +41,8 @@ tr { break-inside: avoid; }
 .vital { display: flex; gap: 6mm; break-inside: avoid; }
 .vital > * { flex: 1; min-width: 0; }
 .vital table { margin: 0.5mm 0 1mm; table-layout: fixed; }
+.vital tr > :nth-child(n + 2) { padding-right: 1.5mm; }
+.vital tr > :nth-child(3) { background: ${PAPER.primaryTint}; }
 .vital p { font-size: 8.5pt; }
 svg { display: block; width: 100%; font-size: 10px; fill: ${PAPER.textSecondary}; }
 .legend { display: flex; flex-wrap: wrap; justify-content: flex-end; column-gap: 2mm; font-size: 7.5pt; }
@@ -48,6 +51,7 @@ svg { display: block; width: 100%; font-size: 10px; fill: ${PAPER.textSecondary}
 .days td { white-space: normal; overflow-wrap: normal; }
 .days th, .days td { text-align: center; padding: 0.3mm 0.2mm; border: 0.4pt solid ${PAPER.border}; }
 .days thead th { white-space: normal; background: ${PAPER.divider}; color: ${PAPER.text}; }
+.days tbody tr:nth-child(even) { background: ${PAPER.page}; }
 .days .starts { border-left: 0.6pt solid ${PAPER.inputBorder}; }
 .days.halves { font-size: 8pt; }
 .days.halves.crowded { font-size: 6.5pt; }

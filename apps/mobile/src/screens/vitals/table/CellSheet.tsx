@@ -79,7 +79,7 @@ function ReadingCard({ reading, onLeave }: CardProps): ReactNode {
     return (
         <Card>
             <Stack gap="xs">
-                <ReadingValue reading={reading} variant="headline" />
+                <ReadingValue reading={reading} variant="figure" />
                 <ReadingMoment reading={reading} />
                 {reading.timeZone !== timeZone && (
                     <Text variant="detail">
