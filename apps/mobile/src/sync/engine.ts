@@ -25,6 +25,8 @@ const WHOLE_HISTORY = { keptFrom: FIRST_MONTH, tables: TABLE_NAMES };
 export class SyncEngine {
     private running: Promise<void> | null = null;
     private queued: Promise<void> | null = null;
+    /** Loads whose tables may arrive before the sync that brings them ends. */
+    private readonly waiting: (() => void)[] = [];
 
     constructor(
         private readonly store: RecordStore,
@@ -52,7 +54,11 @@ export class SyncEngine {
                 await this.online(() =>
                     loadRange(store, transport, table, range),
                 );
-            else await (this.running ?? this.sync());
+            else
+                await Promise.race([
+                    this.running ?? this.sync(),
+                    new Promise<void>((wake) => this.waiting.push(wake)),
+                ]);
         }
     }
 
@@ -156,7 +162,9 @@ export class SyncEngine {
         const upgraded = since && TABLE_NAMES.some((t) => !tables.includes(t));
         if (reload === 'restored') await this.sendEverything();
         if (reload || upgraded) {
-            await loadRecent(store, transport, answer);
+            await loadRecent(store, transport, answer, () =>
+                this.waiting.splice(0).forEach((wake) => wake()),
+            );
             return true;
         }
         const update = since ? { cursor } : { cursor, ...WHOLE_HISTORY };

@@ -107,6 +107,31 @@ test('an unsynced row stays in view in a month that the device does not keep', a
     expect(await phone.read('vitals', range)).toHaveLength(1);
 });
 
+test('a new device has its plans and doses while the readings hang or fail', async () => {
+    await seedHeavyUser(server.db.asUser(patient().user), patient().id, {
+        days: 40,
+        now: at(0),
+    });
+    const phone = await newDevice();
+    let giveUp = () => {};
+    const lost = new Promise<null>((resolve) => (giveUp = () => resolve(null)));
+    phone.device.faults = {
+        ...NO_FAULTS,
+        network: (send, url) => (url.includes('/vitals') ? lost : send()),
+    };
+    const readings = phone.read('vitals', daysBack(7));
+    let plans: unknown[] = [];
+    void phone.read('plan-revisions').then((rows) => (plans = rows));
+    await expect.poll(() => plans.length, { timeout: 30_000 }).toBe(6);
+    giveUp();
+    await expect(readings).rejects.toThrow('unreachable');
+    const offline = phone.device.launch(patient().id, OFFLINE);
+    expect(await offline.read('dose-events', daysBack(7))).toHaveLength(7 * 24);
+
+    const online = phone.device.launch(patient().id, NO_FAULTS);
+    expect(await online.read('vitals', daysBack(7))).toHaveLength(7 * 8);
+});
+
 test('a month that the storage has lost is fetched again, and never read as empty', async () => {
     await seedHeavyUser(server.db.asUser(patient().user), patient().id, {
         days: 40,

@@ -16,6 +16,7 @@ import {
     shiftMonth,
     startOfMonth,
 } from './chunks';
+import type { ManifestData } from './manifest';
 import type { Transport } from './ports';
 import type { Chunks } from './replica';
 import type { RecordStore } from './store';
@@ -42,29 +43,40 @@ async function fetchChunks(
     return new Map(fetched.flat());
 }
 
-/** Replaces what is stored by the small tables and the recent months. */
+/**
+ * Replaces what is stored by the small tables and the recent months. A sensor's
+ * readings can take minutes, so a device without any stores the rest first.
+ */
 export async function loadRecent(
     store: RecordStore,
     transport: Transport,
     { cursor, serverTime }: SyncAnswer,
+    onStored: () => void,
 ): Promise<void> {
-    const before = store.manifest.data.cursor;
+    const { cursor: before, tables: loaded } = store.manifest.data;
     // The device's clock may be years off, and not yet corrected.
     const keptFrom = monthAt(Date.parse(serverTime) - RECENT);
     const from = startOfMonth(keptFrom);
-    const chunks = await fetchChunks(transport, TABLE_NAMES, { from });
-    // Lists from a server restored meanwhile may lack rows held only here.
-    const check = { cursor, changes: [], holdsMore: true };
-    if ((await transport.sync(check)).reload) return;
-    await store.atCursor(before, () =>
-        store.replica.write(chunks, {
-            cursor,
-            keptFrom,
-            tables: TABLE_NAMES,
-            full: false,
-            sizes: {},
-        }),
-    );
+
+    async function load(
+        tables: TableName[],
+        since: string | null,
+        update: Partial<ManifestData>,
+    ): Promise<boolean> {
+        const chunks = await fetchChunks(transport, tables, { from });
+        // Lists from a server restored meanwhile may lack rows held only here.
+        const check = { cursor, changes: [], holdsMore: true };
+        if ((await transport.sync(check)).reload) return false;
+        await store.atCursor(since, () => store.replica.write(chunks, update));
+        onStored();
+        return true;
+    }
+
+    const waits = !loaded.includes('vitals');
+    const tables = TABLE_NAMES.filter((table) => !waits || table !== 'vitals');
+    const fresh = { cursor, keptFrom, tables, full: false, sizes: {} };
+    if ((await load(tables, before, fresh)) && waits)
+        await load(['vitals'], cursor, { tables: TABLE_NAMES });
 }
 
 /** Stores a few more old months. False once there is no more, or no room. */

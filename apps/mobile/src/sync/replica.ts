@@ -142,7 +142,8 @@ export class Replica {
         }
         await this.manifest.commit({ ...update, sizes });
         if (update.sizes) this.forget();
-        if (update.keptFrom) TABLE_NAMES.forEach(this.onChange);
+        if (update.keptFrom || update.tables)
+            TABLE_NAMES.forEach(this.onChange);
         for (const [chunk, rows] of chunks)
             if (this.isKept(chunk) || this.memory.has(chunk))
                 this.remember(chunk, rows);
