@@ -172,6 +172,18 @@ export function itinerary({
             stops: [
                 ...at('visits', 'sharing', 'sharing/history', 'family'),
                 {
+                    route: 'visits/visit?visitId=gone',
+                    views: { '': { shows: visits.gone } },
+                },
+                {
+                    route: 'medications/plan?planId=gone',
+                    views: { '': { shows: editor.gone } },
+                },
+                {
+                    route: 'vitals/reading?id=gone&date=2027-03-10',
+                    views: { '': { shows: vitals.form.gone } },
+                },
+                {
                     route: 'home',
                     views: {
                         '': {},
@@ -630,6 +642,18 @@ export function itinerary({
                 },
                 { route: 'sync', views: { '': { shows: sync.unreachable } } },
                 {
+                    route: 'home',
+                    views: {
+                        weather: {
+                            by: [
+                                press(weather.chooseCity),
+                                press('{{any}}', 'radio'),
+                            ],
+                            shows: weather.failed,
+                        },
+                    },
+                },
+                {
                     route: 'hotline',
                     views: {
                         '': {
@@ -711,6 +735,11 @@ export function itinerary({
                             shows: sharing.revoke.failed,
                         },
                     },
+                },
+                {
+                    route: 'home',
+                    before: [network('has signed out')],
+                    views: { 'signed out': { shows: account.expired.title } },
                 },
             ],
         },

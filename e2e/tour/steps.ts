@@ -62,7 +62,7 @@ export const setClock =
     (page) =>
         page.clock.setSystemTime(taipei(`2027-03-10 ${time}`));
 
-type NetworkState = 'works' | 'hangs' | 'fails' | 'is off';
+type NetworkState = 'works' | 'hangs' | 'fails' | 'is off' | 'has signed out';
 const networks = new WeakMap<Page, { state: NetworkState; held: Route[] }>();
 
 function answer(page: Page, route: Route) {
@@ -70,10 +70,9 @@ function answer(page: Page, route: Route) {
     if (state === 'hangs') return held.push(route);
     if (state === 'works') return route.continue();
     if (state === 'is off') return route.abort('internetdisconnected');
-    return route.fulfill({
-        status: 503,
-        json: { reason: 'unavailable', message: 'Busy' },
-    });
+    const [status, reason] =
+        state === 'fails' ? [503, 'unavailable'] : [401, 'signed_out'];
+    return route.fulfill({ status, json: { reason, message: reason } });
 }
 
 /** What becomes of calls to the API from now on, and of those left hanging. */

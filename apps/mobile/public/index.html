@@ -19,6 +19,7 @@
                 margin: 0;
                 overflow: hidden;
                 font-synthesis: none;
+                text-wrap-style: pretty;
             }
             #root {
                 display: flex;

@@ -30,6 +30,12 @@ export function TabBar({
         isPatient && name === 'Family' ? 'Home' : (name as TabName);
     const current = tabFor(state.routeNames[state.index]);
 
+    function open(name: TabName): void {
+        const target = state.routes.find((route) => route.name === name)?.key;
+        navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+        navigation.navigate(name);
+    }
+
     return (
         <View
             role="tablist"
@@ -44,7 +50,7 @@ export function TabBar({
                         role="tab"
                         aria-selected={selected}
                         style={styles.tab}
-                        onPress={() => navigation.navigate(name)}
+                        onPress={() => open(name)}
                     >
                         {name === 'Health' ? (
                             <View style={styles.lifted}>

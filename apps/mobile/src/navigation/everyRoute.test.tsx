@@ -8,7 +8,14 @@ import { useSession } from '@/stores/session';
 import * as seeded from '@/testing/fullAccount';
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler, Linking, Modal, StyleSheet } from 'react-native';
+import {
+    AppState,
+    BackHandler,
+    Linking,
+    Modal,
+    ScrollView,
+    StyleSheet,
+} from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { RootStack } from './RootStack';
 import { Tabs } from './Tabs';
@@ -280,6 +287,28 @@ test('Back from the password returns to the lock, and never gets past it', async
     await pressAndroidBack();
     await pressAndroidBack();
     expect(currentRoute()).toBe('Lock');
+});
+
+test('Home returns to its top after a long absence, and at a second press on its tab', async () => {
+    await open('Home');
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo);
+    const listeners = jest
+        .mocked(AppState.addEventListener)
+        .mock.calls.map(([, hear]) => hear);
+    const leaveFor = async (minutes: number) => {
+        act(() => listeners.forEach((hear) => hear('background')));
+        jest.setSystemTime(Date.now() + minutes * 60_000);
+        act(() => listeners.forEach((hear) => hear('active')));
+        await settle();
+    };
+    await leaveFor(1);
+    expect(scrollTo).not.toHaveBeenCalled();
+    await leaveFor(6);
+    expect(scrollTo.mock.calls).toEqual([[{ y: 0, animated: false }]]);
+
+    fireEvent.press(screen.getByText('Home'));
+    await settle();
+    expect(scrollTo).toHaveBeenCalledTimes(2);
 });
 
 test('a sheet closes when a link leads to another screen', async () => {

@@ -41,7 +41,9 @@ export function CodeField({
                                 box.box,
                                 styles.cell,
                                 index === length / 2 && styles.secondHalf,
-                                focused && index === active && box.focused,
+                                focused &&
+                                    index === active &&
+                                    (error ? box.focusedInvalid : box.focused),
                                 !!error && box.invalid,
                             ]}
                         >

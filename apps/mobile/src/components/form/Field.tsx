@@ -79,6 +79,7 @@ export const useBoxStyles = createStyles((colors) => ({
         backgroundColor: colors.card,
         overflow: 'hidden',
     },
+    focusedInvalid: { boxShadow: `0 0 0 ${size.border}px ${colors.danger}` },
     focused: {
         borderColor: colors.primary,
         boxShadow: `0 0 0 ${size.border}px ${colors.primary}`,

@@ -24,7 +24,7 @@ export function PickerField({
             <View
                 style={[
                     box.box,
-                    focused && box.focused,
+                    focused && (field.error ? box.focusedInvalid : box.focused),
                     !!field.error && box.invalid,
                 ]}
             >

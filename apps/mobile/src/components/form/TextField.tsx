@@ -44,7 +44,7 @@ export function TextField({
             <View
                 style={[
                     box.box,
-                    focused && box.focused,
+                    focused && (error ? box.focusedInvalid : box.focused),
                     !!error && box.invalid,
                 ]}
             >

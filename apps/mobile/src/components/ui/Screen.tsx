@@ -2,13 +2,20 @@ import { asPart, useArrival } from '@/device/focus';
 import { createStyles } from '@/styles/theme';
 import { size, space, type Space } from '@/styles/tokens';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import {
+    use,
+    useRef,
+    type PropsWithChildren,
+    type ReactNode,
+    type Ref,
+} from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FormScroll } from './keyboard';
+import { FormScroll, type Scroller } from './keyboard';
 import { TopBar } from './TopBar';
 
 interface Props extends PropsWithChildren {
+    ref?: Ref<Scroller>;
     title?: string;
     /** Icon buttons at the right of the top bar. */
     actions?: ReactNode;
@@ -23,6 +30,7 @@ interface Props extends PropsWithChildren {
 
 /** The frame of every screen: safe areas, top bar and scrolling. */
 export function Screen({
+    ref,
     title,
     actions,
     header,
@@ -54,7 +62,10 @@ export function Screen({
                     <TopBar title={title} root={inTabs} actions={actions} />
                 ))}
             {scroll ? (
-                <FormScroll contentContainerStyle={[styles.content, sides]}>
+                <FormScroll
+                    ref={ref}
+                    contentContainerStyle={[styles.content, sides]}
+                >
                     {children}
                 </FormScroll>
             ) : (

@@ -2,9 +2,11 @@ import { space } from '@/styles/tokens';
 import {
     createContext,
     useCallback,
+    useImperativeHandle,
     useRef,
     type PropsWithChildren,
     type ReactNode,
+    type Ref,
 } from 'react';
 import {
     KeyboardAvoidingView,
@@ -38,11 +40,26 @@ export function AboveKeyboard({ children }: PropsWithChildren): ReactNode {
 /** Brings a field to the top of the scrolling body around it. */
 export const RevealContext = createContext<(field: View) => void>(() => {});
 
+export interface Scroller {
+    scrollToTop(): void;
+}
+
 /** The scrolling body of a screen or sheet, which may hold fields. */
-export function FormScroll(props: ScrollViewProps): ReactNode {
+export function FormScroll({
+    ref,
+    ...props
+}: ScrollViewProps & { ref?: Ref<Scroller> }): ReactNode {
     const scroller = useRef<ScrollView>(null);
     const content = useRef<View>(null!);
     const offset = useRef(0);
+    useImperativeHandle(
+        ref,
+        () => ({
+            scrollToTop: () =>
+                scroller.current?.scrollTo({ y: 0, animated: false }),
+        }),
+        [],
+    );
 
     const reveal = useCallback((field: View): void => {
         field.measureLayout(content.current, (_left, top) =>

@@ -18,11 +18,15 @@ import { VitalTiles } from '../vitals/VitalTiles';
 import { WeatherCard } from '../weather/WeatherCard';
 import { Greeting } from './Greeting';
 import { HomeHeader } from './HomeHeader';
+import { useReturnToTop } from './useReturnToTop';
 
 export function HomeScreen(): ReactNode {
+    const { t } = useTranslation();
+    const scroller = useReturnToTop();
     return (
         <Screen
-            title={useTranslation().t('common.tabs.Home')}
+            ref={scroller}
+            title={t('common.tabs.Home')}
             gutter="lg"
             header={<HomeHeader />}
         >
