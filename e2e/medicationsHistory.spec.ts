@@ -15,8 +15,8 @@ import {
     group,
     recordedDoses,
     seedPlan,
-    seedRows,
 } from './support/medications';
+import { seedRows } from './support/records';
 
 test.use({ now: taipei('2027-03-10 07:00') });
 

@@ -18,8 +18,8 @@ import {
     group,
     pickMedicine,
     seedPlan,
-    seedRows,
 } from './support/medications';
+import { seedRows } from './support/records';
 
 const check = (page: Page, name: string) =>
     page.getByRole('checkbox', { name, exact: true }).click();

@@ -15,8 +15,8 @@ import {
     group,
     recordedDoses,
     seedPlan,
-    seedRows,
 } from './support/medications';
+import { seedRows } from './support/records';
 
 const MEDICINES = ['Alpha', 'Beta', 'Gamma', 'Delta', 'Epsilon', 'Zeta'];
 

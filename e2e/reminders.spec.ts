@@ -14,8 +14,8 @@ import {
     doseRow,
     group,
     seedPlan,
-    seedRows,
 } from './support/medications';
+import { seedRows } from './support/records';
 
 /** What the server holds of today's doses. */
 async function today(patient: Person, key = 'status') {

@@ -2,7 +2,8 @@ import { MINUTE } from '@medication-reminder/core';
 import { rowFor } from '../apps/server/src/records/testing/rows';
 import { button, expect, tab, taipei, test, text } from './support/fixtures';
 import { group, seedPlan } from './support/medications';
-import { recordBloodPressure, store, storedReadings } from './support/vitals';
+import { seedRows } from './support/records';
+import { recordBloodPressure, storedReadings } from './support/vitals';
 
 const isSync = (url: URL) => url.pathname === '/sync';
 
@@ -101,7 +102,7 @@ test('more readings than localStorage holds stop no reminder, mark or table, and
     const readings = Array.from({ length: 60 * 144 }, (_, index) =>
         rowFor('vitals', new Date(now - index * 10 * MINUTE), { note }),
     );
-    await store(patient, 'vitals', readings);
+    await seedRows(patient, 'vitals', readings);
     await seedPlan(patient, 'Aspirin');
     const page = await openApp(patient, 'home', { serviceWorkers: 'allow' });
     await expect(button(page, 'Taken: Aspirin')).toBeVisible();

@@ -9,13 +9,8 @@ import {
     text,
     type Person,
 } from './support/fixtures';
-import {
-    addVisit,
-    choice,
-    fillVisit,
-    group,
-    seedRows,
-} from './support/medications';
+import { addVisit, choice, fillVisit, group } from './support/medications';
+import { seedRows } from './support/records';
 
 const visitsOf = async (patient: Person) =>
     (await succeeded(patient.get('/visits'))).items;

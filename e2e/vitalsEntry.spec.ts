@@ -8,7 +8,8 @@ import {
     test,
     text,
 } from './support/fixtures';
-import { reading, store, storedReadings } from './support/vitals';
+import { seedRows } from './support/records';
+import { reading, storedReadings } from './support/vitals';
 
 test.use({ now: taipei('2027-03-10 20:00') });
 
@@ -59,7 +60,7 @@ test('pressures are taken as typed or pasted, with a pulse and a second reading'
     openApp,
     patient,
 }) => {
-    await store(patient, 'vitals', [
+    await seedRows(patient, 'vitals', [
         reading('bp', '141/91', '2027-03-09 07:00'),
     ]);
     const page = await openApp(patient, 'vitals/reading?type=bp');
@@ -116,7 +117,7 @@ test('a refusal names its cause and range, and keeps the text', async ({
 });
 
 test('likely slips are questioned', async ({ openApp, patient }) => {
-    await store(patient, 'vitals', [
+    await seedRows(patient, 'vitals', [
         reading('weight', '65', '2027-03-01 07:00'),
     ]);
     const page = await openApp(patient, 'home');

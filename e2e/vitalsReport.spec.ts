@@ -2,12 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { planRow } from '../apps/server/src/records/testing/rows';
 import { doseIdFor } from '../packages/core/src';
 import { button, expect, succeeded, taipei, test } from './support/fixtures';
-import {
-    dailyReadings,
-    reading,
-    recordBloodPressure,
-    store,
-} from './support/vitals';
+import { seedRows } from './support/records';
+import { dailyReadings, reading, recordBloodPressure } from './support/vitals';
 
 test.use({ now: taipei('2027-03-10 20:00') });
 
@@ -25,7 +21,7 @@ test('90 days of everything print offline on two pages, and users’ text stays 
     for (const plan of plans)
         await succeeded(patient.put(`/med-plans/${plan.id}`, plan));
     const at = taipei('2027-03-09 08:00').toISOString();
-    await store(
+    await seedRows(
         patient,
         'dose-events',
         plans.map(({ id: planId }) => ({
@@ -35,7 +31,7 @@ test('90 days of everything print offline on two pages, and users’ text stays 
             ...{ scheduledAt: at, actedAt: at, updatedAt: at },
         })),
     );
-    await store(patient, 'vitals', [
+    await seedRows(patient, 'vitals', [
         ...dailyReadings(89),
         reading('bp', '185/110', '2027-03-10 07:00', { note: MARKUP }),
     ]);
@@ -79,7 +75,7 @@ test('the CSV has all 625 readings, the unsynced one too, with notes as text', a
     openApp,
     patient,
 }) => {
-    await store(patient, 'vitals', [
+    await seedRows(patient, 'vitals', [
         ...dailyReadings(62),
         reading('hr', '70', '2027-03-10 07:00', { note: '飯後, "頭暈"\n休息' }),
         reading('hr', '71', '2027-03-10 08:00', { note: '=1+1' }),

@@ -9,11 +9,11 @@ import {
     test,
     text,
 } from './support/fixtures';
+import { seedRows } from './support/records';
 import {
     dailyReadings,
     reading,
     recordBloodPressure,
-    store,
     storedReadings,
 } from './support/vitals';
 
@@ -92,7 +92,7 @@ test('a cell hides nothing, and its readings are edited and deleted with undo, o
     patient,
 }) => {
     const fasting = { glucoseContext: 'fasting' };
-    await store(patient, 'vitals', [
+    await seedRows(patient, 'vitals', [
         reading('glucose', '52', '2027-03-10 07:00', {
             ...fasting,
             note: '頭暈',
@@ -137,7 +137,7 @@ test('an empty cell back-dates a reading, and earlier weeks can be opened', asyn
     openApp,
     patient,
 }) => {
-    await store(patient, 'vitals', [
+    await seedRows(patient, 'vitals', [
         reading('bp', '135/85', '2027-03-03 01:00'),
     ]);
     const page = await openApp(patient, 'health');
@@ -162,7 +162,7 @@ test('the summary, the targets, the 722 week and the chart use every reading', a
     openApp,
     patient,
 }) => {
-    await store(patient, 'vitals', [
+    await seedRows(patient, 'vitals', [
         reading('bp', '150/90', '2027-03-10 07:00'),
         reading('bp', '130/80', '2027-03-10 07:02'),
         reading('bp', '110/70', '2027-03-04 21:00'),
@@ -203,7 +203,7 @@ test('90 days are drawn a few at a time, under a head that stays in view', async
     openApp,
     patient,
 }) => {
-    await store(patient, 'vitals', dailyReadings(89));
+    await seedRows(patient, 'vitals', dailyReadings(89));
     const page = await openApp(patient, 'health');
     await tab(page, '90 days').click();
     await expect(group(page, /^All: 356 readings/)).toBeVisible();
@@ -224,7 +224,7 @@ test('a viewer abroad sees the same cells, and nothing to edit', async ({
     patient,
     server,
 }) => {
-    await store(patient, 'vitals', [
+    await seedRows(patient, 'vitals', [
         reading('bp', '135/85', '2027-03-10 07:00'),
     ]);
     const viewer = await server.signUpViewer();

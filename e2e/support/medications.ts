@@ -1,8 +1,4 @@
-import {
-    doseIdFor,
-    type DoseEvent,
-    type TableName,
-} from '@medication-reminder/core';
+import { doseIdFor, type DoseEvent } from '@medication-reminder/core';
 import type { Page } from '@playwright/test';
 import { planRow, rowFor } from '../../apps/server/src/records/testing/rows';
 import {
@@ -106,18 +102,6 @@ export async function seedPlan(
     });
     await succeeded(patient.put(`/med-plans/${plan.id}`, plan));
     return plan.id;
-}
-
-export async function seedRows(
-    patient: Person,
-    table: TableName,
-    rows: object[],
-) {
-    const changes = rows.map((row) => ({ table, row }));
-    const { refused } = await succeeded(
-        patient.post('/sync', { cursor: null, changes }),
-    );
-    expect(refused).toEqual([]);
 }
 
 /** The row of a dose that was marked on time, at a Taipei time such as `2027-03-09 08:00`. */

@@ -9,7 +9,8 @@ import {
     type Person,
     type TestServer,
 } from './fixtures';
-import { seedPlan, seedRows } from './medications';
+import { seedPlan } from './medications';
+import { seedRows } from './records';
 import { invite, share } from './sharing';
 import { reading } from './vitals';
 

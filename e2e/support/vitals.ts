@@ -36,20 +36,6 @@ export function reading(
     return rowFor('vitals', taipei(when), { type, v1, v2, ...more });
 }
 
-const BATCH = 500;
-
-export async function store(patient: Person, table: string, rows: object[]) {
-    for (let start = 0; start < rows.length; start += BATCH) {
-        const changes = rows
-            .slice(start, start + BATCH)
-            .map((row) => ({ table, row }));
-        const { refused } = await succeeded(
-            patient.post('/sync', { cursor: null, changes }),
-        );
-        expect(refused).toEqual([]);
-    }
-}
-
 /** What has reached the server, as `bp 120/80`, sorted. */
 export async function storedReadings(patient: Person): Promise<string[]> {
     const { items } = await succeeded(patient.get('/vitals'));

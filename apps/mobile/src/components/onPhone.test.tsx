@@ -76,7 +76,7 @@ test('a refused form scrolls to a choice that was left out, and says so', async 
             </Screen>
         );
     }
-    jest.mocked((View as any).prototype.measureLayout).mockImplementation(
+    jest.mocked(View.prototype.measureLayout).mockImplementation(
         (_, tell: any) => tell(0, 900),
     );
     render(<Form />);
