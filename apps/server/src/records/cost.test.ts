@@ -32,8 +32,9 @@ function rowsRead(table: string, work: (db: Queries) => Promise<unknown>) {
     return server.db.asUser(patient.user).transaction(async (db) => {
         const soFar = async () => {
             const [[stats]] = await db.run<[[{ rows: number }]]>(sql`
-                select seq_tup_read + idx_tup_fetch as rows
-                from pg_stat_xact_user_tables where relname = ${table}`);
+                select sum(pg_stat_get_xact_tuples_returned(oid))::int as rows from pg_class
+                where oid = ${table}::regclass
+                    or oid in (select indexrelid from pg_index where indrelid = ${table}::regclass)`);
             return stats.rows;
         };
         const before = await soFar();

@@ -10,6 +10,7 @@ import {
 import type { Queries } from '../db/access';
 import { isoTextOf } from '../db/columns';
 import { HttpError } from '../http/errors';
+import { IS_LONG } from './tables';
 import { NO_TIME, type PlainStatement } from './write';
 
 /** Who reads whose records, and when. */
@@ -37,16 +38,24 @@ export interface StoredPage {
 
 // JSON text holds no line break of its own.
 const SEPARATOR = ',\n';
-const FIRST_ID = '00000000-0000-0000-0000-000000000000';
+export const FIRST_ID = '00000000-0000-0000-0000-000000000000';
+
+/** Short and long rows have an index each, and the two are merged in order. */
+const IN_RANGE = [`not ${IS_LONG}`, IS_LONG].map(
+    (length) => `(
+        select at, id, data from records
+        where owner_id = $1 and table_name = $2 and ${length}
+            and (at, id) >= ($3::timestamptz, $4::uuid) and at < $5::timestamptz
+        order by at, id)`,
+);
+
+export const PAGE_ROWS = `
+    select data from (${IN_RANGE.join(' union all ')}) as in_range
+    order by at, id limit $6`;
 
 const PAGE = `
     select count(*)::int as count, coalesce(string_agg(data::text, E',\\n'), '') as items
-    from (
-        select data from records
-        where owner_id = $1 and table_name = $2
-            and (at, id) >= ($3::timestamptz, $4::uuid) and at < $5::timestamptz
-        order by at, id limit $6
-    ) as page`;
+    from (${PAGE_ROWS}) as page`;
 
 /** The same page, with the grant checked and the read written down. */
 const SHARED_PAGE = `

@@ -184,6 +184,25 @@ describe('lists', () => {
         expect(new Set(pages.flat().map((row) => row.id)).size).toBe(2000);
     });
 
+    test('keep rows in order whatever the length of their notes', async () => {
+        // Characters that do not repeat, so that PostgreSQL cannot compress them.
+        const noteOf = (length: number) =>
+            String.fromCodePoint(
+                ...Array.from(
+                    { length },
+                    (_, i) => 0x4e00 + ((i * 7919) % 20_000),
+                ),
+            );
+        const rows = Array.from({ length: 1001 }, (_, i) =>
+            rowFor('vitals', at((i - 1001) * MINUTE), {
+                note: noteOf((i * 10) % 1001),
+            }),
+        );
+        await seed('vitals', rows);
+        const pages = await pagesOf('/vitals?from=2027-01-01');
+        expect(pages.flat()).toMatchObject(rows);
+    });
+
     test('call a visit missed a day after it, unless it was attended', async () => {
         await put(
             'visits',

@@ -59,6 +59,9 @@ const isShared = sql.join(
     sql` or `,
 );
 
+/** Too long for an index entry, as with a note of hundreds of characters. */
+export const IS_LONG = 'octet_length(data::text) > 1000';
+
 /**
  * The rows of every table in the core's registry. The server filters them by
  * owner and time alone, so one shape serves all, and a batch is one statement.
@@ -83,7 +86,10 @@ export const records = pgTable(
     ({ ownerId, tableName, id, seq, at }) => [
         primaryKey({ columns: [ownerId, tableName, id] }),
         index('records_by_seq').on(ownerId, seq),
-        index('records_by_time').on(ownerId, tableName, at, id),
+        // functions.sql has its twin for the other rows.
+        index('long_records_by_time')
+            .on(ownerId, tableName, at, id)
+            .where(sql.raw(IS_LONG)),
         pgPolicy('read', {
             for: 'select',
             to,
