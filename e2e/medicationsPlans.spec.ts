@@ -253,4 +253,8 @@ test('a new patient is led from each prescribed medicine to its plan, by the nam
     await expect(text(page, '還沒設定提醒')).toHaveCount(0);
     await tab(page, '首頁').click();
     await expect(group(page, '08:00')).toContainText('Metformin 庫魯化');
+    await tab(page, '設定').click();
+    await expect(button(page, /^個人與用藥資料/)).toContainText(
+        'Amlodipine 脈優',
+    );
 });

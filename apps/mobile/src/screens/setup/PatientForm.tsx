@@ -3,13 +3,11 @@ import { Button, Screen, Sheet, Stack, Text } from '@/components/ui';
 import { patientFormSchema } from '@/features/account/patientForm';
 import { useProfile } from '@/features/account/useProfile';
 import { useSaveProfile } from '@/features/account/useSaveProfile';
-import { bagNameOf } from '@/features/catalog/names';
 import {
     conditionsQuery,
     medicinesQuery,
     operatorConfigQuery,
 } from '@/features/catalog/queries';
-import { useLanguage } from '@/i18n';
 import { listText } from '@/i18n/lists';
 import { reasonText } from '@/i18n/reasons';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -140,15 +138,14 @@ function SexField(): ReactNode {
     );
 }
 
-/** Which medicines qualify is told only for the sample list. */
+/** Which medicines qualify is told only for the sample list, and by no maker's trade name. */
 function MedicinesField(): ReactNode {
     const { t } = useTranslation();
     const medicines = useQuery(medicinesQuery);
-    const language = useLanguage();
     const sample = useQuery(operatorConfigQuery).data?.sample;
     const names = medicines.data
         ?.filter((medicine) => medicine.sponsorProduct)
-        .map((medicine) => bagNameOf(medicine, language));
+        .map((medicine) => medicine.name);
     const hint =
         sample && names
             ? t('account.profile.sampleSponsors', {
