@@ -4,7 +4,7 @@ import { expect, taipei, text } from '../support/fixtures';
 export type Step = (page: Page) => Promise<unknown>;
 
 /** Matches a text from i18n, whatever is filled in for its `{{names}}`. */
-export const patternOf = (template: string) =>
+const patternOf = (template: string) =>
     template
         .split(/{{.*?}}/)
         .map((part) =>
