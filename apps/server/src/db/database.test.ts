@@ -40,6 +40,32 @@ test('a failed statement undoes those before it, and the connection lives on', a
     expect(await storedName()).toBe('Before');
 });
 
+test('statements first sent beside a failing one work afterwards', async () => {
+    const [before, after] = [
+        sql`select 'before' as word`,
+        sql`select 'after' as word`,
+    ];
+    await expect(
+        asPatient().run(before, sql`select 2 / ${0}::int`, after),
+    ).rejects.toThrow('division by zero');
+    expect(await asPatient().run(before, after, before)).toEqual(
+        ['before', 'after', 'before'].map((word) => [{ word }]),
+    );
+});
+
+test('a value that cannot be read fails only its own query', async () => {
+    await expect(
+        asPatient().run(sql`select 'infinity'::timestamptz`),
+    ).rejects.toThrow();
+    expect(await storedName()).toBe('Before');
+});
+
+test('a snapshot changes nothing', async () => {
+    await expect(asPatient().snapshot((tx) => tx.run(rename))).rejects.toThrow(
+        'read-only',
+    );
+});
+
 test('a transaction that swallows a failure does not pass for committed', async () => {
     await expect(
         asPatient().transaction(async (tx) => {

@@ -11,6 +11,13 @@ export interface Query {
     asLists?: boolean;
 }
 
+type TextRow = (string | null)[];
+
+interface Answer {
+    columns: pg.FieldDef[];
+    rows: TextRow[];
+}
+
 // Exported by node-postgres, but missing from its types.
 const { prepareValue } = (
     pg as unknown as { utils: { prepareValue(value: unknown): string | null } }
@@ -18,13 +25,32 @@ const { prepareValue } = (
 
 const preparedOn = new WeakMap<pg.ClientBase, Set<string>>();
 
+function rowsOf(
+    client: pg.ClientBase,
+    { asLists }: Query,
+    { columns, rows }: Answer,
+): Rows {
+    const parsers = columns.map(({ dataTypeID }) =>
+        client.getTypeParser(dataTypeID),
+    );
+    return rows.map((texts) => {
+        const values = texts.map((text, index) =>
+            text === null ? null : parsers[index]!(text),
+        );
+        if (asLists) return values;
+        return Object.fromEntries(
+            columns.map(({ name }, index) => [name, values[index]]),
+        );
+    });
+}
+
 /**
  * Sends statements in one write, and ends them with one Sync. PostgreSQL then
  * answers in one write, skips all that follows a failure and, outside `begin`,
  * takes them as one transaction. node-postgres's own pipelining puts a Sync
  * after each, so this uses its interface for custom queries.
  */
-export function pipeline(
+export async function pipeline(
     client: pg.ClientBase,
     queries: Query[],
 ): Promise<Rows[]> {
@@ -52,36 +78,22 @@ export function pipeline(
         connection.stream.uncork?.();
     }
 
-    return new Promise((resolve, reject) => {
-        const results: Rows[] = [];
-        let columns: pg.FieldDef[] = [];
-        let rows: Rows = [];
+    const answers: Answer[] = [{ columns: [], rows: [] }];
+    await new Promise<void>((resolve, reject) =>
         client.query({
             submit,
-            handleRowDescription({ fields }: { fields: pg.FieldDef[] }): void {
-                columns = fields;
-            },
-            handleDataRow({ fields }: { fields: (string | null)[] }): void {
-                const { asLists } = queries[results.length]!;
-                const row: pg.QueryResultRow = asLists ? [] : {};
-                columns.forEach(({ name, dataTypeID }, index) => {
-                    const text = fields[index] ?? null;
-                    row[asLists ? index : name] =
-                        text === null
-                            ? null
-                            : client.getTypeParser(dataTypeID)(text);
-                });
-                rows.push(row);
-            },
-            handleCommandComplete(): void {
-                results.push(rows);
-                rows = [];
-            },
-            handleReadyForQuery(): void {
-                for (const { name } of queries) if (name) prepared.add(name);
-                resolve(results);
-            },
+            handleRowDescription: ({ fields }: { fields: pg.FieldDef[] }) =>
+                answers.at(-1)!.columns.push(...fields),
+            handleDataRow: ({ fields }: { fields: TextRow }) =>
+                answers.at(-1)!.rows.push(fields),
+            handleCommandComplete: () =>
+                answers.push({ columns: [], rows: [] }),
+            handleReadyForQuery: () => resolve(),
             handleError: reject,
-        });
-    });
+        }),
+    );
+    for (const { name } of queries) if (name) prepared.add(name);
+    return queries.map((query, index) =>
+        rowsOf(client, query, answers[index]!),
+    );
 }
