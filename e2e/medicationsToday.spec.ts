@@ -95,6 +95,24 @@ test.describe('six medicines, four times a day', () => {
         await expect.poll(() => recordedDoses(patient)).toHaveLength(12);
     });
 
+    test('on the narrowest phone, marking a dose moves no other under the finger', async ({
+        patient,
+        openApp,
+    }) => {
+        for (const name of MEDICINES.slice(0, 3))
+            await seedPlan(patient, name, { times: ['08:00'] });
+        const page = await openApp(patient, 'home', {
+            viewport: { width: 320, height: 900 },
+        });
+        const distance = async () =>
+            (await text(page, 'Beta').boundingBox())!.y -
+            (await text(group(page, '08:00'), 'Alpha').boundingBox())!.y;
+        const before = await distance();
+        await button(page, 'Skip: Alpha').click();
+        await expect(button(page, /^Alpha/)).toContainText('Skipped');
+        expect(await distance()).toBeCloseTo(before, 0);
+    });
+
     test('the due group is in view above missed ones, and shows an edit made since it fell due', async ({
         patient,
         openApp,

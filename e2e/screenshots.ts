@@ -43,8 +43,8 @@ test("the README's picture", async ({ openApp, server, page: sheet }) => {
 
     await sheet.setViewportSize({ width: 1680, height: 892 });
     await sheet.setContent(`
-        <body style="margin: 0; padding: 24px; display: flex; gap: 24px; background: #0f6e56">
-            ${pictures.map((png) => `<img style="border-radius: 24px" src="data:image/png;base64,${png}">`).join('')}
+        <body style="margin: 0; padding: 24px; display: flex; gap: 24px; background: #cfe9df">
+            ${pictures.map((png) => `<img style="border-radius: 24px; box-shadow: 0 4px 16px #0f6e5640" src="data:image/png;base64,${png}">`).join('')}
         </body>`);
     await sheet.screenshot({ path: 'docs/images/screens.png' });
 });

@@ -20,6 +20,20 @@ function layoutFaults(): string[] {
         !!node &&
         (getComputedStyle(node)[axis] === 'auto' ||
             scrolls(node.parentElement, axis));
+    // An e-mail address, or a word of 16 letters, may be wider than any line.
+    const brokenWords = (node: HTMLElement) =>
+        [...node.childNodes].flatMap((part) =>
+            [...(part.nodeValue ?? '').matchAll(/\S+@\S+|[a-z]+|\d+/gi)]
+                .filter(({ 0: word, index }) => {
+                    if (word.includes('@') || word.length > 15) return false;
+                    const range = new Range();
+                    range.setStart(part, index);
+                    range.setEnd(part, index + word.length);
+                    const lines = [...range.getClientRects()];
+                    return lines.some(({ top }) => top !== lines[0].top);
+                })
+                .map(([word]) => `broken word: ${word}`),
+        );
     const faults =
         document.documentElement.scrollWidth > innerWidth
             ? ['the page scrolls sideways']
@@ -59,6 +73,7 @@ function layoutFaults(): string[] {
             )
         )
             faults.push(`not words: ${name(node)}`);
+        if (isText) faults.push(...brokenWords(node));
     }
     return faults;
 }

@@ -1,5 +1,5 @@
-import { useColors } from '@/styles/theme';
-import { radius, space, type Tone } from '@/styles/tokens';
+import { useColors, useTint } from '@/styles/theme';
+import { radius, size, space, type Tone } from '@/styles/tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -30,6 +30,7 @@ export function StatePanel({
     action,
 }: Props): ReactNode {
     const { primary } = useColors();
+    const tint = useTint('primary');
     return (
         <Card style={styles.panel}>
             {icon ? (
@@ -39,6 +40,7 @@ export function StatePanel({
                     aria-label={title}
                     size="large"
                     color={primary}
+                    style={[styles.spinner, tint]}
                 />
             )}
             <Text
@@ -86,6 +88,12 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         padding: space.xxl,
         borderRadius: radius.group,
+    },
+    spinner: {
+        width: size.largeTile,
+        height: size.largeTile,
+        borderRadius: radius.sheet,
+        borderWidth: size.hairline,
     },
     action: { alignSelf: 'stretch', marginTop: space.xs },
 });

@@ -118,6 +118,6 @@ const useStyles = createStyles((colors) => ({
     danger: {
         backgroundColor: colors.card,
         borderWidth: size.border,
-        borderColor: colors.dangerEdge,
+        borderColor: colors.danger,
     },
 }));

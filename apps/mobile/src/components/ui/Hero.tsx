@@ -7,7 +7,7 @@ import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 
 interface Props extends Pick<ViewProps, 'children' | 'style'> {
-    /** A faint picture in the upper corner, which text must leave free. */
+    /** A faint picture in the upper corner. Only large text may cross it. */
     watermark?: IconName;
 }
 

@@ -114,6 +114,6 @@ function Leave({ share }: { share: Share }): ReactNode {
 
 const styles = StyleSheet.create({
     part: { paddingVertical: space.sm },
-    foot: { paddingTop: space.md, paddingBottom: space.xs },
+    foot: { paddingVertical: space.md },
     summary: { paddingBottom: space.md },
 });

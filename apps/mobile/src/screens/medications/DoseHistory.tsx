@@ -1,5 +1,5 @@
-import { WhenLoaded } from '@/components/state';
-import { Section, Stack, Text } from '@/components/ui';
+import { EmptyNote, WhenLoaded } from '@/components/state';
+import { Section, Stack } from '@/components/ui';
 import { useToday } from '@/features/clock/ownerClock';
 import { useDoses } from '@/features/medications';
 import { useRecordOwner } from '@/features/records';
@@ -62,9 +62,7 @@ export function DoseHistory(): ReactNode {
                             unfold="exceptions"
                         />
                     ) : (
-                        <Text color="textSecondary">
-                            {t('medications.history.nothing')}
-                        </Text>
+                        <EmptyNote message={t('medications.history.nothing')} />
                     )}
                 </WhenLoaded>
             </Section>

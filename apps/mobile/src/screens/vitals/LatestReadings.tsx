@@ -28,18 +28,18 @@ export function LatestReadings(): ReactNode {
             {latest.map((reading) => (
                 <Inline key={reading.type}>
                     <IconTile {...VITAL_LOOKS[reading.type]} />
-                    <Inline wrap fill gap="xs" style={styles.line}>
-                        <Stack gap="xxs" style={styles.part}>
-                            <Text variant="rowTitle">
+                    <Stack gap="xxs" fill>
+                        <Inline wrap gap="sm" style={styles.line}>
+                            <Text variant="label">
                                 {vitalName(reading.type)}
                             </Text>
                             <ReadingMoment reading={reading} />
-                        </Stack>
-                        <Stack gap="xxs" style={[styles.part, styles.end]}>
+                        </Inline>
+                        <Inline wrap gap="sm" style={styles.line}>
                             <ReadingValue reading={reading} variant="figure" />
                             <MarkPill reading={reading} />
-                        </Stack>
-                    </Inline>
+                        </Inline>
+                    </Stack>
                 </Inline>
             ))}
         </Stack>
@@ -47,7 +47,5 @@ export function LatestReadings(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    line: { justifyContent: 'space-between' },
-    part: { flexShrink: 1 },
-    end: { alignItems: 'flex-end', marginLeft: 'auto' },
+    line: { justifyContent: 'space-between', rowGap: 0 },
 });

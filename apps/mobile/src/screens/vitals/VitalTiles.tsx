@@ -10,7 +10,7 @@ import {
 import { useRecentReadings, useTargets } from '@/features/vitals/useReadings';
 import { markText, valueText, vitalName } from '@/features/vitals/words';
 import { listText } from '@/i18n/lists';
-import { useTextScale } from '@/styles/theme';
+import { useIsCramped, useTextScale } from '@/styles/theme';
 import { size, space } from '@/styles/tokens';
 import {
     latestReading,
@@ -68,6 +68,7 @@ function Tile({ type, wide, reading, loaded }: TileProps): ReactNode {
     const minWidth = size.control * 2.5 * useTextScale();
     const targets = useTargets();
     const mark = reading && markOf(reading, targets);
+    const cramped = useIsCramped();
     const record = t(`vitals.record.${type}`);
     return (
         <Card
@@ -83,12 +84,14 @@ function Tile({ type, wide, reading, loaded }: TileProps): ReactNode {
             <Inline>
                 <IconTile {...VITAL_LOOKS[type]} />
                 <Text variant="rowTitle" style={styles.name}>
-                    {wide && record}
+                    {wide ? record : cramped && vitalName(type)}
                 </Text>
                 <Icon name="add-circle" color="primary" size={size.largeIcon} />
             </Inline>
             <Stack gap="xxs">
-                {!wide && <Text variant="rowTitle">{vitalName(type)}</Text>}
+                {!wide && !cramped && (
+                    <Text variant="rowTitle">{vitalName(type)}</Text>
+                )}
                 {reading ? (
                     <LatestValue reading={reading} />
                 ) : (

@@ -26,13 +26,15 @@ export const DoseRow = memoByValue(function DoseRow({
     const { t } = useTranslation();
     const styles = useStyles();
     const { name, doseText, state, caution } = dose;
+    const scale = useTextScale();
+    // Buttons and pill get the same room, so that marking moves no other row under the finger.
+    const end = editable
+        ? [styles.end, { flexBasis: size.target * 3.4 * scale }]
+        : styles.readOnlyEnd;
     const medicine = (
         <Stack
             gap="xxs"
-            style={[
-                styles.medicine,
-                { flexBasis: size.target * 2.3 * useTextScale() },
-            ]}
+            style={[styles.medicine, { flexBasis: size.target * 2.3 * scale }]}
         >
             <Text variant="rowTitle">{name}</Text>
             <Text>{doseText}</Text>
@@ -63,10 +65,11 @@ export const DoseRow = memoByValue(function DoseRow({
             <SwipeToMark onMark={(status) => markDosesNow([dose], status)}>
                 <Inline wrap gap="sm" style={styles.row}>
                     {medicine}
-                    <Inline wrap gap="sm" style={styles.end}>
+                    <Inline wrap gap="sm" style={end}>
                         <MarkButton
                             compact
                             variant="outline"
+                            style={styles.skip}
                             {...propsFor('skipped')}
                         />
                         <MarkButton
@@ -84,7 +87,7 @@ export const DoseRow = memoByValue(function DoseRow({
     const row = (
         <Inline wrap gap="sm" style={styles.row}>
             {medicine}
-            <Inline gap="xs" style={styles.end}>
+            <Inline gap="xs" style={end}>
                 <StatePill dose={dose} />
                 {editable && (
                     <Icon
@@ -125,8 +128,15 @@ const useStyles = createStyles((colors) => ({
         paddingVertical: space.sm,
         backgroundColor: colors.card,
     },
-    taken: { minWidth: size.largeTile + space.md },
-    medicine: { flexGrow: 1, flexShrink: 1 },
-    // As high as the buttons, so that marking moves no other row under the finger.
-    end: { flexShrink: 1, marginLeft: 'auto', minHeight: size.target },
+    skip: { flexGrow: 1 },
+    taken: { flexGrow: 1, minWidth: size.largeTile + space.md },
+    // On one line the name takes the spare room; on two the buttons do.
+    medicine: { flexGrow: 100, flexShrink: 1 },
+    end: {
+        flexGrow: 1,
+        flexShrink: 1,
+        justifyContent: 'flex-end',
+        minHeight: size.target,
+    },
+    readOnlyEnd: { flexShrink: 1, marginLeft: 'auto' },
 }));

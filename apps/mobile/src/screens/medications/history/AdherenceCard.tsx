@@ -61,6 +61,9 @@ export function AdherenceCard({
                                     <Pill
                                         key={state}
                                         {...STATE_LOOKS[state]}
+                                        {...(counts[state] === 0 && {
+                                            tone: 'neutral',
+                                        })}
                                         label={t(`medications.tally.${state}`, {
                                             doses: counts[state],
                                         })}

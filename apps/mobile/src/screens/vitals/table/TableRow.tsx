@@ -29,6 +29,9 @@ import { useTextRoom } from '../textRoom';
 import { useTableStyles } from './styles';
 import { MarkIcon } from './TableHead';
 
+/** Three columns must hold the word "Fasting" on the narrowest phone. */
+const DETAIL_SCALE = 1.7;
+
 export interface Cell {
     date: string;
     period: DayPeriod;
@@ -166,10 +169,18 @@ function FilledCell({
             </Text>
             <Inline wrap gap="xxs" style={styles.centred}>
                 {mark && <MarkIcon mark={mark} />}
-                <Text variant="detail">{time}</Text>
+                <Text variant="detail" maxScale={DETAIL_SCALE}>
+                    {time}
+                </Text>
             </Inline>
             {details(huge).map((detail) => (
-                <Text key={detail} center variant="detail" style={styles.words}>
+                <Text
+                    key={detail}
+                    center
+                    variant="detail"
+                    maxScale={DETAIL_SCALE}
+                    style={styles.words}
+                >
                     {detail}
                 </Text>
             ))}

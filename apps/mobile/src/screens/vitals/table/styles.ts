@@ -11,7 +11,7 @@ export const useTableStyles = createStyles((colors) => ({
         borderTopRightRadius: radius.card,
         borderWidth: size.border,
         borderColor: colors.border,
-        backgroundColor: colors.track,
+        backgroundColor: colors.divider,
     },
     row: {
         flexDirection: 'row',
