@@ -100,12 +100,17 @@ test('more readings than localStorage holds stop no reminder, mark or table, and
     const note = 'x'.repeat(500);
     const now = +taipei('2027-03-10 07:50');
     const readings = Array.from({ length: 60 * 144 }, (_, index) =>
-        rowFor('vitals', new Date(now - index * 10 * MINUTE), { note }),
+        rowFor('vitals', new Date(now - index * 10 * MINUTE), {
+            v1: 131,
+            v2: 77,
+            note,
+        }),
     );
     await seedRows(patient, 'vitals', readings);
     await seedPlan(patient, 'Aspirin');
     const page = await openApp(patient, 'home', { serviceWorkers: 'allow' });
-    await expect(button(page, 'Taken: Aspirin')).toBeVisible();
+    // The readings are the last to arrive.
+    await expect(text(page, '131/77')).toBeVisible({ timeout: 60_000 });
     await page.waitForFunction(() => navigator.serviceWorker.controller);
     await page.context().setOffline(true);
     await page.reload();
