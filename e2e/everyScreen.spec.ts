@@ -87,14 +87,14 @@ for (const [deviceName, { fontSize, ...device }] of Object.entries<any>(
                 before = [],
                 views = { '': {} },
             } of leg.stops) {
-                for (const step of before) await step(page);
+                for (const step of before) await step(page, server);
                 await page.goto(await addressOf(route, person));
                 for (const [name, { by = [], shows, opens }] of Object.entries(
                     views,
                 )) {
                     const place = `${route} ${name}`.trim();
                     await test.step(place, async () => {
-                        for (const step of by) await step(page);
+                        for (const step of by) await step(page, server);
                         if (opens)
                             await expect(
                                 page.getByRole('dialog'),

@@ -86,7 +86,11 @@ test('by keyboard: a plan is added, from its first error to its history', async 
     await expect(picker).toBeFocused();
 
     await page.keyboard.press('Enter');
-    await typeInto(field(page, 'Search, or type a name'), 'Amlo');
+    const search = field(page, 'Search, or type a name');
+    await expect(button(dialog(page), /^Amlodipine/)).toBeVisible();
+    const before = await search.boundingBox();
+    await typeInto(search, 'Amlo');
+    expect(await search.boundingBox()).toEqual(before);
     await operate(button(dialog(page), /^Amlodipine/));
     await expect(button(page, /^Amlodipine/)).toBeFocused();
     await typeInto(field(page, 'Dose each time'), '1 tablet');

@@ -128,7 +128,7 @@ export async function addressOf(
 /** Waits until the screen has its data and its fonts. */
 export async function settled(page: Page, words: Words): Promise<void> {
     await expect(page.getByRole('heading').first()).toBeVisible();
-    await page.waitForLoadState('networkidle');
+    await page.waitForLoadState('networkidle', { timeout: 30_000 });
     await expect(
         page.getByText(words.common.loading).filter({ visible: true }),
     ).toHaveCount(0);

@@ -4,6 +4,7 @@ import {
     choose,
     dismiss,
     forgetRecords,
+    loseAccount,
     network,
     neverAsked,
     open,
@@ -11,6 +12,7 @@ import {
     setClock,
     tick,
     type,
+    typeLostAccountsCode,
     waitFor,
     type Step,
 } from './steps';
@@ -122,6 +124,24 @@ export function itinerary({
                     },
                 },
                 newDevice(unanswered('privacy')),
+                {
+                    route: 'sign-in',
+                    before: [network('works'), loseAccount],
+                    views: {
+                        'lost account': {
+                            by: [
+                                press(account.signIn.submit),
+                                choose(account.signUp.tab),
+                                type(account.password, 'a long passphrase'),
+                                tick(account.consent),
+                                press(account.signUp.submit),
+                                typeLostAccountsCode(account.code.label),
+                            ],
+                            shows: account.lost.title,
+                            opens: 'lostAccount',
+                        },
+                    },
+                },
             ],
         },
         'a newcomer': {

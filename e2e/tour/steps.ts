@@ -1,7 +1,16 @@
 import type { Page, Route } from '@playwright/test';
-import { expect, taipei, text } from '../support/fixtures';
+import { mkdirSync } from 'node:fs';
+import { backUp, restore } from '../../apps/server/src/backup/commands';
+import {
+    expect,
+    succeeded,
+    taipei,
+    test,
+    text,
+    type TestServer,
+} from '../support/fixtures';
 
-export type Step = (page: Page) => Promise<unknown>;
+export type Step = (page: Page, server?: TestServer) => Promise<unknown>;
 
 /** Matches a text from i18n, whatever is filled in for its `{{names}}`. */
 const patternOf = (template: string) =>
@@ -108,3 +117,29 @@ export const forgetRecords: Step = (page) =>
             if (!['tokens', 'account'].includes(key))
                 localStorage.removeItem(key);
     });
+
+const LOST = 'lost@example.com';
+
+/** Leaves the device signed in to an account that a restored backup lacks. */
+export const loseAccount: Step = async (page, server) => {
+    mkdirSync(test.info().outputDir, { recursive: true });
+    const backup = test.info().outputPath('backup.gz');
+    await backUp(server.db, [backup]);
+    const patient = await server.signUpPatient({ identifier: LOST });
+    const held = {
+        tokens: await patient.signIn(),
+        account: await succeeded(patient.get('/account')),
+    };
+    await restore(server.db, [backup]);
+    await page.evaluate((entries) => {
+        for (const [key, value] of entries)
+            localStorage.setItem(key, JSON.stringify(value));
+    }, Object.entries(held));
+};
+
+export const typeLostAccountsCode =
+    (label: string): Step =>
+    async (page, server) => {
+        await front(page).getByLabel(label, { exact: true }).waitFor();
+        await type(label, server.lastCode(LOST))(page);
+    };

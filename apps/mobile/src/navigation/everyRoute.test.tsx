@@ -13,6 +13,7 @@ import {
     BackHandler,
     Linking,
     Modal,
+    Platform,
     ScrollView,
     StyleSheet,
 } from 'react-native';
@@ -147,6 +148,7 @@ function muteControls() {
         const state = STATE_OF_ROLE[role];
         if (!wordsIn(node)) return true;
         if (node.type === 'TextInput') return false;
+        if (role === 'tab' && Platform.OS === 'ios') return true;
         return !role || (state && accessibilityState[state] === undefined);
     };
     return hosts(

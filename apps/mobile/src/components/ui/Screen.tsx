@@ -12,10 +12,12 @@ import {
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScroll, type Scroller } from './keyboard';
+import { Later } from './Later';
 import { TopBar } from './TopBar';
 
 interface Props extends PropsWithChildren {
     ref?: Ref<Scroller>;
+    /** Also names a browser's page. */
     title?: string;
     /** Icon buttons at the right of the top bar. */
     actions?: ReactNode;
@@ -44,6 +46,8 @@ export function Screen({
     const inTabs = use(BottomTabBarHeightContext) !== undefined;
     const frame = useRef<View>(null);
     useArrival(frame, title);
+    // A tab answers with its title, and then draws the rest.
+    const body = inTabs && !header ? <Later>{children}</Later> : children;
     const sides = { paddingHorizontal: space[gutter] };
     return (
         <View
@@ -66,10 +70,10 @@ export function Screen({
                     ref={ref}
                     contentContainerStyle={[styles.content, sides]}
                 >
-                    {children}
+                    {body}
                 </FormScroll>
             ) : (
-                <View style={styles.fill}>{children}</View>
+                <View style={styles.fill}>{body}</View>
             )}
             {footer && (
                 <View {...asPart('footer')} style={[styles.footer, sides]}>

@@ -18,10 +18,18 @@ interface Props extends PropsWithChildren {
     onClose: () => void;
     /** Buttons with `grow`, side by side. */
     footer?: ReactNode;
+    /** Full height, so that a search field stays still as its list shrinks. */
+    tall?: boolean;
 }
 
 /** Open for as long as it is rendered. */
-export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
+export function Sheet({
+    title,
+    onClose,
+    footer,
+    tall,
+    children,
+}: Props): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
     const { bottom } = useSafeAreaInsets();
@@ -35,7 +43,11 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
         <Overlay label={title} align="flex-end" onClose={onClose}>
             <View
                 {...asPart('frame')}
-                style={[styles.sheet, { paddingBottom: bottom + space.lg }]}
+                style={[
+                    styles.sheet,
+                    tall && styles.tall,
+                    { paddingBottom: bottom + space.lg },
+                ]}
             >
                 <View style={styles.handle} />
                 <Inline style={styles.head}>
@@ -70,6 +82,7 @@ const useStyles = createStyles((colors) => ({
         borderTopLeftRadius: radius.sheet,
         borderTopRightRadius: radius.sheet,
     },
+    tall: { flexGrow: 1 },
     handle: {
         alignSelf: 'center',
         width: size.tile,

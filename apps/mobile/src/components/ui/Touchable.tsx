@@ -19,6 +19,9 @@ export interface TouchableProps extends Omit<
 /** A phone shows the press at once, and react-native-web would wait 50 ms. */
 const AT_ONCE = Platform.select({ web: { delayPressIn: 0 } });
 
+// On iOS, React Native gives a tab no trait, so VoiceOver would take it for text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 /** Everything that can be pressed: it has a role and shows the press. */
 export function Touchable({
     role = 'button',
@@ -29,7 +32,7 @@ export function Touchable({
     return (
         <Pressable
             {...AT_ONCE}
-            role={role}
+            role={role === 'tab' ? TAB_ROLE : role}
             onPress={() => onPress()}
             style={({ pressed }) => [
                 style,

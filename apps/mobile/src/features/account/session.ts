@@ -161,9 +161,10 @@ function resumeOnceReadable(): Promise<void> {
 /** Resumes the stored account at launch, without waiting for the network. */
 export function restoreSession(): Promise<void> {
     onSessionEnded((end) => {
+        const { account, expired } = useSession.getState();
         if (end === 'account_deleted') void forgetAccount();
-        else if (useSession.getState().account)
-            useSession.setState({ expired: true });
+        // Once only: what follows the session calls the server, and is refused again.
+        else if (account && !expired) useSession.setState({ expired: true });
     });
     onOtherTabWrite((key) => {
         if (key === ACCOUNT_KEY) void followOtherTab();

@@ -30,6 +30,7 @@ import {
 import * as ImagePicker from 'expo-image-picker';
 import * as Biometrics from 'expo-local-authentication';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import {
     aPlan,
@@ -101,6 +102,7 @@ const { system } = Notifications as unknown as { system: NotificationCentre };
 const biometrics = jest.mocked(Biometrics);
 const picker = jest.mocked(ImagePicker);
 const platform = jest.mocked(healthPlatform);
+const TAB = Platform.OS === 'ios' ? 'button' : 'tab';
 const SLOW = { timeout: 30_000 };
 
 const see = (text: string | RegExp) => screen.findByText(text, {}, SLOW);
@@ -157,7 +159,7 @@ describe('the lock', () => {
             () => expect(system.alarms.size).toBeGreaterThan(7),
             SLOW,
         );
-        expect(screen.queryAllByRole('tab')).toEqual([]);
+        expect(screen.queryAllByRole(TAB, { name: 'Home' })).toEqual([]);
 
         await press('Unlock');
         await see('Not recognised. 2 tries are left.');
@@ -174,7 +176,7 @@ describe('the lock', () => {
         expect(useSession.getState().locked).toBe(true);
         await press('Sign in');
 
-        await press('Settings', 'tab');
+        await press('Settings', TAB);
         await press('Sign out');
         await see('Stay signed in');
         await act(async () =>
@@ -198,7 +200,7 @@ describe('the lock', () => {
 
     test("is switched on only by a good check, and never opens with the phone's PIN", async () => {
         await openApp();
-        await press('Settings', 'tab');
+        await press('Settings', TAB);
         const offer = /Face or fingerprint/;
         prompts('not_available', null, null);
         await press(offer, 'switch');
@@ -210,7 +212,7 @@ describe('the lock', () => {
         await restoreSession();
         expect(useSession.getState().locked).toBe(true);
         render(<App />);
-        await screen.findByRole('tab', { name: 'Home' }, SLOW);
+        await screen.findByRole(TAB, { name: 'Home' }, SLOW);
         expect(biometrics.authenticateAsync).toHaveBeenLastCalledWith(
             expect.objectContaining({ disableDeviceFallback: true }),
         );
@@ -221,7 +223,7 @@ test('Settings says so where the phone has no biometrics and no health platform'
     biometrics.isEnrolledAsync.mockResolvedValue(false);
     platform.isAvailable.mockResolvedValue(false);
     await openApp();
-    await press('Settings', 'tab');
+    await press('Settings', TAB);
     await see(/^Not available/);
     await see(/^Needs a phone with a face/);
     expect(screen.getAllByRole('switch')).toHaveLength(1);
@@ -236,7 +238,7 @@ test('the health switch stays off when refused, imports when allowed, and stops 
         { type: 'weight', v1: 175.4, unit: 'lb', at: taipei('03-10 06:00') },
     ]);
     await openApp();
-    await press('Settings', 'tab');
+    await press('Settings', TAB);
     await press(name, 'switch');
     await see(/^Not allowed/);
     expect(platform.read).not.toHaveBeenCalled();
@@ -258,8 +260,8 @@ describe("a meal's photo", () => {
     };
     async function openForm() {
         await openApp();
-        await press('Health log', 'tab');
-        await press('Meals', 'tab');
+        await press('Health log', TAB);
+        await press('Meals', TAB);
         await press('Add a meal');
     }
     const allowCamera = (granted: boolean) =>

@@ -71,6 +71,7 @@ export function CatalogField({ name, catalog, hint }: Props): ReactNode {
             </Inline>
             {search !== null && (
                 <Sheet
+                    tall
                     title={t(`account.profile.${name}.choose`)}
                     onClose={close}
                     footer={

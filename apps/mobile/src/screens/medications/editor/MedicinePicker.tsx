@@ -26,7 +26,7 @@ export function MedicinePicker({ onPick, onClose }: Props): ReactNode {
     const found = searchCatalog(catalog ?? [], typed);
     const customName = typed.trim();
     return (
-        <Sheet title={t('medications.editor.choose')} onClose={onClose}>
+        <Sheet tall title={t('medications.editor.choose')} onClose={onClose}>
             <TextField
                 icon="search"
                 label={t('medications.editor.search')}
