@@ -222,7 +222,6 @@ test.describe('in a Chinese browser with a new production database', () => {
         const faults: string[] = [];
         async function check(awaited: string) {
             await expect(text(admin, awaited).first()).toBeVisible();
-            // A fading toast or dialog has less contrast than it ends with.
             await admin.waitForFunction(() => !document.getAnimations().length);
             const found = [
                 ...(await axeFaults(admin)),
@@ -235,6 +234,10 @@ test.describe('in a Chinese browser with a new production database', () => {
                 });
         }
 
+        // A toast may start to fade during a check, and so lose its contrast.
+        await admin.addStyleTag({
+            content: '* { transition: none !important }',
+        });
         await signIn(admin, 'not the password');
         await check('電子郵件或密碼不正確');
         await signIn(admin, password);

@@ -70,7 +70,8 @@ test('by keyboard: a dose is marked, and Undo is the next stop and waits there',
     await expect.poll(() => recordedDoses(patient)).toEqual([]);
     await expect(page.getByRole('group', { name: '08:00' })).toBeFocused();
     await page.keyboard.press('Escape');
-    await expect(page.getByRole('status')).toHaveCount(0);
+    // Counted at once, since the toast would soon go by itself.
+    expect(await page.getByRole('status').count()).toBe(0);
 });
 
 test('by keyboard: a plan is added, from its first error to its history', async ({
@@ -134,6 +135,9 @@ test('by keyboard: a reading is entered and its cell opened, in a sheet that hol
     await tabTo(button(page, 'Back'), 'Shift+Tab');
     await page.keyboard.press('Enter');
     await expect(dialog(page)).toContainText('Leave without saving?');
+    await expect(dialog(page).locator(':focus')).toContainText(
+        'Leave without saving?',
+    );
     await page.keyboard.press('Enter');
     await page.keyboard.press('Escape');
     await expect(button(page, 'Back')).toBeFocused();

@@ -2,6 +2,7 @@ import '@/i18n';
 import { usePreferences } from '@/stores/preferences';
 import { afterEach, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import {
     AccessibilityInfo,
@@ -20,6 +21,7 @@ import {
     ask,
     Button,
     DialogHost,
+    Pager,
     Screen,
     showToast,
     Swipe,
@@ -90,6 +92,29 @@ test('a refused form scrolls to a choice that was left out, and says so', async 
         'Choose one',
         { queue: true },
     );
+});
+
+test('a pager says the dates that it has turned to, and nothing before', () => {
+    function Weeks() {
+        const [week, setWeek] = useState(10);
+        return (
+            <Pager
+                title={`Week ${week}`}
+                earlierLabel="Earlier"
+                laterLabel="Later"
+                atLatest={week === 10}
+                onTurn={(by) => setWeek(week + by)}
+            />
+        );
+    }
+    render(<Weeks />);
+    fireEvent.press(screen.getByLabelText('Earlier'));
+    fireEvent.press(screen.getByLabelText('Later'));
+    expect(
+        system.announceForAccessibilityWithOptions.mock.calls.map(
+            ([said]) => said,
+        ),
+    ).toEqual(['Week 9', 'Week 10']);
 });
 
 test.each([

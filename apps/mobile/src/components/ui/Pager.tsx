@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from './IconButton';
 import { Inline } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
     /** The dates on view. */
@@ -21,12 +22,19 @@ export function Pager({
     atLatest,
     onTurn,
 }: Props): ReactNode {
+    // Only a browser reads `aria-live` on a text.
+    const [hasTurned, setHasTurned] = useState(false);
+    useAnnouncement(hasTurned ? title : undefined);
+    function turn(by: -1 | 1): void {
+        setHasTurned(true);
+        onTurn(by);
+    }
     return (
         <Inline gap="xs">
             <IconButton
                 icon="chevron-back"
                 label={earlierLabel}
-                onPress={() => onTurn(-1)}
+                onPress={() => turn(-1)}
             />
             <Text
                 variant="rowTitle"
@@ -40,7 +48,7 @@ export function Pager({
                 icon="chevron-forward"
                 label={laterLabel}
                 disabled={atLatest}
-                onPress={() => onTurn(1)}
+                onPress={() => turn(1)}
             />
         </Inline>
     );

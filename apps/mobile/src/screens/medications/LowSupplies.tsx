@@ -34,7 +34,6 @@ export function LowSupplies({ plans }: { plans: MedPlan[] }): ReactNode {
     const [recounting, setRecounting] = useState<Shortage>();
     const shortages = plans.flatMap((plan) => {
         const level = levels.get(plan.id);
-
         return level?.low && isInUse(plan, now)
             ? { name: nameOf(plan), level }
             : [];

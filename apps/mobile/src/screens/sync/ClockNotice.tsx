@@ -10,7 +10,6 @@ export function ClockNotice(): ReactNode {
     const clockError = useSyncStatus('clockError');
     const error = Math.abs(clockError);
     if (error <= CLOCK_TOLERANCE) return null;
-
     return (
         <Notice
             tone="warning"
