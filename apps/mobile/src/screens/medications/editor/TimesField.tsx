@@ -20,7 +20,7 @@ export function TimesField({ control }: { control: PlanControl }): ReactNode {
         error,
     } = usePlanField(control, 'times');
     // Columns, so that a tick moves no other preset.
-    const flexBasis = size.control * 2.5 * useTextScale();
+    const flexBasis = size.control * 2.7 * useTextScale();
     return (
         <Field ref={ref} label={t('medications.editor.times')} error={error}>
             <Stack>
