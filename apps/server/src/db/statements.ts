@@ -1,5 +1,6 @@
 import type { SQLWrapper } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
+import { hash } from 'node:crypto';
 import type { Query } from './pipeline';
 
 /** Plain text spares a hot path the building of its SQL on every request. */
@@ -12,9 +13,10 @@ const dialect = new PgDialect({ casing: CASING });
 const MAX_PREPARED = 500;
 const names = new Map<string, string>();
 
+/** A name follows from the text, so no two processes can mean different ones. */
 function nameFor(text: string): string | undefined {
     if (!names.has(text) && names.size < MAX_PREPARED)
-        names.set(text, `s${names.size}`);
+        names.set(text, hash('sha256', text, 'base64url'));
     return names.get(text);
 }
 
