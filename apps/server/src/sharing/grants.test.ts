@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { rowFor } from '../records/testing/rows';
 import { startTestServer, type Person, type TestServer } from '../testing';
+import { seedAccessHistory } from './testing/accessHistory';
 import { share } from './testing/share';
 
 const NOW = '2027-03-10T00:00:00.000Z';
@@ -162,6 +163,19 @@ describe('the access history', () => {
             { ...line, scope: 'meds', at: '2027-03-10T00:10:00.000Z' },
             { ...line, scope: 'vitals', at: NOW },
         ]);
+    });
+
+    it('goes on past the lines of a viewer whose grant a restore has removed', async () => {
+        const owner = server.db.privileged('operate');
+        const forgotten = await server.signUpViewer();
+        await share(patient, viewer, SCOPES);
+        const span = { days: LIMITS.pageRows / 4, now: new Date(NOW) };
+        for (const { id } of [viewer, forgotten])
+            await seedAccessHistory(owner, patient.id, id, span);
+
+        const { items, nextCursor } = await history();
+        expect(items).toHaveLength(LIMITS.pageRows);
+        expect(nextCursor).not.toBeNull();
     });
 
     it('pages without losing or repeating lines of the same instant', async () => {

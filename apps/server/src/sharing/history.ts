@@ -30,10 +30,12 @@ export async function readAccessHistory(
         ? sql`hour <= ${start[0]} and (read_at, viewer_id, scope) <= ${start}`
         : sql`true`;
     const newestFirst = sql`hour desc, read_at desc, viewer_id desc, scope desc`;
+    // A restore removes grants and keeps their lines, which must not fill a page.
     const [lines] = await db.run<[AccessLine[]]>(sql`
         select viewer_id as "viewerId", viewers.name as "viewerName", scope, read_at as at
         from (
-            select * from access_log where ${fromStart}
+            select * from access_log
+            where ${fromStart} and viewer_id = any (array(select id from my_viewers()))
             order by ${newestFirst} limit ${LIMITS.pageRows + 1}
         ) as page join my_viewers() viewers on viewers.id = viewer_id
         order by ${newestFirst}`);
