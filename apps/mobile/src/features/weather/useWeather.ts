@@ -17,11 +17,17 @@ import { operatorConfigQuery } from '../catalog/queries';
 
 const HERE = 'here';
 
-/** A city's English name, `HERE`, or null before a choice. Never coordinates. */
-const usePlace = create<{ place: string | null }>()(
-    persist((): { place: string | null } => ({ place: null }), {
+interface Chosen {
+    /** A city's English name, `HERE`, or null before a choice. Never coordinates. */
+    place?: string | null;
+}
+
+// Empty until storage has been read, which starts as the card is first drawn.
+const usePlace = create<Chosen>()(
+    persist((): Chosen => ({}), {
         name: 'weather-place',
         storage: createJSONStorage(() => AsyncStorage),
+        merge: (stored) => ({ place: null, ...(stored as Chosen) }),
     }),
 );
 
@@ -46,8 +52,8 @@ export function useWeather(): LocalWeather {
     const language = useLanguage();
     const { place } = usePlace();
     const hidden = useQuery(operatorConfigQuery).data?.hasWeather === false;
-    const enabled = place !== null && !hidden;
-    const city = place === HERE ? null : place;
+    const enabled = !!place && !hidden;
+    const city = place && place !== HERE ? place : null;
 
     const { data, dataUpdatedAt, error, refetch } = useQuery({
         queryKey: ['weather', place, language],
