@@ -54,7 +54,7 @@ export const account = {
         title: 'Keep the records of {{name}}?',
         message:
             'This device holds records from an earlier account for {{identifier}}, which the server no longer has. Keep them only if the new account is also for {{name}}.',
-        named: 'The new account is in the name of {{name}}, and anyone it shares with will see them.',
+        named: 'The new account is in the name of {{name}}, and anyone it shares with will see them. If you have added your medicines again, check afterwards that none is listed twice.',
         keep: 'Keep the records',
         somebodyElse: 'It is for somebody else',
     },

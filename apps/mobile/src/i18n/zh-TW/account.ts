@@ -52,7 +52,7 @@ export const account: Translation<typeof english> = {
         title: '要保留「{{name}}」的紀錄嗎？',
         message:
             '這台裝置上有 {{identifier}} 舊帳號的紀錄，但伺服器上已經沒有那個帳號。新帳號也是「{{name}}」本人使用，才可以保留。',
-        named: '新帳號的姓名是「{{name}}」，分享給家人時，家人也會看到這些紀錄。',
+        named: '新帳號的姓名是「{{name}}」，分享給家人時，家人也會看到這些紀錄。如果已經重新加過藥品，保留後請檢查同一種藥有沒有重複。',
         keep: '保留紀錄',
         somebodyElse: '新帳號是別人的',
     },
