@@ -1,5 +1,6 @@
 import '@/i18n';
 import { usePreferences } from '@/stores/preferences';
+import { rowsThatCannotWrap } from '@/testing/wrapping';
 import { afterEach, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
@@ -25,6 +26,7 @@ import {
     Screen,
     showToast,
     Swipe,
+    SwitchRow,
     Text,
     ToastHost,
 } from './ui';
@@ -179,3 +181,18 @@ test.each([
         ).toBe(drawn);
     },
 );
+
+test('beside the largest text, a switch and Undo can move below their words', () => {
+    Dimensions.set({
+        window: { ...Dimensions.get('window'), width: 320, fontScale: 2 },
+    });
+    showToast('Marked', { onUndo() {} });
+    render(
+        <AppearanceProvider>
+            <SwitchRow title="Reminders" value onChange={() => {}} />
+            {jest.mocked(toast.custom).mock.lastCall[0]}
+        </AppearanceProvider>,
+    );
+    expect(screen.getByText('Undo')).toBeTruthy();
+    expect(rowsThatCannotWrap()).toEqual([]);
+});

@@ -6,6 +6,7 @@ import { launch } from '@/launch';
 import { navigationRef } from '@/lib/navigationRef';
 import { useSession } from '@/stores/session';
 import * as seeded from '@/testing/fullAccount';
+import { rowsThatCannotWrap } from '@/testing/wrapping';
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import {
@@ -231,6 +232,7 @@ test.each(
     expect(bareStrings()).toEqual([]);
     expect(buriedControls()).toEqual([]);
     expect(muteControls()).toEqual([]);
+    expect(rowsThatCannotWrap()).toEqual([]);
     expect(screen.getAllByRole('heading')).not.toEqual([]);
     expect(clearedSides()).toEqual(['Top', 'Bottom']);
 });

@@ -83,7 +83,8 @@ const styles = StyleSheet.create({
         minHeight: size.target,
     },
     wraps: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: space.xs },
-    words: { flexGrow: 1, flexShrink: 1 },
+    // If it could also shrink, a phone would never wrap the row.
+    words: { flexGrow: 1, maxWidth: '100%' },
     aside: { marginHorizontal: -space.md },
     padded: { paddingVertical: space.md },
 });

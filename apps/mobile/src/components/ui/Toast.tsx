@@ -117,6 +117,7 @@ const useStyles = createStyles((colors) => ({
         backgroundColor: colors.card,
         boxShadow: shadow.raised,
     },
-    words: { flexGrow: 1, flexShrink: 1 },
+    // If it could also shrink, a phone would never wrap the row.
+    words: { flexGrow: 1 },
     message: { flex: 1 },
 }));

@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     bar: { minHeight: size.target + space.lg, padding: space.sm },
     rootBar: { paddingHorizontal: space.xl, alignContent: 'center' },
     side: { minWidth: size.target },
-    rootTitle: { flexGrow: 1 },
+    // If it could also shrink, a phone would never wrap the row.
+    rootTitle: { flexGrow: 1, flexShrink: 0, maxWidth: '100%' },
     title: { flex: 1, minWidth: 0 },
 });
