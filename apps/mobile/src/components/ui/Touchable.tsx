@@ -39,7 +39,6 @@ export function Touchable({
                 pressed && styles.pressed,
                 rest.disabled && styles.disabled,
             ]}
-
             {...rest}
         />
     );

@@ -1,6 +1,7 @@
 import { Button, Divider, Icon, Touchable } from '@/components/ui';
 import { groupNamed } from '@/components/ui/groupNamed';
 import { leadingState, type ShownDose } from '@/features/medications';
+import { memoByValue } from '@/lib/memoByValue';
 import { createStyles } from '@/styles/theme';
 import { radius, shadow, size, space } from '@/styles/tokens';
 import { isRecorded } from '@medication-reminder/core';
@@ -11,7 +12,6 @@ import { CorrectionSheet } from './CorrectionSheet';
 import { DoseRow } from './DoseRow';
 import { GroupLine } from './GroupLine';
 import { MarkButton } from './MarkButton';
-import { memoByValue } from './memoByValue';
 
 interface Props {
     time: string;

@@ -2,13 +2,13 @@ import { Icon, Inline, Pill, Stack, Text, Touchable } from '@/components/ui';
 import { markDosesNow, type ShownDose } from '@/features/medications';
 import { useRecordOwner } from '@/features/records';
 import { formatDate } from '@/i18n/dates';
+import { memoByValue } from '@/lib/memoByValue';
 import { createStyles, useTextScale } from '@/styles/theme';
 import { size, space } from '@/styles/tokens';
 import { toWallClock, type DoseMark } from '@medication-reminder/core';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MarkButton } from './MarkButton';
-import { memoByValue } from './memoByValue';
 import { STATE_LOOKS } from './stateLooks';
 import { SwipeToMark } from './SwipeToMark';
 

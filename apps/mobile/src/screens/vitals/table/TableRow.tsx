@@ -8,6 +8,7 @@ import {
 } from '@/features/vitals/words';
 import { formatDate, formatDay } from '@/i18n/dates';
 import { listText } from '@/i18n/lists';
+import { memoByValue } from '@/lib/memoByValue';
 import { size } from '@/styles/tokens';
 import {
     contextOf,
@@ -24,7 +25,6 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { memoByValue } from '../../medications/doses/memoByValue';
 import { useTextRoom } from '../textRoom';
 import { useTableStyles } from './styles';
 import { MarkIcon } from './TableHead';

@@ -1,7 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, type FunctionComponent } from 'react';
 
-/** Doses are listed afresh after every mark, so only their values tell what changed. */
+/** Records are listed afresh after every save, so only their values tell what changed. */
 export function memoByValue<Props extends object>(
     component: FunctionComponent<Props>,
 ): FunctionComponent<Props> {
