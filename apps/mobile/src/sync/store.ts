@@ -135,8 +135,9 @@ export class RecordStore {
         return this.locked(async () => {
             // First, so that a wipe cut short leaves no claim to be complete.
             await this.storage.removeItem(MANIFEST_KEY);
-            for (const key of await this.storage.getAllKeys())
-                await this.storage.removeItem(key);
+            // Together, so that one that fails holds back no other.
+            const keys = await this.storage.getAllKeys();
+            await Promise.all(keys.map(this.storage.removeItem));
         });
     }
 

@@ -49,7 +49,12 @@ export const recordStorage: KeyValueStorage = {
         if (wasOut) await del(key, overflow);
     },
     async removeItem(key) {
-        if (monthOf(key)) await del(key, overflow);
+        try {
+            if (monthOf(key)) await del(key, overflow);
+        } catch (error) {
+            // A browser that blocks IndexedDB must still lose what is here.
+            if (localStorage.getItem(key) === MARKER) throw error;
+        }
         localStorage.removeItem(key);
     },
     getAllKeys: async () => Object.keys(localStorage),
