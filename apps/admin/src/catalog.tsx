@@ -1,3 +1,4 @@
+import { bagNameOf } from '@medication-reminder/core';
 import MedicationIcon from '@mui/icons-material/Medication';
 import MonitorHeartIcon from '@mui/icons-material/MonitorHeart';
 import {
@@ -11,7 +12,7 @@ import { CatalogInput } from './forms/CatalogInput';
 import { pagesFor, type Pages } from './pages';
 
 const bothNames = ({ name, nameZh }: RaRecord): string =>
-    name === nameZh ? name : `${name} ${nameZh}`;
+    bagNameOf({ name, nameZh }, 'zh-TW');
 
 const nameColumns = (
     <>

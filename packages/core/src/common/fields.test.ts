@@ -9,7 +9,7 @@ import {
     timeZoneSchema,
 } from './fields';
 import { pageSchema } from './http';
-import { LANGUAGES, nameIn } from './language';
+import { bagNameOf, LANGUAGES, nameIn } from './language';
 
 const outcome = (schema, value) => {
     const { data, error } = schema.safeParse(value);
@@ -78,6 +78,13 @@ test('a page checks each of its items', () => {
         nextCursor: null,
     });
     expect(outcome(page, { items: [''], nextCursor: null })).toBe('required');
+});
+
+test('a medicine is named as on its bag, and a name that is the same is not repeated', () => {
+    const entry = { name: 'Amlodipine', nameZh: '脈優' };
+    expect(bagNameOf(entry, 'zh-TW')).toBe('Amlodipine 脈優');
+    expect(bagNameOf(entry, 'en')).toBe('Amlodipine');
+    expect(bagNameOf({ name: 'Zinc', nameZh: 'Zinc' }, 'zh-TW')).toBe('Zinc');
 });
 
 test('a catalogue entry is named in either language', () => {

@@ -13,3 +13,11 @@ export interface Bilingual {
 export function nameIn(language: Language, entry: Bilingual): string {
     return language === 'zh-TW' ? entry.nameZh : entry.name;
 }
+
+/** Bags in Taiwan print the generic name in English, so it leads in Chinese too. */
+export function bagNameOf(
+    { name, nameZh }: Bilingual,
+    language: Language,
+): string {
+    return language === 'en' || nameZh === name ? name : `${name} ${nameZh}`;
+}

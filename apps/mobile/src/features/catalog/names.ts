@@ -12,11 +12,3 @@ export function otherNameOf(
     if (entry.name === entry.nameZh) return undefined;
     return nameIn(language === 'en' ? 'zh-TW' : 'en', entry);
 }
-
-/** Bags in Taiwan print the generic name in English, so it leads in Chinese too. */
-export function bagNameOf(
-    { name, nameZh }: Bilingual,
-    language: Language,
-): string {
-    return language === 'en' || nameZh === name ? name : `${name} ${nameZh}`;
-}

@@ -1,13 +1,13 @@
 import { i18n, useLanguage } from '@/i18n';
 import { queryClient } from '@/lib/queryClient';
 import {
+    bagNameOf,
     type Language,
     type Medicine,
     type PlanFields,
 } from '@medication-reminder/core';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { bagNameOf } from '../catalog/names';
 import { medicinesQuery } from '../catalog/queries';
 
 export type PlanMedicine = Pick<

@@ -1,10 +1,9 @@
 import { Avatar, HeroCard, Inline, Row, Stack, Text } from '@/components/ui';
-import { bagNameOf } from '@/features/catalog/names';
 import { conditionsQuery, medicinesQuery } from '@/features/catalog/queries';
 import { useLanguage } from '@/i18n';
 import { listText } from '@/i18n/lists';
 import { useSession } from '@/stores/session';
-import { nameIn, type Profile } from '@medication-reminder/core';
+import { bagNameOf, nameIn, type Profile } from '@medication-reminder/core';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';

@@ -9,12 +9,12 @@ import {
     Stack,
     Text,
 } from '@/components/ui';
-import { bagNameOf, otherNameOf } from '@/features/catalog/names';
+import { otherNameOf } from '@/features/catalog/names';
 import { searchCatalog } from '@/features/catalog/search';
 import { useLanguage } from '@/i18n';
 import { loadOf } from '@/lib/load';
 import { toggled } from '@/lib/toggled';
-import { nameIn, type Condition } from '@medication-reminder/core';
+import { bagNameOf, nameIn, type Condition } from '@medication-reminder/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
