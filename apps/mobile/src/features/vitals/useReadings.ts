@@ -2,9 +2,11 @@ import { useNow } from '@/lib/useNow';
 import {
     buildVitalsTable,
     instantsAround,
+    latestReading,
     shiftDate,
     spanEnding,
     tabulateVitals,
+    VITALS,
     type DateSpan,
     type VitalReading,
     type VitalsRow,
@@ -22,6 +24,27 @@ export function useRecentReadings(
     days = RECENT_DAYS,
 ): RecordsResult<VitalReading> {
     return useRecords('vitals', instantsAround(spanEnding(useToday(), days)));
+}
+
+/** Far enough for somebody who is weighed only at check-ups. */
+const LAST_READING_DAYS = 180;
+const FIRST_LOOK_DAYS = 7;
+
+/**
+ * Readings that hold the last one of `type` and of its companion, other than
+ * the one being edited. Half a year is read only if this week lacks one.
+ */
+export function useLastReadings(
+    type: VitalType,
+    editedId?: string,
+): VitalReading[] {
+    const isOther = ({ id }: VitalReading): boolean => id !== editedId;
+    const week = useRecentReadings(FIRST_LOOK_DAYS).rows.filter(isOther);
+    const suffices = [type, VITALS[type].companion].every(
+        (wanted) => !wanted || latestReading(week, wanted),
+    );
+    const days = suffices ? FIRST_LOOK_DAYS : LAST_READING_DAYS;
+    return useRecentReadings(days).rows.filter(isOther);
 }
 
 export function useTargets(): VitalTarget[] {

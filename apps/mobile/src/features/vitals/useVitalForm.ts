@@ -21,11 +21,8 @@ import { saveRecords, useRecordOwner } from '../records';
 import { offerUndo } from './actions';
 import { answerDanger, questionSlip } from './questions';
 import { showType } from './shownType';
-import { useRecentReadings } from './useReadings';
+import { useLastReadings } from './useReadings';
 import { valueText } from './words';
-
-/** Far enough for somebody who is weighed only at check-ups. */
-const LAST_READING_DAYS = 180;
 
 export interface EntryStart {
     type: VitalType;
@@ -53,7 +50,7 @@ export function useVitalForm({
 }: EntryStart): VitalFormModel {
     const owner = useRecordOwner();
     const timeZone = editing?.timeZone ?? owner.timeZone;
-    const { rows } = useRecentReadings(LAST_READING_DAYS);
+    const others = useLastReadings(type, editing?.id);
     const form = useForm({
         resolver: zodResolver(
             vitalFormSchema(type, timeZone, () => new Date()),
@@ -66,7 +63,6 @@ export function useVitalForm({
     // State would change too late to stop the second press of a double tap.
     const stage = useRef<'typing' | 'saving' | 'left'>('typing');
 
-    const others = rows.filter((row) => row.id !== editing?.id);
     const lastOf: VitalFormModel['lastOf'] = (of) => latestReading(others, of);
 
     async function store(entry: VitalEntry, another: boolean): Promise<void> {
