@@ -73,14 +73,15 @@ export async function markDoses(
     status: DoseMark,
     actedAt = new Date(),
 ): Promise<boolean> {
-    useMarking.setState(nameOfMark(doses, status));
+    const mark = nameOfMark(doses, status);
+    useMarking.setState(mark);
     const saved = await saveAndTell(
         doses.map((dose) => marked(dose, status, actedAt)),
         i18n.t(`medications.marked.${status}`, { names: await namesOf(doses) }),
         () => doses.map(asItWas),
         { atTop: true },
     );
-    useMarking.setState(null);
+    if (useMarking.getState() === mark) useMarking.setState(null);
     if (saved) tapLightly();
     return saved;
 }

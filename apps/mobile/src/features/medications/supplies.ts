@@ -9,7 +9,7 @@ import {
     type Supply,
     type SupplyStatus,
 } from '@medication-reminder/core';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDaysAround, useToday } from '../clock/ownerClock';
 import { useRecordOwner, useRecords, type RecordEdit } from '../records';
@@ -46,15 +46,24 @@ export function useSupplies(
         from: new Date(earliest - CORRECTABLE_DAYS * DAY),
         to: near.to,
     });
+    const latest = useMemo(
+        () => ({ counts: status === 'ready' ? counts : [], recorded }),
+        [counts, recorded, status],
+    );
+    // The forecast runs through months of doses, so a mark's tick is drawn first.
+    const known = useDeferredValue(latest);
     return useMemo(
         () =>
             new Map(
-                (status === 'ready' ? counts : []).map(({ plan, supply }) => [
+                known.counts.map(({ plan, supply }) => [
                     plan.id,
-                    { ...supply, ...supplyStatus(plan, supply, recorded, now) },
+                    {
+                        ...supply,
+                        ...supplyStatus(plan, supply, known.recorded, now),
+                    },
                 ]),
             ),
-        [counts, recorded, status, now],
+        [known, now],
     );
 }
 
