@@ -174,8 +174,14 @@ test('typed text outlasts a switch of language, a lost connection, an ended sign
     await expect(text(admin, 'could not be reached')).toBeVisible();
     await admin.context().setOffline(false);
 
-    server.clock.advance(13 * HOUR);
+    // Only as the save leaves, or a reload of the lists could meet the end first.
+    await admin.route(/\/articles/, (route) => {
+        if (route.request().method() !== 'GET') server.clock.advance(13 * HOUR);
+        return route.continue();
+    });
     await button(admin, 'Save').click();
+    await expect(button(admin, 'Sign in')).toBeVisible();
+    await admin.unroute(/\/articles/);
     await signIn(admin, password);
     await expect(field(admin, 'Text')).toHaveValue(typed);
     await button(admin, 'Save').click();
