@@ -1,4 +1,9 @@
-import { ChipsField, FormTextField, MomentField } from '@/components/form';
+import {
+    ChipsField,
+    FormTextField,
+    MomentField,
+    SaveButton,
+} from '@/components/form';
 import { StatePanel, WhenLoaded } from '@/components/state';
 import { Button, Inline, Screen } from '@/components/ui';
 import { useMomentText } from '@/features/clock/ownerClock';
@@ -43,17 +48,11 @@ export function VisitFormScreen({ route: { params } }: Props): ReactNode {
 function VisitEditor({ visit }: { visit: Visit | undefined }): ReactNode {
     const { t } = useTranslation();
     const { form, save, remove } = useVisitEditor(visit);
-    const { control, formState } = form;
+    const { control } = form;
     return (
         <Screen
             title={t(visit ? 'visits.edit' : 'visits.add')}
-            footer={
-                <Button
-                    label={t('common.save')}
-                    busy={formState.isSubmitting}
-                    onPress={save}
-                />
-            }
+            footer={<SaveButton control={control} onPress={save} />}
         >
             <FormTextField
                 control={control}
