@@ -2,7 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
-import { elementOf, focusQuietly } from './page.web';
+import { elementOf, focusQuietly, isModalOpen } from './page.web';
 
 /** The first screen is left to the browser, which starts from the top. */
 let hasArrivedBefore = false;
@@ -38,8 +38,7 @@ export function useArrival(
             namePage();
             const place = left?.isConnected ? left : screen.querySelector('h1');
             const isTaken =
-                screen.contains(document.activeElement) ||
-                document.querySelector('[aria-modal]');
+                screen.contains(document.activeElement) || isModalOpen();
             if (hasArrivedBefore && place && !isTaken) focusQuietly(place);
             hasArrivedBefore = true;
         };

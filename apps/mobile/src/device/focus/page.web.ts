@@ -11,6 +11,9 @@ export const elementOf = (view: unknown): HTMLElement => view as HTMLElement;
 export const isShown = (node: HTMLElement): boolean =>
     node.getClientRects().length > 0;
 
+export const isModalOpen = (): boolean =>
+    document.querySelector('[aria-modal]') !== null;
+
 export function controlsIn(root: Element): HTMLElement[] {
     return [
         ...root.querySelectorAll<HTMLElement>(

@@ -1,4 +1,10 @@
-import { controlsIn, focusQuietly, isShown, partSelector } from './page.web';
+import {
+    controlsIn,
+    focusQuietly,
+    isModalOpen,
+    isShown,
+    partSelector,
+} from './page.web';
 
 const FLOATING = partSelector('floating');
 
@@ -27,16 +33,13 @@ function returnToPlace(): void {
 
 /** A control loses the focus when it is removed, or disabled while it works. */
 export function recoverFocus(): void {
-    if (
-        document.activeElement === document.body &&
-        !document.querySelector('[aria-modal]')
-    )
+    if (document.activeElement === document.body && !isModalOpen())
         returnToPlace();
 }
 
 /** Makes a new toast or reminder the next stop, after which Tab goes on from where it was. */
 export function visitFloating(event: KeyboardEvent, from: HTMLElement): void {
-    if (document.querySelector('[aria-modal]')) return;
+    if (isModalOpen()) return;
     const around = from.closest(FLOATING);
     if (around) {
         const hasPlace = place.length > 0;
