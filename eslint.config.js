@@ -31,7 +31,7 @@ const inApp = (...folders) =>
     folders.map((name) => `apps/mobile/src/${name}/**`);
 const from = (...folders) =>
     folders.flatMap((name) => [`@/${name}`, `../${name}`, `../../${name}`]);
-const ui = from('screens', 'navigation');
+const ui = from('screens', 'navigation', 'startup');
 const state = from('features', 'components');
 
 const names = (list, message) =>
@@ -144,14 +144,19 @@ export default defineConfig([
             '@/*',
         ],
     ),
-    layer(inApp('screens'), [...from('services', 'api'), '@/sync']),
+    layer(inApp('screens'), [
+        ...from('services', 'api', 'startup'),
+        '@/sync',
+        '@/database',
+    ]),
     layer(inApp('features'), ui),
     layer(inApp('components'), [...ui, ...from('features', 'services')]),
     layer(inApp('stores'), [...ui, ...state]),
     layer(inApp('sync', 'reminders'), [...ui, ...state, ...react]),
+    layer(inApp('database'), [...ui, ...state, ...react, ...from('sync')]),
     layer(inApp('services', 'api', 'device', 'lib'), [
         ...ui,
         ...state,
-        ...from('stores', 'sync', 'reminders'),
+        ...from('stores', 'sync', 'database', 'reminders'),
     ]),
 ]);

@@ -4,7 +4,7 @@ import './src/lib/configureZod';
 
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';
-import { launch } from './src/launch';
+import { launch } from './src/startup/launch';
 
 function start(): void {
     launch();

@@ -1,7 +1,7 @@
 import { reportCrash } from '@/device/crashReports';
 import { i18n } from '@/i18n';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
-import { StatePanel } from './state';
+import { MessageCard } from './state';
 import { Screen } from './ui';
 
 /** Shows a way on in place of a screen that failed to draw. */
@@ -20,7 +20,7 @@ export class CrashBoundary extends Component<PropsWithChildren> {
         if (!this.state.crashed) return this.props.children;
         return (
             <Screen>
-                <StatePanel
+                <MessageCard
                     icon="alert-circle"
                     tone="danger"
                     title={i18n.t('common.crashed.title')}

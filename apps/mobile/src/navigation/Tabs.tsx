@@ -1,9 +1,9 @@
 import { EducationScreen } from '@/screens/education/EducationScreen';
-import { FamilyScreen } from '@/screens/family/FamilyScreen';
 import { HealthLogScreen } from '@/screens/health/HealthLogScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { MedicationsScreen } from '@/screens/medications/MedicationsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { FamilyScreen } from '@/screens/sharedWithMe/FamilyScreen';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsPatient } from './guards';
 import { TabBar } from './TabBar';

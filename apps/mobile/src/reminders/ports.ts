@@ -14,7 +14,6 @@ import type {
     Supply,
     Visit,
 } from '@medication-reminder/core';
-import type { TextStorage } from './deviceState';
 
 export interface ReminderRecords {
     plans: readonly MedPlan[];
@@ -45,7 +44,6 @@ export type Wording = (
 /** Everything that the engine needs of the app and the device. */
 export interface ReminderPorts {
     service: ReminderService;
-    storage: TextStorage;
     now(): Date;
     timeZone(): string;
     session(): ReminderSession;

@@ -1,6 +1,6 @@
-import type { SyncEngine } from '@/sync/engine';
-import type { QueuedChange } from '@/sync/outbox';
-import type { RecordStore } from '@/sync/store';
+import type { QueuedChange } from '@/database/outbox';
+import type { RecordStore } from '@/database/store';
+import type { SyncEngine } from '@/sync/syncEngine';
 import type { TableName } from '@medication-reminder/core';
 import { create } from 'zustand';
 

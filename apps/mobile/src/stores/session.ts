@@ -17,3 +17,7 @@ export const useSession = create<Session>(() => ({
     expired: false,
     locked: false,
 }));
+
+export function patientIdOf({ account }: Session): string | undefined {
+    return account?.profile?.role === 'patient' ? account.id : undefined;
+}

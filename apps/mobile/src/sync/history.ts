@@ -1,4 +1,16 @@
 import {
+    chunkOfRow,
+    FIRST_MONTH,
+    monthAt,
+    MONTHLY_TABLES,
+    monthOfChunk,
+    shiftMonth,
+    startOfMonth,
+} from '@/database/chunks';
+import type { ManifestData } from '@/database/manifest';
+import type { Chunks } from '@/database/replica';
+import type { RecordStore } from '@/database/store';
+import {
     DAY,
     gatherBy,
     TABLE_NAMES,
@@ -7,19 +19,7 @@ import {
     type SyncAnswer,
     type TableName,
 } from '@medication-reminder/core';
-import {
-    chunkOfRow,
-    FIRST_MONTH,
-    monthAt,
-    MONTHLY_TABLES,
-    monthOfChunk,
-    shiftMonth,
-    startOfMonth,
-} from './chunks';
-import type { ManifestData } from './manifest';
-import type { Transport } from './ports';
-import type { Chunks } from './replica';
-import type { RecordStore } from './store';
+import type { Transport } from './transport';
 
 // Loading through the list routes. The engine never runs these beside a pull,
 // so a list is at least as new as the cursor and later pulls only move it on.

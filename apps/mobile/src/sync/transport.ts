@@ -1,7 +1,18 @@
 import { deviceTimeZone } from '@/lib/timeZone';
 import { listRecords, postSync } from '@/services/records';
+import type {
+    AnyRow,
+    InstantRange,
+    SyncAnswer,
+    SyncRequest,
+    TableName,
+} from '@medication-reminder/core';
 import type { AxiosInstance } from 'axios';
-import type { Transport } from './ports';
+
+export interface Transport {
+    sync(request: SyncRequest): Promise<SyncAnswer>;
+    list(table: TableName, range: Partial<InstantRange>): Promise<AnyRow[]>;
+}
 
 /** Bound to one account, so its rows never go out under another's sign-in. */
 export function createTransport(

@@ -2,7 +2,7 @@ import type { Load } from '@/lib/load';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../ui';
-import { FailedPanel, LoadingPanel } from './StatePanel';
+import { FailedPanel, LoadingPanel } from './MessageCard';
 
 interface Props extends Load, PropsWithChildren {
     /** A line in place of a panel, for use inside a card. */

@@ -1,3 +1,3 @@
 export * from './EmptyNote';
-export { LoadingPanel, StatePanel } from './StatePanel';
+export { LoadingPanel, MessageCard } from './MessageCard';
 export * from './WhenLoaded';

@@ -1,11 +1,11 @@
 import { apiWith } from '@/api/client';
 import { ApiError } from '@/api/errors';
 import { confirm } from '@/components/ui';
+import { handOver } from '@/database/handOver';
 import { photoStore } from '@/device/photos/store';
 import { i18n } from '@/i18n';
 import { fetchAccount, putProfile } from '@/services/account';
 import { useRecordsState } from '@/stores/records';
-import { handOver } from '@/sync/handOver';
 import {
     profileInputSchema,
     type Account,

@@ -1,6 +1,6 @@
+import { ownerOfKey } from '@/database/accountStorage';
 import { photoStore } from '@/device/photos/store';
 import { clearSharedFiles } from '@/device/shareFile';
-import { ownerOfKey } from '@/sync/accountStorage';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { wipeRecords } from '../records';
 import { wipeDeviceLinks } from '../settings/deviceLinks';

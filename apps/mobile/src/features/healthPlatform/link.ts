@@ -3,7 +3,6 @@ import { deviceTimeZone } from '@/lib/timeZone';
 import { useSession } from '@/stores/session';
 import { DAY, HOUR, readingsFromSamples } from '@medication-reminder/core';
 import { useQuery } from '@tanstack/react-query';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { offerRecords, readRecords, serverNow } from '../records';
 import { setDeviceLinks, useDeviceLinks } from '../settings/deviceLinks';
@@ -19,7 +18,7 @@ interface ImportState {
     at: Date | null;
 }
 
-const NOT_YET: ImportState = { outcome: 'none', at: null };
+export const NOT_YET: ImportState = { outcome: 'none', at: null };
 
 export const useHealthImport = create<ImportState>(() => NOT_YET);
 
@@ -31,7 +30,7 @@ export function useHasHealthPlatform(): boolean | undefined {
     return isError ? false : data;
 }
 
-function linkedPatient(): string | undefined {
+export function linkedPatient(): string | undefined {
     const { account } = useSession.getState();
     return useDeviceLinks.getState().healthPlatform ? account?.id : undefined;
 }
@@ -59,7 +58,7 @@ async function importReadings(
     return { outcome: 'done', at: now };
 }
 
-async function importIfLinked(): Promise<void> {
+export async function importIfLinked(): Promise<void> {
     const patientId = linkedPatient();
     if (!patientId || useHealthImport.getState().outcome === 'running') return;
     useHealthImport.setState({ outcome: 'running' });
@@ -74,21 +73,4 @@ export async function switchHealthPlatform(on: boolean): Promise<boolean> {
     if (on && !(await healthPlatform.requestAccess())) return false;
     await setDeviceLinks({ healthPlatform: on });
     return true;
-}
-
-/** Imports at launch, on linking, and each time the app is returned to. */
-export function startHealthImport(): void {
-    let linked: string | undefined;
-    const followLink = (): void => {
-        if (linked === linkedPatient()) return;
-        linked = linkedPatient();
-        useHealthImport.setState(NOT_YET);
-        // Neither platform can be read from the background.
-        if (AppState.currentState !== 'background') void importIfLinked();
-    };
-    useSession.subscribe(followLink);
-    useDeviceLinks.subscribe(followLink);
-    AppState.addEventListener('change', (state) => {
-        if (state === 'active') void importIfLinked();
-    });
 }

@@ -1,7 +1,7 @@
+import type { Edit, RecordDraft } from '@/database/drafts';
+import type { QueuedChange } from '@/database/outbox';
+import type { RefusalChoice } from '@/database/store';
 import { useRecordsState, type OpenRecords } from '@/stores/records';
-import type { Edit, RecordDraft } from '@/sync/drafts';
-import type { QueuedChange } from '@/sync/outbox';
-import type { RefusalChoice } from '@/sync/store';
 import {
     TABLE_NAMES,
     type InstantRange,

@@ -1,6 +1,6 @@
+export type { Edit as RecordEdit } from '@/database/drafts';
+export type { QueuedChange } from '@/database/outbox';
 export type { SyncStatus } from '@/stores/records';
-export type { Edit as RecordEdit } from '@/sync/drafts';
-export type { QueuedChange } from '@/sync/outbox';
 export {
     deleteRecord,
     offerRecords,
@@ -10,7 +10,7 @@ export {
     saveRecord,
     saveRecords,
 } from './actions';
-export { startRecords, wipeRecords } from './lifecycle';
+export { wipeRecords } from './deviceStore';
 export { SharedRecords, useRecordOwner, type RecordOwner } from './owner';
 export { serverNow, syncNow, useSyncStatus } from './syncing';
 export { useRecords, type RecordsResult } from './useRecords';

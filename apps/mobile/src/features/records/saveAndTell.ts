@@ -1,6 +1,6 @@
 import { showToast } from '@/components/ui';
+import type { Edit } from '@/database/drafts';
 import { i18n } from '@/i18n';
-import type { Edit } from '@/sync/drafts';
 import { saveRecords } from './actions';
 
 async function saveOrWarn(edits: Edit[]): Promise<boolean> {

@@ -1,8 +1,8 @@
+import { keepIdentity } from '@/database/selection';
 import { afterDrawing } from '@/device/frames';
 import { HiddenTabContext } from '@/lib/hiddenTab';
 import { useRecordsState, type RecordsState } from '@/stores/records';
-import { useSession } from '@/stores/session';
-import { keepIdentity } from '@/sync/selection';
+import { patientIdOf, useSession } from '@/stores/session';
 import type {
     AnyRow,
     InstantRange,
@@ -17,7 +17,6 @@ import {
     useSyncExternalStore,
 } from 'react';
 import { shallow } from 'zustand/shallow';
-import { patientIdOf } from './lifecycle';
 import type { RecordsResult } from './useRecords';
 
 interface View {

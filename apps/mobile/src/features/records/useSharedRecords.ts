@@ -1,6 +1,6 @@
 import { api } from '@/api/client';
+import { selectRows } from '@/database/selection';
 import { listRecords } from '@/services/records';
-import { selectRows } from '@/sync/selection';
 import {
     DAY,
     SECOND,

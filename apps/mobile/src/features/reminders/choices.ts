@@ -8,8 +8,8 @@ import {
 import { i18n } from '@/i18n';
 import { reasonText } from '@/i18n/reasons';
 import type { Saved } from '@/reminders/deviceState';
+import { engine } from '@/stores/reminders';
 import { SECOND } from '@medication-reminder/core';
-import { engine } from './engine';
 
 const TEST_DELAY = 5 * SECOND;
 

@@ -2,7 +2,6 @@ export { answerPrompt, closePrompt } from '@/device/reminders/prompts';
 export { DOSE_BUTTONS, type ReminderEvent } from '@/device/reminders/service';
 export { systemPages } from '@/device/reminders/systemPages';
 export * from './choices';
-export { startReminders } from './start';
 export * from './useReminderActions';
 export * from './useReminders';
 export * from './useTravel';

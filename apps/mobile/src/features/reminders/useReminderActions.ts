@@ -1,7 +1,7 @@
 import type { ReminderPayload } from '@/device/reminders/service';
 import { navigationRef } from '@/lib/navigationRef';
+import { engine, useStage } from '@/stores/reminders';
 import { useEffect } from 'react';
-import { engine, useStage } from './engine';
 
 function openScreenFor({ kind }: ReminderPayload): void {
     useStage.setState({ tapped: null });

@@ -1,9 +1,9 @@
 import { promptStore } from '@/device/reminders/prompts';
 import { isAllowed, type ReminderEvent } from '@/device/reminders/service';
 import type { Saved } from '@/reminders/deviceState';
-import type { ReminderStatus } from '@/reminders/engine';
+import type { ReminderStatus } from '@/reminders/reminderEngine';
+import { engine } from '@/stores/reminders';
 import { useStore } from 'zustand';
-import { engine } from './engine';
 
 type OffReason = 'switchedOff' | 'denied' | 'undetermined';
 

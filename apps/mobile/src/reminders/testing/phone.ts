@@ -14,8 +14,9 @@ import {
     type MedPlan,
     type Visit,
 } from '@medication-reminder/core';
-import { ReminderEngine } from '../engine';
+import type { TextStorage } from '../deviceState';
 import type { ActionOutcome, ReminderPorts, ReminderSession } from '../ports';
+import { ReminderEngine } from '../reminderEngine';
 
 export type ServiceFactory = (
     expo: ExpoNotifications,
@@ -65,11 +66,12 @@ export class Phone {
     async open() {
         if (!this.running) {
             this.running = true;
-            this.engine = new ReminderEngine({
+            const { storage, ...ports } = {
                 ...this.ports(),
                 ...this.overrides,
-            });
-            this.engine.listen();
+            };
+            this.engine = new ReminderEngine(storage);
+            this.engine.connect(ports);
         }
         void this.engine.rebuild();
         await settle();
@@ -106,7 +108,7 @@ export class Phone {
         this.recorded.set(dose.id, recordDose(dose, status, actedAt));
     }
 
-    private ports(): ReminderPorts {
+    private ports(): ReminderPorts & { storage: TextStorage } {
         const { system } = this;
         return {
             service: this.createService(

@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { InviteWaiting } from '../family/InviteWaiting';
+import { InviteWaiting } from '../sharedWithMe/InviteWaiting';
 import { Brand } from './Brand';
 
 const FEATURES = [

@@ -1,4 +1,4 @@
-import { StatePanel, WhenLoaded } from '@/components/state';
+import { MessageCard, WhenLoaded } from '@/components/state';
 import {
     Button,
     Pager,
@@ -36,7 +36,7 @@ export function DiaryList<Entry extends { id: string }>({
             <WeekPager week={week} />
             <WhenLoaded status={status} retry={retry}>
                 {days.length === 0 && (
-                    <StatePanel
+                    <MessageCard
                         {...empty}
                         message={readOnly ? undefined : empty.message}
                     />

@@ -1,4 +1,4 @@
-import { StatePanel, WhenLoaded } from '@/components/state';
+import { MessageCard, WhenLoaded } from '@/components/state';
 import { Screen } from '@/components/ui';
 import {
     useSavedEntry,
@@ -48,5 +48,5 @@ function Lookup<Table extends DiaryTable>({
 
 function Gone(): ReactNode {
     const { t } = useTranslation();
-    return <StatePanel icon="search" tone="neutral" title={t('diary.gone')} />;
+    return <MessageCard icon="search" tone="neutral" title={t('diary.gone')} />;
 }

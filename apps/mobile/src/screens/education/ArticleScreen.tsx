@@ -1,4 +1,4 @@
-import { StatePanel, WhenLoaded } from '@/components/state';
+import { MessageCard, WhenLoaded } from '@/components/state';
 import { Inline, Notice, Pill, Screen, Text } from '@/components/ui';
 import { useArticles } from '@/features/education/useArticles';
 import { formatDate } from '@/i18n/dates';
@@ -32,7 +32,7 @@ export function ArticleScreen({
                 </>
             ) : (
                 <WhenLoaded {...load}>
-                    <StatePanel
+                    <MessageCard
                         icon="book"
                         title={t('education.gone')}
                         message={t('education.goneHelp')}

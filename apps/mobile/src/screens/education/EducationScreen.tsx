@@ -1,4 +1,4 @@
-import { StatePanel } from '@/components/state';
+import { MessageCard } from '@/components/state';
 import { Chips, Screen, Segments } from '@/components/ui';
 import {
     useMatchedArticles,
@@ -57,7 +57,7 @@ function MatchedArticles(): ReactNode {
                     ({ category }) => filter === 'all' || category === filter,
                 )}
                 empty={
-                    <StatePanel
+                    <MessageCard
                         icon="book"
                         title={t('education.none')}
                         message={t('education.noneHelp')}
@@ -74,7 +74,7 @@ function SavedArticles(): ReactNode {
         <ArticleList
             {...useSavedArticles()}
             empty={
-                <StatePanel
+                <MessageCard
                     icon="bookmark"
                     title={t('education.noneSaved')}
                     message={t('education.noneSavedHelp')}

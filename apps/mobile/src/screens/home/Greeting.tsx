@@ -5,7 +5,7 @@ import { useNow } from '@/lib/useNow';
 import { periodOf, toWallClock } from '@medication-reminder/core';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AudienceSwitch } from '../family/AudienceSwitch';
+import { AudienceSwitch } from '../sharedWithMe/AudienceSwitch';
 
 const SKIES = {
     morning: 'partly-sunny',

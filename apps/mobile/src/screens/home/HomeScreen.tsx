@@ -11,7 +11,7 @@ import {
     ReminderNotices,
     ReminderQuestion,
 } from '../reminders/ReminderNotices';
-import { SharingNotices } from '../sharing/SharingNotices';
+import { SharingNotices } from '../sharedByMe/SharingNotices';
 import { SyncNotices, WaitingNotice } from '../sync/SyncNotices';
 import { NextVisit } from '../visits/NextVisit';
 import { VitalTiles } from '../vitals/VitalTiles';

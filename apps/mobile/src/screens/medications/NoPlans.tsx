@@ -1,4 +1,4 @@
-import { StatePanel } from '@/components/state';
+import { MessageCard } from '@/components/state';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ export function NoPlans(): ReactNode {
     const { t } = useTranslation();
     const navigation = useNavigation();
     return (
-        <StatePanel
+        <MessageCard
             icon="capsule"
             title={t('medications.empty.title')}
             message={t('medications.empty.message')}

@@ -1,4 +1,4 @@
-import { StatePanel, WhenLoaded } from '@/components/state';
+import { MessageCard, WhenLoaded } from '@/components/state';
 import { Button, Screen } from '@/components/ui';
 import { medicinesQuery } from '@/features/catalog/queries';
 import { usePlans } from '@/features/medications';
@@ -40,7 +40,7 @@ export function PlanEditorScreen({ route: { params } }: Props): ReactNode {
     return (
         <Screen title={t('medications.editor.editTitle')}>
             <WhenLoaded {...load}>
-                <StatePanel
+                <MessageCard
                     icon="capsule"
                     title={t('medications.editor.gone')}
                 />

@@ -1,4 +1,4 @@
-import { StatePanel, WhenLoaded } from '@/components/state';
+import { MessageCard, WhenLoaded } from '@/components/state';
 import { Screen, Section, Text } from '@/components/ui';
 import { partnerServicesQuery } from '@/features/partners/queries';
 import { loadOf } from '@/lib/load';
@@ -23,7 +23,7 @@ function PartnerList(): ReactNode {
     if (!partners) return <WhenLoaded {...loadOf(query)} />;
     if (partners.length === 0)
         return (
-            <StatePanel
+            <MessageCard
                 icon="storefront"
                 title={t('partners.empty')}
                 message={t('partners.emptyHelp')}

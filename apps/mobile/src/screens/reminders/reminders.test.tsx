@@ -4,9 +4,9 @@ import {
     NotificationCentre,
 } from '@/device/reminders/testing/notificationCentre';
 import { markDoses } from '@/features/medications';
-import { startReminders } from '@/features/reminders';
-import { engine } from '@/features/reminders/engine';
 import { FRESH } from '@/reminders/deviceState';
+import { startReminders } from '@/startup/reminders';
+import { engine } from '@/stores/reminders';
 import { useSession } from '@/stores/session';
 import { afterAll, beforeEach, expect, test } from '@jest/globals';
 import { NavigationContainer } from '@react-navigation/native';
@@ -54,7 +54,7 @@ jest.mock('@/features/medications/marking', () => ({
     markDoses: jest.fn(async () => true),
 }));
 jest.mock('@/lib/timeZone', () => ({ deviceTimeZone: () => 'Asia/Taipei' }));
-jest.mock('@/features/reminders/readRecords', () => ({
+jest.mock('@/startup/reminderRecords', () => ({
     readReminderRecords: async () => mockRecords,
 }));
 

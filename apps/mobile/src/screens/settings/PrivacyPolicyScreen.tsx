@@ -1,4 +1,4 @@
-import { StatePanel, WhenLoaded } from '@/components/state';
+import { MessageCard, WhenLoaded } from '@/components/state';
 import { Card, Notice, Screen, Text } from '@/components/ui';
 import { operatorConfigQuery } from '@/features/catalog/queries';
 import { loadOf } from '@/lib/load';
@@ -26,7 +26,7 @@ function Policy(): ReactNode {
     const { privacyPolicyUrl: url, privacyPolicyVersion: version } = config;
     if (!url) return <SampleSummary />;
     return (
-        <StatePanel
+        <MessageCard
             icon="shield-checkmark"
             title={t('settings.privacy.version', { version })}
             message={t('settings.privacy.onWebsite')}

@@ -7,8 +7,8 @@ import { healthPlatform } from '@/device/healthPlatform';
 import { photoStore } from '@/device/photos/store';
 import type { NotificationCentre } from '@/device/reminders/testing/notificationCentre';
 import { forgetAccount, restoreSession } from '@/features/account/session';
-import { launch } from '@/launch';
 import { queryClient } from '@/lib/queryClient';
+import { launch } from '@/startup/launch';
 import { useSession } from '@/stores/session';
 import {
     afterAll,

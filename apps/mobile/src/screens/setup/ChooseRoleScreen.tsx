@@ -7,7 +7,7 @@ import {
     Text,
 } from '@/components/ui';
 import { forgetAccount } from '@/features/account/session';
-import { usePendingInvite } from '@/features/family/pendingInvite';
+import { usePendingInvite } from '@/features/sharedWithMe/pendingInvite';
 import { radius, space } from '@/styles/tokens';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';

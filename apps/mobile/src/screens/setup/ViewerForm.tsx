@@ -2,7 +2,7 @@ import { FormTextField, useLeaveGuard } from '@/components/form';
 import { Button, Screen } from '@/components/ui';
 import { useProfile } from '@/features/account/useProfile';
 import { useSaveProfile } from '@/features/account/useSaveProfile';
-import { usePendingInvite } from '@/features/family/pendingInvite';
+import { usePendingInvite } from '@/features/sharedWithMe/pendingInvite';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { nameSchema } from '@medication-reminder/core';
 import type { ReactNode } from 'react';

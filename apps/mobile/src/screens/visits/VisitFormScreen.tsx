@@ -4,7 +4,7 @@ import {
     MomentField,
     SaveButton,
 } from '@/components/form';
-import { StatePanel, WhenLoaded } from '@/components/state';
+import { MessageCard, WhenLoaded } from '@/components/state';
 import { Button, Inline, Screen } from '@/components/ui';
 import { useMomentText } from '@/features/clock/ownerClock';
 import { useRecordOwner } from '@/features/records';
@@ -39,7 +39,7 @@ export function VisitFormScreen({ route: { params } }: Props): ReactNode {
     return (
         <Screen title={t('visits.edit')}>
             <WhenLoaded status={status} retry={retry}>
-                <StatePanel icon="calendar" title={t('visits.gone')} />
+                <MessageCard icon="calendar" title={t('visits.gone')} />
             </WhenLoaded>
         </Screen>
     );

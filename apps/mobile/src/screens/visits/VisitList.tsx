@@ -1,4 +1,4 @@
-import { EmptyNote, StatePanel, WhenLoaded } from '@/components/state';
+import { EmptyNote, MessageCard, WhenLoaded } from '@/components/state';
 import { Button, Section, Stack } from '@/components/ui';
 import { useRecordOwner } from '@/features/records';
 import { useVisits } from '@/features/visits/useVisits';
@@ -17,7 +17,7 @@ export function VisitList(): ReactNode {
     return (
         <WhenLoaded {...load}>
             {rows.length === 0 ? (
-                <StatePanel
+                <MessageCard
                     icon="calendar"
                     tone="secondary"
                     title={t('visits.empty.title')}

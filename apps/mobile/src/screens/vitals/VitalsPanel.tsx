@@ -1,4 +1,4 @@
-import { StatePanel, WhenLoaded } from '@/components/state';
+import { MessageCard, WhenLoaded } from '@/components/state';
 import { Notice, Stack } from '@/components/ui';
 import { useRecordOwner } from '@/features/records';
 import { showType, useShownType } from '@/features/vitals/shownType';
@@ -107,7 +107,7 @@ function NoReadings({
     const { readOnly } = useRecordOwner();
     if (table.status !== 'ready') return <WhenLoaded {...table} />;
     return (
-        <StatePanel
+        <MessageCard
             {...VITAL_LOOKS[type]}
             title={t('vitals.range.empty')}
             message={readOnly ? undefined : t('vitals.range.emptyHelp')}

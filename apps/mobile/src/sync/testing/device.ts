@@ -1,4 +1,7 @@
 import { createApiClient, type SessionEnd } from '@/api/createApiClient';
+import type { Edit } from '@/database/drafts';
+import type { KeyValueStorage } from '@/database/ports';
+import { RecordStore } from '@/database/store';
 import { createLocks } from '@/lib/locks';
 import type {
     InstantRange,
@@ -7,10 +10,7 @@ import type {
 } from '@medication-reminder/core';
 import axios, { AxiosError, type AxiosAdapter } from 'axios';
 import type { TestServer } from '../../../../server/src/testing';
-import type { Edit } from '../drafts';
-import { SyncEngine } from '../engine';
-import type { KeyValueStorage } from '../ports';
-import { RecordStore } from '../store';
+import { SyncEngine } from '../syncEngine';
 import { createTransport } from '../transport';
 
 export interface Reply {

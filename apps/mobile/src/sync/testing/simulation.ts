@@ -1,3 +1,4 @@
+import type { Edit } from '@/database/drafts';
 import {
     DAY,
     doseIdFor,
@@ -10,7 +11,6 @@ import { expect } from 'vitest';
 import { startSignIn } from '../../../../server/src/accounts/signIns';
 import { rowFor } from '../../../../server/src/records/testing/rows';
 import type { TestServer } from '../../../../server/src/testing';
-import type { Edit } from '../drafts';
 import { Device, type App } from './device';
 import { markOf, possibleMarks, type Attempt } from './ledger';
 import { Dice, Scheduler, type Process } from './scheduler';

@@ -109,7 +109,9 @@ export function createPhone(serverUrl: string) {
             ...(await import('@/stores/session')),
             ...(await import('@/features/records')),
             ...(await import('@/features/account/session')),
-            ...(await import('@/features/diary/deletedPhotos')),
+            ...(await import('@/startup/records')),
+            ...(await import('@/startup/healthImport')),
+            ...(await import('@/startup/photoCleanup')),
             ...(await import('@/features/healthPlatform/link')),
             ...(await import('@/features/settings/deviceLinks')),
             returnToApp: () =>

@@ -1,4 +1,4 @@
-import { StatePanel, WhenLoaded } from '@/components/state';
+import { MessageCard, WhenLoaded } from '@/components/state';
 import { Screen } from '@/components/ui';
 import { useRecords } from '@/features/records';
 import { useHeld } from '@/lib/useHeld';
@@ -57,7 +57,7 @@ function EditReading({ id, date }: { id: string; date: string }): ReactNode {
     return (
         <Screen title={t('vitals.form.editTitle')}>
             <WhenLoaded status={status} retry={retry}>
-                <StatePanel
+                <MessageCard
                     icon="search"
                     title={t('vitals.form.gone')}
                     message={t('vitals.form.goneHelp')}

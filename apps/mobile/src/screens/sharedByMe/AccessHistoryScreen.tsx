@@ -1,0 +1,67 @@
+import { LoadingPanel, MessageCard, WhenLoaded } from '@/components/state';
+import { Card, Row, Screen, Text } from '@/components/ui';
+import { useMomentText } from '@/features/clock/ownerClock';
+import { useAccessHistory } from '@/features/sharedByMe/queries';
+import { SCOPE_TILES, scopeName } from '@/features/sharedByMe/scopes';
+import { loadOf } from '@/lib/load';
+import { space } from '@/styles/tokens';
+import type { AccessLine } from '@medication-reminder/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+export function AccessHistoryScreen(): ReactNode {
+    const { t } = useTranslation();
+    const history = useAccessHistory();
+    return (
+        <Screen scroll={false} title={t('sharing.history.title')}>
+            <FlatList
+                tabIndex={0}
+                data={history.data}
+                keyExtractor={(line) => line.at + line.viewerId + line.scope}
+                renderItem={({ item }) => <Line line={item} />}
+                onEndReached={() =>
+                    history.hasNextPage &&
+                    history.fetchNextPage({ cancelRefetch: false })
+                }
+                contentContainerStyle={styles.list}
+                ListHeaderComponent={
+                    <Text color="textSecondary">
+                        {t('sharing.history.help')}
+                    </Text>
+                }
+                ListFooterComponent={<ListEnd history={history} />}
+            />
+        </Screen>
+    );
+}
+
+function Line({ line }: { line: AccessLine }): ReactNode {
+    const when = useMomentText()(line.at);
+    return (
+        <Card>
+            <Row
+                flush
+                {...SCOPE_TILES[line.scope]}
+                title={line.viewerName}
+                detail={`${scopeName(line.scope)} · ${when}`}
+            />
+        </Card>
+    );
+}
+
+function ListEnd({
+    history,
+}: {
+    history: ReturnType<typeof useAccessHistory>;
+}): ReactNode {
+    const { t } = useTranslation();
+    if (!history.isSuccess) return <WhenLoaded {...loadOf(history)} />;
+    if (history.hasNextPage) return <LoadingPanel />;
+    if (history.data.length > 0) return null;
+    return <MessageCard icon="eye-off" title={t('sharing.history.empty')} />;
+}
+
+const styles = StyleSheet.create({
+    list: { gap: space.md, padding: space.xl, paddingTop: space.sm },
+});

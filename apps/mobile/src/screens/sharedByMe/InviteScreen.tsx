@@ -1,0 +1,85 @@
+import {
+    Button,
+    CheckRow,
+    Headline,
+    Notice,
+    RowGroup,
+    Screen,
+    Stack,
+} from '@/components/ui';
+import { useCreateInvite, type Change } from '@/features/sharedByMe/mutations';
+import { SCOPE_TILES, scopeName } from '@/features/sharedByMe/scopes';
+import { errorText, reasonText } from '@/i18n/reasons';
+import { toggled } from '@/lib/toggled';
+import { SCOPES, type NewInvite, type Scope } from '@medication-reminder/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InviteCode } from './InviteCode';
+
+export function InviteScreen(): ReactNode {
+    const create = useCreateInvite();
+    return create.data ? (
+        <InviteCode invite={create.data} />
+    ) : (
+        <ScopeChoice create={create} />
+    );
+}
+
+function ScopeChoice({
+    create,
+}: {
+    create: Change<Scope[], NewInvite>;
+}): ReactNode {
+    const { t } = useTranslation();
+    const [scopes, setScopes] = useState<Scope[]>([]);
+    const [error, setError] = useState<string>();
+    const choose = (scope: Scope): void => {
+        setError(undefined);
+        setScopes(toggled(scopes, scope));
+    };
+    const submit = (): void => {
+        if (scopes.length === 0)
+            return setError(reasonText('no_scope', 'sharing'));
+        create.mutate(scopes, {
+            onError: (failure) => setError(errorText(failure, 'sharing')),
+        });
+    };
+    return (
+        <Screen
+            title={t('sharing.invite.title')}
+            footer={
+                <Stack gap="sm">
+                    {!!error && <Notice tone="danger" message={error} />}
+                    <Button
+                        label={t('sharing.invite.create')}
+                        busy={create.isPending}
+                        onPress={submit}
+                    />
+                </Stack>
+            }
+        >
+            <Headline
+                level={2}
+                lead={t('sharing.invite.question')}
+                message={t('sharing.invite.pastToo')}
+            />
+            <RowGroup>
+                {SCOPES.map((scope) => (
+                    <CheckRow
+                        key={scope}
+                        {...SCOPE_TILES[scope]}
+                        title={scopeName(scope)}
+                        detail={t(`sharing.scopeHelp.${scope}`)}
+                        value={scopes.includes(scope)}
+                        onChange={() => choose(scope)}
+                    />
+                ))}
+            </RowGroup>
+            <Notice
+                tone="primary"
+                icon="shield-checkmark"
+                message={t('sharing.invite.never')}
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,57 @@
+import { afterDrawing } from '@/device/frames';
+import { runInBackground } from '@/device/reminders/background';
+import { onRecordsChanged, syncNow } from '@/features/records';
+import { i18n } from '@/i18n';
+import { engine } from '@/stores/reminders';
+import { useSession } from '@/stores/session';
+import { HOUR, type TableName } from '@medication-reminder/core';
+import { AppState } from 'react-native';
+import { reminderPorts } from './reminderPorts';
+
+const SOURCES: TableName[] = [
+    'plan-revisions',
+    'dose-events',
+    'supplies',
+    'visits',
+];
+
+function sessionRestored(): Promise<void> {
+    return new Promise((resolve) => {
+        if (useSession.getState().restored) return resolve();
+        const stop = useSession.subscribe(({ restored }) => {
+            if (!restored) return;
+            stop();
+            resolve();
+        });
+    });
+}
+
+/** The system may cut this short, so what the device knows is scheduled first. */
+async function topUp(): Promise<boolean> {
+    await sessionRestored();
+    await engine.rebuild();
+    await syncNow();
+    await engine.rebuild();
+    return !engine.status.getState().failed;
+}
+
+/** From now on the reminders follow the records, the session and the language. */
+export function startReminders(): void {
+    const rebuild = (): void => void engine.rebuild();
+    engine.connect(reminderPorts);
+    useSession.subscribe(rebuild);
+    i18n.on('languageChanged', rebuild);
+    onRecordsChanged((tables) => {
+        const sources = tables.filter((table) => SOURCES.includes(table));
+        // When only marks have changed, they are drawn first.
+        if (sources.some((table) => table !== 'dose-events')) rebuild();
+        else if (sources.length > 0) afterDrawing(rebuild);
+    });
+    AppState.addEventListener('change', (state) => {
+        if (state === 'active') rebuild();
+    });
+    // For a tablet or a page that is left open for weeks.
+    setInterval(rebuild, HOUR);
+    runInBackground(topUp);
+    rebuild();
+}

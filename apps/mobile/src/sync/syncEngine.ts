@@ -1,0 +1,199 @@
+import { FIRST_MONTH } from '@/database/chunks';
+import { isUsable } from '@/database/clock';
+import { keepDeletions } from '@/database/deletions';
+import type { QueuedChange } from '@/database/outbox';
+import type { RecordStore } from '@/database/store';
+import {
+    LIMITS,
+    TABLE_NAMES,
+    type Change,
+    type InstantRange,
+    type SyncAnswer,
+    type TableName,
+} from '@medication-reminder/core';
+import { loadOlder, loadRange, loadRecent } from './history';
+import type { Transport } from './transport';
+
+interface Exchange extends SyncAnswer {
+    /** The cursor that was sent. */
+    since: string | null;
+}
+
+const WHOLE_HISTORY = { keptFrom: FIRST_MONTH, tables: TABLE_NAMES };
+
+/** Pushes the outbox and pulls by cursor, the same way for every table. */
+export class SyncEngine {
+    private running: Promise<void> | null = null;
+    private queued: Promise<void> | null = null;
+    /** Loads whose tables may arrive before the sync that brings them ends. */
+    private readonly waiting: (() => void)[] = [];
+
+    constructor(
+        private readonly store: RecordStore,
+        private readonly transport: Transport,
+    ) {}
+
+    /** Resolves once all that was saved before the call has been answered. */
+    sync(): Promise<void> {
+        this.queued ??= Promise.allSettled([this.running]).then(() => {
+            this.queued = null;
+            this.running = this.online(() => this.run()).finally(() => {
+                this.running = null;
+            });
+            return this.running;
+        });
+        return this.queued;
+    }
+
+    /** Brings a range to hand, from storage or else from the server. */
+    async load(table: TableName, range?: InstantRange): Promise<void> {
+        const { store, transport } = this;
+        await store.readStored(table, range);
+        while (store.missing(table, range).length > 0) {
+            if (store.manifest.data.tables.includes(table))
+                await this.online(() =>
+                    loadRange(store, transport, table, range),
+                );
+            else
+                await Promise.race([
+                    this.running ?? this.sync(),
+                    new Promise<void>((wake) => this.waiting.push(wake)),
+                ]);
+        }
+    }
+
+    /** Stores older months step by step, so that a sync can come between. */
+    async fillHistory(): Promise<void> {
+        const { store, transport } = this;
+        while (await this.online(() => loadOlder(store, transport)));
+    }
+
+    /** Sends rows as they are stamped, past the outbox, ignoring refusals. */
+    offer(changes: QueuedChange[]): Promise<void> {
+        return this.online(async () => {
+            await this.store.exclusively(() => undefined);
+            await this.sendInBatches(changes);
+        });
+    }
+
+    /** For an account known to have no records, which then needs no network. */
+    startEmpty(): Promise<void> {
+        const { manifest, replica } = this.store;
+        return this.store.exclusively(async () => {
+            if (!manifest.data.keptFrom)
+                await replica.write(new Map(), WHOLE_HISTORY);
+        });
+    }
+
+    private online<Result>(task: () => Promise<Result>): Promise<Result> {
+        const { platform, accountId } = this.store;
+        return platform.withLock(`sync/${accountId}`, task);
+    }
+
+    private async run(): Promise<void> {
+        try {
+            await this.store.retryDue();
+            do await this.pushAndPull();
+            while (this.store.outbox.waiting.length > 0);
+        } catch (error) {
+            this.store.stamper.distrustClock();
+            throw error;
+        }
+    }
+
+    private async pushAndPull(): Promise<void> {
+        const { store } = this;
+        const waiting = await store.exclusively(() => store.outbox.waiting);
+        const batch = waiting
+            .filter(({ provisional }) => !provisional)
+            .slice(0, LIMITS.batchRows);
+        const holdsMore = waiting.length > batch.length;
+        let answer = await this.exchange(batch, holdsMore);
+        const { refused } = answer;
+        // A sent change stays in the outbox until the pull has brought the row
+        // that won. After a reload it is simply sent again.
+        let reloaded = false;
+        while (await this.absorb(answer)) {
+            reloaded ||= answer.reload !== null;
+            answer = await this.exchange([], holdsMore);
+        }
+        const lastSyncAt = answer.serverTime;
+        await store.atCursor(answer.cursor, async () => {
+            if (reloaded || batch.length === 0)
+                return store.manifest.note({ lastSyncAt });
+            await keepDeletions(store.storage, batch);
+            await store.outbox.acknowledge(batch, refused);
+            await store.manifest.commit({ lastSyncAt });
+        });
+    }
+
+    private async exchange(
+        batch: Change[],
+        holdsMore: boolean,
+    ): Promise<Exchange> {
+        const { platform, manifest, stamper } = this.store;
+        const { cursor } = manifest.data;
+        const changes = batch.map(({ table, row, deleted }) => ({
+            table,
+            row,
+            deleted,
+        }));
+        const sentAt = platform.now();
+        const answer = await this.transport.sync({
+            cursor,
+            changes,
+            holdsMore,
+        });
+        const serverTime = Date.parse(answer.serverTime);
+        const sample = { sentAt, serverTime, receivedAt: platform.now() };
+        const pulled = answer.changes.map(({ row }) => row);
+        if (isUsable(sample))
+            await this.store.atCursor(cursor, () =>
+                stamper.checkClock(sample, pulled),
+            );
+        return { ...answer, since: cursor };
+    }
+
+    /** Stores what an answer brought. True while there is more to pull. */
+    private async absorb(answer: Exchange): Promise<boolean> {
+        const { store, transport } = this;
+        const { since, cursor, changes, reload } = answer;
+        const { tables } = store.manifest.data;
+        const upgraded = since && TABLE_NAMES.some((t) => !tables.includes(t));
+        if (reload === 'restored') await this.sendEverything();
+        if (reload || upgraded) {
+            await loadRecent(store, transport, answer, () =>
+                this.waiting.splice(0).forEach((wake) => wake()),
+            );
+            return true;
+        }
+        const update = since ? { cursor } : { cursor, ...WHOLE_HISTORY };
+        if (cursor !== since)
+            await store.atCursor(since, () =>
+                store.replica.apply(changes, update),
+            );
+        return answer.more;
+    }
+
+    private async sendEverything(): Promise<void> {
+        const { store } = this;
+        const held = await store.exclusively(() => store.replica.asChanges());
+        const refused = await this.sendInBatches(held);
+        if (refused.length > 0)
+            await store.exclusively(() => store.outbox.add(refused));
+    }
+
+    /** Gives the changes that were refused. */
+    private async sendInBatches(
+        changes: QueuedChange[],
+    ): Promise<QueuedChange[]> {
+        const refused: QueuedChange[] = [];
+        for (let sent = 0; sent < changes.length; sent += LIMITS.batchRows) {
+            const batch = changes.slice(sent, sent + LIMITS.batchRows);
+            const answer = await this.exchange(batch, true);
+            for (const { index, reason } of answer.refused)
+                refused.push({ ...batch[index]!, refusal: reason });
+        }
+        return refused;
+    }
+}

@@ -1,0 +1,115 @@
+import type { Words } from '../../support/tour';
+import { dismiss, open, press, type } from '../steps';
+import { type Leg } from '../stops';
+
+export function dosesAndPlans({ common, medications, visits }: Words): Leg {
+    const save = press(common.save);
+    const { editor } = medications;
+    return {
+        visitor: 'busy patient',
+        stops: [
+            {
+                route: 'home',
+                views: {
+                    '': { shows: medications.supply.low },
+                    correction: {
+                        by: [
+                            open(`Aspirin{{dose}}${medications.state.missed}`),
+                        ],
+                        opens: 'CorrectionSheet',
+                    },
+                    recount: {
+                        by: [dismiss, open('Aspirin{{count}}4')],
+                        opens: 'LowSupplies',
+                    },
+                    'too early': {
+                        by: [
+                            dismiss,
+                            open('18:00'),
+                            press(
+                                medications.mark.named.replace(
+                                    '{{action}}',
+                                    medications.mark.taken,
+                                ),
+                            ),
+                        ],
+                        shows: medications.early.title,
+                        opens: 'marking',
+                    },
+                    undo: {
+                        by: [dismiss, press(medications.asNeeded.record)],
+                        shows: medications.asNeeded.last,
+                    },
+                    'as needed again': {
+                        by: [press(medications.asNeeded.record)],
+                        opens: 'AsNeededDoses',
+                    },
+                },
+            },
+            {
+                route: 'medications',
+                views: {
+                    edit: {
+                        by: [open('Aspirin')],
+                        shows: editor.editTitle,
+                    },
+                    'today or tomorrow': {
+                        by: [type(editor.time, '09:00'), save],
+                        opens: 'StartSheet',
+                    },
+                    remove: {
+                        by: [dismiss, press(editor.remove)],
+                        opens: 'planActions',
+                    },
+                    unsaved: {
+                        by: [dismiss, press(common.back)],
+                        opens: 'useLeaveGuard',
+                    },
+                },
+            },
+            {
+                route: 'medications/plan',
+                views: {
+                    '': {},
+                    errors: {
+                        by: [press(medications.repeat.weekdays, 'radio'), save],
+                        shows: editor.checkField,
+                    },
+                    picker: {
+                        by: [open(`{{label}}${editor.choose}`)],
+                        opens: 'MedicinePicker',
+                    },
+                    duplicate: {
+                        by: [
+                            type(editor.search, 'Painkiller'),
+                            open(editor.useOwn),
+                            press(editor.doses.one),
+                            press(medications.repeat.asNeeded, 'radio'),
+                            save,
+                        ],
+                        opens: 'planActions',
+                    },
+                },
+            },
+            {
+                route: 'visits',
+                views: {
+                    unmarked: { shows: visits.state.unconfirmed },
+                    'late reminder': {
+                        by: [
+                            open('{{when}}Test hospital'),
+                            type(common.time, '21:00'),
+                            press(visits.leads[180], 'radio'),
+                            save,
+                        ],
+                        opens: 'actions',
+                    },
+                    delete: {
+                        by: [dismiss, press(visits.delete)],
+                        opens: 'actions',
+                    },
+                },
+            },
+        ],
+    };
+}
