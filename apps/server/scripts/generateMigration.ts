@@ -1,11 +1,12 @@
 // Rewrites the newest migration from the tables. Given a name, it starts a new
-// one instead, which is the only safe way once a migration has been released.
+// one instead, which is the only way once the newest has been released.
 import { generateDrizzleJson, generateMigration } from 'drizzle-kit/api';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { MIGRATIONS, readMigrations } from '../src/db/migrate';
 import { contentRole, userRole } from '../src/db/roles';
 import * as schema from '../src/db/schema';
 import { CASING } from '../src/db/statements';
+import { isReleased, refuseIfReleased } from './released';
 
 interface Snapshot {
     tables: Record<
@@ -73,9 +74,16 @@ const statements = [
     'REVOKE ALL ON ALL FUNCTIONS IN SCHEMA public FROM PUBLIC;',
     `GRANT EXECUTE ON ALL FUNCTIONS IN SCHEMA public TO ${userRole.name};`,
 ];
-writeFileSync(new URL(`${name}.sql`, MIGRATIONS), `${statements.join('\n')}\n`);
-writeFileSync(
-    new URL(`${name}.json`, MIGRATIONS),
-    `${JSON.stringify(current, null, 2)}\n`,
-);
-console.log(`Wrote ${name}.sql`);
+const sqlFile = new URL(`${name}.sql`, MIGRATIONS);
+const text = `${statements.join('\n')}\n`;
+if (isReleased(name) && readFileSync(sqlFile, 'utf8') === text) {
+    console.log(`${name}.sql is up to date`);
+} else {
+    refuseIfReleased(name);
+    writeFileSync(sqlFile, text);
+    writeFileSync(
+        new URL(`${name}.json`, MIGRATIONS),
+        `${JSON.stringify(current, null, 2)}\n`,
+    );
+    console.log(`Wrote ${name}.sql`);
+}

@@ -1,5 +1,7 @@
 import {
     errorBodySchema,
+    FORMAT_HEADER,
+    RECORD_FORMAT,
     SECOND,
     tokensSchema,
     type Tokens,
@@ -69,7 +71,11 @@ export function createApiClient({
     onSessionEnded,
     ...defaults
 }: ApiClientOptions): AxiosInstance {
-    const client = create({ timeout: TIMEOUT, ...defaults });
+    const client = create({
+        timeout: TIMEOUT,
+        headers: { [FORMAT_HEADER]: RECORD_FORMAT },
+        ...defaults,
+    });
     const refreshes = new Map<string, Promise<void>>();
 
     /** A late answer to one account must not end another's sign-in. */

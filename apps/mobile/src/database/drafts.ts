@@ -1,6 +1,7 @@
 import {
     definitionOf,
     idSchema,
+    withNeeds,
     type AnyRow,
     type RowDraft,
     type TableName,
@@ -41,5 +42,8 @@ export function rowOfEdit(
         );
     };
     if (error && !error.issues.every(isNewerChoice)) throw error;
-    return { ...((data ?? draft) as AnyRow), ...Object.fromEntries(unknown) };
+    return withNeeds(table, {
+        ...((data ?? draft) as AnyRow),
+        ...Object.fromEntries(unknown),
+    });
 }

@@ -16,6 +16,8 @@ export interface ManifestData {
     sizes: Record<string, number>;
     clock: ClockKnowledge;
     lastSyncAt: string | null;
+    /** What the server last said that it understands. */
+    serverFormat?: number;
 }
 
 export const MANIFEST_KEY = 'manifest';

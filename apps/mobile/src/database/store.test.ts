@@ -1,22 +1,13 @@
-import { Device, NO_FAULTS, type Faults } from '@/sync/testing/device';
-import savedFormat1 from '@/sync/testing/format1.json';
-import { at, OFFLINE, setUpHousehold } from '@/sync/testing/household';
+import { Device, NO_FAULTS } from '@/sync/testing/device';
+import { at, DISK_FULL, setUpHousehold } from '@/sync/testing/household';
 import type { AnyRow, TableName } from '@medication-reminder/core';
 import { describe, expect, test } from 'vitest';
 import { rowFor } from '../../../server/src/records/testing/rows';
 import type { Edit } from './drafts';
 import { keepIdentity } from './selection';
 
-const { server, patient, newDevice, onServer } = await setUpHousehold();
+const { patient, newDevice } = await setUpHousehold();
 const TODAY = { from: at(0), to: at(24) };
-
-const DISK_FULL: Faults = {
-    ...OFFLINE,
-    async storage(operation, _key, run) {
-        if (operation === 'setItem') throw new Error('The disk is full');
-        return run();
-    },
-};
 
 /** The chunks of rows on which an operation is done from now on. */
 function watch(device: Device, watched: string) {
@@ -131,44 +122,5 @@ describe('an older app', () => {
         await phone.sync();
         expect(await phone.read('vitals')).toMatchObject([{ type: 'bp' }]);
         expect([...phone.device.disk.values()].join()).toContain('temperature');
-    });
-});
-
-describe('storage format 1, as first released', () => {
-    async function upgradedDevice() {
-        const device = new Device(server, await patient().signIn());
-        for (const [key, value] of Object.entries(savedFormat1.storage))
-            device.disk.set(
-                key.replace('ACCOUNT', patient().id),
-                JSON.stringify(value),
-            );
-        return device;
-    }
-    const expected = Object.entries(savedFormat1.rows) as [
-        TableName,
-        string[],
-    ][];
-    const ids = (rows: AnyRow[]) => rows.map(({ id }) => id);
-
-    test('opens whole, twice, and is left untouched when it cannot be written', async () => {
-        const device = await upgradedDevice();
-        const original = new Map(device.disk);
-        for (const faults of [DISK_FULL, OFFLINE]) {
-            const app = device.launch(patient().id, faults);
-            for (const [table, rows] of expected)
-                expect(ids(await app.read(table))).toEqual(rows);
-            expect(device.disk).toEqual(original);
-        }
-    });
-
-    test('uploads its queued writes, once', async () => {
-        const device = await upgradedDevice();
-        for (let launch = 0; launch < 2; launch++)
-            await device.launch(patient().id).sync();
-        const refused = savedFormat1.refusedId;
-        for (const [table, rows] of expected)
-            expect(ids(await onServer(table))).toEqual(
-                rows.filter((id) => id !== refused),
-            );
     });
 });

@@ -10,6 +10,7 @@ import {
     useIsSignedOut,
     useNeedsSetup,
 } from './guards';
+import { RouteBoundary } from './RouteBoundary';
 import {
     memberRoutes,
     patientRoutes,
@@ -24,7 +25,11 @@ import { Tabs } from './Tabs';
 export const RootStack = createNativeStackNavigator({
     screenOptions: { headerShown: false },
     screenLayout: ({ children }) =>
-        createElement(AboveKeyboard, null, children),
+        createElement(
+            AboveKeyboard,
+            null,
+            createElement(RouteBoundary, null, children),
+        ),
     groups: {
         SignedOut: { if: useIsSignedOut, screens: welcomeRoutes },
         Locked: { if: useIsLocked, screens: { Lock: LockScreen } },

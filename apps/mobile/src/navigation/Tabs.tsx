@@ -6,12 +6,17 @@ import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { FamilyScreen } from '@/screens/sharedWithMe/FamilyScreen';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsPatient } from './guards';
+import { RouteBoundary } from './RouteBoundary';
 import { TabBar } from './TabBar';
 import { TabScope } from './TabScope';
 
 export const Tabs = createBottomTabNavigator({
     tabBar: (props) => <TabBar {...props} />,
-    screenLayout: ({ children }) => <TabScope>{children}</TabScope>,
+    screenLayout: ({ children }) => (
+        <TabScope>
+            <RouteBoundary>{children}</RouteBoundary>
+        </TabScope>
+    ),
     screenOptions: { headerShown: false },
     groups: {
         Patient: {

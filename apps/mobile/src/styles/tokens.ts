@@ -102,6 +102,21 @@ const dark: Colors = {
 
 export const palettes = { light, dark };
 
+/** A medicine's own colours, which are the same in both schemes and on paper. */
+export const pillColors = {
+    white: '#FFFFFF',
+    yellow: '#FDE047',
+    orange: '#FB923C',
+    pink: '#F9A8D4',
+    red: '#DC2626',
+    brown: '#92592B',
+    green: '#4ADE80',
+    blue: '#60A5FA',
+    purple: '#A78BFA',
+    grey: '#9CA3AF',
+} as const;
+export const PILL_OUTLINE = '#475569';
+
 export const space = {
     xxs: 2,
     xs: 4,

@@ -4,6 +4,7 @@ import { keepDeletions } from '@/database/deletions';
 import type { QueuedChange } from '@/database/outbox';
 import type { RecordStore } from '@/database/store';
 import {
+    FIRST_FORMAT,
     LIMITS,
     TABLE_NAMES,
     type Change,
@@ -93,19 +94,33 @@ export class SyncEngine {
     private async run(): Promise<void> {
         try {
             await this.store.retryDue();
-            do await this.pushAndPull();
-            while (this.store.outbox.waiting.length > 0);
+            await this.pushAndPull();
+            while (this.store.outbox.waiting.length > 0) {
+                this.requireCurrentServer();
+                await this.pushAndPull();
+            }
         } catch (error) {
             this.store.stamper.distrustClock();
             throw error;
         }
     }
 
+    /** A server of the first format would store a row without its newer fields. */
+    private get serverKeepsFields(): boolean {
+        const { serverFormat = FIRST_FORMAT } = this.store.manifest.data;
+        return serverFormat > FIRST_FORMAT;
+    }
+
+    private requireCurrentServer(): void {
+        if (!this.serverKeepsFields)
+            throw new Error('The server is older than this app');
+    }
+
     private async pushAndPull(): Promise<void> {
         const { store } = this;
         const waiting = await store.exclusively(() => store.outbox.waiting);
         const batch = waiting
-            .filter(({ provisional }) => !provisional)
+            .filter(({ provisional }) => !provisional && this.serverKeepsFields)
             .slice(0, LIMITS.batchRows);
         const holdsMore = waiting.length > batch.length;
         let answer = await this.exchange(batch, holdsMore);
@@ -147,10 +162,11 @@ export class SyncEngine {
         const serverTime = Date.parse(answer.serverTime);
         const sample = { sentAt, serverTime, receivedAt: platform.now() };
         const pulled = answer.changes.map(({ row }) => row);
-        if (isUsable(sample))
-            await this.store.atCursor(cursor, () =>
-                stamper.checkClock(sample, pulled),
-            );
+        await this.store.atCursor(cursor, async () => {
+            if (isUsable(sample)) await stamper.checkClock(sample, pulled);
+            if (answer.format !== manifest.data.serverFormat)
+                await manifest.note({ serverFormat: answer.format });
+        });
         return { ...answer, since: cursor };
     }
 
@@ -188,6 +204,8 @@ export class SyncEngine {
         changes: QueuedChange[],
     ): Promise<QueuedChange[]> {
         const refused: QueuedChange[] = [];
+        if (!this.serverKeepsFields) await this.exchange([], true);
+        this.requireCurrentServer();
         for (let sent = 0; sent < changes.length; sent += LIMITS.batchRows) {
             const batch = changes.slice(sent, sent + LIMITS.batchRows);
             const answer = await this.exchange(batch, true);

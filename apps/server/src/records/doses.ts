@@ -28,7 +28,7 @@ const STRIDE = 14 * DAY;
 
 export const listedDoseSchema = z.object({
     ...doseEventSchema.shape,
-    status: z.enum(['pending', 'taken', 'skipped', 'missed']),
+    status: z.enum(['pending', 'taken', 'skipped', 'missed', 'recorded']),
     actedAt: doseEventSchema.shape.actedAt.nullable(),
 });
 

@@ -1,4 +1,8 @@
-import { medPlanSchema } from '@medication-reminder/core';
+import {
+    medPlanSchema,
+    OPTIONAL_PLAN_FIELDS,
+    type PlanFields,
+} from '@medication-reminder/core';
 import type { FastifyRequest } from 'fastify';
 import type { Routes } from '../http/routes';
 import {
@@ -12,12 +16,24 @@ import {
 import { putPlan, readPlans, removePlan } from './plans';
 import { deleteSchema, rowParams, tidyQuery, tidyRow } from './requests';
 
-// Noted before the schema fills in its default, which would make a plan daily.
-const withoutEveryDays = new WeakSet<FastifyRequest>();
+/** A caller may not know these, so only null clears one. A course goes with `times`. */
+const LASTING = [
+    'everyDays',
+    ...OPTIONAL_PLAN_FIELDS.filter((field) => field !== 'course'),
+] as const;
 
-async function noteEveryDays(request: FastifyRequest): Promise<void> {
-    if (!('everyDays' in (request.body as object)))
-        withoutEveryDays.add(request);
+const leftOut = new WeakMap<FastifyRequest, (keyof PlanFields)[]>();
+
+/** Before the nulls are tidied away, and the schema fills in its defaults. */
+async function noteLeftOut(request: FastifyRequest): Promise<void> {
+    const body: Partial<Record<string, unknown>> = {
+        ...(request.body as object),
+    };
+    body.everyDays ??= undefined;
+    leftOut.set(
+        request,
+        LASTING.filter((field) => body[field] === undefined),
+    );
 }
 
 /** Plans as whole rows. They are stored as `plan-revisions`. */
@@ -43,7 +59,7 @@ export const planRoutes: Routes = async (app) => {
     app.put(
         '/med-plans/:id',
         {
-            preValidation: [tidyRow, noteEveryDays],
+            preValidation: [noteLeftOut, tidyRow],
             schema: {
                 summary:
                     'Add a plan, or a revision with the fields that differ',
@@ -54,7 +70,7 @@ export const planRoutes: Routes = async (app) => {
         },
         async (request, reply) => {
             const plan = await putPlan(readingOf(request), request.body, {
-                keepsEveryDays: withoutEveryDays.has(request),
+                keeps: leftOut.get(request) ?? [],
             });
             return sendJson(reply, JSON.stringify(plan));
         },

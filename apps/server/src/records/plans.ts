@@ -3,6 +3,7 @@ import {
     changedFields,
     DAY,
     derivedId,
+    isUnderstood,
     reviewEdit,
     revisionsOf,
     type MedPlan,
@@ -84,6 +85,8 @@ function editIn(plan: MedPlan, current: MedPlan): PlanChanges {
         current,
         Object.keys(edited).length > 0 ? edited : plan,
     );
+    // A caller may hand back an amount that it knows nothing of, beside a new text.
+    if (changes.amount === current.amount) delete changes.amount;
     const keepsOldName =
         'medicineId' in changes && !('medicineName' in changes);
     return keepsOldName ? { ...changes, medicineName: null } : changes;
@@ -93,7 +96,7 @@ function editIn(plan: MedPlan, current: MedPlan): PlanChanges {
 export function putPlan(
     reading: Reading & { db: Access },
     sent: MedPlan,
-    { keepsEveryDays }: { keepsEveryDays: boolean },
+    { keeps }: { keeps: (keyof PlanChanges)[] },
 ): Promise<OwnedPlan | undefined> {
     const updatedAt = honestStamp(sent.updatedAt, reading.now);
     const revisions = sent.revisions.filter(({ planId }) => planId === sent.id);
@@ -113,8 +116,14 @@ export function putPlan(
             all.filter((row) => row.updatedAt <= updatedAt),
         );
         if (!then) return brought;
+        if (!isUnderstood(then))
+            throw new HttpError(
+                409,
+                'newer_plan',
+                'A newer app wrote this plan, and only that can edit it.',
+            );
         const changes = editIn(plan, then);
-        if (keepsEveryDays) delete changes.everyDays;
+        for (const field of keeps) delete changes[field];
         return [
             ...brought,
             ...(await revisionOf(inside, then, changes, updatedAt)),

@@ -9,6 +9,7 @@ import {
 } from '@medication-reminder/core';
 import type { Routes } from '../http/routes';
 import { listAllDoses, listedDoseSchema } from './doses';
+import { checksFormats, requireReadable } from './formats';
 import {
     answerSchema,
     filterOf,
@@ -53,6 +54,8 @@ function listRoute(app: App, table: TableName): void {
             if (table === 'dose-events' && !query.recordedOnly)
                 return sendPage(reply, await listAllDoses(reading, filter));
             const [page] = await readPages(reading, [table, filter]);
+            if (table === 'plan-revisions')
+                await requireReadable(request, reading);
             const { nextCursor } = page;
             if (table === 'visits' && !query.recordedOnly) {
                 const items = rowsOf<'visits'>(page).map((visit) => ({
@@ -120,7 +123,14 @@ export const recordRoutes: Routes = async (app) => {
                 response: { 200: syncAnswerSchema },
             },
         },
-        async (request, reply) =>
-            sendJson(reply, await sync(readingOf(request), request.body)),
+        async (request, reply) => {
+            const reading = readingOf(request);
+            await requireReadable(request, reading);
+            const keepsUnknown = checksFormats(request);
+            const answer = await sync(reading, request.body, { keepsUnknown });
+            // Another device may have written such a row just before the pull.
+            await requireReadable(request, reading);
+            return sendJson(reply, answer);
+        },
     );
 };

@@ -3,6 +3,7 @@ import {
     isTableName,
     isTimeZone,
     LIMITS,
+    RECORD_FORMAT,
     rowFields,
     TABLE_NAMES,
     type AnyRow,
@@ -10,6 +11,7 @@ import {
     type SyncRequest,
 } from '@medication-reminder/core';
 import { z } from 'zod';
+import { keepUnknownFields } from './formats';
 import { ROW_OR_MARKER, type Reading } from './read';
 import {
     refusalOf,
@@ -59,6 +61,7 @@ const SET_ZONE =
 function admit(
     { table, row, deleted }: SyncRequest['changes'][number],
     now: Date,
+    keepsUnknown: boolean,
 ): Write | string {
     if (!isTableName(table)) return 'unknown_table';
     const schema = deleted ? markerSchema : rowSchemas[table]!;
@@ -68,7 +71,11 @@ function admit(
         return /^[a-z_]+(:\d+)?$/.test(message) ? message : 'invalid_input';
     }
     const write = { table, row: data as AnyRow, deleted };
-    return refusalOf(write, now) ?? write;
+    const unkept =
+        keepsUnknown && !deleted
+            ? keepUnknownFields(row, write.row)
+            : undefined;
+    return unkept ?? refusalOf(write, now) ?? write;
 }
 
 function parseCursor(
@@ -82,11 +89,12 @@ function parseCursor(
 export function planSync(
     { ownerId, now }: Pick<Reading, 'ownerId' | 'now'>,
     { cursor, changes, holdsMore, timeZone }: SyncRequest,
+    { keepsUnknown = false } = {},
 ): { statements: PlainStatement[]; refused: SyncAnswer['refused'] } {
     const writes: Write[] = [];
     const refused: SyncAnswer['refused'] = [];
     changes.forEach((change, index) => {
-        const result = admit(change, now);
+        const result = admit(change, now, keepsUnknown);
         if (typeof result === 'string') refused.push({ index, reason: result });
         else writes.push(result);
     });
@@ -115,13 +123,15 @@ function reloadFor(
 export async function sync(
     reading: Reading,
     request: SyncRequest,
+    options: { keepsUnknown?: boolean } = {},
 ): Promise<string> {
-    const { statements, refused } = planSync(reading, request);
+    const { statements, refused } = planSync(reading, request, options);
     const [, [pulled]] = await reading.db.run<[[], [Pulled]]>(...statements);
     const reload = reloadFor(request, pulled, refused.length);
     const { epoch, head, count, last, changes } = pulled;
     const more = !reload && count === LIMITS.pageRows && last !== head;
     const rest: Omit<SyncAnswer, 'changes'> = {
+        format: RECORD_FORMAT,
         serverTime: reading.now.toISOString(),
         cursor: `${epoch}.${more ? last : head}`,
         more,

@@ -3,6 +3,7 @@ import {
     definitionOf,
     STAMP_SLACK,
     timeOfRow,
+    withNeeds,
     type AnyRow,
     type TableName,
 } from '@medication-reminder/core';
@@ -94,7 +95,10 @@ export function writeStatement(
             // After a spread, V8 would make a new hidden class for every row.
             data: deleted
                 ? null
-                : Object.assign({}, row, { updatedAt, profileId: ownerId }),
+                : Object.assign({}, withNeeds(table, row), {
+                      updatedAt,
+                      profileId: ownerId,
+                  }),
         };
     });
     const lastSyncAt = caughtUp ? now.toISOString() : null;

@@ -1,4 +1,6 @@
 import {
+    FORMAT_HEADER,
+    RECORD_FORMAT,
     TAIPEI,
     type Profile,
     type ProfileInput,
@@ -73,6 +75,7 @@ export async function signUp(
         const send = () =>
             server.call(method, path, body, {
                 authorization: `Bearer ${tokens.accessToken}`,
+                [FORMAT_HEADER]: String(RECORD_FORMAT),
                 ...headers,
             });
         const answer = await send();

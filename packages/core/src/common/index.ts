@@ -1,4 +1,5 @@
 export * from './fields';
+export * from './format';
 export * from './http';
 export * from './language';
 export * from './limits';

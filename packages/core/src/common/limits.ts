@@ -3,6 +3,13 @@ export const LIMITS = {
     nameLength: 100,
     noteLength: 1000,
     timesPerDay: 24,
+    /** Of one dose, in its unit. */
+    amount: 1000,
+    courseSteps: 60,
+    /** Over all the steps of a course, each counted once. */
+    courseDoses: 200,
+    stepDays: 366,
+    doseCount: 1000,
     pageRows: 1000,
     batchRows: 500,
     rangeDays: 366 * 10,

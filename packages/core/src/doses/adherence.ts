@@ -15,7 +15,7 @@ export function adherenceOf(
     doses: readonly Dose[],
     lastSyncAt?: LastSync,
 ): Adherence {
-    const counts = { taken: 0, skipped: 0, missed: 0, pending: 0 };
+    const counts = { taken: 0, skipped: 0, missed: 0, pending: 0, recorded: 0 };
     for (const dose of doses)
         if (!dose.asNeeded && !awaitsWord(dose, lastSyncAt))
             counts[dose.status] += 1;

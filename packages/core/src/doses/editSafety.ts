@@ -8,7 +8,7 @@ import {
     type RecordedDose,
 } from './listDoses';
 import { revisePlan, type PlanChanges } from './revisions';
-import { doseInstants } from './schedule';
+import { plannedDoses } from './schedule';
 import type { MedPlan, PlanFields } from './schemas';
 import { planAt } from './timeline';
 
@@ -45,12 +45,14 @@ interface Edit {
 }
 
 /** These can put a second dose into a day that has had its own. */
-const MOVES_TIMES = ['times', 'timeZone', 'asNeeded'] as const;
+const MOVES_TIMES = ['times', 'course', 'timeZone', 'asNeeded'] as const;
 const MOVES_DOSES = [
     ...MOVES_TIMES,
     'weekdays',
     'everyDays',
+    'monthly',
     'startDate',
+    'startTime',
 ] as const;
 const SHORT_SHARE = 0.75;
 const LONG_SHARE = 1.25;
@@ -65,11 +67,11 @@ function touches(
 /** The gaps of two whole cycles, whatever the plan's dates and state. */
 function usualGaps(plan: PlanFields): number[] {
     const from = Date.parse(plan.startDate);
-    const instants = doseInstants({
+    const instants = plannedDoses({
         from,
         to: from + 15 * plan.everyDays * DAY,
         fields: { ...plan, active: true, endDate: null, timeZone: 'UTC' },
-    });
+    }).map(({ at }) => at);
     return instants.slice(1).map((at, index) => at - instants[index]!);
 }
 

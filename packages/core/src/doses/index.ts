@@ -1,8 +1,10 @@
 export * from './adherence';
+export * from './amounts';
 export * from './editSafety';
 export { derivedId, doseIdFor } from './ids';
 export * from './listDoses';
 export * from './marking';
+export * from './medicine';
 export * from './planState';
 export {
     assemblePlans,
@@ -10,8 +12,11 @@ export {
     firstRevision,
     revisePlan,
     revisionsOf,
+    usedFields,
     type PlanChanges,
 } from './revisions';
+export { lengthOf, rhythmOf, type DoseOfDay, type Rhythm } from './schedule';
 export * from './schemas';
+export * from './shapes';
 export * from './supply';
 export { planAt } from './timeline';

@@ -5,7 +5,6 @@ import {
     groupByInstant,
     listDoses,
     nextDoses,
-    recordAsNeeded,
 } from '.';
 import {
     aPlan,
@@ -13,6 +12,7 @@ import {
     dosesOf,
     marked,
     nextId,
+    recordAsNeeded,
     taipei,
     timesOf,
 } from './testing/builders';
@@ -179,7 +179,7 @@ describe('a status', () => {
             dosesOf([asNeeded], '03-01 00:00', '04-01 00:00', '03-20 00:00', [
                 row,
             ]),
-        ).toEqual([row]);
+        ).toEqual([{ ...row, amount: null, unit: null }]);
         expect(
             dosesOf([plan], '03-10 09:00', '03-11 00:00', '03-20 00:00', [row]),
         ).toEqual([]);
@@ -228,7 +228,7 @@ describe('a recorded dose', () => {
                 ...recorded,
                 stranger,
             ]),
-        ).toEqual([recorded[1]]);
+        ).toEqual([{ ...recorded[1], amount: null, unit: null }]);
     });
 
     it('is not next, even when it is due this instant', () => {

@@ -1,21 +1,26 @@
-import { compareText, gatherBy, LIMITS } from '../common';
+import { compareText, gatherBy, isUnderstood, LIMITS } from '../common';
 import { DAY, HOUR, type InstantRange } from '../time';
+import { lastCountedDose } from './doseCount';
 import { doseIdFor } from './ids';
-
-import { doseInstants } from './schedule';
-import type { DoseEvent, MedPlan } from './schemas';
+import { DOSE_UNITS, type DoseUnit } from './medicine';
+import { plannedDoses } from './schedule';
+import type { DoseEvent, MedPlan, PlanFields } from './schemas';
 import { periodsIn, planAt } from './timeline';
 
 export const MISSED_AFTER = 2 * HOUR;
 
 export type DoseMark = DoseEvent['status'];
-export type DoseStatus = DoseMark | 'pending' | 'missed';
+/** `recorded` stands for a mark that only a newer app knows. */
+export type DoseStatus = DoseMark | 'recorded' | 'pending' | 'missed';
 
 export interface Dose {
     id: string;
     planId: string;
     scheduledAt: string;
     doseText: string;
+    /** Null where the plan has only text. */
+    amount: number | null;
+    unit: DoseUnit | null;
     status: DoseStatus;
     actedAt: string | null;
     asNeeded: boolean;
@@ -25,10 +30,13 @@ export interface Dose {
 export type RecordedDose = Pick<
     Dose,
     'id' | 'planId' | 'scheduledAt' | 'status'
-> & { actedAt?: string | null; doseText?: string | null; asNeeded?: boolean };
+> &
+    Partial<Pick<Dose, 'actedAt' | 'amount' | 'unit' | 'asNeeded'>> & {
+        doseText?: string | null;
+    };
 
 export function isRecorded({ status }: Pick<Dose, 'status'>): boolean {
-    return status === 'taken' || status === 'skipped';
+    return status !== 'pending' && status !== 'missed';
 }
 
 /** When it was really taken, and otherwise when it was due. */
@@ -40,21 +48,43 @@ export function doseTime({
     return Date.parse((status === 'taken' && actedAt) || scheduledAt);
 }
 
-function fromRecord(plan: MedPlan, row: RecordedDose): Dose {
+type Dosing = Pick<Dose, 'doseText' | 'amount' | 'unit'>;
+
+/** A course has no text, so its doses get a plain one. The app words the amount itself. */
+export function dosingOf(fields: PlanFields, amount = fields.amount): Dosing {
+    const { course, doseText, unit } = fields;
     return {
-        id: row.id,
-        planId: row.planId,
+        doseText: course ? `${amount ?? ''} ${unit ?? ''}`.trim() : doseText,
+        amount,
+        unit,
+    };
+}
+
+/** A row without an amount means the planned one, if its text is the planned one. */
+function fromRecord(row: RecordedDose, planned: Dosing): Dose {
+    const { id, planId, status, asNeeded = false } = row;
+    const doseText = row.doseText ?? planned.doseText;
+    const unit = row.unit ?? planned.unit;
+    return {
+        id,
+        planId,
         scheduledAt: new Date(row.scheduledAt).toISOString(),
-        doseText: row.doseText ?? planAt(plan, row.scheduledAt).doseText,
-        status: row.status,
+        doseText,
+        amount:
+            row.amount ??
+            (doseText === planned.doseText ? planned.amount : null),
+        unit: unit && DOSE_UNITS.includes(unit) ? unit : null,
+        status:
+            status === 'taken' || status === 'skipped' ? status : 'recorded',
         actedAt: row.actedAt ?? null,
-        asNeeded: row.asNeeded ?? false,
+        asNeeded,
     };
 }
 
 /**
  * The doses of `plans` in [from, to), in time order and then in the order of
- * `plans`. `recorded` must cover the range, or taken doses read as missed.
+ * `plans`. `recorded` must cover the range, or taken doses read as missed. A plan
+ * that this code does not understand gives only its recorded doses.
  */
 export function listDoses(
     plans: readonly MedPlan[],
@@ -64,28 +94,33 @@ export function listDoses(
     const [from, to] = [range.from.getTime(), range.to.getTime()];
     const missedUpTo = range.now.getTime() - MISSED_AFTER;
     const doses = new Map<string, Dose>();
-    for (const plan of plans)
-        for (const period of periodsIn(plan, from, to))
-            for (const ms of doseInstants(period)) {
+    for (const plan of plans.filter(isUnderstood))
+        for (const period of periodsIn(plan, from, to)) {
+            const last = lastCountedDose(plan, period.fields);
+            const counted = { ...period, to: Math.min(period.to, last + 1) };
+            for (const { at: ms, amount } of plannedDoses(counted)) {
                 const at = new Date(ms);
                 const id = doseIdFor(plan.id, at);
                 doses.set(id, {
                     id,
                     planId: plan.id,
                     scheduledAt: at.toISOString(),
-                    doseText: period.fields.doseText,
                     status: ms <= missedUpTo ? 'missed' : 'pending',
                     actedAt: null,
                     asNeeded: false,
+                    ...dosingOf(period.fields, amount),
                 });
             }
+        }
 
     const places = new Map(plans.map(({ id }, place) => [id, place]));
     for (const row of recorded) {
         const plan = plans[places.get(row.planId) ?? -1];
         const at = Date.parse(row.scheduledAt);
-        if (plan && isRecorded(row) && at >= from && at < to)
-            doses.set(row.id, fromRecord(plan, row));
+        if (!plan || !isRecorded(row) || at < from || at >= to) continue;
+        const planned =
+            doses.get(row.id) ?? dosingOf(planAt(plan, row.scheduledAt));
+        doses.set(row.id, fromRecord(row, planned));
     }
     return [...doses.values()].sort(
         (a, b) =>

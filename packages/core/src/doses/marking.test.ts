@@ -10,10 +10,16 @@ import {
     isTooEarly,
     lastTakenAt,
     planState,
-    recordAsNeeded,
     recordDose,
 } from '.';
-import { aPlan, doseAt, marked, nextId, taipei } from './testing/builders';
+import {
+    aPlan,
+    doseAt,
+    marked,
+    nextId,
+    recordAsNeeded,
+    taipei,
+} from './testing/builders';
 
 const plan = aPlan();
 const dose = doseAt(plan, '03-10 08:00');

@@ -1,6 +1,7 @@
 import { DAY, HOUR, shiftDate, startOfDate, toWallClock } from '../time';
 import {
     doseTime,
+    dosingOf,
     isRecorded,
     MISSED_AFTER,
     type Dose,
@@ -16,27 +17,28 @@ const REPEAT_WITHIN = HOUR;
 
 export type DoseRow = Omit<DoseEvent, 'updatedAt'>;
 
-/** The row that records a dose. It keeps the dose text of that moment. */
+/** The row that records a dose. It keeps the text and amount of that moment. */
 export function recordDose(
     dose: Dose,
     status: DoseMark,
     actedAt: Date,
 ): DoseRow {
-    const { id, planId, scheduledAt, doseText, asNeeded } = dose;
+    const { id, planId, scheduledAt, doseText, amount, unit, asNeeded } = dose;
     const mark = { status, actedAt: actedAt.toISOString() };
-    return { id, planId, scheduledAt, doseText, asNeeded, ...mark };
+    const measure = amount === null ? {} : { amount, unit };
+    return { id, planId, scheduledAt, doseText, ...measure, asNeeded, ...mark };
 }
 
-/** The row for a dose taken outside any schedule. `id` is a random one. */
-export function recordAsNeeded(plan: MedPlan, id: string, at: Date): DoseRow {
+/** A dose to be taken outside any schedule. `id` is a random one. */
+export function asNeededDose(plan: MedPlan, id: string, at: Date): Dose {
     return {
         id,
         planId: plan.id,
         scheduledAt: at.toISOString(),
-        doseText: planAt(plan, at).doseText,
+        ...dosingOf(planAt(plan, at)),
         asNeeded: true,
-        status: 'taken',
-        actedAt: at.toISOString(),
+        status: 'pending',
+        actedAt: null,
     };
 }
 
@@ -102,7 +104,8 @@ export function awaitsWord(dose: Dose, lastSyncAt: LastSync): boolean {
     );
 }
 
-export type DoseState = DoseMark | 'upcoming' | 'overdue' | 'missed' | 'noWord';
+export type DoseState =
+    DoseMark | 'recorded' | 'upcoming' | 'overdue' | 'missed' | 'noWord';
 
 /** What a screen says of a dose. */
 export function doseState(
@@ -110,7 +113,7 @@ export function doseState(
     now: Date,
     lastSyncAt?: LastSync,
 ): DoseState {
-    if (dose.status === 'taken' || dose.status === 'skipped')
+    if (dose.status !== 'pending' && dose.status !== 'missed')
         return dose.status;
     const late = now.getTime() - Date.parse(dose.scheduledAt);
     if (late < 0) return 'upcoming';

@@ -1,21 +1,40 @@
-import { foldText } from '../common';
+import { foldText, isUnderstood } from '../common';
 import { toWallClock } from '../time';
+import { lastCountedDose } from './doseCount';
+import { lastDateOf } from './schedule';
 import type { MedPlan, PlanFields } from './schemas';
+import { timelineOf } from './timeline';
 
 export type PlanState =
-    'active' | 'notStarted' | 'paused' | 'ended' | 'removed';
+    'active' | 'notStarted' | 'paused' | 'ended' | 'removed' | 'needsUpdate';
 
-export function planState(plan: PlanFields, now: Date): PlanState {
+/** The last date on which the plan, as last written, can have a dose. Null if it goes on. */
+export function finalDate(plan: MedPlan): string | null {
+    const last = lastCountedDose(plan, timelineOf(plan).at(-1)!.fields);
+    return last === Infinity
+        ? lastDateOf(plan)
+        : toWallClock(new Date(last), plan.timeZone).date;
+}
+
+/** Plans that a newer app wrote. They give no doses here, and must not be edited. */
+export function plansNeedingUpdate(plans: readonly MedPlan[]): MedPlan[] {
+    return plans.filter((plan) => !plan.removed && !isUnderstood(plan));
+}
+
+export function planState(plan: MedPlan, now: Date): PlanState {
     const today = toWallClock(now, plan.timeZone).date;
     if (plan.removed) return 'removed';
-    if (plan.endDate && plan.endDate < today) return 'ended';
+    if (!isUnderstood(plan)) return 'needsUpdate';
+    if ((finalDate(plan) ?? today) < today) return 'ended';
     if (!plan.active) return 'paused';
     return plan.startDate > today ? 'notStarted' : 'active';
 }
 
 /** It has doses, or will have once it starts. */
-export function isInUse(plan: PlanFields, now: Date): boolean {
-    return ['active', 'notStarted'].includes(planState(plan, now));
+export function isInUse(plan: MedPlan, now: Date): boolean {
+    return ['active', 'notStarted', 'needsUpdate'].includes(
+        planState(plan, now),
+    );
 }
 
 type Medicine = Pick<PlanFields, 'medicineId' | 'medicineName' | 'customName'>;

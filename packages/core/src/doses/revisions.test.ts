@@ -8,6 +8,7 @@ import {
     medPlanSchema,
     planAt,
     revisePlan,
+    UNSET_PLAN_FIELDS,
 } from '.';
 import { HOUR } from '../time';
 import {
@@ -214,7 +215,7 @@ describe('any run of edits', () => {
                     .filter((edit) => edit.at <= at)
                     .map(({ changes }) => changes);
                 const expected = Object.assign(
-                    { ...firstRevision(first).changes },
+                    { ...UNSET_PLAN_FIELDS, ...firstRevision(first).changes },
                     ...inEffect,
                 );
                 expect(planAt(assembled, at)).toEqual(expected);

@@ -1,7 +1,11 @@
-import { compareText, gatherBy } from '../common';
+import { compareText, FIRST_FORMAT, gatherBy, isUnderstood } from '../common';
 import { derivedId } from './ids';
 import {
+    EVERY_WEEKDAY,
+    OPTIONAL_PLAN_FIELDS,
     planFieldsSchema,
+    REQUIRED_PLAN_FIELDS,
+    UNSET_PLAN_FIELDS,
     type MedPlan,
     type PlanFields,
     type PlanRevision,
@@ -11,6 +15,9 @@ export type PlanChanges = Partial<PlanFields>;
 
 const FIELDS = planFieldsSchema.keyof().options;
 const changesSchema = planFieldsSchema.partial();
+
+/** A choice that only a newer app knows reads as not given. */
+const CHOICES = ['unit', 'form', 'meal', 'look'] as const;
 
 /** The first revision leads whatever its stamp; ties break alike everywhere. */
 function byWriting(a: PlanRevision, b: PlanRevision): number {
@@ -32,8 +39,27 @@ export function givenFields(source: PlanChanges): PlanChanges {
     );
 }
 
-function isComplete(changes: PlanChanges): changes is PlanFields {
-    return FIELDS.every((field) => changes[field] !== undefined);
+/**
+ * What a revision does to its plan. An app that knows no amounts rewrites the
+ * dose's text alone, and the amount that went with the old text then lapses.
+ */
+function effectOf({ changes }: Pick<PlanRevision, 'changes'>): PlanChanges {
+    const given = givenFields(changes);
+    for (const field of CHOICES)
+        if (
+            given[field] &&
+            !changesSchema.shape[field].safeParse(given[field]).success
+        )
+            given[field] = null;
+    return 'doseText' in given ? { amount: null, ...given } : given;
+}
+
+/** A new plan stores only those of the optional fields that it uses. */
+export function usedFields(source: PlanChanges): PlanChanges {
+    const fields = givenFields(source);
+    for (const field of OPTIONAL_PLAN_FIELDS)
+        if (fields[field] === null) delete fields[field];
+    return fields;
 }
 
 /** The row that stores a new plan. */
@@ -44,7 +70,7 @@ export function firstRevision(plan: MedPlan): PlanRevision {
             planId: plan.id,
             effectiveAt: plan.createdAt,
             updatedAt: plan.updatedAt,
-            changes: givenFields(plan),
+            changes: usedFields(plan),
         }
     );
 }
@@ -57,20 +83,73 @@ export function revisionsOf(plan: MedPlan): PlanRevision[] {
     ];
 }
 
+/** Enough to name a plan whose first revision a newer app spelt otherwise. */
+function blankFields({ effectiveAt }: PlanRevision): PlanFields {
+    return {
+        ...UNSET_PLAN_FIELDS,
+        medicineId: null,
+        medicineName: null,
+        customName: null,
+        doseText: '',
+        asNeeded: false,
+        times: [],
+        weekdays: EVERY_WEEKDAY,
+        everyDays: 1,
+        startDate: effectiveAt.slice(0, 10),
+        endDate: null,
+        timeZone: 'UTC',
+        active: true,
+        removed: false,
+    };
+}
+
+/** Of a revision beyond this code, only what has never changed its meaning. */
+function readable(revision: PlanRevision): PlanChanges {
+    if (isUnderstood(revision)) return effectOf(revision);
+    const { medicineId, medicineName, customName, timeZone, removed } =
+        revision.changes;
+    return givenFields({
+        medicineId,
+        medicineName,
+        customName,
+        timeZone,
+        removed,
+    });
+}
+
+/** The plan's fields before its first revision, and what each revision does. */
+export function historyOf(plan: MedPlan): {
+    blank: PlanFields;
+    steps: { effectiveAt: string; changes: PlanChanges }[];
+} {
+    return {
+        blank: blankFields(firstRevision(plan)),
+        steps: revisionsOf(plan).map((revision) => ({
+            effectiveAt: revision.effectiveAt,
+            changes: readable(revision),
+        })),
+    };
+}
+
 function assemblePlan(revisions: PlanRevision[]): MedPlan[] {
     const [first] = revisions.sort(byWriting);
-    if (!first || first.id !== first.planId || !isComplete(first.changes))
-        return [];
+    if (!first || first.id !== first.planId) return [];
+    const isComplete = REQUIRED_PLAN_FIELDS.every(
+        (field) => first.changes[field] !== undefined,
+    );
+    if (!isComplete && isUnderstood(first)) return [];
     const plan: MedPlan = {
-        ...first.changes,
+        ...blankFields(first),
         id: first.id,
         createdAt: first.effectiveAt,
         updatedAt: first.updatedAt,
         revisions,
     };
-    for (const { changes, updatedAt } of revisions) {
-        Object.assign(plan, givenFields(changes));
+    for (const revision of revisions) {
+        const { updatedAt, needs = FIRST_FORMAT } = revision;
+        Object.assign(plan, readable(revision));
         if (updatedAt > plan.updatedAt) plan.updatedAt = updatedAt;
+        if (needs > (plan.needs ?? FIRST_FORMAT)) plan.needs = needs;
     }
     return [plan];
 }
@@ -94,10 +173,14 @@ export function assemblePlans(revisions: readonly PlanRevision[]): MedPlan[] {
 export function changedFields(plan: MedPlan, fields: PlanChanges): PlanChanges {
     const wanted = changesSchema.parse(fields);
     const current = changesSchema.parse(plan);
+    const changes = { ...wanted };
     for (const field of FIELDS)
         if (JSON.stringify(wanted[field]) === JSON.stringify(current[field]))
-            delete wanted[field];
-    return givenFields(wanted);
+            delete changes[field];
+    // A new text would otherwise make the amount lapse.
+    if (changes.doseText !== undefined && wanted.amount)
+        changes.amount = wanted.amount;
+    return givenFields(changes);
 }
 
 /**
@@ -123,7 +206,7 @@ export function revisePlan(
     const revision = { id: derivedId(JSON.stringify(content)), ...content };
     return {
         ...plan,
-        ...revision.changes,
+        ...effectOf(revision),
         updatedAt: revision.updatedAt,
         revisions: [...earlier, revision],
     };

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { doseInstants } from './schedule';
+import { plannedDoses } from './schedule';
 import { aPlan } from './testing/builders';
 
 it('keeps doses in order when daylight saving moves one past the next', () => {
@@ -8,7 +8,7 @@ it('keeps doses in order when daylight saving moves one past the next', () => {
         timeZone: 'America/New_York',
     });
     const [from, to] = ['2027-03-14', '2027-03-15'].map(Date.parse);
-    expect(doseInstants({ from, to, fields })).toEqual(
+    expect(plannedDoses({ from, to, fields }).map(({ at }) => at)).toEqual(
         ['2027-03-14T07:00Z', '2027-03-14T07:30Z'].map(Date.parse),
     );
 });

@@ -1,25 +1,31 @@
 import { z } from 'zod';
 import {
     dateSchema,
+    FIRST_FORMAT,
+    formatSchema,
     idSchema,
     instantSchema,
     LIMITS,
     nameSchema,
     rowFields,
+    textSchema,
     timeOfDaySchema,
     timeZoneSchema,
 } from '../common';
 import { doseIdFor } from './ids';
+import { medicineFields } from './medicine';
+import { shapeFields } from './shapes';
 
 export const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7];
 
-/** What a revision can change. A revision must not gain defaults. */
-export const planFieldsSchema = z.object({
+/** A plan's first revision holds every one of these. Never add to them. */
+const requiredFields = {
     medicineId: idSchema.nullable(),
     /** Copied from the catalogue, so the name outlives a withdrawal. */
     medicineName: z.object({ name: nameSchema, nameZh: nameSchema }).nullable(),
     customName: nameSchema.nullable(),
-    doseText: nameSchema,
+    /** Empty only beside a course. */
+    doseText: textSchema(LIMITS.nameLength),
     asNeeded: z.boolean(),
     times: z
         .array(timeOfDaySchema)
@@ -36,6 +42,30 @@ export const planFieldsSchema = z.object({
     timeZone: timeZoneSchema,
     active: z.boolean(),
     removed: z.boolean(),
+};
+
+/** Each is null until a revision sets it, so stored plans need not hold it. */
+const optionalFields = { ...shapeFields, ...medicineFields };
+type OptionalField = keyof typeof optionalFields;
+
+export const REQUIRED_PLAN_FIELDS = z.object(requiredFields).keyof().options;
+export const OPTIONAL_PLAN_FIELDS = z.object(optionalFields).keyof().options;
+
+export const UNSET_PLAN_FIELDS = Object.fromEntries(
+    OPTIONAL_PLAN_FIELDS.map((field) => [field, null]),
+) as Record<OptionalField, null>;
+
+const nullByDefault = Object.fromEntries(
+    Object.entries<z.ZodNullable>(optionalFields).map(([field, schema]) => [
+        field,
+        schema.default(null),
+    ]),
+) as { [Field in OptionalField]: z.ZodDefault<(typeof optionalFields)[Field]> };
+
+/** What a revision can change. A revision must not gain defaults. */
+export const planFieldsSchema = z.object({
+    ...requiredFields,
+    ...optionalFields,
 });
 export type PlanFields = z.infer<typeof planFieldsSchema>;
 
@@ -48,8 +78,15 @@ export const planRevisionSchema = z.object({
     planId: idSchema,
     effectiveAt: instantSchema,
     changes: planFieldsSchema.partial(),
+    needs: formatSchema.optional(),
 });
 export type PlanRevision = z.infer<typeof planRevisionSchema>;
+
+/** An app of the first format would ring these plans on the wrong days. */
+export function formatOfRevision({ changes }: PlanRevision): number {
+    const { course, monthly, startTime, doseCount } = changes;
+    return course || monthly || startTime || doseCount ? 2 : FIRST_FORMAT;
+}
 
 const { shape } = planFieldsSchema;
 
@@ -57,6 +94,9 @@ const { shape } = planFieldsSchema;
 export const medPlanSchema = planFieldsSchema
     .extend({
         ...rowFields,
+        ...nullByDefault,
+        doseText: shape.doseText.default(''),
+        times: shape.times.default([]),
         medicineId: shape.medicineId.default(null),
         medicineName: shape.medicineName.default(null),
         customName: shape.customName.default(null),
@@ -69,18 +109,30 @@ export const medPlanSchema = planFieldsSchema
         createdAt: instantSchema,
         /** Empty means that the fields above have held since `createdAt`. */
         revisions: z.array(planRevisionSchema).default([]),
+        /** The latest format that any of its revisions needs. */
+        needs: formatSchema.optional(),
     })
     .superRefine((plan, context) => {
         const refuse = (field: keyof PlanFields, message: string): void =>
             context.addIssue({ code: 'custom', path: [field], message });
         if (!plan.medicineId && !plan.customName)
             refuse('medicineId', 'medicine_required');
-        if (!plan.asNeeded && plan.times.length === 0)
+        if (!plan.course && !plan.doseText) refuse('doseText', 'required');
+        if (!plan.asNeeded && !plan.course && plan.times.length === 0)
             refuse('times', 'times_required');
         if (!plan.asNeeded && plan.weekdays.length === 0)
             refuse('weekdays', 'weekdays_required');
         if (plan.endDate && plan.endDate < plan.startDate)
             refuse('endDate', 'end_before_start');
+        for (const field of ['course', 'monthly', 'doseCount'] as const)
+            if (plan.asNeeded && plan[field]) refuse(field, 'not_as_needed');
+        if (!plan.asNeeded && plan.asNeededLimit)
+            refuse('asNeededLimit', 'only_as_needed');
+        if (
+            plan.monthly &&
+            (plan.everyDays > 1 || plan.weekdays.length < EVERY_WEEKDAY.length)
+        )
+            refuse('monthly', 'two_rhythms');
     });
 export type MedPlan = z.infer<typeof medPlanSchema>;
 
@@ -92,7 +144,10 @@ export const doseEventSchema = z
         scheduledAt: instantSchema,
         status: z.enum(['taken', 'skipped']),
         actedAt: instantSchema,
-        doseText: shape.doseText.nullable().default(null),
+        doseText: nameSchema.nullable().default(null),
+        /** What was really taken. Left out, it is what the plan said. */
+        amount: shapeFields.amount.optional(),
+        unit: medicineFields.unit.optional(),
         asNeeded: z.boolean().default(false),
     })
     .refine(
@@ -112,6 +167,7 @@ export const supplySchema = z.object({
     ...rowFields,
     count: z.number().min(0).max(100_000),
     countedAt: instantSchema,
-    unitsPerDose: z.number().positive().max(1000),
+    /** Counts only for doses that have no amount. */
+    unitsPerDose: z.number().positive().max(LIMITS.amount).default(1),
 });
 export type Supply = z.infer<typeof supplySchema>;

@@ -1,6 +1,12 @@
 import { DAY } from '../time';
-import { MISSED_AFTER, openDoses, type RecordedDose } from './listDoses';
-import { takenTimes } from './marking';
+import {
+    doseTime,
+    listDoses,
+    MISSED_AFTER,
+    openDoses,
+    type Dose,
+    type RecordedDose,
+} from './listDoses';
 import type { MedPlan, Supply } from './schemas';
 
 export const REFILL_WARNING = 7 * DAY;
@@ -8,36 +14,82 @@ const FORECAST_DAYS = 366;
 const FEW_AS_NEEDED_DOSES = 3;
 
 export interface SupplyStatus {
+    /** The count, less the doses that were marked as taken since. */
     left: number;
-    /** The first dose that it will not cover, if that comes within a year. */
+    /**
+     * The first dose that it does not cover, if that comes within a year. Many
+     * patients never mark, so an unmarked dose counts as used, and this may be past.
+     */
     runsOutAt: string | null;
     /** A week or less remains; for an as-needed plan, three doses or fewer. */
     low: boolean;
 }
 
+/** Rounded, since tenths of a millilitre do not add up exactly in binary. */
+const rounded = (units: number): number => Number(units.toFixed(6));
+
+function takenSince(
+    plan: MedPlan,
+    recorded: readonly RecordedDose[],
+    since: number,
+    now: Date,
+): Dose[] {
+    const rows = recorded.filter(
+        (row) =>
+            row.planId === plan.id &&
+            row.status === 'taken' &&
+            doseTime(row) >= since,
+    );
+    const times = rows
+        .map(({ scheduledAt }) => Date.parse(scheduledAt))
+        .sort((a, b) => a - b);
+    if (times.length === 0) return [];
+    const range = {
+        from: new Date(times[0]!),
+        to: new Date(times.at(-1)! + 1),
+        now,
+    };
+    return listDoses([plan], rows, range).filter(
+        ({ status }) => status === 'taken',
+    );
+}
+
 /** `recorded` must reach back to a week before the supply was counted. */
 export function supplyStatus(
     plan: MedPlan,
-    { count, countedAt, unitsPerDose }: Supply,
+    { count, countedAt, unitsPerDose = 1 }: Supply,
     recorded: readonly RecordedDose[],
     now: Date,
 ): SupplyStatus {
     const counted = Date.parse(countedAt);
-    const used = takenTimes(plan.id, recorded).filter((at) => at >= counted);
-    // Rounded, since tenths of a millilitre do not add up exactly in binary.
-    const rounded = (units: number): number => Number(units.toFixed(6));
-    const left = Math.max(0, rounded(count - used.length * unitsPerDose));
-    let dosesLeft = Math.floor(rounded(left / unitsPerDose));
-    if (plan.asNeeded)
-        return { left, runsOutAt: null, low: dosesLeft <= FEW_AS_NEEDED_DOSES };
+    const less = (units: number, { amount }: Pick<Dose, 'amount'>): number =>
+        rounded(units - (amount ?? unitsPerDose));
+    const left = Math.max(
+        0,
+        takenSince(plan, recorded, counted, now).reduce(less, count),
+    );
+    if (plan.asNeeded) {
+        const doses = Math.floor(rounded(left / (plan.amount ?? unitsPerDose)));
+        return { left, runsOutAt: null, low: doses <= FEW_AS_NEEDED_DOSES };
+    }
 
-    const from = new Date(now.getTime() - MISSED_AFTER + 1);
-    const span = { from, now, days: FORECAST_DAYS };
-    for (const { scheduledAt } of openDoses([plan], recorded, span))
-        if (dosesLeft-- === 0) {
-            const remaining = Date.parse(scheduledAt) - now.getTime();
-            const low = remaining <= REFILL_WARNING;
-            return { left, runsOutAt: scheduledAt, low };
-        }
+    // A dose that was due at the count may still come out of it.
+    const from = Math.min(counted, now.getTime() - MISSED_AFTER + 1);
+    const days = FORECAST_DAYS + (now.getTime() - from) / DAY;
+    let units = left;
+    for (const dose of openDoses([plan], recorded, {
+        from: new Date(from),
+        now,
+        days,
+    })) {
+        units = less(units, dose);
+        if (units >= 0) continue;
+        const remaining = Date.parse(dose.scheduledAt) - now.getTime();
+        return {
+            left,
+            runsOutAt: dose.scheduledAt,
+            low: remaining <= REFILL_WARNING,
+        };
+    }
     return { left, runsOutAt: null, low: false };
 }

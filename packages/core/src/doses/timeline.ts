@@ -1,4 +1,4 @@
-import { givenFields, revisionsOf } from './revisions';
+import { historyOf } from './revisions';
 import type { MedPlan, PlanFields } from './schemas';
 
 /** The fields that held over [from, to), in milliseconds. */
@@ -10,7 +10,8 @@ export interface Period {
 
 function buildTimeline(plan: MedPlan): Period[] {
     const createdAt = Date.parse(plan.createdAt);
-    const steps = revisionsOf(plan)
+    const history = historyOf(plan);
+    const steps = history.steps
         .map(({ effectiveAt, changes }, written) => ({
             from: Math.max(createdAt, Date.parse(effectiveAt)),
             changes,
@@ -18,10 +19,10 @@ function buildTimeline(plan: MedPlan): Period[] {
         }))
         .sort((a, b) => a.from - b.from);
     const lastWritten = new Map<string, number>();
-    let fields = givenFields(plan) as PlanFields;
+    let fields = history.blank;
     return steps
         .map(({ from, changes, written }, index) => {
-            const winners = Object.entries(givenFields(changes)).filter(
+            const winners = Object.entries(changes).filter(
                 ([field]) => written > (lastWritten.get(field) ?? -1),
             );
             for (const [field] of winners) lastWritten.set(field, written);
@@ -34,7 +35,8 @@ function buildTimeline(plan: MedPlan): Period[] {
 // Plans are never changed in place, so a plan's revisions are read only once.
 const timelines = new WeakMap<MedPlan, Period[]>();
 
-function timelineOf(plan: MedPlan): Period[] {
+/** The plan's periods in order, the last of which never ends. */
+export function timelineOf(plan: MedPlan): Period[] {
     const timeline = timelines.get(plan) ?? buildTimeline(plan);
     timelines.set(plan, timeline);
     return timeline;

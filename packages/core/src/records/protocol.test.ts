@@ -84,6 +84,7 @@ test('a sync answer keeps the fields that this version lacks, and needs a stamp 
     const row = { id: '1', updatedAt: 'written', newField: 1 };
     const answer = {
         serverTime: '2027-03-10T00:00:00.000Z',
+        format: 2,
         cursor: 'next',
         changes: [{ table: 'newer', row, moved: true }],
         more: false,

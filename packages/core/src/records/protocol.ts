@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema, LIMITS } from '../common';
+import { FIRST_FORMAT, formatSchema, instantSchema, LIMITS } from '../common';
 import { SECOND } from '../time';
 import { TABLES, type TableDefinition, type TableName } from './tables';
 
@@ -37,6 +37,8 @@ export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
 export const syncAnswerSchema = z.object({
     serverTime: instantSchema,
+    /** What the server understands. One of the first format drops other fields. */
+    format: formatSchema.default(FIRST_FORMAT),
     cursor: z.string(),
     /** Each row written since the request's cursor, as it now stands. */
     changes: z.array(
@@ -69,4 +71,10 @@ export function definitionOf(table: TableName): TableDefinition {
 export function timeOfRow(table: TableName, row: AnyRow): string | null {
     const { timeField } = TABLES[table];
     return timeField && String(row[timeField]);
+}
+
+/** The row, saying which format it needs if that is not the first. */
+export function withNeeds(table: TableName, row: AnyRow): AnyRow {
+    const needs = definitionOf(table).needs?.(row as never) ?? FIRST_FORMAT;
+    return needs > Number(row.needs ?? FIRST_FORMAT) ? { ...row, needs } : row;
 }

@@ -8,6 +8,7 @@ import {
 } from '../diary/schemas';
 import {
     doseEventSchema,
+    formatOfRevision,
     planRevisionSchema,
     supplySchema,
 } from '../doses/schemas';
@@ -30,6 +31,8 @@ export interface TableDefinition {
     immutable?: boolean;
     /** An app keeps, but does not show, a row with a choice that it lacks. */
     choices?: Record<string, readonly string[]>;
+    /** The format that an app must know not to misread the row. Its schema has `needs`. */
+    needs?(row: never): number;
 }
 
 /** Every synced table. Routes, sync, export and deletion all follow it. */
@@ -40,6 +43,7 @@ export const TABLES = {
         timeField: null,
         monthly: false,
         immutable: true,
+        needs: formatOfRevision,
     },
     'dose-events': {
         schema: doseEventSchema,

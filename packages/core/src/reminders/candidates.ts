@@ -4,6 +4,7 @@ import {
     isRecorded,
     listDoses,
     openDoses,
+    plansNeedingUpdate,
     REFILL_WARNING,
     supplyStatus,
     type Dose,
@@ -12,7 +13,7 @@ import {
     type RecordedDose,
     type Supply,
 } from '../doses';
-import { DAY, fromWallClock, MINUTE, toWallClock } from '../time';
+import { DAY, fromWallClock, MINUTE, shiftDate, toWallClock } from '../time';
 import { visitReminderAt, type Visit } from '../visits';
 import {
     FOLLOW_UP_AFTER,
@@ -30,6 +31,8 @@ export interface DoseSource {
 const RESERVE = 28 * DAY;
 const RENEW_AFTER = 5 * MINUTE;
 const REFILL_TIME = '10:00';
+const UPDATE_TIMES = ['08:00', '18:00'];
+const UPDATE_DAYS = [0, 1, 2, 3];
 
 export function byTime(a: Reminder, b: Reminder): number {
     return Date.parse(a.at) - Date.parse(b.at) || (a.id < b.id ? -1 : 1);
@@ -161,6 +164,22 @@ export function renewReminder(lastRung: number, firstSilent: string): Reminder {
     const soon = lastRung + Math.min(RENEW_AFTER, (silent - lastRung) / 2);
     const at = Math.ceil(Math.max(soon, silent - DAY));
     return notice('renew', new Date(at), firstSilent);
+}
+
+/** A plan beyond this app rings for no dose, so these say so for a few days. */
+export function updateReminders({ plans, now }: DoseSource): Reminder[] {
+    const [plan] = plansNeedingUpdate(plans);
+    if (!plan) return [];
+    const today = toWallClock(now, plan.timeZone).date;
+    return UPDATE_DAYS.flatMap((days) =>
+        UPDATE_TIMES.map((time) => {
+            const at = fromWallClock(
+                { date: shiftDate(today, days), time },
+                plan.timeZone,
+            );
+            return notice('update', at, at.toISOString(), at.toISOString());
+        }),
+    );
 }
 
 export function testReminder(at: Date): Reminder {

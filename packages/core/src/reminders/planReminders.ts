@@ -8,6 +8,7 @@ import {
     refillReminders,
     renewReminder,
     snoozeReminders,
+    updateReminders,
     visitReminders,
     type DoseSource,
 } from './candidates';
@@ -27,7 +28,7 @@ const WEEK = 7 * DAY;
 
 /**
  * At most `capacity` reminders, all after `now`, in time order. Room goes to
- * snoozes, visits, the renew notice, a week of doses, follow-ups and refill
+ * snoozes, visits, the update and renew notices, a week of doses, follow-ups and refill
  * notices, and then further doses.
  */
 export function planReminders(input: ReminderInput): Reminder[] {
@@ -42,6 +43,7 @@ export function planReminders(input: ReminderInput): Reminder[] {
     const assured = [
         ...ahead(snoozeReminders(input, snoozes)),
         ...ahead(visitReminders(visits)).slice(0, VISITS_AHEAD),
+        ...ahead(updateReminders(input)),
     ].slice(0, capacity);
     const room = capacity - assured.length;
     if (room === 0) return assured.sort(byTime);

@@ -14,6 +14,7 @@ export const REMINDER_KINDS = [
     'visit',
     'refill',
     'renew',
+    'update',
     'test',
 ] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];

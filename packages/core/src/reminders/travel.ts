@@ -38,7 +38,9 @@ function plansAwayFrom(
     return plans.filter(
         (plan) =>
             !plan.asNeeded &&
-            !['removed', 'ended'].includes(planState(plan, now)) &&
+            !['removed', 'ended', 'needsUpdate'].includes(
+                planState(plan, now),
+            ) &&
             zoneOffset(now.getTime(), plan.timeZone) !== here,
     );
 }

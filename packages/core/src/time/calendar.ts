@@ -1,12 +1,30 @@
+import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { formatISO } from 'date-fns/formatISO';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { getISODay } from 'date-fns/getISODay';
 import { memoize } from '../common/memoize';
 import { DAY } from './durations';
 
-// Calendar dates are `YYYY-MM-DD` text and belong to no zone.
+// Calendar dates are `YYYY-MM-DD` text and belong to no zone, so date-fns works
+// on them in UTC.
 
-// `toISOString` is slow, and the same few dates are asked for again and again.
+const EPOCH = new UTCDateMini(0);
+const read = (date: string): Date => new UTCDateMini(date);
+const write = (day: Date): string => formatISO(day, { representation: 'date' });
+
+// The same few dates are asked for again and again.
+const REMEMBERED = 10_000;
 const dateOfDay = memoize(
-    (day: number) => new Date(day * DAY).toISOString().slice(0, 10),
-    10_000,
+    (day: number) => write(addDays(EPOCH, day)),
+    REMEMBERED,
+);
+const dayOfDate = memoize(
+    (date: string) => differenceInCalendarDays(read(date), EPOCH),
+    REMEMBERED,
 );
 
 /** The date in UTC. */
@@ -15,22 +33,36 @@ export function dateAt(ms: number): string {
 }
 
 export function shiftDate(date: string, days: number): string {
-    return dateAt(Date.parse(date) + days * DAY);
+    return dateOfDay(dayOfDate(date) + days);
 }
 
 export function daysBetween(earlier: string, later: string): number {
-    return (Date.parse(later) - Date.parse(earlier)) / DAY;
+    return dayOfDate(later) - dayOfDate(earlier);
+}
+
+/** A shorter month gives its last day. */
+export function shiftMonths(date: string, months: number): string {
+    return write(addMonths(read(date), months));
+}
+
+/** How often the month turns between them. */
+export function monthsBetween(earlier: string, later: string): number {
+    return differenceInCalendarMonths(read(later), read(earlier));
 }
 
 /** 1 is Monday, 7 is Sunday. */
-export function weekdayOf(date: string): number {
-    return new Date(date).getUTCDay() || 7;
+export const weekdayOf = memoize(
+    (date: string) => getISODay(read(date)),
+    REMEMBERED,
+);
+
+export function lengthOfMonth(date: string): number {
+    return getDaysInMonth(read(date));
 }
 
 /** Every date of the month that holds `date`. */
 export function datesOfMonth(date: string): string[] {
-    const month = date.slice(0, 7);
-    return Array.from({ length: 31 }, (_, days) =>
-        shiftDate(`${month}-01`, days),
-    ).filter((day) => day.startsWith(month));
+    return Array.from({ length: lengthOfMonth(date) }, (_, days) =>
+        shiftDate(`${date.slice(0, 7)}-01`, days),
+    );
 }

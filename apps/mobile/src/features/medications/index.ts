@@ -1,3 +1,4 @@
+export * from './amountWords';
 export * from './marking';
 export * from './names';
 export * from './supplies';

@@ -4,10 +4,10 @@ import { currentLanguage, i18n } from '@/i18n';
 import { formatDuration } from '@/i18n/dates';
 import { listText } from '@/i18n/lists';
 import {
+    asNeededDose,
     assemblePlans,
     isTooEarly,
     planAt,
-    recordAsNeeded,
     recordDose,
     type Dose,
     type DoseMark,
@@ -119,7 +119,5 @@ export async function unmarkDoses(doses: readonly Dose[]): Promise<boolean> {
 }
 
 export async function takeAsNeeded(plan: MedPlan): Promise<void> {
-    const row = recordAsNeeded(plan, randomUUID(), new Date());
-    const { doseText } = planAt(plan, row.scheduledAt);
-    await markDoses([{ ...row, doseText, status: 'pending' }], 'taken');
+    await markDoses([asNeededDose(plan, randomUUID(), new Date())], 'taken');
 }

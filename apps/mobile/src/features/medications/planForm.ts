@@ -39,7 +39,7 @@ export interface PlanValues {
 
 export interface PlanEntry {
     /** Without `active`, `removed` and `timeZone`, which the editor leaves alone. */
-    fields: Omit<PlanFields, 'active' | 'removed' | 'timeZone'>;
+    fields: z.infer<typeof editedFields>;
     supply: SupplyCount | null;
 }
 
@@ -75,7 +75,7 @@ function amountSchema(limits: z.ZodNumber): z.ZodType<number, string> {
 
 export const supplyFormSchema = z.object({
     count: amountSchema(supplySchema.shape.count),
-    unitsPerDose: amountSchema(supplySchema.shape.unitsPerDose),
+    unitsPerDose: amountSchema(supplySchema.shape.unitsPerDose.unwrap()),
 });
 
 export function supplyValuesOf(
@@ -170,10 +170,17 @@ export function previewPlan(
 }
 
 const MEDICINE_FIELDS = ['medicineId', 'medicineName', 'customName'];
-const editedFields = planFieldsSchema.omit({
-    active: true,
-    removed: true,
-    timeZone: true,
+const editedFields = planFieldsSchema.pick({
+    medicineId: true,
+    medicineName: true,
+    customName: true,
+    doseText: true,
+    asNeeded: true,
+    times: true,
+    weekdays: true,
+    everyDays: true,
+    startDate: true,
+    endDate: true,
 });
 
 function atItsField({ path, message }: z.core.$ZodIssue): {

@@ -36,6 +36,8 @@ function bodyOf(
     switch (kind) {
         case 'test':
             return i18n.t('reminders.notification.testBody');
+        case 'update':
+            return i18n.t('reminders.notification.updateBody');
         case 'renew':
             return i18n.t('reminders.notification.renewBody', { when });
         case 'refill': {

@@ -4,6 +4,7 @@ import {
     type ReceivedGrant,
     type Scope,
     compareText,
+    knownScopes,
 } from '@medication-reminder/core';
 import { useEffect, useState } from 'react';
 import { useProfile } from '../account/useProfile';
@@ -28,7 +29,7 @@ export function receivedShares(grants: Grant[]): Share[] {
         .map(({ id, patientId, patient, scopes }) => ({
             grantId: id,
             patient: { ...patient, id: patientId },
-            scopes,
+            scopes: knownScopes(scopes),
         }));
 }
 
@@ -45,7 +46,7 @@ export function usePreviewShare(
     return {
         grantId: grant.id,
         patient: { id, name, timeZone, lastSyncAt },
-        scopes: grant.scopes,
+        scopes: knownScopes(grant.scopes),
         previewFor: grant.viewer.name,
     };
 }

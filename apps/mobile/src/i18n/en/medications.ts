@@ -38,6 +38,7 @@ export const medications = {
         taken: 'Taken',
         skipped: 'Skipped',
         noWord: 'No word yet',
+        recorded: 'Recorded in a newer app',
     },
     tally: {
         upcoming: '{{doses}} to come',
@@ -46,6 +47,7 @@ export const medications = {
         taken: '{{doses}} taken',
         skipped: '{{doses}} skipped',
         noWord: '{{doses}} with no word yet',
+        recorded: '{{doses}} recorded in a newer app',
     },
     takenAt: 'Taken {{time}}',
     mark: {

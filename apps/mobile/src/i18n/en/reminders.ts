@@ -13,6 +13,9 @@ export const reminders = {
         someMedicine: 'One of your medicines',
         renew: 'Open the app to keep reminders coming',
         renewBody: 'Reminders from {{when}} on are not set yet.',
+        update: 'Please update this app',
+        updateBody:
+            'This version cannot remind you of one of your medicines. Until you update, follow its bag.',
         test: 'Test reminder',
         testBody: 'Reminders reach you on this device.',
     },

@@ -1,5 +1,6 @@
 export const sharing = {
     title: 'Sharing',
+    newerScope: 'Other records (update the app to see which)',
     nothing: 'Nothing for now',
     scopes: {
         vitals: 'Vitals',

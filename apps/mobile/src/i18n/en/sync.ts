@@ -27,6 +27,11 @@ export const sync = {
     discardMessage:
         '{{record}}\nIt is on this device only, and cannot be brought back.',
     deletion: 'Deleted',
+    update: {
+        title: 'Please update this app',
+        own: '{{names}}: set up in a newer version, so this one shows no doses for it and will not remind you. Until you update, follow the bag.',
+        shared: '{{names}}: set up in a newer version, so this one cannot show its doses.',
+    },
     clock: {
         fast: 'This device’s clock is {{amount}} fast',
         slow: 'This device’s clock is {{amount}} slow',

@@ -37,6 +37,7 @@ export const medications: Translation<typeof english> = {
         taken: '已服用',
         skipped: '已略過',
         noWord: '尚未回報',
+        recorded: '已在新版 App 記錄',
     },
     tally: {
         upcoming: '{{doses}} 項時間未到',
@@ -45,6 +46,7 @@ export const medications: Translation<typeof english> = {
         taken: '{{doses}} 項已服用',
         skipped: '{{doses}} 項已略過',
         noWord: '{{doses}} 項尚未回報',
+        recorded: '{{doses}} 項已在新版 App 記錄',
     },
     takenAt: '{{time}} 已服用',
     mark: {

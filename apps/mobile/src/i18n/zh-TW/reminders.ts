@@ -15,6 +15,9 @@ export const reminders: Translation<typeof english> = {
         someMedicine: '有一種藥',
         renew: '請開啟 App，提醒才會繼續',
         renewBody: '{{when}} 起的提醒還沒有排定。',
+        update: '請更新 App',
+        updateBody:
+            '有一種藥，這個版本無法提醒。更新之前，請照藥袋上的指示用藥。',
         test: '測試提醒',
         testBody: '這台裝置收得到提醒。',
     },

@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const sharing: Translation<typeof english> = {
     title: '與家人分享',
+    newerScope: '其他紀錄（更新 App 後可查看）',
     nothing: '目前沒有項目',
     scopes: {
         vitals: '生理數值',

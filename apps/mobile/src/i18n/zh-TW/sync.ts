@@ -24,6 +24,11 @@ export const sync: Translation<typeof english> = {
     discardTitle: '要捨棄這筆變更嗎？',
     discardMessage: '{{record}}\n這筆變更只存在這台裝置，捨棄後無法復原。',
     deletion: '已刪除',
+    update: {
+        title: '請更新 App',
+        own: '{{names}}是用新版 App 設定的，這個版本不會列出用藥時間，也不會提醒。更新之前，請照藥袋上的指示用藥。',
+        shared: '{{names}}是用新版 App 設定的，這個版本無法列出用藥時間。',
+    },
     clock: {
         fast: '這台裝置的時間快了 {{amount}}',
         slow: '這台裝置的時間慢了 {{amount}}',

@@ -1,3 +1,4 @@
+import { SeparateCards } from '@/components/CrashBoundary';
 import { Later, Screen } from '@/components/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,24 +31,28 @@ export function HomeScreen(): ReactNode {
             gutter="lg"
             header={<HomeHeader />}
         >
-            <Greeting>
-                <TodayProgress />
-            </Greeting>
-            <SignInAgainNotice />
-            <ReminderNotices />
-            <SyncNotices />
-            <TodayDoses />
-            {/* What can wait stays below, so that the due dose is in view. */}
-            <SharingNotices />
-            <ReminderQuestion />
-            <WaitingNotice />
+            <SeparateCards>
+                <Greeting>
+                    <TodayProgress />
+                </Greeting>
+                <SignInAgainNotice />
+                <ReminderNotices />
+                <SyncNotices />
+                <TodayDoses />
+                {/* What can wait stays below, so that the due dose is in view. */}
+                <SharingNotices />
+                <ReminderQuestion />
+                <WaitingNotice />
+            </SeparateCards>
             <Later>
-                <VitalTiles />
-                <NextVisit />
-                <WeatherCard />
-                <HotlineBanner />
-                <RecommendedArticles />
-                <PartnersLink />
+                <SeparateCards>
+                    <VitalTiles />
+                    <NextVisit />
+                    <WeatherCard />
+                    <HotlineBanner />
+                    <RecommendedArticles />
+                    <PartnersLink />
+                </SeparateCards>
             </Later>
         </Screen>
     );

@@ -3,11 +3,16 @@ import { Button, Screen } from '@/components/ui';
 import { medicinesQuery } from '@/features/catalog/queries';
 import { usePlans } from '@/features/medications';
 import { usePlanEditor } from '@/features/medications/usePlanEditor';
-import type { Medicine, MedPlan } from '@medication-reminder/core';
+import {
+    isUnderstood,
+    type Medicine,
+    type MedPlan,
+} from '@medication-reminder/core';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UpdateNotice } from '../sync/UpdateNotice';
 import { EditorCard } from './editor/EditorCard';
 import { EditorFooter } from './editor/EditorFooter';
 import { MedicineFields } from './editor/MedicineFields';
@@ -29,6 +34,12 @@ export function PlanEditorScreen({ route: { params } }: Props): ReactNode {
     const medicine = useQuery(medicinesQuery).data?.find(
         ({ id }) => id === params?.medicineId,
     );
+    if (plan && !isUnderstood(plan))
+        return (
+            <Screen title={t('medications.editor.editTitle')}>
+                <UpdateNotice plans={[plan]} />
+            </Screen>
+        );
     if (plan || !params?.planId)
         return (
             <PlanEditor

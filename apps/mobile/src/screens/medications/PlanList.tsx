@@ -4,9 +4,14 @@ import { usePlans, useSupplies } from '@/features/medications';
 import { pauseOrResume } from '@/features/medications/planActions';
 import { useUnplanned } from '@/features/medications/useUnplanned';
 import { useNow } from '@/lib/useNow';
-import { planState, type MedPlan } from '@medication-reminder/core';
+import {
+    isUnderstood,
+    planState,
+    type MedPlan,
+} from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UpdateNotice } from '../sync/UpdateNotice';
 import { NoPlans } from './NoPlans';
 import { PlanCard } from './PlanCard';
 import { Unplanned } from './Unplanned';
@@ -29,9 +34,12 @@ export function PlanList(): ReactNode {
     );
     return (
         <WhenLoaded {...load}>
+            <UpdateNotice plans={plans} />
             <Unplanned medicines={unplanned} />
             {kept.length === 0 && unplanned.length === 0 && <NoPlans />}
-            {kept.filter((plan) => !ended.includes(plan)).map(card)}
+            {kept
+                .filter((plan) => isUnderstood(plan) && !ended.includes(plan))
+                .map(card)}
             {ended.length > 0 && (
                 <Section title={t('medications.plan.finished')}>
                     {[...ended].reverse().map(card)}

@@ -4,9 +4,10 @@ import { useToday } from '@/features/clock/ownerClock';
 import { planInEffect, useTodaysDoses } from '@/features/medications';
 import { useUnplanned } from '@/features/medications/useUnplanned';
 import { useNow } from '@/lib/useNow';
-import { planState } from '@medication-reminder/core';
+import { planState, plansNeedingUpdate } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UpdateNotice } from '../sync/UpdateNotice';
 import { AsNeededDoses } from './doses/AsNeededDoses';
 import { DoseGroups } from './doses/DoseGroups';
 import { LowSupplies } from './LowSupplies';
@@ -29,12 +30,15 @@ export function TodayDoses(): ReactNode {
     return (
         <Section title={t('medications.today.title')}>
             <WhenLoaded {...load} advice={t('medications.today.notLoaded')}>
+                <UpdateNotice plans={plans} />
                 {planned.length > 0 ? (
                     <DoseGroups doses={planned} date={today} unfold="toDo" />
                 ) : plans.every(({ removed }) => removed) ? (
                     unplanned.length === 0 && <NoPlans />
                 ) : (
-                    <EmptyNote message={t('medications.today.nothing')} />
+                    plansNeedingUpdate(plans).length === 0 && (
+                        <EmptyNote message={t('medications.today.nothing')} />
+                    )
                 )}
                 {planned.some(({ state }) => state === 'missed') && (
                     <Text variant="detail">

@@ -64,7 +64,7 @@ const mockRecords = {
     recorded: [],
     visits: [aVisit(taipei('03-12 14:30'), { department: 'Cardiology' })],
     supplies: [
-        { id: plan.id, count: 10, unitsPerDose: 1, countedAt: plan.createdAt },
+        { id: plan.id, count: 19, unitsPerDose: 1, countedAt: plan.createdAt },
     ],
 };
 const { system } = Notifications as unknown as { system: NotificationCentre };

@@ -18,7 +18,7 @@ import {
     expect,
     test,
 } from '@jest/globals';
-import { firstRevision } from '@medication-reminder/core';
+import { firstRevision, RECORD_FORMAT } from '@medication-reminder/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
     act,
@@ -88,6 +88,7 @@ api.defaults.adapter = async (config) => {
             changes: cursor
                 ? changes
                 : [{ table: 'plan-revisions', row: firstRevision(aPlan()) }],
+            format: RECORD_FORMAT,
             refused: [],
             more: false,
             reload: null,

@@ -2,7 +2,7 @@ import { LoadingPanel, MessageCard, WhenLoaded } from '@/components/state';
 import { Card, Row, Screen, Text } from '@/components/ui';
 import { useMomentText } from '@/features/clock/ownerClock';
 import { useAccessHistory } from '@/features/sharedByMe/queries';
-import { SCOPE_TILES, scopeName } from '@/features/sharedByMe/scopes';
+import { scopeName, scopeTile } from '@/features/sharedByMe/scopes';
 import { loadOf } from '@/lib/load';
 import { space } from '@/styles/tokens';
 import type { AccessLine } from '@medication-reminder/core';
@@ -42,7 +42,7 @@ function Line({ line }: { line: AccessLine }): ReactNode {
         <Card>
             <Row
                 flush
-                {...SCOPE_TILES[line.scope]}
+                {...scopeTile(line.scope)}
                 title={line.viewerName}
                 detail={`${scopeName(line.scope)} · ${when}`}
             />

@@ -8,7 +8,7 @@ import {
     Stack,
 } from '@/components/ui';
 import { useCreateInvite, type Change } from '@/features/sharedByMe/mutations';
-import { SCOPE_TILES, scopeName } from '@/features/sharedByMe/scopes';
+import { scopeName, scopeTile } from '@/features/sharedByMe/scopes';
 import { errorText, reasonText } from '@/i18n/reasons';
 import { toggled } from '@/lib/toggled';
 import { SCOPES, type NewInvite, type Scope } from '@medication-reminder/core';
@@ -67,7 +67,7 @@ function ScopeChoice({
                 {SCOPES.map((scope) => (
                     <CheckRow
                         key={scope}
-                        {...SCOPE_TILES[scope]}
+                        {...scopeTile(scope)}
                         title={scopeName(scope)}
                         detail={t(`sharing.scopeHelp.${scope}`)}
                         value={scopes.includes(scope)}

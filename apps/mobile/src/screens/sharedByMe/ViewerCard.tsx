@@ -12,7 +12,7 @@ import {
 } from '@/components/ui';
 import { useMomentText } from '@/features/clock/ownerClock';
 import { useChangeScopes, useEndGrant } from '@/features/sharedByMe/mutations';
-import { SCOPE_TILES, scopeName } from '@/features/sharedByMe/scopes';
+import { scopeName, scopeTile } from '@/features/sharedByMe/scopes';
 import { errorText } from '@/i18n/reasons';
 import { toggled } from '@/lib/toggled';
 import { SCOPES, type GivenGrant } from '@medication-reminder/core';
@@ -53,7 +53,7 @@ function ScopeSwitches({ grant }: Props): ReactNode {
                 <SwitchRow
                     key={scope}
                     flush
-                    {...SCOPE_TILES[scope]}
+                    {...scopeTile(scope)}
                     title={scopeName(scope)}
                     value={grant.scopes.includes(scope)}
                     disabled={change.isPending}

@@ -9,7 +9,7 @@ import {
     Text,
 } from '@/components/ui';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { SCOPE_TILES, scopeName } from '@/features/sharedByMe/scopes';
+import { scopeName, scopeTile } from '@/features/sharedByMe/scopes';
 import { useJoin, type Joining } from '@/features/sharedWithMe/useJoin';
 import {
     INVITE_CODE_LENGTH,
@@ -106,7 +106,7 @@ function Joined({ grant }: { grant: ReceivedGrant }): ReactNode {
                 {grant.scopes.map((scope) => (
                     <Row
                         key={scope}
-                        {...SCOPE_TILES[scope]}
+                        {...scopeTile(scope)}
                         title={scopeName(scope)}
                         detail={t(`sharing.scopeHelp.${scope}`)}
                     />

@@ -1,3 +1,4 @@
+import { CrashBoundary } from '@/components/CrashBoundary';
 import {
     Button,
     confirm,
@@ -58,7 +59,11 @@ export function PatientCard({ share }: { share: Share }): ReactNode {
                                 onPress={() => open(scope)}
                             />
                             {summary && (
-                                <View style={styles.summary}>{summary}</View>
+                                <View style={styles.summary}>
+                                    <CrashBoundary card>
+                                        {summary}
+                                    </CrashBoundary>
+                                </View>
                             )}
                             <Divider />
                         </Fragment>

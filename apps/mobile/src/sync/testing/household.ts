@@ -15,6 +15,14 @@ export const at = (hour: number, minute = 0) =>
 
 export const OFFLINE: Faults = { ...NO_FAULTS, network: async () => null };
 
+export const DISK_FULL: Faults = {
+    ...OFFLINE,
+    async storage(operation, _key, run) {
+        if (operation === 'setItem') throw new Error('The disk is full');
+        return run();
+    },
+};
+
 /** One server for a test file, and for each test a new patient at 08:00. */
 export async function setUpHousehold() {
     const server = await startTestServer();

@@ -3,6 +3,7 @@
 import { SCOPES } from '@medication-reminder/core';
 import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { refuseIfReleased } from '../../../scripts/released';
 import { signInAsEditor } from '../../admin/testing/editor';
 import { readMigrations } from '../../db/migrate';
 import { invite, share } from '../../sharing/testing/share';
@@ -14,6 +15,9 @@ import {
 import { contentsOf, recordOneOfEach } from '../../testing/contents';
 import { backUp } from '../commands';
 import { diskFormatOf, SAVED } from './savedDatabases';
+
+const name = readMigrations().at(-1)!.name.replace('.sql', '');
+refuseIfReleased(name);
 
 const now = new Date('2027-03-10T00:00:00Z');
 const database = await embeddedTestDatabase();
@@ -57,7 +61,7 @@ const expected = {
     ),
 };
 
-const file = join(SAVED, readMigrations().at(-1)!.name.replace('.sql', ''));
+const file = join(SAVED, name);
 rmSync(`${file}.gz`, { force: true });
 await backUp(server.db, [`${file}.gz`]);
 writeFileSync(`${file}.json`, `${JSON.stringify(expected, null, 4)}\n`);

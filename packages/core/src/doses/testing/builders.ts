@@ -5,7 +5,7 @@ import {
     type DoseMark,
     type RecordedDose,
 } from '../listDoses';
-import { recordDose } from '../marking';
+import { asNeededDose, recordDose } from '../marking';
 import { medPlanSchema, type MedPlan } from '../schemas';
 
 /** `taipei('03-10 08:00')`, in 2027. The 10th of March is a Wednesday. */
@@ -84,3 +84,6 @@ export const marked = (
     status: DoseMark = 'taken',
     actedAt = due,
 ) => recordDose(doseAt(plan, due), status, taipei(actedAt));
+
+export const recordAsNeeded = (plan: MedPlan, id: string, at: Date) =>
+    recordDose(asNeededDose(plan, id, at), 'taken', at);

@@ -8,5 +8,6 @@ export const STATE_LOOKS: Record<DoseState, { tone: Tone; icon: IconName }> = {
     missed: { tone: 'danger', icon: 'close-circle' },
     taken: { tone: 'success', icon: 'checkmark-circle' },
     skipped: { tone: 'neutral', icon: 'remove-circle' },
+    recorded: { tone: 'info', icon: 'information-circle' },
     noWord: { tone: 'info', icon: 'help-circle' },
 };
