@@ -5,10 +5,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import {
     changedFields,
     nextDoses,
-    reviewEdit,
     type Dose,
-    type EditReview,
-    type EditStart,
     type Medicine,
     type MedPlan,
     type PlanChanges,
@@ -22,8 +19,7 @@ import {
     type Control,
     type UseFormReturn,
 } from 'react-hook-form';
-import { useDaysAround } from '../clock/ownerClock';
-import { useRecordOwner, useRecords, type RecordEdit } from '../records';
+import { useRecordOwner, type RecordEdit } from '../records';
 import { saveAndTell } from '../records/saveAndTell';
 import { planMedicineOf } from './names';
 import { allowsDuplicate, removePlan, revisionEdit } from './planActions';
@@ -37,6 +33,7 @@ import {
 } from './planForm';
 import { supplyEdit, useSupplies } from './supplies';
 import { usePlans } from './usePlans';
+import { useSafeEdit, type StartQuestion } from './useSafeEdit';
 
 const PREVIEWED_DOSES = 4;
 
@@ -46,12 +43,6 @@ export type PlanControl = Control<PlanValues, unknown, PlanEntry>;
 export interface PlanPreview {
     doses: Dose[];
     gap: UnusualGap | null;
-}
-
-export interface StartQuestion {
-    review: EditReview;
-    /** Null goes back to the form. */
-    answer: (start: EditStart | null) => void;
 }
 
 interface PlanEditor {
@@ -72,7 +63,7 @@ export function usePlanEditor(
     const { timeZone } = useRecordOwner();
     const { plans } = usePlans();
     const level = useSupplies(plans).get(plan?.id ?? '');
-    const { rows: recorded } = useRecords('dose-events', useDaysAround(2, 2));
+    const { recorded, outcomeOf, editsFor, question } = useSafeEdit();
     // Changes count from the plan as it was opened, so that an edit synced in
     // the meantime is not undone. One id means that saving twice adds one plan.
     const [opened] = useState(() => ({
@@ -88,7 +79,6 @@ export function usePlanEditor(
     });
     const leave = useLeaveGuard(form.formState.isDirty);
     const values = useWatch({ control: form.control }) as PlanValues;
-    const [question, setQuestion] = useState<StartQuestion | null>(null);
 
     const changesIn = (fields: PlanChanges): PlanChanges =>
         opened.plan ? changedFields(opened.plan, fields) : fields;
@@ -97,8 +87,7 @@ export function usePlanEditor(
         const draft = previewPlan(values, now, plan?.timeZone ?? timeZone);
         if (!draft || draft.asNeeded) return null;
         const changes = plan && changesIn({ ...draft, active: undefined });
-        const review = changes && reviewEdit(plan, changes, recorded, now);
-        const outcome = review?.[review.suggested];
+        const outcome = changes && outcomeOf(plan, changes);
         const span = { now, count: PREVIEWED_DOSES };
         return {
             doses: nextDoses([outcome?.plan ?? draft], recorded, span),
@@ -110,29 +99,10 @@ export function usePlanEditor(
     async function revisionsFor(
         changes: PlanChanges,
     ): Promise<RecordEdit[] | null> {
+        if (plan) return editsFor(plan, changes);
         const { id } = opened;
-        if (!plan) {
-            const first = {
-                ...changes,
-                timeZone,
-                active: true,
-                removed: false,
-            };
-            return [revisionEdit(id, first, { id })];
-        }
-        if (Object.keys(changes).length === 0) return [];
-        const reviewNow = (): EditReview =>
-            reviewEdit(plan, changes, recorded, new Date());
-        const review = reviewNow();
-        const start = review.mustAsk
-            ? await new Promise<EditStart | null>((answer) =>
-                  setQuestion({ review, answer }),
-              ).finally(() => setQuestion(null))
-            : review.suggested;
-        if (!start) return null;
-        // Read the clock again: the question may have stood open for long.
-        const { effectiveAt } = reviewNow()[start];
-        return [revisionEdit(id, changes, { effectiveAt })];
+        const first = { ...changes, timeZone, active: true, removed: false };
+        return [revisionEdit(id, first, { id })];
     }
 
     const save = form.handleSubmit(async ({ fields, supply }) => {

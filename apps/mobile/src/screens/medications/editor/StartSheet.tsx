@@ -1,6 +1,6 @@
 import { Button, Card, CheckRow, Sheet, Stack, Text } from '@/components/ui';
 import { groupNamed } from '@/components/ui/groupNamed';
-import type { StartQuestion } from '@/features/medications/usePlanEditor';
+import type { StartQuestion } from '@/features/medications/useSafeEdit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditOutcomeNote } from '../EditOutcomeNote';
