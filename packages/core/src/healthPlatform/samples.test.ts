@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { MINUTE } from '../time';
-import { vitalReadingSchema } from '../vitals';
+import { vitalReadingSchema, withoutSensors } from '../vitals';
 import { readingsFromSamples, type HealthSample } from './samples';
 
 const at = new Date('2027-03-10T00:00:00Z');
@@ -65,9 +65,11 @@ test("a watch's hour keeps its lowest and highest; a person's keeps all", () => 
         pulse(v1, i * 5),
     );
     const person = [70, 71, 72, 73, 74, 75].map((v1, i) => pulse(v1, 60 + i));
-    expect(convert(...watch, ...person).map(({ v1 }) => v1)).toEqual([
+    const readings = convert(...watch, ...person);
+    expect(readings.map(({ v1 }) => v1)).toEqual([
         38, 141, 70, 71, 72, 73, 74, 75,
     ]);
+    expect(withoutSensors(readings)).toEqual(readings.slice(2));
 });
 
 test('a sample that is thinned away never becomes a row, and one out of range is not its highest', () => {

@@ -28,6 +28,7 @@ const MOST_PER_HOUR = 6;
 /** A sample with its numbers in the app's own unit. */
 interface Converted extends Pick<VitalReading, 'v1' | 'v2'> {
     sample: HealthSample;
+    sensor?: true;
 }
 
 function convert(sample: HealthSample): Converted {
@@ -40,7 +41,7 @@ function convert(sample: HealthSample): Converted {
 }
 
 function toReading(
-    { sample, v1, v2 }: Converted,
+    { sample, ...measured }: Converted,
     deviceZone: string,
 ): VitalReading | undefined {
     const { type, timeZone = '' } = sample;
@@ -52,8 +53,7 @@ function toReading(
         // always wins over a later import.
         updatedAt: takenAt,
         type,
-        v1,
-        v2,
+        ...measured,
         glucoseContext:
             type === 'glucose' ? (sample.glucoseContext ?? 'random') : null,
         takenAt,
@@ -69,7 +69,8 @@ function thin(hour: Converted[]): Converted[] {
     if (distinct.length <= MOST_PER_HOUR) return distinct;
     return distinct
         .sort((a, b) => a.v1 - b.v1 || +a.sample.at - +b.sample.at)
-        .filter((_, index) => index === 0 || index === distinct.length - 1);
+        .filter((_, index) => index === 0 || index === distinct.length - 1)
+        .map((extreme) => ({ ...extreme, sensor: true }));
 }
 
 /** Converted and range-checked. What the form would refuse is left out. */

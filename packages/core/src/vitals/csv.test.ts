@@ -11,6 +11,7 @@ const toCsv = (readings: VitalReading[]) =>
         type: same,
         period: same,
         context: (context) => `at ${context}`,
+        meal: same,
         source: same,
     });
 const readBack = (csv: string) =>
@@ -19,18 +20,17 @@ const readBack = (csv: string) =>
         skipEmptyLines: true,
     }).data;
 
-test('rows run oldest first, after a byte order mark, with bare numbers', () => {
-    expect(
-        toCsv([
-            reading('bp', '120/80', '03-10 01:00'),
-            reading('glucose', '99', '03-09 07:00', {
-                glucoseContext: 'fasting',
-            }),
-        ]).split('\r\n'),
-    ).toEqual([
-        '\uFEFF"date","time","period","type","v1","v2","unit","context","note","source","timeZone"',
-        '"2027-03-09","07:00","morning","glucose",99,,"mg/dL","at fasting","","manual","Asia/Taipei"',
-        '"2027-03-10","01:00","evening","bp",120,80,"mmHg",,"","manual","Asia/Taipei"',
+test('rows run oldest first, after a byte order mark, and hold all of a reading', () => {
+    const pressure = reading('bp', '120/80', '03-10 01:00', { sensor: true });
+    const glucose = reading('glucose', '99', '03-09 07:00', {
+        glucoseContext: 'beforeMeal',
+        meal: 'breakfast',
+        source: 'import',
+    });
+    expect(toCsv([pressure, glucose]).split('\r\n')).toEqual([
+        '\uFEFF"date","time","period","type","v1","v2","unit","context","note","source","timeZone","meal","sensor","instant","id"',
+        `"2027-03-09","07:00","morning","glucose",99,,"mg/dL","at beforeMeal","","import","Asia/Taipei","breakfast",,"2027-03-08T23:00:00.000Z","${glucose.id}"`,
+        `"2027-03-10","01:00","evening","bp",120,80,"mmHg",,"","manual","Asia/Taipei",,1,"2027-03-09T17:00:00.000Z","${pressure.id}"`,
         '',
     ]);
 });

@@ -3,6 +3,7 @@ import {
     contextOf,
     VITALS,
     type GlucoseContext,
+    type MainMeal,
     type VitalType,
 } from './definitions';
 import type { VitalReading } from './schemas';
@@ -20,6 +21,10 @@ const COLUMNS = [
     'note',
     'source',
     'timeZone',
+    'meal',
+    'sensor',
+    'instant',
+    'id',
 ] as const;
 type CsvColumn = (typeof COLUMNS)[number];
 
@@ -28,6 +33,7 @@ export interface CsvWords {
     type: (type: VitalType) => string;
     period: (period: DayPeriod) => string;
     context: (context: GlucoseContext) => string;
+    meal: (meal: MainMeal) => string;
     source: (source: VitalReading['source']) => string;
 }
 
@@ -64,6 +70,10 @@ export function vitalsToCsv(
                 note: keptAsText(reading.note),
                 source: words.source(reading.source),
                 timeZone: reading.timeZone,
+                meal: reading.meal ? words.meal(reading.meal) : null,
+                sensor: reading.sensor ? 1 : null,
+                instant: reading.takenAt,
+                id: reading.id,
             };
             return COLUMNS.map((column) => cells[column]);
         });

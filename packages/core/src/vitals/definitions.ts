@@ -1,8 +1,22 @@
+import { knownOr } from '../common/format';
+
 export const VITAL_TYPES = ['bp', 'glucose', 'weight', 'hr', 'spo2'] as const;
 export type VitalType = (typeof VITAL_TYPES)[number];
 
-export const GLUCOSE_CONTEXTS = ['fasting', 'postMeal', 'random'] as const;
+export const GLUCOSE_CONTEXTS = [
+    'fasting',
+    'beforeMeal',
+    'postMeal',
+    'bedtime',
+    'random',
+] as const;
 export type GlucoseContext = (typeof GLUCOSE_CONTEXTS)[number];
+
+/** The meals that a glucose reading can come before or after. */
+export const MAIN_MEALS = ['breakfast', 'lunch', 'dinner'] as const;
+export type MainMeal = (typeof MAIN_MEALS)[number];
+
+export const READING_SOURCES = ['manual', 'healthPlatform', 'import'] as const;
 
 export type VitalField = 'v1' | 'v2';
 export type Side = 'low' | 'high';
@@ -101,6 +115,7 @@ export const VITALS: Record<VitalType, VitalDefinition> = {
         urgentBeyond: ['low', 'high'],
         offeredTargets: [
             { context: 'fasting', low: 80, high: 130 },
+            { context: 'beforeMeal', low: 80, high: 130 },
             { context: 'postMeal', low: 80, high: 160 },
         ],
         readBy: 'period',
@@ -156,10 +171,13 @@ export function contextsOf(
     return VITALS[type].contexts ?? [null];
 }
 
-/** A glucose reading that came without a context counts as random. */
+/** A glucose reading counts as random without a context that this app knows. */
 export function contextOf(row: {
     type: VitalType;
     glucoseContext?: GlucoseContext | null;
 }): GlucoseContext | null {
-    return VITALS[row.type].contexts ? (row.glucoseContext ?? 'random') : null;
+    const { contexts } = VITALS[row.type];
+    return contexts
+        ? knownOr(contexts, row.glucoseContext ?? '', 'random')
+        : null;
 }

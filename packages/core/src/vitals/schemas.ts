@@ -5,7 +5,12 @@ import {
     rowFields,
     timeZoneSchema,
 } from '../common';
-import { GLUCOSE_CONTEXTS, VITAL_TYPES } from './definitions';
+import {
+    GLUCOSE_CONTEXTS,
+    MAIN_MEALS,
+    READING_SOURCES,
+    VITAL_TYPES,
+} from './definitions';
 import { checkTarget } from './targets';
 import { checkValues } from './values';
 
@@ -27,9 +32,13 @@ export const vitalReadingSchema = z
         v1: z.number(),
         v2: optionalNumber,
         glucoseContext,
+        /** The meal that it came before or after. Left out, the clock tells. */
+        meal: z.enum(MAIN_MEALS).optional(),
         takenAt: instantSchema,
         timeZone: timeZoneSchema,
-        source: z.enum(['manual', 'healthPlatform']).default('manual'),
+        source: z.enum(READING_SOURCES).default('manual'),
+        /** One of a watch's or a sensor's series, which no mean includes. */
+        sensor: z.boolean().optional(),
         note: noteSchema,
     })
     .superRefine((reading, context) =>

@@ -78,6 +78,14 @@ export function offeredTarget(
     return { low, high, low2, high2 };
 }
 
+/** A target for a context that only a newer app knows bounds nothing here. */
+function boundsContext(
+    target: VitalTarget,
+    context: GlucoseContext | null,
+): boolean {
+    return !context || (target.glucoseContext ?? 'random') === context;
+}
+
 /** Null when none is set, or when the newest one has had its limits cleared. */
 export function findTarget(
     targets: readonly VitalTarget[],
@@ -85,7 +93,7 @@ export function findTarget(
     context: GlucoseContext | null,
 ): VitalTarget | null {
     const [newest] = targets
-        .filter((row) => row.type === type && contextOf(row) === context)
+        .filter((row) => row.type === type && boundsContext(row, context))
         .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
     if (!newest) return null;
     const { low, high, low2, high2 } = newest;

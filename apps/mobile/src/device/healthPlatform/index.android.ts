@@ -22,6 +22,7 @@ type RecordType = (typeof TYPES)[number];
 /** By the library's `RelationToMeal`. */
 const GLUCOSE_CONTEXTS: Record<number, GlucoseContext> = {
     2: 'fasting',
+    3: 'beforeMeal',
     4: 'postMeal',
 };
 

@@ -1,5 +1,9 @@
 import type * as HealthKit from '@kingstinct/react-native-healthkit';
-import type { HealthSample, InstantRange } from '@medication-reminder/core';
+import type {
+    GlucoseContext,
+    HealthSample,
+    InstantRange,
+} from '@medication-reminder/core';
 import { TurboModuleRegistry } from 'react-native';
 import type { HealthPlatform } from './types';
 
@@ -39,7 +43,11 @@ const QUANTITIES = [
 ] as const;
 const SYSTOLIC = 'HKQuantityTypeIdentifierBloodPressureSystolic';
 const DIASTOLIC = 'HKQuantityTypeIdentifierBloodPressureDiastolic';
-const POSTPRANDIAL = 2;
+/** By `HKBloodGlucoseMealTime`. */
+const GLUCOSE_CONTEXTS: Record<number, GlucoseContext> = {
+    1: 'beforeMeal',
+    2: 'postMeal',
+};
 
 /** A limit of 0 is no limit. */
 const within = ({ from, to }: InstantRange): HealthKit.GenericQueryOptions => ({
@@ -62,11 +70,8 @@ async function readQuantity(
         v1: quantity * scale,
         at: startDate,
         timeZone: metadata.HKTimeZone,
-        // HealthKit's "before a meal" need not be fasting, so it gets no context.
         glucoseContext:
-            metadata.HKBloodGlucoseMealTime === POSTPRANDIAL
-                ? 'postMeal'
-                : undefined,
+            GLUCOSE_CONTEXTS[Number(metadata.HKBloodGlucoseMealTime)],
     }));
 }
 

@@ -35,6 +35,7 @@ function shareCsv(readings: VitalReading[], name: string): Promise<void> {
     const text = vitalsToCsv(readings, {
         column: (column) => i18n.t(`vitals.csv.${column}`),
         source: (source) => i18n.t(`vitals.sources.${source}`),
+        meal: (meal) => i18n.t(`vitals.meals.${meal}`),
         type: vitalName,
         period: groupName,
         context: groupName,
