@@ -11,6 +11,7 @@ import type {
     MedPlan,
     RecordedDose,
     Reminder,
+    Stay,
     Supply,
     Visit,
 } from '@medication-reminder/core';
@@ -19,6 +20,7 @@ export interface ReminderRecords {
     plans: readonly MedPlan[];
     recorded: readonly RecordedDose[];
     visits: readonly Visit[];
+    stays?: readonly Stay[];
     /** Only those whose doses since the count are all in `recorded`. */
     supplies: readonly Supply[];
 }

@@ -25,10 +25,11 @@ function isOnDevice(range: InstantRange): boolean {
 export async function readReminderRecords(
     range: InstantRange,
 ): Promise<ReminderRecords | null> {
-    const [revisions, visits, counted] = await Promise.all([
+    const [revisions, visits, counted, stays] = await Promise.all([
         readRecords('plan-revisions'),
         readRecords('visits'),
         readRecords('supplies'),
+        readRecords('stays'),
     ]);
     const supplies = counted.rows.filter((supply) =>
         isOnDevice(sinceCount(supply, range)),
@@ -44,5 +45,7 @@ export async function readReminderRecords(
         recorded: recorded.rows,
         visits: visits.rows,
         supplies,
+        // Those at hand: a device that was upgraded offline must go on ringing.
+        stays: stays.rows,
     };
 }

@@ -12,6 +12,7 @@ const SOURCES: TableName[] = [
     'plan-revisions',
     'dose-events',
     'supplies',
+    'stays',
     'visits',
 ];
 

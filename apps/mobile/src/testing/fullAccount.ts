@@ -66,6 +66,7 @@ const tables = {
             unitsPerDose: 1,
         }),
     ],
+    stays: [],
     visits: [aVisit(taipei('03-02 09:00')), visit],
     vitals: [
         reading('bp', '190/125', '03-09 21:00'),

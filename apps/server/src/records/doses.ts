@@ -28,7 +28,14 @@ const STRIDE = 14 * DAY;
 
 export const listedDoseSchema = z.object({
     ...doseEventSchema.shape,
-    status: z.enum(['pending', 'taken', 'skipped', 'missed', 'recorded']),
+    status: z.enum([
+        'pending',
+        'taken',
+        'skipped',
+        'missed',
+        'held',
+        'recorded',
+    ]),
     actedAt: doseEventSchema.shape.actedAt.nullable(),
 });
 
@@ -73,12 +80,14 @@ export async function listAllDoses(
         from: new Date(from).toISOString(),
         to: new Date(to).toISOString(),
     };
-    const [revisions, page] = await readPages(
+    const [revisions, stayed, page] = await readPages(
         reading,
         ['plan-revisions', { all: true }],
+        ['stays', { all: true }],
         ['dose-events', { ...range, cursor }],
     );
     const plans = assemblePlans(rowsOf<'plan-revisions'>(revisions));
+    const stays = rowsOf<'stays'>(stayed);
     const recorded = rowsOf<'dose-events'>(page);
     // A dose that nobody has recorded is as new as its plan.
     const stamps = new Map(
@@ -95,6 +104,7 @@ export async function listAllDoses(
             from: new Date(from),
             to: new Date(Math.min(to, from + STRIDE)),
             now: reading.now,
+            stays,
         })) {
             const position = doseAt(dose);
             if (position >= (cursor ?? '') && (!end || position < end))

@@ -79,6 +79,25 @@ describe('a caller that declares nothing', () => {
         },
     );
 
+    test('must update for a hospital stay, whose doses are listed as held', async () => {
+        const from = '2027-03-01T00:00:00.000Z';
+        const to = '2027-03-02T00:00:00.000Z';
+        await succeeded(put(planRow(from)));
+        const stay = rowFor('stays', NOW, { from, to });
+        await succeeded(patient.put(`/stays/${stay.id}`, stay));
+        const old = declaringNothing(patient);
+        expect(
+            await old.post('/sync', push('vitals', rowFor('vitals', NOW))),
+        ).toMatchObject(UPDATE);
+        const { items } = await succeeded(
+            old.get('/dose-events?from=2027-03-01&to=2027-03-02'),
+        );
+        expect(items).toMatchObject([
+            { status: 'held' },
+            { status: 'pending' },
+        ]);
+    });
+
     test('learns of such a plan only if medicines are shared with it', async () => {
         await succeeded(put(planRow(NOW, { course: CYCLE })));
         const [relative, other] = [

@@ -10,15 +10,19 @@ export interface Adherence {
     percent: number | null;
 }
 
-/** Pending and as-needed doses stay out, as do those a viewer awaits word of. */
+/** Pending, held and as-needed doses stay out, as do those a viewer awaits word of. */
 export function adherenceOf(
     doses: readonly Dose[],
     lastSyncAt?: LastSync,
 ): Adherence {
-    const counts = { taken: 0, skipped: 0, missed: 0, pending: 0, recorded: 0 };
+    const counts = { taken: 0, skipped: 0, missed: 0 };
     for (const dose of doses)
-        if (!dose.asNeeded && !awaitsWord(dose, lastSyncAt))
-            counts[dose.status] += 1;
+        if (
+            dose.status in counts &&
+            !dose.asNeeded &&
+            !awaitsWord(dose, lastSyncAt)
+        )
+            counts[dose.status as keyof typeof counts] += 1;
     const { taken, skipped, missed } = counts;
     const due = taken + skipped + missed;
     const percent = due > 0 ? percentOf(taken, due) : null;

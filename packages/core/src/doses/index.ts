@@ -1,5 +1,6 @@
 export * from './adherence';
 export * from './amounts';
+export * from './asNeeded';
 export * from './editSafety';
 export { derivedId, doseIdFor } from './ids';
 export * from './listDoses';
@@ -18,5 +19,6 @@ export {
 export { lengthOf, rhythmOf, type DoseOfDay, type Rhythm } from './schedule';
 export * from './schemas';
 export * from './shapes';
+export * from './stays';
 export * from './supply';
 export { planAt } from './timeline';

@@ -5,13 +5,17 @@ import { doseIdFor } from './ids';
 import { DOSE_UNITS, type DoseUnit } from './medicine';
 import { plannedDoses } from './schedule';
 import type { DoseEvent, MedPlan, PlanFields } from './schemas';
+import { heldForGoodFrom, stayAt, type StaySpan } from './stays';
 import { periodsIn, planAt } from './timeline';
 
 export const MISSED_AFTER = 2 * HOUR;
 
 export type DoseMark = DoseEvent['status'];
-/** `recorded` stands for a mark that only a newer app knows. */
-export type DoseStatus = DoseMark | 'recorded' | 'pending' | 'missed';
+/**
+ * `recorded` stands for a mark that only a newer app knows, and `held` for an
+ * unmarked dose inside a hospital stay.
+ */
+export type DoseStatus = DoseMark | 'recorded' | 'pending' | 'missed' | 'held';
 
 export interface Dose {
     id: string;
@@ -35,8 +39,27 @@ export type RecordedDose = Pick<
         doseText?: string | null;
     };
 
-export function isRecorded({ status }: Pick<Dose, 'status'>): boolean {
-    return status !== 'pending' && status !== 'missed';
+/** It is the patient's to take, and nobody has recorded it. */
+export function isOpen({ status }: Pick<Dose, 'status'>): boolean {
+    return status === 'pending' || status === 'missed';
+}
+
+export function isRecorded(dose: Pick<Dose, 'status'>): boolean {
+    return !isOpen(dose) && dose.status !== 'held';
+}
+
+/** What the status of an unmarked dose follows from. */
+export interface Circumstances {
+    now: Date;
+    stays?: readonly StaySpan[];
+}
+
+function unmarkedStatus(
+    at: number,
+    { now, stays = [] }: Circumstances,
+): DoseStatus {
+    if (stayAt(stays, at)) return 'held';
+    return at <= now.getTime() - MISSED_AFTER ? 'missed' : 'pending';
 }
 
 /** When it was really taken, and otherwise when it was due. */
@@ -89,10 +112,9 @@ function fromRecord(row: RecordedDose, planned: Dosing): Dose {
 export function listDoses(
     plans: readonly MedPlan[],
     recorded: readonly RecordedDose[],
-    range: InstantRange & { now: Date },
+    range: InstantRange & Circumstances,
 ): Dose[] {
     const [from, to] = [range.from.getTime(), range.to.getTime()];
-    const missedUpTo = range.now.getTime() - MISSED_AFTER;
     const doses = new Map<string, Dose>();
     for (const plan of plans.filter(isUnderstood))
         for (const period of periodsIn(plan, from, to)) {
@@ -105,7 +127,7 @@ export function listDoses(
                     id,
                     planId: plan.id,
                     scheduledAt: at.toISOString(),
-                    status: ms <= missedUpTo ? 'missed' : 'pending',
+                    status: unmarkedStatus(ms, range),
                     actedAt: null,
                     asNeeded: false,
                     ...dosingOf(period.fields, amount),
@@ -132,22 +154,27 @@ export function listDoses(
 const SHORT_STRIDE = 8 * DAY;
 const LONG_STRIDE = 128 * DAY;
 
-/** Unrecorded doses from `from` on, computed only as far as they are read. */
+/** Open doses from `from` on, computed only as far as they are read. */
 export function* openDoses(
     plans: readonly MedPlan[],
     recorded: readonly RecordedDose[],
-    { from, now, days }: { from: Date; now: Date; days: number },
+    {
+        from,
+        days,
+        now,
+        stays = [],
+    }: Circumstances & { from: Date; days: number },
 ): Generator<Dose> {
-    const end = from.getTime() + days * DAY;
+    const end = Math.min(from.getTime() + days * DAY, heldForGoodFrom(stays));
     const ahead = recorded.filter(
         ({ scheduledAt }) => Date.parse(scheduledAt) >= from.getTime(),
     );
     let [start, stride] = [from.getTime(), SHORT_STRIDE];
     while (start < end) {
         const to = Math.min(end, start + stride);
-        const range = { from: new Date(start), to: new Date(to), now };
+        const range = { from: new Date(start), to: new Date(to), now, stays };
         const doses = listDoses(plans, ahead, range);
-        yield* doses.filter((dose) => !isRecorded(dose));
+        yield* doses.filter(isOpen);
         start = to;
         // Empty stretches are crossed in growing steps.
         stride =
@@ -155,14 +182,14 @@ export function* openDoses(
     }
 }
 
-/** The next `count` unrecorded doses, from `now` on. */
+/** The next `count` open doses, from `now` on. */
 export function nextDoses(
     plans: readonly MedPlan[],
     recorded: readonly RecordedDose[],
-    { now, count }: { now: Date; count: number },
+    { now, stays, count }: Circumstances & { count: number },
 ): Dose[] {
     const doses: Dose[] = [];
-    const span = { from: now, now, days: LIMITS.rangeDays };
+    const span = { from: now, now, stays, days: LIMITS.rangeDays };
     for (const dose of openDoses(plans, recorded, span))
         if (doses.push(dose) >= count) break;
     return doses;

@@ -2,7 +2,7 @@ import { DAY, HOUR, shiftDate, startOfDate, toWallClock } from '../time';
 import {
     doseTime,
     dosingOf,
-    isRecorded,
+    isOpen,
     MISSED_AFTER,
     type Dose,
     type DoseMark,
@@ -97,7 +97,7 @@ export type LastSync = string | null | undefined;
 
 /** The patient may have recorded it on a phone that has not synced since. */
 export function awaitsWord(dose: Dose, lastSyncAt: LastSync): boolean {
-    if (lastSyncAt === undefined || isRecorded(dose)) return false;
+    if (lastSyncAt === undefined || !isOpen(dose)) return false;
     return (
         lastSyncAt === null ||
         Date.parse(lastSyncAt) < Date.parse(dose.scheduledAt) + MISSED_AFTER
@@ -105,7 +105,13 @@ export function awaitsWord(dose: Dose, lastSyncAt: LastSync): boolean {
 }
 
 export type DoseState =
-    DoseMark | 'recorded' | 'upcoming' | 'overdue' | 'missed' | 'noWord';
+    | DoseMark
+    | 'recorded'
+    | 'held'
+    | 'upcoming'
+    | 'overdue'
+    | 'missed'
+    | 'noWord';
 
 /** What a screen says of a dose. */
 export function doseState(

@@ -8,6 +8,7 @@ import {
     type RecordedDose,
 } from './listDoses';
 import type { MedPlan, Supply } from './schemas';
+import type { StaySpan } from './stays';
 
 export const REFILL_WARNING = 7 * DAY;
 const FORECAST_DAYS = 366;
@@ -54,12 +55,16 @@ function takenSince(
     );
 }
 
-/** `recorded` must reach back to a week before the supply was counted. */
+/**
+ * `recorded` must reach back to a week before the supply was counted. Doses
+ * that a stay holds use none of it.
+ */
 export function supplyStatus(
     plan: MedPlan,
     { count, countedAt, unitsPerDose = 1 }: Supply,
     recorded: readonly RecordedDose[],
     now: Date,
+    stays: readonly StaySpan[] = [],
 ): SupplyStatus {
     const counted = Date.parse(countedAt);
     const less = (units: number, { amount }: Pick<Dose, 'amount'>): number =>
@@ -80,6 +85,7 @@ export function supplyStatus(
     for (const dose of openDoses([plan], recorded, {
         from: new Date(from),
         now,
+        stays,
         days,
     })) {
         units = less(units, dose);

@@ -12,6 +12,7 @@ import {
     planRevisionSchema,
     supplySchema,
 } from '../doses/schemas';
+import { formatOfStay, staySchema } from '../doses/stays';
 import type { Scope } from '../sharing/scopes';
 import { visitSchema } from '../visits/schemas';
 import { VITAL_TYPES } from '../vitals/definitions';
@@ -56,6 +57,13 @@ export const TABLES = {
         scope: 'meds',
         timeField: null,
         monthly: false,
+    },
+    stays: {
+        schema: staySchema,
+        scope: 'meds',
+        timeField: null,
+        monthly: false,
+        needs: formatOfStay,
     },
     visits: {
         schema: visitSchema,

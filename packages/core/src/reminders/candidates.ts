@@ -1,12 +1,13 @@
 import { LIMITS } from '../common';
 import {
     groupByInstant,
-    isRecorded,
+    isOpen,
     listDoses,
     openDoses,
     plansNeedingUpdate,
     REFILL_WARNING,
     supplyStatus,
+    type Circumstances,
     type Dose,
     type DoseGroup,
     type MedPlan,
@@ -22,10 +23,9 @@ import {
     type Snooze,
 } from './reminder';
 
-export interface DoseSource {
+export interface DoseSource extends Circumstances {
     plans: readonly MedPlan[];
     recorded: readonly RecordedDose[];
-    now: Date;
 }
 
 const RESERVE = 28 * DAY;
@@ -48,7 +48,7 @@ function aboutDoses(
     return { id: `${kind}:${dueAt}`, at, kind, doseIds, doses, dueAt };
 }
 
-function notice(
+export function notice(
     kind: ReminderKind,
     at: Date,
     dueAt: string,
@@ -59,16 +59,14 @@ function notice(
     return { id, at: at.toISOString(), kind, ...about };
 }
 
-/** The unrecorded doses from `first` to `last`, both included. */
+/** The open doses from `first` to `last`, both included. */
 export function openBetween(
-    { plans, recorded, now }: DoseSource,
+    { plans, recorded, now, stays }: DoseSource,
     first: number,
     last: number,
 ): Dose[] {
-    const range = { from: new Date(first), to: new Date(last + 1), now };
-    return listDoses(plans, recorded, range).filter(
-        (dose) => !isRecorded(dose),
-    );
+    const range = { from: new Date(first), to: new Date(last + 1), now, stays };
+    return listDoses(plans, recorded, range).filter(isOpen);
 }
 
 /**
@@ -76,12 +74,12 @@ export function openBetween(
  * first instant that they leave out.
  */
 export function doseReminders(
-    { plans, recorded, now }: DoseSource,
+    { plans, recorded, now, stays }: DoseSource,
     most: number,
 ): { reminders: Reminder[]; beyond: string | undefined } {
     const from = new Date(now.getTime() + 1);
     const horizon = new Date(now.getTime() + RESERVE).toISOString();
-    const span = { from, now, days: LIMITS.rangeDays };
+    const span = { from, now, stays, days: LIMITS.rangeDays };
     const doses: Dose[] = [];
     let instants = 0;
     let beyond: string | undefined;
@@ -140,13 +138,14 @@ export function visitReminders(visits: readonly Visit[]): Reminder[] {
 
 /** A week before the supply runs out, at an hour when pharmacies are open. */
 export function refillReminders(
-    { plans, recorded, now }: DoseSource,
+    { plans, recorded, now, stays }: DoseSource,
     supplies: readonly Supply[],
 ): Reminder[] {
     return plans.flatMap((plan) => {
         const supply = supplies.find(({ id }) => id === plan.id);
         const runsOutAt =
-            supply && supplyStatus(plan, supply, recorded, now).runsOutAt;
+            supply &&
+            supplyStatus(plan, supply, recorded, now, stays).runsOutAt;
         if (!runsOutAt) return [];
         const weekBefore = new Date(Date.parse(runsOutAt) - REFILL_WARNING);
         const { date } = toWallClock(weekBefore, plan.timeZone);

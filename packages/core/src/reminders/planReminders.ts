@@ -13,6 +13,7 @@ import {
     type DoseSource,
 } from './candidates';
 import type { Reminder, Snooze } from './reminder';
+import { stayReminders } from './stayReminders';
 
 export interface ReminderInput extends DoseSource {
     visits: readonly Visit[];
@@ -28,8 +29,8 @@ const WEEK = 7 * DAY;
 
 /**
  * At most `capacity` reminders, all after `now`, in time order. Room goes to
- * snoozes, visits, the update and renew notices, a week of doses, follow-ups and refill
- * notices, and then further doses.
+ * snoozes, visits, the update and renew notices, a week of doses, follow-ups, refill
+ * and stay notices, and then further doses.
  */
 export function planReminders(input: ReminderInput): Reminder[] {
     const { visits, now, snoozes = [], supplies = [], followUps } = input;
@@ -55,6 +56,7 @@ export function planReminders(input: ReminderInput): Reminder[] {
         ...ahead([
             ...seconds.filter(inWeek),
             ...refillReminders(input, supplies),
+            ...stayReminders(input),
         ]),
         ...doses.filter(inReserve),
         ...seconds.filter(inReserve),

@@ -15,6 +15,7 @@ export const REMINDER_KINDS = [
     'refill',
     'renew',
     'update',
+    'stay',
     'test',
 ] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
@@ -26,7 +27,7 @@ export interface Reminder {
     kind: ReminderKind;
     doseIds: string[];
     doses: Dose[];
-    /** When the doses or the visit are due, or supply or reminders run out. */
+    /** When the doses or the visit are due, supply or reminders run out, or a stay began. */
     dueAt: string;
     /** The visit, or the plan that needs a refill. */
     subjectId?: string;

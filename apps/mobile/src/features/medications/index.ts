@@ -5,5 +5,6 @@ export * from './supplies';
 export * from './tally';
 export * from './useDoses';
 export * from './usePlans';
+export * from './useStays';
 export * from './useTodaysDoses';
 export * from './wording';

@@ -13,6 +13,7 @@ import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDaysAround, useToday } from '../clock/ownerClock';
 import { useRecordOwner, useRecords, type RecordEdit } from '../records';
+import { useStays } from './useStays';
 
 /** An older count says little, and would have years of doses loaded. */
 const COUNT_LASTS = 366 * DAY;
@@ -26,6 +27,7 @@ export function useSupplies(
 ): Map<string, SupplyLevel> {
     const now = useNow();
     const { rows } = useRecords('supplies');
+    const { stays } = useStays();
     const counts = useMemo(
         () =>
             rows.flatMap((supply) => {
@@ -59,11 +61,17 @@ export function useSupplies(
                     plan.id,
                     {
                         ...supply,
-                        ...supplyStatus(plan, supply, known.recorded, now),
+                        ...supplyStatus(
+                            plan,
+                            supply,
+                            known.recorded,
+                            now,
+                            stays,
+                        ),
                     },
                 ]),
             ),
-        [known, now],
+        [known, now, stays],
     );
 }
 

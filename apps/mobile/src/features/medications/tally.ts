@@ -9,6 +9,7 @@ export const DOSE_STATES = [
     'overdue',
     'noWord',
     'upcoming',
+    'held',
     'recorded',
     'skipped',
     'taken',

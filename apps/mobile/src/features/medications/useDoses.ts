@@ -13,6 +13,7 @@ import { useMemo } from 'react';
 import { useRecordOwner, useRecords } from '../records';
 import { useMedicineName } from './names';
 import { planInEffect, usePlans, type Plans } from './usePlans';
+import { useStays } from './useStays';
 
 /** A dose with what a screen says of it. */
 export interface ShownDose extends Dose {
@@ -47,14 +48,17 @@ export function useDoses(range: InstantRange, planId?: string): Doses {
     const { lastSyncAt } = useRecordOwner();
     const { plans, ...planLoad } = usePlans();
     const { rows, ...doseLoad } = useRecords('dose-events', range);
-    const { status } = planLoad.status === 'ready' ? doseLoad : planLoad;
+    const { stays, ...stayLoad } = useStays();
+    const loads = [planLoad, stayLoad, doseLoad];
+    const { status } =
+        loads.find((load) => load.status !== 'ready') ?? doseLoad;
     const [from, to] = [range.from.getTime(), range.to.getTime()];
 
     const doses = useMemo(() => {
         if (status !== 'ready') return [];
         const chosen = plans.filter(({ id }) => !planId || id === planId);
         const byId = new Map(chosen.map((plan) => [plan.id, plan]));
-        const span = { from: new Date(from), to: new Date(to), now };
+        const span = { from: new Date(from), to: new Date(to), now, stays };
         return listDoses(chosen, rows, span).map((dose): ShownDose => {
             const plan = byId.get(dose.planId)!;
             const name = nameOf(planAt(plan, dose.scheduledAt));
@@ -70,11 +74,8 @@ export function useDoses(range: InstantRange, planId?: string): Doses {
                 caution: cautionFor(shown, current, nameOf(current)),
             };
         });
-    }, [status, plans, planId, rows, from, to, now, nameOf, lastSyncAt]);
+    }, [status, plans, planId, rows, stays, from, to, now, nameOf, lastSyncAt]);
 
-    const retry = (): void => {
-        planLoad.retry();
-        doseLoad.retry();
-    };
+    const retry = (): void => loads.forEach((load) => load.retry());
     return { doses, plans, status, retry };
 }

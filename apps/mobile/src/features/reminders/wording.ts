@@ -38,6 +38,8 @@ function bodyOf(
             return i18n.t('reminders.notification.testBody');
         case 'update':
             return i18n.t('reminders.notification.updateBody');
+        case 'stay':
+            return i18n.t('reminders.notification.stayBody');
         case 'renew':
             return i18n.t('reminders.notification.renewBody', { when });
         case 'refill': {

@@ -8,6 +8,9 @@ export const reminders = {
         doseCount_one: '{{count}} medicine',
         doseCount: '{{count}} medicines',
         visit: 'Clinic visit coming up',
+        stay: 'Are you home yet?',
+        stayBody:
+            'Your medicine reminders are off. If you are home, open the app to turn them back on.',
         refill: 'Time to arrange a refill',
         refillBody: '{{medicine}} will run out around {{date}}.',
         someMedicine: 'One of your medicines',

@@ -41,6 +41,7 @@ export const sync = {
         'plan-revisions': 'Medication plan',
         'dose-events': 'Dose',
         supplies: 'Medicine supply',
+        stays: 'Hospital stay',
         visits: 'Clinic visit',
         vitals: 'Reading',
         'vital-targets': 'Target',

@@ -38,6 +38,7 @@ export const sync: Translation<typeof english> = {
         'plan-revisions': '藥品設定',
         'dose-events': '服藥紀錄',
         supplies: '剩餘藥量',
+        stays: '住院',
         visits: '回診',
         vitals: '生理數值',
         'vital-targets': '目標值',

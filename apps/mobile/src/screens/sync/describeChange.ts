@@ -24,6 +24,7 @@ const LOOKS: { [Table in TableName]: Look<Row<Table>> } = {
     },
     'dose-events': { icon: 'checkmark-circle', summary: (row) => row.doseText },
     supplies: { icon: 'cube' },
+    stays: { icon: 'bed' },
     visits: { icon: 'calendar', summary: (row) => row.hospital },
     vitals: {
         icon: 'pulse',

@@ -35,6 +35,10 @@ const FIELDS: Record<TableName, (at: string, id: string) => Fields> = {
         status: 'taken',
     }),
     supplies: (countedAt) => ({ count: 30, countedAt, unitsPerDose: 1 }),
+    stays: (to) => ({
+        from: new Date(Date.parse(to) - 1).toISOString(),
+        to,
+    }),
     visits: (at) => ({ hospital: 'Test hospital', at }),
     vitals: (takenAt) => ({
         type: 'bp',

@@ -25,6 +25,7 @@ export const SCOPE_OF: Record<TableName | 'med-plans', Scope | null> = {
     'plan-revisions': 'meds',
     'dose-events': 'meds',
     supplies: 'meds',
+    stays: 'meds',
     visits: 'visits',
     'meal-logs': 'dietExercise',
     'exercise-logs': 'dietExercise',

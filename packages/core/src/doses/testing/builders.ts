@@ -7,6 +7,7 @@ import {
 } from '../listDoses';
 import { asNeededDose, recordDose } from '../marking';
 import { medPlanSchema, type MedPlan } from '../schemas';
+import { staySchema, type Stay } from '../stays';
 
 /** `taipei('03-10 08:00')`, in 2027. The 10th of March is a Wednesday. */
 export const taipei = (wallClock: string) =>
@@ -50,6 +51,16 @@ export function aVisit(at: Date, fields: Partial<Visit> = {}): Visit {
         leadMinutes: 60,
         updatedAt: taipei('03-01 00:00').toISOString(),
         ...fields,
+    });
+}
+
+/** Without `to`, it still lasts. */
+export function aStay(from: string, to?: string): Stay {
+    return staySchema.parse({
+        id: nextId(),
+        from: taipei(from).toISOString(),
+        to: to && taipei(to).toISOString(),
+        updatedAt: taipei(from).toISOString(),
     });
 }
 

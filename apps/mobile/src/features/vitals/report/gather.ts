@@ -106,13 +106,14 @@ export async function gatherReport(recent: RecentDays): Promise<ReportRecords> {
     const { now, timeZone } = recent;
     const { span, vitals } = await readRecentVitals(recent);
     const range = rangeOfDates(span.first, span.last, timeZone);
-    const [targets, revisions, recorded] = await Promise.all([
+    const [targets, revisions, stays, recorded] = await Promise.all([
         readWhole('vital-targets'),
         readWhole('plan-revisions'),
+        readWhole('stays'),
         readWhole('dose-events', range),
     ]);
     const plans = assemblePlans(revisions);
-    const doses = listDoses(plans, recorded, { ...range, now });
+    const doses = listDoses(plans, recorded, { ...range, now, stays });
     const medicines = plans
         .filter((plan) => planState(plan, now) === 'active')
         .map((plan) => {
