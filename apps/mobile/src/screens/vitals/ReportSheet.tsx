@@ -2,6 +2,7 @@ import { Button, Divider, Notice, Sheet, Text } from '@/components/ui';
 import {
     useExports,
     type ExportKind,
+    type ReportAccess,
 } from '@/features/vitals/report/useExports';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +10,16 @@ import { DaysPicker } from './RangePicker';
 
 const USUAL_DAYS = 30;
 
-export function ReportSheet({ onClose }: { onClose: () => void }): ReactNode {
+interface Props {
+    /** Given for a relative, inside `<SharedRecords>`. */
+    access?: ReportAccess;
+    onClose: () => void;
+}
+
+export function ReportSheet({ access, onClose }: Props): ReactNode {
     const { t } = useTranslation();
     const [days, setDays] = useState(USUAL_DAYS);
-    const { canSharePdf, running, failure, run } = useExports(days);
+    const { canSharePdf, running, failure, run } = useExports(days, access);
     const action = (kind: ExportKind): Parameters<typeof Button>[0] => ({
         label: t(`vitals.report.actions.${kind}`),
         busy: running === kind,

@@ -1,12 +1,18 @@
-import { TAIPEI } from '@medication-reminder/core';
+import { SCOPES, TAIPEI } from '@medication-reminder/core';
 import { expect, test, vi } from 'vitest';
 import { readRecords } from '../../records';
 import { gatherReport, readEveryReading } from './gather';
 
+vi.mock('@/api/client', () => ({}));
 vi.mock('@/i18n', () => ({}));
 vi.mock('../../medications', () => ({}));
 vi.mock('../../records', () => ({ readRecords: vi.fn() }));
 
+const subject = {
+    owner: { id: '', name: '', timeZone: TAIPEI, readOnly: false },
+    scopes: SCOPES,
+    profile: null,
+};
 const recent = {
     days: 90,
     now: new Date('2027-03-10T12:00Z'),
@@ -24,7 +30,7 @@ test.each(['vitals', 'vital-targets', 'plan-revisions', 'dose-events'])(
     'no report is made while %s have not loaded',
     async (table) => {
         withUnloaded(table);
-        await expect(gatherReport(recent)).rejects.toMatchObject({
+        await expect(gatherReport(subject, recent)).rejects.toMatchObject({
             reason: 'not_loaded',
         });
     },
@@ -32,14 +38,16 @@ test.each(['vitals', 'vital-targets', 'plan-revisions', 'dose-events'])(
 
 test('"all readings" is never a part of them', async () => {
     withUnloaded('vitals');
-    await expect(readEveryReading('2027-03-10')).rejects.toMatchObject({
-        reason: 'not_loaded',
-    });
+    await expect(readEveryReading(subject, '2027-03-10')).rejects.toMatchObject(
+        {
+            reason: 'not_loaded',
+        },
+    );
 });
 
 test('a patient with no records gets an empty report', async () => {
     withUnloaded('visits');
-    expect(await gatherReport(recent)).toMatchObject({
+    expect(await gatherReport(subject, recent)).toMatchObject({
         span: { first: '2026-12-11', last: '2027-03-10' },
         medicines: [],
         adherence: { percent: null },

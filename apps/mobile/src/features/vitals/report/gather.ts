@@ -15,18 +15,15 @@ import {
     type Adherence,
     type DateSpan,
     type Dose,
-    type InstantRange,
     type MedPlan,
     type RecentDays,
-    type Row,
-    type TableName,
     type VitalReading,
     type VitalsRow,
     type VitalTarget,
     type VitalType,
 } from '@medication-reminder/core';
 import { medicineNameOf } from '../../medications';
-import { readRecords } from '../../records';
+import { readWhole, type ReportSubject } from './subject';
 
 export interface ReportVital {
     type: VitalType;
@@ -59,29 +56,21 @@ export interface ReportRecords extends RecentVitals {
     adherence: Adherence;
 }
 
-/** An export with holes in it would mislead a doctor, so none is made. */
-async function readWhole<Table extends TableName>(
-    table: Table,
-    range?: InstantRange,
-): Promise<Row<Table>[]> {
-    const { rows, status } = await readRecords(table, range);
-    if (status === 'ready') return rows;
-    throw Object.assign(new Error(`${table} did not load`), {
-        reason: 'not_loaded',
-    });
-}
-
-export function readEveryReading(today: string): Promise<VitalReading[]> {
+export function readEveryReading(
+    subject: ReportSubject,
+    today: string,
+): Promise<VitalReading[]> {
     const first = `${LIMITS.earliestYear}-01-02`;
-    return readWhole('vitals', instantsAround({ first, last: today }));
+    return readWhole(subject, 'vitals', instantsAround({ first, last: today }));
 }
 
 export async function readRecentVitals(
+    subject: ReportSubject,
     recent: RecentDays,
 ): Promise<RecentVitals> {
     const today = toWallClock(recent.now, recent.timeZone).date;
     const range = instantsAround(spanEnding(today, recent.days));
-    const readings = await readWhole('vitals', range);
+    const readings = await readWhole(subject, 'vitals', range);
     const span = recentSpan(readings, recent);
     const vitals = VITAL_TYPES.map((type) => ({
         type,
@@ -102,15 +91,18 @@ function earlierDoseOf(plan: MedPlan, doses: Dose[]): EarlierDose | undefined {
     );
 }
 
-export async function gatherReport(recent: RecentDays): Promise<ReportRecords> {
+export async function gatherReport(
+    subject: ReportSubject,
+    recent: RecentDays,
+): Promise<ReportRecords> {
     const { now, timeZone } = recent;
-    const { span, vitals } = await readRecentVitals(recent);
+    const { span, vitals } = await readRecentVitals(subject, recent);
     const range = rangeOfDates(span.first, span.last, timeZone);
     const [targets, revisions, stays, recorded] = await Promise.all([
-        readWhole('vital-targets'),
-        readWhole('plan-revisions'),
-        readWhole('stays'),
-        readWhole('dose-events', range),
+        readWhole(subject, 'vital-targets'),
+        readWhole(subject, 'plan-revisions'),
+        readWhole(subject, 'stays'),
+        readWhole(subject, 'dose-events', range),
     ]);
     const plans = assemblePlans(revisions);
     const doses = listDoses(plans, recorded, { ...range, now, stays });
@@ -122,8 +114,14 @@ export async function gatherReport(recent: RecentDays): Promise<ReportRecords> {
                 name: medicineNameOf(plan, currentLanguage()),
                 plan,
                 earlierDose: earlierDoseOf(plan, own),
-                adherence: adherenceOf(own),
+                adherence: adherenceOf(own, subject.owner.lastSyncAt),
             };
         });
-    return { span, vitals, targets, medicines, adherence: adherenceOf(doses) };
+    return {
+        span,
+        vitals,
+        targets,
+        medicines,
+        adherence: adherenceOf(doses, subject.owner.lastSyncAt),
+    };
 }

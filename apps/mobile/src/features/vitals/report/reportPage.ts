@@ -5,7 +5,6 @@ import {
     latestFirst,
     readingsIn,
     type Adherence,
-    type Profile,
     type WallClock,
 } from '@medication-reminder/core';
 import { repeatText } from '../../medications';
@@ -14,6 +13,7 @@ import { dailyTable } from './dailyTable';
 import type { ReportMedicine, ReportRecords, ReportVital } from './gather';
 import { html, type Html } from './html';
 import { REPORT_STYLES } from './styles';
+import type { ReportSubject } from './subject';
 import { cutNote, shortMoment, vitalSection } from './vitalSection';
 
 const MOST_NOTES = 5;
@@ -23,10 +23,11 @@ const NOTE_LENGTH = 50;
 const POLICY = "default-src 'none'; style-src 'unsafe-inline'";
 
 function heading(
-    { displayName, sex, birthYear }: Profile,
+    { owner, profile }: ReportSubject,
     { span }: ReportRecords,
     made: WallClock,
 ): Html {
+    const { sex, birthYear } = profile ?? {};
     const about = listText([
         sex && i18n.t(`account.profile.sexes.${sex}`),
         !!birthYear && i18n.t('vitals.report.born', { year: birthYear }),
@@ -34,7 +35,7 @@ function heading(
     const moment = `${formatDate(made.date, 'full')} ${made.time}`;
     return html`<header>
         <div>
-            <h1>${displayName}</h1>
+            <h1>${owner.name}</h1>
             <p>${about}</p>
         </div>
         <div>
@@ -117,12 +118,12 @@ function notesSection(vitals: ReportVital[]): Html | null {
 
 /** What a doctor needs first comes first; the day-by-day table backs it up. */
 export function reportPage(
-    patient: Profile,
+    subject: ReportSubject,
     records: ReportRecords,
     made: WallClock,
 ): string {
     const { vitals, targets, medicines, adherence } = records;
-    const table = dailyTable(patient.displayName, vitals, targets);
+    const table = dailyTable(subject.owner.name, vitals, targets);
     return html`<!doctype html>
         <html lang="${i18n.language}">
             <head>
@@ -137,8 +138,8 @@ export function reportPage(
                 </style>
             </head>
             <body>
-                ${heading(patient, records, made)}
-                ${medicinesSection(medicines, adherence)}
+                ${heading(subject, records, made)}
+                ${subject.scopes.includes('meds') && medicinesSection(medicines, adherence)}
                 ${vitals.map((vital) => vitalSection(vital, targets))}
                 ${table ?? html`<section>${i18n.t('vitals.range.empty')}</section>`}
                 ${notesSection(vitals)}

@@ -4,10 +4,11 @@ import { i18n } from '@/i18n';
 import { errorText } from '@/i18n/reasons';
 import {
     readingsIn,
+    SCOPES,
     toWallClock,
     vitalsToCsv,
-    type Profile,
     type RecentDays,
+    type Scope,
     type VitalReading,
 } from '@medication-reminder/core';
 import { useMutation } from '@tanstack/react-query';
@@ -15,11 +16,12 @@ import { useProfile } from '../../account/useProfile';
 import { useRecordOwner } from '../../records';
 import { groupName, vitalName } from '../words';
 import { gatherReport, readEveryReading, readRecentVitals } from './gather';
+import type { ReportSubject } from './subject';
 
 export type ExportKind = 'print' | 'pdf' | 'csv' | 'wholeCsv';
 
 async function makeReport(
-    patient: Profile,
+    subject: ReportSubject,
     recent: RecentDays,
     name: string,
 ): Promise<Printable> {
@@ -27,7 +29,7 @@ async function makeReport(
     const made = toWallClock(recent.now, recent.timeZone);
     return {
         name,
-        html: reportPage(patient, await gatherReport(recent), made),
+        html: reportPage(subject, await gatherReport(subject, recent), made),
     };
 }
 
@@ -45,20 +47,20 @@ function shareCsv(readings: VitalReading[], name: string): Promise<void> {
 
 async function runExport(
     kind: ExportKind,
-    patient: Profile,
+    subject: ReportSubject,
     recent: RecentDays,
 ): Promise<void> {
     const { date } = toWallClock(recent.now, recent.timeZone);
     const name = i18n.t('vitals.report.fileName', { date });
     switch (kind) {
         case 'print':
-            return printer.print(await makeReport(patient, recent, name));
+            return printer.print(await makeReport(subject, recent, name));
         case 'pdf':
-            return printer.sharePdf?.(await makeReport(patient, recent, name));
+            return printer.sharePdf?.(await makeReport(subject, recent, name));
         case 'wholeCsv':
-            return shareCsv(await readEveryReading(date), name);
+            return shareCsv(await readEveryReading(subject, date), name);
         case 'csv': {
-            const { vitals } = await readRecentVitals(recent);
+            const { vitals } = await readRecentVitals(subject, recent);
             const readings = vitals.flatMap(({ rows }) => readingsIn(rows));
             return shareCsv(readings, name);
         }
@@ -72,13 +74,27 @@ interface Exports {
     run: (kind: ExportKind) => void;
 }
 
-export function useExports(days: number): Exports {
-    const patient = useProfile();
-    const { timeZone } = useRecordOwner();
+/** What a relative's report is made under. */
+export interface ReportAccess {
+    scopes: readonly Scope[];
+    /** Runs before anything is printed or exported, which it stops by rejecting. */
+    beforeExport: () => Promise<unknown>;
+}
+
+/** Of the record owner. A relative gives `access`. */
+export function useExports(days: number, access?: ReportAccess): Exports {
+    const profile = useProfile();
+    const owner = useRecordOwner();
     const { mutate, isPending, variables, error } = useMutation({
         mutationFn: async (kind: ExportKind) => {
-            const recent = { days, now: new Date(), timeZone };
-            if (patient) await runExport(kind, patient, recent);
+            await access?.beforeExport();
+            const subject = {
+                owner,
+                scopes: access?.scopes ?? SCOPES,
+                profile: owner.readOnly ? null : profile,
+            };
+            const recent = { days, now: new Date(), timeZone: owner.timeZone };
+            await runExport(kind, subject, recent);
         },
     });
     return {
