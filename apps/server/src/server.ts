@@ -19,6 +19,7 @@ import { describeRoutes } from './http/openApi';
 import { pages } from './http/pages';
 import type { Services } from './http/routes';
 import { serviceRoutes } from './http/serviceRoutes';
+import { withCeilings } from './messages/ceilings';
 import { recordRoutes } from './records/routes';
 import { settleSampleContent } from './samples/content';
 import { sharingRoutes } from './sharing/routes';
@@ -65,11 +66,11 @@ export async function buildServer(
     });
 
     const keys = await loadKeys(db, settings);
-    const throttles = new Throttles(db, clock, keys);
+    const throttles = new Throttles(db, clock, keys, app.log);
     const services: Services = {
         db,
         clock,
-        senders,
+        senders: withCeilings(senders, throttles, settings),
         settings,
         keys,
         throttles,

@@ -35,6 +35,7 @@ test.each([
     [{ PORT: 'eighty' }, 'PORT'],
     [{ TOKEN_SECRET: 'short' }, 'TOKEN_SECRET'],
     [{ TRUSTED_PROXIES: 'true' }, 'TRUSTED_PROXIES'],
+    [{ SMS_ABROAD_PER_DAY: '501' }, 'SMS_ABROAD_PER_DAY'],
     [{ SMTP_URL: 'smtp://127.0.0.1' }, 'MAIL_FROM'],
     [{ MESSAGING_URL: 'javascript:alert(1)' }, 'MESSAGING_URL'],
 ])('%j is refused, naming %s', (env, name) => {

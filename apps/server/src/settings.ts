@@ -12,7 +12,7 @@ const proxy = z.union(
         z.cidrv6(),
         z.enum(['loopback', 'uniquelocal']),
     ],
-    'Expected an address, a range, loopback or uniquelocal',
+    'Expected none, or addresses, ranges, loopback or uniquelocal',
 );
 const count = z.coerce.number().int().positive();
 
@@ -31,7 +31,11 @@ const environmentSchema = z.object({
     TOKEN_SECRET: z.string().min(32).optional(),
     TRUSTED_PROXIES: z
         .string()
-        .transform((list) => list.split(',').map((each) => each.trim()))
+        .transform((list) =>
+            list.trim() === 'none'
+                ? []
+                : list.split(',').map((each) => each.trim()),
+        )
         .pipe(z.array(proxy))
         .optional(),
     REQUESTS_PER_MINUTE: count.default(3000),
@@ -40,6 +44,8 @@ const environmentSchema = z.object({
     MAIL_FROM: z.string().optional(),
     SMS_GATEWAY_URL: webUrl.optional(),
     SMS_GATEWAY_TOKEN: z.string().optional(),
+    SMS_PER_DAY: count.default(2000),
+    SMS_ABROAD_PER_DAY: z.coerce.number().int().min(0).optional(),
     WEATHER_URL: webUrl.optional(),
     HOTLINE_NUMBER: z
         .string()
@@ -66,7 +72,12 @@ export interface Settings {
     requestsPerMinute: number;
     logLevel: NonNullable<Environment['LOG_LEVEL']>;
     smtp?: { url: string; from: string };
-    smsGateway?: { url: string; token?: string };
+    smsGateway?: {
+        url: string;
+        token?: string;
+        perDay: number;
+        abroadPerDay: number;
+    };
     weatherUrl?: string;
     operator: OperatorConfig;
 }
@@ -89,6 +100,10 @@ function problemsOf(env: Environment): string[] {
     if (env.MODE === 'production') {
         for (const name of REQUIRED_IN_PRODUCTION)
             if (!env[name]) problems.push(`${name} is required in production`);
+        if (!env.TRUSTED_PROXIES)
+            problems.push(
+                'TRUSTED_PROXIES is required in production: the address of the proxy in front of this server, or none',
+            );
         if (!env.SMTP_URL && !env.SMS_GATEWAY_URL)
             problems.push(
                 'SMTP_URL or SMS_GATEWAY_URL is required in production',
@@ -96,6 +111,10 @@ function problemsOf(env: Environment): string[] {
     }
     if (env.SMTP_URL && !env.MAIL_FROM)
         problems.push('MAIL_FROM is required with SMTP_URL');
+    if ((env.SMS_ABROAD_PER_DAY ?? 0) > env.SMS_PER_DAY / 4)
+        problems.push(
+            'SMS_ABROAD_PER_DAY may be at most a quarter of SMS_PER_DAY, so that texts abroad cannot lock out Taiwan',
+        );
     if (env.MODE === 'stand-in' && !LOOPBACK.test(env.HOST))
         problems.push(
             'HOST must be a loopback address: the stand-in accepts a code that everybody knows',
@@ -131,7 +150,9 @@ export function readSettings(source: NodeJS.ProcessEnv): Settings {
         databasePoolSize: env.DATABASE_POOL_SIZE,
         databaseTimeout: env.DATABASE_TIMEOUT_SECONDS * SECOND,
         tokenSecret: env.TOKEN_SECRET,
-        trustedProxies: env.TRUSTED_PROXIES,
+        trustedProxies: env.TRUSTED_PROXIES?.length
+            ? env.TRUSTED_PROXIES
+            : undefined,
         requestsPerMinute: env.REQUESTS_PER_MINUTE,
         logLevel:
             env.LOG_LEVEL ?? (env.MODE === 'production' ? 'info' : 'warn'),
@@ -140,7 +161,14 @@ export function readSettings(source: NodeJS.ProcessEnv): Settings {
                 ? { url: env.SMTP_URL, from: env.MAIL_FROM }
                 : undefined,
         smsGateway: env.SMS_GATEWAY_URL
-            ? { url: env.SMS_GATEWAY_URL, token: env.SMS_GATEWAY_TOKEN }
+            ? {
+                  url: env.SMS_GATEWAY_URL,
+                  token: env.SMS_GATEWAY_TOKEN,
+                  perDay: env.SMS_PER_DAY,
+                  abroadPerDay:
+                      env.SMS_ABROAD_PER_DAY ??
+                      Math.floor(env.SMS_PER_DAY / 40),
+              }
             : undefined,
         weatherUrl: env.WEATHER_URL,
         operator: {

@@ -8,30 +8,16 @@ import {
     tokensSchema,
     verifyCodeSchema,
 } from '@medication-reminder/core';
-import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { addressOf } from '../http/guards';
 import type { Routes } from '../http/routes';
 import { redeemCode, sendCode } from './challenges';
 import { createAccount, logIn, replacePassword } from './credentials';
 import { normalizeIdentifier } from './identifier';
-import { hashPassword } from './passwords';
 import { endSignIn, refreshSignIn, startSignIn } from './signIns';
-import { guessingCodes, guessingPassword, sendingCodes } from './throttleRules';
+import { guessingCodes, guessingPassword } from './throttleRules';
 
 const config = { public: true };
-
-/** The identifier that a code may go to, once counted against its limits. */
-async function admitRecipient(
-    request: FastifyRequest<{ Body: { identifier: string } }>,
-): Promise<string> {
-    const { throttles, settings } = request.server;
-    const identifier = normalizeIdentifier(request.body.identifier);
-    await throttles.count(
-        sendingCodes(identifier, addressOf(request), settings.mode),
-    );
-    return identifier;
-}
 
 export const authRoutes: Routes = async (app) => {
     const { throttles } = app;
@@ -47,15 +33,8 @@ export const authRoutes: Routes = async (app) => {
             },
         },
         async (request, reply) => {
-            const { language, password } = request.body;
-            const identifier = await admitRecipient(request);
             reply.code(202);
-            return sendCode(app, {
-                purpose: 'register',
-                identifier,
-                language,
-                passwordHash: await hashPassword(password),
-            });
+            return sendCode(app, 'register', request.body, addressOf(request));
         },
     );
 
@@ -141,10 +120,8 @@ export const authRoutes: Routes = async (app) => {
             },
         },
         async (request, reply) => {
-            const { language } = request.body;
-            const identifier = await admitRecipient(request);
             reply.code(202);
-            return sendCode(app, { purpose: 'reset', identifier, language });
+            return sendCode(app, 'reset', request.body, addressOf(request));
         },
     );
 

@@ -17,6 +17,13 @@ function phoneNumber(text: string): string | undefined {
     return TAIWAN_LANDLINE.test(number.number) ? undefined : number.number;
 }
 
+export const invalidIdentifier = (): HttpError =>
+    new HttpError(
+        422,
+        'invalid_identifier',
+        'Enter a mobile number or an e-mail address.',
+    );
+
 export function isEmail(identifier: string): boolean {
     return identifier.includes('@');
 }
@@ -28,9 +35,5 @@ export function normalizeIdentifier(typed: string): string {
         ? emailSchema.safeParse(text.toLowerCase().replaceAll('。', '.')).data
         : phoneNumber(text);
     if (identifier) return identifier;
-    throw new HttpError(
-        422,
-        'invalid_identifier',
-        'Enter a mobile number or an e-mail address.',
-    );
+    throw invalidIdentifier();
 }

@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE } from '@medication-reminder/core';
+import { isAbroad } from '../messages/numbers';
 import type { Settings } from '../settings';
 import type { Counter, ThrottleRule } from '../throttles/throttles';
 
@@ -20,6 +21,18 @@ export function sendingCodes(
     // The stand-in sends nothing, and all its callers have one address.
     if (mode === 'stand-in') return byIdentifier;
     return [...byIdentifier, [rule('codes from address', 300, HOUR), address]];
+}
+
+/** So that one caller cannot use up the day's ceilings for everybody. */
+export function sendingTexts(number: string, address: string): Counter[] {
+    const abroad: Counter = [
+        rule('texts abroad from address', 10, DAY),
+        address,
+    ];
+    return [
+        ...(isAbroad(number) ? [abroad] : []),
+        [rule('texts from address', 200, DAY), address],
+    ];
 }
 
 export function guessingCodes(address: string): Counter[] {

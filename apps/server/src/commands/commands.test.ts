@@ -1,10 +1,11 @@
 import { once } from 'node:events';
 import { request, type IncomingMessage } from 'node:http';
+import { createServer, type AddressInfo } from 'node:net';
 import { expect, onTestFinished, test } from 'vitest';
 import { rowFor } from '../records/testing/rows';
 import { createTestDatabase, succeeded, TEST_PASSWORD } from '../testing';
 import { bundledCommand, launch, serving } from '../testing/process';
-import { bearer, serverForTest } from '../testing/suite';
+import { bearer, refusal, serverForTest } from '../testing/suite';
 
 const command = await bundledCommand();
 
@@ -52,6 +53,36 @@ test('SIGTERM refuses new requests, and lets a write that is under way finish', 
     expect(visits.items).toContainEqual(
         expect.objectContaining({ id: row.id }),
     );
+});
+
+test('a mail server that drips its answer holds up neither the request nor SIGTERM', async () => {
+    const mail = createServer({ allowHalfOpen: true }, (socket) => {
+        socket.write('220 slow\r\n');
+        socket.once('data', () => {
+            const drip = setInterval(() => socket.write('250-wait\r\n'), 500);
+            socket.on('close', () => clearInterval(drip));
+        });
+        socket.on('error', () => {});
+    }).listen(0, '127.0.0.1');
+    await once(mail, 'listening');
+    const database = await createTestDatabase();
+    onTestFinished(async () => {
+        mail.close();
+        await database.remove();
+    });
+    const server = await serving(command, {
+        ...database.env,
+        SMTP_URL: `smtp://127.0.0.1:${(mail.address() as AddressInfo).port}`,
+        MAIL_FROM: 'codes@example.com',
+    });
+
+    const answer = server.visitor.post('/auth/request-reset', {
+        identifier: 'mei@example.com',
+    });
+    await once(mail, 'connection');
+    server.child.kill('SIGTERM');
+    expect(await answer).toMatchObject(refusal(503, 'code_not_sent'));
+    expect((await server.exited).code).toBe(0);
 });
 
 test.each([

@@ -41,6 +41,25 @@ async function limitRequestRate(app: FastifyInstance): Promise<void> {
     });
 }
 
+/** Behind a proxy that is not named, all callers share one address's throttles. */
+function warnOfUnnamedProxy(app: FastifyInstance): void {
+    let warned = false;
+    app.addHook('onRequest', (request, _reply, done) => {
+        if (
+            !warned &&
+            request.routeOptions.config.public &&
+            request.headers['x-forwarded-for'] &&
+            request.ip === request.socket.remoteAddress
+        ) {
+            warned = true;
+            app.log.warn(
+                'X-Forwarded-For came from an address outside TRUSTED_PROXIES. If that is your proxy, name it there.',
+            );
+        }
+        done();
+    });
+}
+
 /** Many clients label a request JSON even when it has no body. */
 function allowEmptyJson(app: FastifyInstance): void {
     const parse = app.getDefaultJsonParser('error', 'error');
@@ -56,6 +75,7 @@ function allowEmptyJson(app: FastifyInstance): void {
 /** What every API route passes before its handler. */
 export async function guardRoutes(app: FastifyInstance): Promise<void> {
     allowEmptyJson(app);
+    warnOfUnnamedProxy(app);
     requireSignIn(app);
     await limitRequestRate(app);
 }

@@ -13,7 +13,7 @@ export function codeMessage(
     purpose: CodePurpose,
     code: string,
     minutes: number,
-): Omit<Message, 'to'> {
+): Pick<Message, 'subject' | 'text'> {
     const action = ACTIONS[purpose][language];
     return language === 'en'
         ? {

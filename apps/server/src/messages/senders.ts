@@ -7,8 +7,11 @@ export interface Message {
     subject: string;
     /** Plain text, with nothing in it that a user wrote. */
     text: string;
+    /** A one-time code. Other texts leave half of the day's ceilings to these. */
+    isCode?: boolean;
 }
 
+/** Ends within 8 seconds, and rejects unless the message was taken. */
 export type Sender = (message: Message) => Promise<void>;
 
 export interface Senders {
@@ -20,15 +23,18 @@ export interface Senders {
 const TIMEOUT = 8 * SECOND;
 
 function smtpSender({ url, from }: NonNullable<Settings['smtp']>): Sender {
-    const transport = createTransport({
-        url,
-        connectionTimeout: TIMEOUT,
-        greetingTimeout: TIMEOUT,
-        socketTimeout: TIMEOUT,
-    });
+    const transport = createTransport({ url });
     return async ({ to, subject, text }) => {
         const recipient = { name: '', address: to };
-        await transport.sendMail({ from, to: recipient, subject, text });
+        // The transport's own timeouts start again at each line that arrives.
+        const signal = AbortSignal.timeout(TIMEOUT);
+        await transport.sendMail({
+            from,
+            to: recipient,
+            subject,
+            text,
+            signal,
+        });
     };
 }
 

@@ -54,6 +54,7 @@ export interface TestServer extends Client {
 
 export const PRODUCTION_ENV = {
     TOKEN_SECRET: 'a secret for tests, and for nothing else',
+    TRUSTED_PROXIES: 'none',
     HOTLINE_NUMBER: '+1 800 555 0100',
     PRIVACY_POLICY_URL: 'https://example.com/privacy',
     PRIVACY_POLICY_VERSION: '2027-01',

@@ -118,12 +118,21 @@ test('counters name nobody, and go once they have expired', async () => {
 });
 
 test('a forwarded address counts for nothing unless the proxy is trusted', async () => {
-    await server.restart({ env: { TRUSTED_PROXIES: '' } });
+    await server.restart({ env: { TRUSTED_PROXIES: 'none' } });
+    expect(server.logs.splice(0).join()).not.toContain('TRUSTED_PROXIES');
     expect(
-        await statusesOf(11, (i) =>
+        await statusesOf(12, (i) =>
             login(from(`192.0.2.${i}`), 'd@example.com'),
         ),
-    ).toEqual({ 401: 10, 429: 1 });
+    ).toEqual({ 401: 10, 429: 2 });
+    const warnings = server.logs
+        .map((line) => JSON.parse(line))
+        .filter(({ level }) => level === 40);
+    expect(warnings).toMatchObject([
+        { msg: expect.stringContaining('TRUSTED_PROXIES') },
+        { msg: 'limit reached', throttle: 'wrong passwords' },
+    ]);
+    expect(JSON.stringify(warnings)).not.toMatch(/example|192\.0/);
 });
 
 test('the request rate is limited by account, and names its limit', async () => {

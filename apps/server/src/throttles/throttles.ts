@@ -1,8 +1,10 @@
 import { MINUTE, SECOND } from '@medication-reminder/core';
 import { eq, inArray, sql } from 'drizzle-orm';
+import type { FastifyBaseLogger } from 'fastify';
 import type { Keys } from '../accounts/keys';
 import type { Clock } from '../clock';
 import type { Database } from '../db/database';
+import { isUnavailable } from '../db/failures';
 import { HttpError } from '../http/errors';
 import { throttleCounts } from './tables';
 
@@ -11,6 +13,8 @@ export interface ThrottleRule {
     limit: number;
     /** In milliseconds, from the first counted attempt. */
     window: number;
+    /** Of the refusal, in place of `too_many_attempts`. */
+    reason?: string;
 }
 
 /** A rule, and whom it counts: an account, an identifier or an address. */
@@ -29,13 +33,14 @@ export class Throttles {
         private readonly db: Database,
         private readonly clock: Clock,
         private readonly keys: Keys,
+        private readonly log: FastifyBaseLogger,
     ) {}
 
     /** Counts one use, and throws 429 at the first counter past its limit. */
     async count(counters: Counter[]): Promise<void> {
         const now = this.clock.now();
         for (const counter of counters) {
-            const [{ limit, window }] = counter;
+            const [{ name, limit, window, reason }] = counter;
             const [[{ count, resetsAt }]] = await this.db
                 .privileged('throttle')
                 .run<[[{ count: number; resetsAt: string }]]>({
@@ -43,10 +48,12 @@ export class Throttles {
                     values: [this.keyOf(counter), now, new Date(+now + window)],
                 });
             if (count <= limit) continue;
+            if (count === limit + 1)
+                this.log.warn({ throttle: name, limit }, 'limit reached');
             const wait = Math.ceil((Date.parse(resetsAt) - +now) / SECOND);
             throw new HttpError(
                 429,
-                'too_many_attempts',
+                reason ?? 'too_many_attempts',
                 `The limit is ${limit} in ${window / MINUTE} minutes. Try again later.`,
                 { 'retry-after': String(wait) },
             );
@@ -63,13 +70,26 @@ export class Throttles {
     ): Promise<Result> {
         await this.count(counters);
         const result = await work();
-        const { orm } = this.db.privileged('throttle');
-        for (const counter of counters)
-            await orm
-                .update(throttleCounts)
-                .set({ count: sql`greatest(${throttleCounts.count} - 1, 0)` })
-                .where(eq(throttleCounts.key, this.keyOf(counter)));
+        await this.giveBack(counters);
         return result;
+    }
+
+    /** Counts `work` only if it is done: a refusal or failure uses nothing up. */
+    async spend<Result>(
+        counters: Counter[],
+        work: () => Promise<Result>,
+    ): Promise<Result> {
+        const taken: Counter[] = [];
+        try {
+            for (const counter of counters) {
+                taken.push(counter);
+                await this.count([counter]);
+            }
+            return await work();
+        } catch (error) {
+            if (!isUnavailable(error)) await this.giveBack(taken);
+            throw error;
+        }
     }
 
     async clear(counters: Counter[]): Promise<void> {
@@ -78,6 +98,15 @@ export class Throttles {
             .privileged('throttle')
             .orm.delete(throttleCounts)
             .where(inArray(throttleCounts.key, keys));
+    }
+
+    private async giveBack(counters: Counter[]): Promise<void> {
+        const { orm } = this.db.privileged('throttle');
+        for (const counter of counters)
+            await orm
+                .update(throttleCounts)
+                .set({ count: sql`greatest(${throttleCounts.count} - 1, 0)` })
+                .where(eq(throttleCounts.key, this.keyOf(counter)));
     }
 
     private keyOf([rule, subject]: Counter): string {
