@@ -8,6 +8,7 @@ import {
     nextId,
     taipei,
 } from '../../../../packages/core/src/doses/testing/builders';
+import { aPrescription } from '../../../../packages/core/src/prescriptions/testing/builders';
 import {
     reading,
     target,
@@ -67,6 +68,7 @@ const tables = {
         }),
     ],
     stays: [],
+    prescriptions: [aPrescription([plan], { date: '2027-02-15' })],
     visits: [aVisit(taipei('03-02 09:00')), visit],
     vitals: [
         reading('bp', '190/125', '03-09 21:00'),

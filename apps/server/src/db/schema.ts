@@ -1,6 +1,7 @@
 export * from '../accounts/tables';
 export * from '../admin/tables';
 export * from '../content/tables';
+export * from '../drugs/tables';
 export * from '../records/tables';
 export * from '../samples/tables';
 export * from '../sharing/tables';

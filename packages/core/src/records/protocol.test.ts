@@ -16,7 +16,7 @@ test('each table is shared under its own scope, and bookmarks under none', () =>
         ['vitals', 'meds', 'visits', 'dietExercise', null].map(under),
     ).toEqual([
         ['vitals', 'vital-targets'],
-        ['plan-revisions', 'dose-events', 'supplies', 'stays'],
+        ['plan-revisions', 'dose-events', 'supplies', 'stays', 'prescriptions'],
         ['visits'],
         ['meal-logs', 'exercise-logs'],
         ['bookmarks'],

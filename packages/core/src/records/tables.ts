@@ -13,6 +13,7 @@ import {
     supplySchema,
 } from '../doses/schemas';
 import { formatOfStay, staySchema } from '../doses/stays';
+import { prescriptionSchema } from '../prescriptions/schemas';
 import type { Scope } from '../sharing/scopes';
 import { visitSchema } from '../visits/schemas';
 import { VITAL_TYPES } from '../vitals/definitions';
@@ -64,6 +65,12 @@ export const TABLES = {
         timeField: null,
         monthly: false,
         needs: formatOfStay,
+    },
+    prescriptions: {
+        schema: prescriptionSchema,
+        scope: 'meds',
+        timeField: null,
+        monthly: false,
     },
     visits: {
         schema: visitSchema,

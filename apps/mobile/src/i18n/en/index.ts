@@ -10,6 +10,7 @@ export * from './hotline';
 export * from './lock';
 export * from './medications';
 export * from './partners';
+export * from './pickUps';
 export * from './reminders';
 export * from './settings';
 export * from './sharing';

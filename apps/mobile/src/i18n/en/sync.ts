@@ -42,6 +42,7 @@ export const sync = {
         'dose-events': 'Dose',
         supplies: 'Medicine supply',
         stays: 'Hospital stay',
+        prescriptions: 'Prescription',
         visits: 'Clinic visit',
         vitals: 'Reading',
         'vital-targets': 'Target',

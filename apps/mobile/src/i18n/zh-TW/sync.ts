@@ -39,6 +39,7 @@ export const sync: Translation<typeof english> = {
         'dose-events': '服藥紀錄',
         supplies: '剩餘藥量',
         stays: '住院',
+        prescriptions: '處方箋',
         visits: '回診',
         vitals: '生理數值',
         'vital-targets': '目標值',

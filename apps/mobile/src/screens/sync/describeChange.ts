@@ -25,6 +25,7 @@ const LOOKS: { [Table in TableName]: Look<Row<Table>> } = {
     'dose-events': { icon: 'checkmark-circle', summary: (row) => row.doseText },
     supplies: { icon: 'cube' },
     stays: { icon: 'bed' },
+    prescriptions: { icon: 'document-text', summary: (row) => row.date },
     visits: { icon: 'calendar', summary: (row) => row.hospital },
     vitals: {
         icon: 'pulse',

@@ -1,4 +1,21 @@
 -- Written by `npm run db:generate`.
+CREATE TABLE "drug_imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"file_rows" integer NOT NULL,
+	"sample" boolean NOT NULL
+);
+
+ALTER TABLE "drug_imports" ENABLE ROW LEVEL SECURITY;
+CREATE TABLE "drugs" (
+	"code" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"name_zh" text NOT NULL,
+	"ingredients" text NOT NULL,
+	"form" text NOT NULL,
+	"paid" boolean NOT NULL
+);
+
+ALTER TABLE "drugs" ENABLE ROW LEVEL SECURITY;
 REVOKE ALL ON ALL TABLES IN SCHEMA public FROM medrem_user, medrem_content;
 GRANT SELECT ON "access_log" TO medrem_user;
 GRANT INSERT ON "access_log" TO medrem_user;
@@ -10,6 +27,8 @@ GRANT SELECT ON "conditions" TO medrem_content;
 GRANT INSERT ON "conditions" TO medrem_content;
 GRANT UPDATE ON "conditions" TO medrem_content;
 GRANT SELECT ON "cursor_epoch" TO medrem_user;
+GRANT SELECT ON "drug_imports" TO medrem_user;
+GRANT SELECT ON "drugs" TO medrem_user;
 GRANT SELECT ON "medicines" TO medrem_user;
 GRANT SELECT ON "medicines" TO medrem_content;
 GRANT INSERT ON "medicines" TO medrem_content;
@@ -137,6 +156,8 @@ language sql stable security definer set search_path = public, pg_temp as $$
         select viewer_id from share_grants
         where patient_id = nullif(current_setting('app.user_id', true), '')::uuid)
 $$;
-ALTER POLICY "read" ON "records" TO medrem_user USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (data is not null and (table_name in ('vitals', 'vital-targets') and owner_id = any ((select patients_sharing('vitals'))::uuid[]) or table_name in ('plan-revisions', 'dose-events', 'supplies', 'stays') and owner_id = any ((select patients_sharing('meds'))::uuid[]) or table_name in ('visits') and owner_id = any ((select patients_sharing('visits'))::uuid[]) or table_name in ('meal-logs', 'exercise-logs') and owner_id = any ((select patients_sharing('dietExercise'))::uuid[]))));
+CREATE POLICY "read" ON "drug_imports" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (true);
+CREATE POLICY "read" ON "drugs" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (true);
+ALTER POLICY "read" ON "records" TO medrem_user USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (data is not null and (table_name in ('vitals', 'vital-targets') and owner_id = any ((select patients_sharing('vitals'))::uuid[]) or table_name in ('plan-revisions', 'dose-events', 'supplies', 'stays', 'prescriptions') and owner_id = any ((select patients_sharing('meds'))::uuid[]) or table_name in ('visits') and owner_id = any ((select patients_sharing('visits'))::uuid[]) or table_name in ('meal-logs', 'exercise-logs') and owner_id = any ((select patients_sharing('dietExercise'))::uuid[]))));
 REVOKE ALL ON ALL FUNCTIONS IN SCHEMA public FROM PUBLIC;
 GRANT EXECUTE ON ALL FUNCTIONS IN SCHEMA public TO medrem_user;

@@ -39,6 +39,13 @@ const FIELDS: Record<TableName, (at: string, id: string) => Fields> = {
         from: new Date(Date.parse(to) - 1).toISOString(),
         to,
     }),
+    prescriptions: (at, planId) => ({
+        date: at.slice(0, 10),
+        timeZone: TAIPEI,
+        days: 28,
+        items: [{ planId, total: 28 }],
+        refills: [{ printed: null, collectedOn: null }],
+    }),
     visits: (at) => ({ hospital: 'Test hospital', at }),
     vitals: (takenAt) => ({
         type: 'bp',

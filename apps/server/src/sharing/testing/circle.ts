@@ -26,6 +26,7 @@ export const SCOPE_OF: Record<TableName | 'med-plans', Scope | null> = {
     'dose-events': 'meds',
     supplies: 'meds',
     stays: 'meds',
+    prescriptions: 'meds',
     visits: 'visits',
     'meal-logs': 'dietExercise',
     'exercise-logs': 'dietExercise',

@@ -1,0 +1,2 @@
+export * from './pickUps';
+export * from './schemas';
