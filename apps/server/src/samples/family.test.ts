@@ -61,6 +61,31 @@ test('the relative views both, under names that say they are samples', async () 
     }
 });
 
+test('their medicines show the shapes that bags have', async () => {
+    const amounts = new Map<string, number[]>();
+    for (const { identifier } of members.slice(0, 2)) {
+        const patient = await signIn(identifier);
+        const plans = await succeeded(patient.get('/med-plans'));
+        const doses = await succeeded(
+            patient.get('/dose-events?from=2027-03-10&to=2027-03-13'),
+        );
+        for (const { id, customName, medicineName } of plans.items)
+            amounts.set(
+                medicineName?.name ?? customName.replace(/^\S+ /, ''),
+                doses.items
+                    .filter(({ planId }) => planId === id)
+                    .map(({ amount }) => amount),
+            );
+    }
+    expect(Object.fromEntries(amounts)).toMatchObject({
+        'Premixed insulin': [14, 8, 14, 8, 14, 8, 14, 8],
+        Warfarin: [0.5, 1, 0.5, 1],
+        Prednisolone: [3, 3, 2, 2],
+        Antibiotic: [1, 1, 1, 1, 1],
+        Nitroglycerin: [],
+    });
+});
+
 test('a later start brings the records up to date, and no deleted member back', async () => {
     const [first, second, relative] = members;
     await succeeded(

@@ -65,18 +65,23 @@ async function createFamily(
     const { identifier, ...relative } = SAMPLE_RELATIVE;
     const viewerId = await signUp(identifier, { ...relative, role: 'viewer' });
     for (const patient of SAMPLE_PATIENTS) {
-        const { displayName, birthYear, sex, conditionIds, plans } = patient;
+        const { displayName, birthYear, sex, conditionIds, bags } = patient;
         const patientId = await signUp(patient.identifier, {
             role: 'patient',
             displayName,
             timeZone: TAIPEI,
             birthYear,
             sex,
-            medicineIds: plans.map(({ medicine }) => medicine.id),
+            medicineIds: bags.flatMap(({ medicine }) => medicine?.id ?? []),
             conditionIds,
             eligibilityConfirmed: true,
         });
-        await writeRecords(tx, patientId, firstRecords(patient, start), start);
+        await writeRecords(
+            tx,
+            patientId,
+            firstRecords(patient, start, today),
+            start,
+        );
         await tx.orm.insert(shareGrants).values({
             patientId,
             viewerId,

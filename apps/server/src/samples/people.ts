@@ -1,5 +1,6 @@
-import type { Medicine, Row } from '@medication-reminder/core';
-import { starterCondition, starterMedicine } from '../content/starterList';
+import type { Row } from '@medication-reminder/core';
+import { starterCondition } from '../content/starterList';
+import { DADS_BAGS, MUMS_BAGS, type SampleBag } from './bags';
 
 /** A made-up patient: what they take, and where their readings tend to lie. */
 export interface SamplePatient {
@@ -8,7 +9,7 @@ export interface SamplePatient {
     birthYear: number;
     sex: 'female' | 'male';
     conditionIds: string[];
-    plans: { medicine: Medicine; doseText: string; times: string[] }[];
+    bags: SampleBag[];
     department: string;
     usual: {
         systolic: number;
@@ -29,18 +30,7 @@ export const SAMPLE_PATIENTS: SamplePatient[] = [
             starterCondition('hypertension').id,
             starterCondition('diabetes').id,
         ],
-        plans: [
-            {
-                medicine: starterMedicine('amlodipine'),
-                doseText: '5 mg',
-                times: ['08:00'],
-            },
-            {
-                medicine: starterMedicine('metformin'),
-                doseText: '500 mg',
-                times: ['08:00', '18:30'],
-            },
-        ],
+        bags: DADS_BAGS,
         department: '新陳代謝科 Metabolism',
         usual: { systolic: 131, diastolic: 80, kg: 72.5, glucose: 116 },
         exercise: { activity: '快走 Brisk walk', intensity: 'moderate' },
@@ -54,18 +44,7 @@ export const SAMPLE_PATIENTS: SamplePatient[] = [
             starterCondition('hypertension').id,
             starterCondition('highLipids').id,
         ],
-        plans: [
-            {
-                medicine: starterMedicine('valsartan'),
-                doseText: '80 mg',
-                times: ['07:30'],
-            },
-            {
-                medicine: starterMedicine('atorvastatin'),
-                doseText: '20 mg',
-                times: ['21:00'],
-            },
-        ],
+        bags: MUMS_BAGS,
         department: '心臟內科 Cardiology',
         usual: { systolic: 123, diastolic: 75, kg: 56 },
         exercise: { activity: '太極拳 Tai chi', intensity: 'light' },

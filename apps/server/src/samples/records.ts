@@ -40,17 +40,23 @@ function at(date: string, time: string, minutesLater = 0): Date {
 }
 
 /** The plans and the target that the patient began with. */
-export function firstRecords(patient: SamplePatient, start: Date): Write[] {
+export function firstRecords(
+    patient: SamplePatient,
+    start: Date,
+    today: string,
+): Write[] {
     const stamp = start.toISOString();
-    const plans = patient.plans.map(({ medicine, ...schedule }) =>
+    const plans = patient.bags.map(({ medicine, daysAgo, ...schedule }) =>
         medPlanSchema.parse({
             ...schedule,
             id: randomUUID(),
             createdAt: stamp,
             updatedAt: stamp,
-            medicineId: medicine.id,
+            medicineId: medicine?.id,
             medicineName: medicine,
-            startDate: toWallClock(start, TAIPEI).date,
+            startDate: daysAgo
+                ? shiftDate(today, -daysAgo)
+                : toWallClock(start, TAIPEI).date,
             timeZone: TAIPEI,
         }),
     );
@@ -161,15 +167,16 @@ function lastVisitBy(time: Date): number {
 
 /** Counted after the last visit's refill, with two weeks to spare. */
 function suppliesAt(plans: MedPlan[], now: Date): Write[] {
-    const counted = new Date(lastVisitBy(now));
-    return plans.map(({ id, times }) =>
-        write('supplies', counted, {
-            id,
-            count: (DAYS_BETWEEN_VISITS + 14) * times.length,
-            countedAt: counted.toISOString(),
-            unitsPerDose: 1,
-        }),
-    );
+    const from = new Date(lastVisitBy(now));
+    const to = new Date(+from + (DAYS_BETWEEN_VISITS + 14) * DAY);
+    return plans.flatMap((plan) => {
+        const count = listDoses([plan], [], { from, to, now }).reduce(
+            (sum, { amount }) => sum + (amount ?? 1),
+            0,
+        );
+        const supply = { id: plan.id, count, countedAt: from.toISOString() };
+        return count > 0 ? write('supplies', from, supply) : [];
+    });
 }
 
 /** Up to and including the next one. */
