@@ -238,8 +238,8 @@ test('a new patient is led from each prescribed medicine to its plan, by the nam
     });
     const page = await openApp(patient, 'home', { locale: 'zh-TW' });
     for (const [left, name] of [
-        [2, 'Amlodipine 脈優'],
-        [1, 'Metformin 庫魯化'],
+        [2, '脈優 Amlodipine'],
+        [1, '庫魯化 Metformin'],
     ] as const) {
         await expect(
             text(page, `有 ${left} 種藥還沒設定提醒`).last(),
@@ -252,9 +252,9 @@ test('a new patient is led from each prescribed medicine to its plan, by the nam
     }
     await expect(text(page, '還沒設定提醒')).toHaveCount(0);
     await tab(page, '首頁').click();
-    await expect(group(page, '08:00')).toContainText('Metformin 庫魯化');
+    await expect(group(page, '08:00')).toContainText('庫魯化 Metformin');
     await tab(page, '設定').click();
     await expect(button(page, /^個人與用藥資料/)).toContainText(
-        'Amlodipine 脈優',
+        '脈優 Amlodipine',
     );
 });

@@ -89,7 +89,7 @@ test('without a policy from the operator, anybody can read a labelled sample', a
 }) => {
     const page = await openApp(null, 'privacy');
     await expect(text(page, 'Sample, not a legal policy')).toBeVisible();
-    await expect(text(page, /Meal photos are never uploaded/)).toBeVisible();
+    await expect(text(page, /meals and medicines are never uploaded/)).toBeVisible();
 });
 
 test.describe("with the operator's links", () => {
@@ -163,7 +163,7 @@ test('signing out asks before anything is lost, and the next account sees and up
     await tab(page, 'Settings').click();
     await button(page, 'Sign out').click();
     await expect(
-        text(page, /1 record has not reached the server[^]*meal photos/),
+        text(page, /1 record has not reached the server[^]*medicine photos/),
     ).toBeVisible();
     await button(page, 'Stay signed in').click();
     expect(await tracesOf(page, patient.id)).toContain('photo');

@@ -3,12 +3,12 @@ import type { RecordStore } from '@/database/store';
 import { photoStore } from '@/device/photos/store';
 import { readRecords } from '@/features/records';
 import { useRecordsState } from '@/stores/records';
-import { DAY, HOUR } from '@medication-reminder/core';
+import { assemblePlans, DAY, HOUR } from '@medication-reminder/core';
 
 /** An undo on another device can arrive late, and must still find its photo. */
 const GRACE = DAY;
 
-async function discardDeleted(store: RecordStore): Promise<void> {
+async function discardOfDeletedMeals(store: RecordStore): Promise<void> {
     const { accountId } = store;
     const deleted = (await readDeletions(store.storage))
         .filter(
@@ -25,12 +25,26 @@ async function discardDeleted(store: RecordStore): Promise<void> {
     // A marker stays when its meal comes back, perhaps in another month.
     const { rows, status } = await readRecords('meal-logs');
     if (status !== 'ready') return;
-    for (const mealId of suspects)
-        if (!rows.some(({ id }) => id === mealId))
-            await photoStore.discard({ accountId, mealId });
+    for (const rowId of suspects)
+        if (!rows.some(({ id }) => id === rowId))
+            await photoStore.discard({ accountId, rowId });
 }
 
-/** After a sync, once an hour at most, the photos of deleted meals go. */
+async function discardOfRemovedPlans(store: RecordStore): Promise<void> {
+    const { accountId } = store;
+    const held = await photoStore.list(accountId);
+    if (held.length === 0) return;
+    const { rows } = await readRecords('plan-revisions');
+    for (const { id, removed, updatedAt } of assemblePlans(rows))
+        if (
+            removed &&
+            held.includes(id) &&
+            Date.parse(updatedAt) < store.now() - GRACE
+        )
+            await photoStore.discard({ accountId, rowId: id });
+}
+
+/** After a sync, once an hour at most, the photos of deleted meals and removed medicines go. */
 export function startPhotoCleanup(): void {
     let cleanedAt = 0;
     useRecordsState.subscribe(({ open, status }, before) => {
@@ -40,7 +54,8 @@ export function startPhotoCleanup(): void {
         cleanedAt = open.store.now();
         // Whatever fails is tried again the next time.
         void Promise.allSettled([
-            discardDeleted(open.store),
+            discardOfDeletedMeals(open.store),
+            discardOfRemovedPlans(open.store),
             photoStore.clearCopies(Date.now() - GRACE),
         ]);
     });

@@ -82,7 +82,7 @@ test('a page checks each of its items', () => {
 
 test('a medicine is named as on its bag, and a name that is the same is not repeated', () => {
     const entry = { name: 'Amlodipine', nameZh: '脈優' };
-    expect(bagNameOf(entry, 'zh-TW')).toBe('Amlodipine 脈優');
+    expect(bagNameOf(entry, 'zh-TW')).toBe('脈優 Amlodipine');
     expect(bagNameOf(entry, 'en')).toBe('Amlodipine');
     expect(bagNameOf({ name: 'Zinc', nameZh: 'Zinc' }, 'zh-TW')).toBe('Zinc');
 });

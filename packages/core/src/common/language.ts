@@ -14,10 +14,10 @@ export function nameIn(language: Language, entry: Bilingual): string {
     return language === 'zh-TW' ? entry.nameZh : entry.name;
 }
 
-/** Bags in Taiwan print the generic name in English, so it leads in Chinese too. */
+/** In Chinese the Chinese name leads, and the generic name that bags print in English follows. */
 export function bagNameOf(
     { name, nameZh }: Bilingual,
     language: Language,
 ): string {
-    return language === 'en' || nameZh === name ? name : `${name} ${nameZh}`;
+    return language === 'en' || nameZh === name ? name : `${nameZh} ${name}`;
 }

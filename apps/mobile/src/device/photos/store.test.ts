@@ -76,7 +76,7 @@ beforeEach(() => {
 });
 afterEach(() => fs.rmSync(phone.home, { recursive: true }));
 
-const lunch = { accountId: 'mother', mealId: 'lunch' };
+const lunch = { accountId: 'mother', rowId: 'lunch' };
 
 function picked(content: string) {
     const path = join(phone.home, 'Caches/ImagePicker', content);

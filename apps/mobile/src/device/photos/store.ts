@@ -4,7 +4,8 @@ import { Platform } from 'react-native';
 
 export interface PhotoKey {
     accountId: string;
-    mealId: string;
+    /** The meal or the plan that it shows. */
+    rowId: string;
 }
 
 export interface PhotoStore {
@@ -14,7 +15,7 @@ export interface PhotoStore {
     remove(key: PhotoKey): Promise<string | null>;
     /** Removes it for good. */
     discard(key: PhotoKey): Promise<void>;
-    /** The ids of the meals that have one. */
+    /** The ids of the meals and plans that have one. */
     list(accountId: string): Promise<string[]>;
     /** Deletes the copies that picking or removing left before this time. */
     clearCopies(before: number): Promise<void>;
@@ -37,8 +38,8 @@ function privateFolder(): Directory {
 const folderOf = (accountId: string): Directory =>
     new Directory(privateFolder(), 'meal-photos', accountId);
 
-const fileOf = ({ accountId, mealId }: PhotoKey): File =>
-    new File(folderOf(accountId), `${mealId}.jpg`);
+const fileOf = ({ accountId, rowId }: PhotoKey): File =>
+    new File(folderOf(accountId), `${rowId}.jpg`);
 
 /** Where expo-image-picker leaves its copies. */
 const scratchFolder = (): Directory =>

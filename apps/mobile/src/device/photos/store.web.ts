@@ -4,8 +4,8 @@ import type { PhotoKey, PhotoStore } from './store';
 const photos = createStore('meal-photos', 'photos');
 const addresses = new Map<string, string>();
 
-const nameOf = ({ accountId, mealId }: PhotoKey): string =>
-    `${accountId}/${mealId}`;
+const nameOf = ({ accountId, rowId }: PhotoKey): string =>
+    `${accountId}/${rowId}`;
 
 async function namesOf(accountId: string): Promise<string[]> {
     const names = await keys<string>(photos);

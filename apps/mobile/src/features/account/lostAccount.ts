@@ -79,9 +79,9 @@ async function copyDeviceData(from: string, to: string): Promise<void> {
     await noteWipe(to);
     await wipeRecords(to);
     await copyDeviceLinks(to);
-    for (const mealId of await photoStore.list(from)) {
-        const uri = await photoStore.find({ accountId: from, mealId });
-        if (uri) await photoStore.keep({ accountId: to, mealId }, uri);
+    for (const rowId of await photoStore.list(from)) {
+        const uri = await photoStore.find({ accountId: from, rowId });
+        if (uri) await photoStore.keep({ accountId: to, rowId }, uri);
     }
     await handOver(store, to);
     await dropWipeNote(to);

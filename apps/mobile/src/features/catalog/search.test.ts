@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { searchCatalog } from './search';
+import { searchCatalog, splitStrength } from './search';
 
 const entries = [
     { name: 'Amlodipine', nameZh: '脈優' },
@@ -36,4 +36,15 @@ test.each([
 test('nothing typed lists all, and a form or strength alone lists none', () => {
     expect(found(' ')).toHaveLength(entries.length);
     expect(found('膜衣錠 5mg')).toEqual([]);
+});
+
+test.each([
+    ['脈優錠５毫克', '脈優錠', '5毫克'],
+    [' Metformin 500 mg ', 'Metformin', '500 mg'],
+    ['Exforge 5/80mg', 'Exforge', '5/80mg'],
+    ['Vitamin B12', 'Vitamin B12', null],
+    ['Vitamin B12 500 mcg', 'Vitamin B12 500 mcg', null],
+    ['500 mg', '500 mg', null],
+])('"%s" is named "%s", with the strength %s', (typed, name, strength) => {
+    expect(splitStrength(typed)).toEqual({ name, strength });
 });

@@ -36,3 +36,16 @@ export function searchCatalog<Entry extends Bilingual>(
             .some((each) => each.includes(whole) || each.includes(bare)),
     );
 }
+
+const NAME_THEN_STRENGTH =
+    /^(\D*?[^\d\s./+-])\s*(\d[\d./]*\s*(?:mcg|mg|g|iu|%|毫克|公絲|微克|公克))$/i;
+
+/** `脈優錠5毫克` gives `脈優錠` and `5毫克`. A name that is less plain stays whole. */
+export function splitStrength(typed: string): {
+    name: string;
+    strength: string | null;
+} {
+    const [, name = typed.trim(), strength = null] =
+        NAME_THEN_STRENGTH.exec(typed.normalize('NFKC').trim()) ?? [];
+    return { name, strength };
+}

@@ -7,13 +7,13 @@ import {
     type MealLog,
     type Row,
 } from '@medication-reminder/core';
+import { keepPhoto, removePhoto } from '../photos/photos';
 import {
     deleteRecord,
     saveRecord,
     useRecordOwner,
     useRecords,
 } from '../records';
-import { keepPhoto, removePhoto } from './photos';
 
 export type DiaryTable = 'meal-logs' | 'exercise-logs';
 export type Undo = () => Promise<void>;
@@ -46,7 +46,7 @@ export async function saveMeal(
 ): Promise<void> {
     await saveRecord('meal-logs', meal);
     if (photo === savedPhoto) return;
-    const key = { accountId, mealId: meal.id };
+    const key = { accountId, rowId: meal.id };
     try {
         await (photo ? keepPhoto(key, photo) : removePhoto(key));
     } catch (cause) {
@@ -59,7 +59,7 @@ export async function deleteMeal(
     meal: MealLog,
 ): Promise<Undo> {
     await deleteRecord('meal-logs', meal.id);
-    const key = { accountId, mealId: meal.id };
+    const key = { accountId, rowId: meal.id };
     // One that cannot be removed is no longer shown, and goes a day later.
     const photo = await removePhoto(key).catch(() => null);
     return () => saveMeal(accountId, { ...meal, photo }, null);

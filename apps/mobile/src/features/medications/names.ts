@@ -15,6 +15,10 @@ export type PlanMedicine = Pick<
     'medicineId' | 'medicineName' | 'customName'
 >;
 
+/** What the picker gives: a name, and whatever else came with it. */
+export type PickedMedicine = PlanMedicine &
+    Partial<Pick<PlanFields, 'strength' | 'form' | 'drug'>>;
+
 export function planMedicineOf({ id, name, nameZh }: Medicine): PlanMedicine {
     return { medicineId: id, medicineName: { name, nameZh }, customName: null };
 }

@@ -3,9 +3,9 @@ import { queryClient } from '@/lib/queryClient';
 import { useQuery } from '@tanstack/react-query';
 import { useRecordOwner } from '../records';
 
-const keyOf = (photo: PhotoKey): unknown[] => ['mealPhoto', photo];
+const keyOf = (photo: PhotoKey): unknown[] => ['photo', photo];
 
-interface MealPhoto {
+interface Photo {
     loading: boolean;
     uri: string | null;
     /** Changes when the file behind the same address has been replaced. */
@@ -13,13 +13,13 @@ interface MealPhoto {
 }
 
 /** A viewer never has one: photos stay on the patient's device. */
-export function useMealPhoto(mealId: string | undefined): MealPhoto {
+export function usePhoto(rowId: string | undefined): Photo {
     const { id: accountId, readOnly } = useRecordOwner();
-    const photo = { accountId, mealId: mealId ?? '' };
+    const photo = { accountId, rowId: rowId ?? '' };
     const { data, isLoading, dataUpdatedAt } = useQuery({
         queryKey: keyOf(photo),
         queryFn: () => photoStore.find(photo),
-        enabled: !readOnly && !!mealId,
+        enabled: !readOnly && !!rowId,
         staleTime: Infinity,
     });
     return { loading: isLoading, uri: data ?? null, version: dataUpdatedAt };

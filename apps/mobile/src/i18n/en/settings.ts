@@ -38,7 +38,7 @@ export const settings = {
             '{{count}} records have not reached the server, and would be lost for good.',
         stranded:
             'The records from your earlier account are only on this device, and would be lost for good. Set up as a patient first to keep them.',
-        photos: 'Your meal photos are only on this device, and would be lost for good.',
+        photos: 'Your meal and medicine photos are only on this device, and would be lost for good.',
         reminders:
             'Reminders stop on this device. Synced records come back when you sign in again.',
         unchecked:
@@ -58,7 +58,7 @@ export const settings = {
         sharingDetail: 'What you share, and what others share with you.',
         device: 'Reminders stop',
         deviceDetail:
-            'Records and meal photos go from this device now, and from your others when they next connect.',
+            'Records and photos go from this device now, and from your others when they next connect.',
         password: 'Your password',
         action: 'Delete my account',
         question: 'Delete your account for good?',
@@ -80,7 +80,7 @@ export const settings = {
             },
             device: {
                 title: 'What stays on your device',
-                text: 'Meal photos are never uploaded. The app never sees your face or fingerprint: the phone only tells it whether they matched. A copy of your recent records is kept for use offline, until you sign out.',
+                text: 'Photos of meals and medicines are never uploaded. The app never sees your face or fingerprint: the phone only tells it whether they matched. A copy of your recent records is kept for use offline, until you sign out.',
             },
             readers: {
                 title: 'Who can see your records',

@@ -34,7 +34,7 @@ export const settings: Translation<typeof english> = {
         unsynced_other: '有 {{count}} 筆紀錄還沒上傳，登出後就找不回來了。',
         stranded:
             '舊帳號的紀錄只存在這台裝置，登出後就找不回來了。請先完成個人資料設定，紀錄才會上傳。',
-        photos: '餐點照片只存在這台裝置，登出後就找不回來了。',
+        photos: '餐點和藥品的照片只存在這台裝置，登出後就找不回來了。',
         reminders: '這台裝置會停止提醒。已同步的紀錄在下次登入後還會在。',
         unchecked:
             '這台裝置會停止提醒。登入已失效，無法確認這台裝置上的紀錄都已上傳。為了避免紀錄遺失，請先重新登入這個帳號。',
@@ -53,7 +53,7 @@ export const settings: Translation<typeof english> = {
         sharingDetail: '包含您分享給別人的，和別人分享給您的。',
         device: '不再提醒',
         deviceDetail:
-            '這台裝置的紀錄與餐點照片會立即清除，其他裝置則在下次連線時清除。',
+            '這台裝置的紀錄與照片會立即清除，其他裝置則在下次連線時清除。',
         password: '您的密碼',
         action: '刪除我的帳號',
         question: '確定要永久刪除帳號嗎？',
@@ -75,7 +75,7 @@ export const settings: Translation<typeof english> = {
             },
             device: {
                 title: '只留在裝置上的資料',
-                text: '餐點照片不會上傳。App 不會取得您的臉部或指紋，手機只會告知辨識是否成功。為了離線使用，裝置會保留近期紀錄的副本，登出時清除。',
+                text: '餐點和藥品的照片不會上傳。App 不會取得您的臉部或指紋，手機只會告知辨識是否成功。為了離線使用，裝置會保留近期紀錄的副本，登出時清除。',
             },
             readers: {
                 title: '誰看得到您的紀錄',

@@ -4,7 +4,7 @@ import {
     saveMeal,
     type EntryAddress,
 } from '@/features/diary/entries';
-import { useMealPhoto } from '@/features/diary/photos';
+import { usePhoto } from '@/features/photos/photos';
 import { serverNow, useRecordOwner } from '@/features/records';
 import { useNow } from '@/lib/useNow';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -37,7 +37,7 @@ export function EditMealScreen({
     route,
 }: StaticScreenProps<EntryAddress>): ReactNode {
     const title = useTranslation().t('diary.meal.edit');
-    const photo = useMealPhoto(route.params.id);
+    const photo = usePhoto(route.params.id);
     return (
         <SavedEntry table="meal-logs" title={title} address={route.params}>
             {(saved) =>

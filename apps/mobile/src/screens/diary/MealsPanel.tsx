@@ -1,6 +1,6 @@
 import { Row, type IconName } from '@/components/ui';
-import { useMealPhoto } from '@/features/diary/photos';
 import { useDiaryWeek } from '@/features/diary/useDiaryWeek';
+import { usePhoto } from '@/features/photos/photos';
 import { useRecordOwner } from '@/features/records';
 import { radius, size, type Tone } from '@/styles/tokens';
 import { toWallClock, type MealLog } from '@medication-reminder/core';
@@ -42,7 +42,7 @@ function MealRow({ meal }: { meal: MealLog }): ReactNode {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { timeZone, readOnly } = useRecordOwner();
-    const { uri, version } = useMealPhoto(meal.id);
+    const { uri, version } = usePhoto(meal.id);
     const { date, time } = toWallClock(meal.at, timeZone);
     const edit = (): void =>
         navigation.navigate('EditMeal', { id: meal.id, date });

@@ -1,12 +1,15 @@
 import { outlineOf, type Recognisable } from '@/features/medications/outlines';
+import { usePhoto } from '@/features/photos/photos';
 import { useColors, useTint } from '@/styles/theme';
 import { radius, size } from '@/styles/tokens';
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 interface Props {
-    medicine: Recognisable;
+    /** With its plan's `id`, a photo on this device stands in for the drawing. */
+    medicine: Recognisable & { id?: string };
     /** The tile's width and height. */
     side?: number;
 }
@@ -18,22 +21,33 @@ export function MedicineTile({ medicine, side = size.tile }: Props): ReactNode {
     const { path, fill, stroke } = outlineOf(medicine);
     const { primary } = useColors();
     const tint = useTint(fill ? 'neutral' : 'primary');
+    const { uri, version } = usePhoto(medicine.id);
     const drawn = side * DRAWN_SHARE;
     return (
         <View
             aria-hidden
             style={[styles.tile, tint, { width: side, height: side }]}
         >
-            <Svg width={drawn} height={drawn} viewBox="0 0 24 24">
-                <Path
-                    d={path}
-                    fill={fill ?? 'none'}
-                    stroke={stroke ?? primary}
-                    strokeWidth={size.border}
-                    strokeLinejoin="round"
-                    strokeLinecap="round"
+            {uri ? (
+                <Image
+                    key={version}
+                    source={{ uri }}
+                    cachePolicy="none"
+                    accessibilityLabel=""
+                    style={StyleSheet.absoluteFill}
                 />
-            </Svg>
+            ) : (
+                <Svg width={drawn} height={drawn} viewBox="0 0 24 24">
+                    <Path
+                        d={path}
+                        fill={fill ?? 'none'}
+                        stroke={stroke ?? primary}
+                        strokeWidth={size.border}
+                        strokeLinejoin="round"
+                        strokeLinecap="round"
+                    />
+                </Svg>
+            )}
         </View>
     );
 }
@@ -41,6 +55,7 @@ export function MedicineTile({ medicine, side = size.tile }: Props): ReactNode {
 const styles = StyleSheet.create({
     tile: {
         borderRadius: radius.tile,
+        overflow: 'hidden',
         alignItems: 'center',
         justifyContent: 'center',
     },

@@ -300,7 +300,7 @@ describe("a meal's photo", () => {
             await screen.findAllByRole('button', { name: /Breakfast ·/ }, SLOW),
         ).toHaveLength(1);
         expect(photoStore.keep).toHaveBeenLastCalledWith(
-            { accountId: id, mealId: expect.any(String) },
+            { accountId: id, rowId: expect.any(String) },
             taken.assets[0].uri,
         );
     });

@@ -34,8 +34,8 @@ export function createPhone(serverUrl: string) {
             };
         const appListeners: ((state: string) => void)[] = [];
         const { storage, photos } = phone;
-        const nameOf = ({ accountId, mealId }: PhotoKey) =>
-            `${accountId}/${mealId}`;
+        const nameOf = ({ accountId, rowId }: PhotoKey) =>
+            `${accountId}/${rowId}`;
         const namesOf = (id: string) =>
             [...photos].filter((name) => name.startsWith(id));
 

@@ -3,9 +3,10 @@ import { Row, RowGroup, Section, Sheet, Text } from '@/components/ui';
 import { useProfile } from '@/features/account/useProfile';
 import { otherNameOf } from '@/features/catalog/names';
 import { medicinesQuery } from '@/features/catalog/queries';
-import { searchCatalog } from '@/features/catalog/search';
-import { planMedicineOf, type PlanMedicine } from '@/features/medications';
-import { type Medicine } from '@medication-reminder/core';
+import { searchCatalog, splitStrength } from '@/features/catalog/search';
+import { planMedicineOf, type PickedMedicine } from '@/features/medications';
+import { useLanguage } from '@/i18n';
+import { nameIn, type Medicine } from '@medication-reminder/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 const MOST_LISTED = 50;
 
 interface Props {
-    onPick: (medicine: PlanMedicine) => void;
+    onPick: (medicine: PickedMedicine) => void;
     onClose: () => void;
 }
 
@@ -24,13 +25,16 @@ export function MedicinePicker({ onPick, onClose }: Props): ReactNode {
     const { data: catalog, isFetching } = useQuery(medicinesQuery);
     const prescribed = useProfile()?.medicineIds ?? [];
     const found = searchCatalog(catalog ?? [], typed);
-    const customName = typed.trim();
+    const { name: customName, strength } = splitStrength(typed);
+    const pick = (medicine: PickedMedicine): void =>
+        onPick({ ...medicine, strength });
     return (
         <Sheet tall title={t('medications.editor.choose')} onClose={onClose}>
             <TextField
                 icon="search"
                 label={t('medications.editor.search')}
                 hint={t('medications.editor.searchHint')}
+                autoFocus
                 autoCorrect={false}
                 value={typed}
                 onChangeText={setTyped}
@@ -47,12 +51,12 @@ export function MedicinePicker({ onPick, onClose }: Props): ReactNode {
             <Matches
                 title={t('medications.editor.prescribed')}
                 medicines={found.filter(({ id }) => prescribed.includes(id))}
-                onPick={onPick}
+                onPick={pick}
             />
             <Matches
                 title={t('medications.editor.others')}
                 medicines={found.filter(({ id }) => !prescribed.includes(id))}
-                onPick={onPick}
+                onPick={pick}
             />
             {!!customName && (
                 <Row
@@ -60,7 +64,7 @@ export function MedicinePicker({ onPick, onClose }: Props): ReactNode {
                     title={t('medications.editor.useOwn', { name: customName })}
                     detail={t('medications.editor.useOwnHelp')}
                     onPress={() =>
-                        onPick({
+                        pick({
                             medicineId: null,
                             medicineName: null,
                             customName,
@@ -78,6 +82,7 @@ interface MatchesProps extends Pick<Props, 'onPick'> {
 }
 
 function Matches({ title, medicines, onPick }: MatchesProps): ReactNode {
+    const language = useLanguage();
     if (medicines.length === 0) return null;
     return (
         <Section title={title}>
@@ -85,8 +90,8 @@ function Matches({ title, medicines, onPick }: MatchesProps): ReactNode {
                 {medicines.slice(0, MOST_LISTED).map((medicine) => (
                     <Row
                         key={medicine.id}
-                        title={medicine.name}
-                        detail={otherNameOf(medicine, 'en')}
+                        title={nameIn(language, medicine)}
+                        detail={otherNameOf(medicine, language)}
                         onPress={() => onPick(planMedicineOf(medicine))}
                     />
                 ))}
