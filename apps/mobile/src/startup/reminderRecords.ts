@@ -17,9 +17,12 @@ function sinceCount(
 }
 
 /** Dose reminders must not wait for the network to forecast a refill. */
-function isOnDevice(range: InstantRange): boolean {
-    const { open } = useRecordsState.getState();
-    return open?.store.missing('dose-events', range).length === 0;
+async function isOnDevice(range: InstantRange): Promise<boolean> {
+    const store = useRecordsState.getState().open?.store;
+    // After a cold start, most of the stored months have not been read yet.
+    if (store?.missing('dose-events', range).length)
+        await store.readStored('dose-events', range).catch(() => undefined);
+    return store?.missing('dose-events', range).length === 0;
 }
 
 export async function readReminderRecords(
@@ -31,9 +34,9 @@ export async function readReminderRecords(
         readRecords('supplies'),
         readRecords('stays'),
     ]);
-    const supplies = counted.rows.filter((supply) =>
-        isOnDevice(sinceCount(supply, range)),
-    );
+    const supplies: Supply[] = [];
+    for (const supply of counted.rows)
+        if (await isOnDevice(sinceCount(supply, range))) supplies.push(supply);
     const recorded = await readRecords(
         'dose-events',
         supplies.reduce((widest, supply) => sinceCount(supply, widest), range),
