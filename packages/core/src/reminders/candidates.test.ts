@@ -95,10 +95,10 @@ it('follows each dose up once, as far as there is room', () => {
 });
 
 it('sends the renew notice when follow-ups crowd out the last dose', () => {
-    const plans = [aPlan({ endDate: '2027-03-18' })];
-    expect(outline({ plans, followUps: true, capacity: 8 }).slice(-2)).toEqual([
-        '03-17 08:00 dose',
-        '03-17 08:05 renew',
+    const plans = [aPlan({ endDate: '2027-03-19' })];
+    expect(outline({ plans, followUps: true, capacity: 9 }).slice(-2)).toEqual([
+        '03-18 08:00 dose',
+        '03-18 08:05 renew',
     ]);
 });
 

@@ -14,7 +14,7 @@ import {
     type RecordedDose,
     type Supply,
 } from '../doses';
-import { DAY, fromWallClock, MINUTE, shiftDate, toWallClock } from '../time';
+import { DAY, fromWallClock, shiftDate, toWallClock } from '../time';
 import { visitReminderAt, type Visit } from '../visits';
 import {
     FOLLOW_UP_AFTER,
@@ -28,8 +28,8 @@ export interface DoseSource extends Circumstances {
     recorded: readonly RecordedDose[];
 }
 
-const RESERVE = 28 * DAY;
-const RENEW_AFTER = 5 * MINUTE;
+export const WEEK = 7 * DAY;
+export const RESERVE = 28 * DAY;
 const REFILL_TIME = '10:00';
 const UPDATE_TIMES = ['08:00', '18:00'];
 const UPDATE_DAYS = [0, 1, 2, 3];
@@ -98,6 +98,27 @@ export function doseReminders(
     return { reminders, beyond };
 }
 
+/** The one reminder of that instant, if any dose is open then. */
+export function doseRemindersAt(source: DoseSource, at: string): Reminder[] {
+    const due = Date.parse(at);
+    return groupByInstant(openBetween(source, due, due)).map((group) =>
+        aboutDoses('dose', group, at),
+    );
+}
+
+/** The first instant, from `first` on, that has an open dose and is not `rung`. */
+export function firstDoseWithout(
+    { plans, recorded, now, stays }: DoseSource,
+    rung: ReadonlySet<string>,
+    first: string,
+): string | undefined {
+    if (!rung.has(first)) return first;
+    const span = { from: new Date(first), now, stays, days: LIMITS.rangeDays };
+    for (const { scheduledAt } of openDoses(plans, recorded, span))
+        if (!rung.has(scheduledAt)) return scheduledAt;
+    return undefined;
+}
+
 export function snoozeReminders(
     source: DoseSource,
     snoozes: readonly Snooze[],
@@ -152,17 +173,6 @@ export function refillReminders(
         const at = fromWallClock({ date, time: REFILL_TIME }, plan.timeZone);
         return [notice('refill', at, runsOutAt, plan.id)];
     });
-}
-
-/**
- * After the last dose reminder and before the first dose that has none. If
- * that dose is far off it comes a day ahead, when opening the app will help.
- */
-export function renewReminder(lastRung: number, firstSilent: string): Reminder {
-    const silent = Date.parse(firstSilent);
-    const soon = lastRung + Math.min(RENEW_AFTER, (silent - lastRung) / 2);
-    const at = Math.ceil(Math.max(soon, silent - DAY));
-    return notice('renew', new Date(at), firstSilent);
 }
 
 /** A plan beyond this app rings for no dose, so these say so for a few days. */

@@ -17,9 +17,11 @@ export function reminderOutlook(
         ({ kind, at }) => kind !== 'test' && new Date(at) > now,
     );
     const renew = ahead.find(({ kind }) => kind === 'renew');
-    // Visits are set however far off, so they say nothing of where doses end.
+    // Visits and rare doses are set however far off, beyond the others' end.
     const last = renew
-        ? (ahead.filter(({ kind }) => kind === 'dose').at(-1) ?? renew)
+        ? (ahead
+              .filter(({ kind, at }) => kind === 'dose' && at < renew.at)
+              .at(-1) ?? renew)
         : ahead.at(-1);
     return { next: ahead[0], last, runsOut: renew !== undefined };
 }

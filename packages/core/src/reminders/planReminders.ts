@@ -1,78 +1,100 @@
-import type { Supply } from '../doses';
-import { DAY } from '../time';
-import type { Visit } from '../visits';
 import {
     byTime,
     doseReminders,
+    firstDoseWithout,
     followUpReminders,
-    refillReminders,
-    renewReminder,
-    snoozeReminders,
-    updateReminders,
-    visitReminders,
-    type DoseSource,
+    WEEK,
 } from './candidates';
-import type { Reminder, Snooze } from './reminder';
-import { stayReminders } from './stayReminders';
+import { rareDoseReminders } from './rareDoses';
+import type { Reminder } from './reminder';
+import { LAPSED_DAYS, lapsedReminders, renewReminder } from './renewal';
+import { ASSURED, NOTICES, type ReminderInput } from './sources';
 
-export interface ReminderInput extends DoseSource {
-    visits: readonly Visit[];
-    capacity: number;
-    snoozes?: readonly Snooze[];
-    /** `recorded` must then reach back as `supplyStatus` asks. */
-    supplies?: readonly Supply[];
-    followUps?: boolean;
+export type { ReminderInput };
+
+/** Of the capacity, the most that rare doses may take from the week's. */
+const RARE_SHARE = 1 / 8;
+
+function ahead(reminders: Reminder[], now: Date): Reminder[] {
+    return reminders
+        .filter(({ at }) => Date.parse(at) > now.getTime())
+        .sort(byTime);
 }
 
-const VISITS_AHEAD = 8;
-const WEEK = 7 * DAY;
+/** Each keeps its first place. */
+function distinct(reminders: Reminder[]): Reminder[] {
+    return [...new Map(reminders.map((one) => [one.id, one])).values()];
+}
 
-/**
- * At most `capacity` reminders, all after `now`, in time order. Room goes to
- * snoozes, visits, the update and renew notices, a week of doses, follow-ups, refill
- * and stay notices, and then further doses.
- */
-export function planReminders(input: ReminderInput): Reminder[] {
-    const { visits, now, snoozes = [], supplies = [], followUps } = input;
-    const capacity = Math.max(0, input.capacity);
-    const ahead = (reminders: Reminder[]): Reminder[] =>
-        reminders.filter(({ at }) => new Date(at) > now).sort(byTime);
+/** All that wants the room which is left, and how many of the first are essential. */
+function rank(
+    input: ReminderInput,
+    doses: Reminder[],
+): { ranked: Reminder[]; essential: number } {
+    const { now, capacity, followUps } = input;
     const weekEnd = new Date(now.getTime() + WEEK).toISOString();
     const inWeek = ({ dueAt }: Reminder): boolean => dueAt <= weekEnd;
-    const inReserve = (reminder: Reminder): boolean => !inWeek(reminder);
+    const rareByPlan = rareDoseReminders(input);
+    const rareUpTo = (most?: number): Reminder[] =>
+        distinct(rareByPlan.flatMap((own) => own.slice(0, most))).sort(byTime);
 
-    const assured = [
-        ...ahead(snoozeReminders(input, snoozes)),
-        ...ahead(visitReminders(visits)).slice(0, VISITS_AHEAD),
-        ...ahead(updateReminders(input)),
-    ].slice(0, capacity);
+    const essential = [
+        ...rareUpTo(1).slice(0, capacity * RARE_SHARE),
+        ...doses.filter(inWeek),
+    ];
+    const further = distinct([...rareUpTo(), ...doses]);
+    const seconds = followUps
+        ? ahead(followUpReminders(input, further), now)
+        : [];
+    const notices = NOTICES.flatMap((source) => source(input));
+    const ranked = distinct([
+        ...essential,
+        ...ahead([...seconds.filter(inWeek), ...notices], now),
+        ...further,
+        ...seconds,
+    ]);
+    return { ranked, essential: essential.length };
+}
+
+/**
+ * At most `capacity` reminders, all after `now`, in time order. Room goes to the
+ * `ASSURED`, the renew notice, each rare medicine's next dose, a week of doses, the
+ * lapsed notices, that week's follow-ups and the `NOTICES`, and then further doses.
+ */
+export function planReminders(input: ReminderInput): Reminder[] {
+    const { now, deviceZone } = input;
+    const capacity = Math.max(0, input.capacity);
+    const assured = ASSURED.flatMap(({ source, most }) =>
+        ahead(source(input), now).slice(0, most),
+    ).slice(0, capacity);
     const room = capacity - assured.length;
     if (room === 0) return assured.sort(byTime);
 
     const { reminders: doses, beyond } = doseReminders(input, room);
-    const seconds = followUps ? ahead(followUpReminders(input, doses)) : [];
-    const ranked = [
-        ...doses.filter(inWeek),
-        ...ahead([
-            ...seconds.filter(inWeek),
-            ...refillReminders(input, supplies),
-            ...stayReminders(input),
-        ]),
-        ...doses.filter(inReserve),
-        ...seconds.filter(inReserve),
-    ];
-    const countDoses = (reminders: Reminder[]): number =>
-        reminders.filter(({ kind }) => kind === 'dose').length;
-
+    const { ranked, essential } = rank(input, doses);
+    const firstSilentAfter = (kept: Reminder[]): string | undefined => {
+        const rung = new Set(
+            kept.filter(({ kind }) => kind === 'dose').map(({ at }) => at),
+        );
+        return (
+            doses.find(({ at }) => !rung.has(at))?.at ??
+            (beyond && firstDoseWithout(input, rung, beyond))
+        );
+    };
     const all = ranked.slice(0, room);
-    if (!beyond && countDoses(all) === doses.length)
-        return [...assured, ...all].sort(byTime);
+    if (!firstSilentAfter(all)) return [...assured, ...all].sort(byTime);
 
-    const kept = ranked.slice(0, room - 1);
-    const rung = countDoses(kept);
+    const spare = Math.max(0, room - 1 - essential);
+    const asks = deviceZone ? Math.min(spare, LAPSED_DAYS.length) : 0;
+    const kept = ranked.slice(0, room - 1 - asks).sort(byTime);
+    const silent = firstSilentAfter(kept)!;
+    const lastRung = kept
+        .filter(({ kind, at }) => kind === 'dose' && at < silent)
+        .at(-1);
     const renew = renewReminder(
-        new Date(doses[rung - 1]?.at ?? now).getTime(),
-        doses[rung]?.at ?? beyond!,
+        new Date(lastRung?.at ?? now).getTime(),
+        silent,
     );
-    return [...assured, ...kept, renew].sort(byTime);
+    const lapsed = deviceZone ? lapsedReminders(silent, now, deviceZone) : [];
+    return [...assured, ...kept, renew, ...lapsed.slice(0, asks)].sort(byTime);
 }

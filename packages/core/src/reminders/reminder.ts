@@ -14,6 +14,7 @@ export const REMINDER_KINDS = [
     'visit',
     'refill',
     'renew',
+    'lapsed',
     'update',
     'stay',
     'test',
@@ -31,6 +32,8 @@ export interface Reminder {
     dueAt: string;
     /** The visit, or the plan that needs a refill. */
     subjectId?: string;
+    /** It comes again each month, at this hour on the device's clock. */
+    monthly?: { day: number; hour: number };
 }
 
 /** Doses due at `dueAt` that ring again at `at`. */

@@ -6,7 +6,7 @@ import { useEffect } from 'react';
 function openScreenFor({ kind }: ReminderPayload): void {
     useStage.setState({ tapped: null });
     if (kind === 'visit') return navigationRef.navigate('Visits');
-    if (kind === 'renew' || kind === 'test')
+    if (kind === 'renew' || kind === 'lapsed' || kind === 'test')
         return navigationRef.navigate('ReminderCheck');
     const screen = kind === 'refill' ? 'Medications' : 'Home';
     navigationRef.navigate('Tabs', { screen }, { pop: true });

@@ -41,6 +41,7 @@ function bodyOf(
         case 'stay':
             return i18n.t('reminders.notification.stayBody');
         case 'renew':
+        case 'lapsed':
             return i18n.t('reminders.notification.renewBody', { when });
         case 'refill': {
             const medicine = nameOf(

@@ -15,6 +15,7 @@ export const reminders = {
         refillBody: '{{medicine}} will run out around {{date}}.',
         someMedicine: 'One of your medicines',
         renew: 'Open the app to keep reminders coming',
+        lapsed: 'Medicine reminders have stopped. Open the app',
         renewBody: 'Reminders from {{when}} on are not set yet.',
         update: 'Please update this app',
         updateBody:

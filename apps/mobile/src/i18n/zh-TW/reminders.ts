@@ -16,6 +16,7 @@ export const reminders: Translation<typeof english> = {
         refillBody: '{{medicine}}大約在 {{date}} 用完。',
         someMedicine: '有一種藥',
         renew: '請開啟 App，提醒才會繼續',
+        lapsed: '用藥提醒已經停了，請開啟 App',
         renewBody: '{{when}} 起的提醒還沒有排定。',
         update: '請更新 App',
         updateBody:
