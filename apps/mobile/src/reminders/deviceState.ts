@@ -16,7 +16,10 @@ const savedSchema = z.object({
     showNames: z.boolean().nullable().catch(null),
     followUps: z.boolean().catch(false),
     primerSeen: z.boolean().catch(false),
-    exactAlarmsSeen: z.boolean().catch(false),
+    /** Null until asked, which rings. */
+    ringWhenSilent: z.boolean().nullable().catch(null),
+    /** Doses up to this instant have been checked for an alarm that was lost. */
+    checkedUpTo: z.string().nullable().catch(null),
     /** The zone in which the patient chose to keep home time. */
     keptHomeTimeIn: z.string().nullable().catch(null),
     snoozes: z

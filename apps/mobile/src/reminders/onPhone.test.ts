@@ -1,9 +1,5 @@
-import {
-    IMPORTANCE,
-    TAP,
-    type Ring,
-} from '@/device/reminders/testing/notificationCentre';
-import { DAY, MINUTE, revisePlan } from '@medication-reminder/core';
+import { TAP } from '@/device/reminders/testing/notificationCentre';
+import { DAY, revisePlan } from '@medication-reminder/core';
 import { describe, expect, it } from 'vitest';
 import {
     aPlan,
@@ -14,18 +10,8 @@ import {
     taipei,
 } from '../../../../packages/core/src/doses/testing/builders';
 import { Phone } from './testing/phone';
+import { FOUR_TIMES, opened, outline, until } from './testing/steps';
 
-const FOUR_TIMES = ['08:00', '12:00', '18:00', '22:00'];
-const outline = (rings: Ring[]) =>
-    rings.map(({ time, payload }) => `${inTaipei(time)} ${payload.kind}`);
-
-async function opened(platform, plans = [aPlan()]) {
-    const phone = new Phone(platform, taipei('03-10 07:55'));
-    phone.plans = plans;
-    await phone.open();
-    return phone;
-}
-const until = (phone: Phone, time: string) => phone.waitUntil(taipei(time));
 const statusToday = (phone: Phone) =>
     dosesOf(phone.plans, '03-10 00:00', '03-11 00:00', inTaipei(phone.now()), [
         ...phone.recorded.values(),
@@ -72,7 +58,7 @@ describe.each(['ios', 'android'] as const)(
             ]);
         });
 
-        const days = { ios: 14, android: 28 }[platform];
+        const days = { ios: 15, android: 28 }[platform];
         it(`keeps ringing four times a day for ${days} days untouched, then asks to be opened`, async () => {
             const phone = await opened(
                 platform,
@@ -86,12 +72,59 @@ describe.each(['ios', 'android'] as const)(
                 rings.filter(({ payload }) => payload.doseIds.length === 6),
             ).toHaveLength(4 * days);
             rings.push(...(await until(phone, '06-01 00:00')));
-            expect(outline(rings).slice(-2)).toEqual(
-                {
-                    ios: ['03-25 18:00 dose', '03-25 18:05 renew'],
-                    android: ['04-06 22:00 dose', '04-06 22:05 renew'],
-                }[platform],
+            const lapsed = (...dates: string[]) =>
+                dates.map((date) => `${date} 09:00 lapsed`);
+            const ending = {
+                ios: [
+                    '03-24 22:00 dose',
+                    '03-24 22:05 renew',
+                    ...lapsed(
+                        '03-26',
+                        '03-28',
+                        '04-01',
+                        '04-26',
+                        '04-28',
+                        '05-01',
+                        '05-26',
+                        '05-28',
+                    ),
+                ],
+                android: [
+                    '04-06 22:00 dose',
+                    '04-06 22:05 renew',
+                    ...lapsed('04-08', '04-10', '04-14'),
+                ],
+            }[platform];
+            expect(outline(rings).slice(-ending.length)).toEqual(ending);
+        });
+
+        it('stops asking to be opened once nothing is left to ring', async () => {
+            const phone = await opened(platform, [
+                aPlan({ times: FOUR_TIMES }),
+            ]);
+            await until(
+                phone,
+                { ios: '03-26 09:30', android: '04-08 09:30' }[platform],
             );
+            phone.plans = [];
+            await phone.open();
+            expect([...phone.system.shown.keys()]).not.toContain('lapsed:1');
+            expect(await until(phone, '08-01 00:00')).toEqual([]);
+        });
+
+        it('rings a dose that comes every 168 days beside daily ones, with the app never opened', async () => {
+            const rare = aPlan({ everyDays: 168, times: ['09:30'] });
+            const phone = await opened(platform, [
+                aPlan({ times: FOUR_TIMES }),
+                rare,
+            ]);
+            phone.kill();
+            await until(phone, '08-16 09:29');
+            const [ring] = await until(phone, '08-16 09:30');
+            await phone.press(ring, 'taken');
+            expect([...phone.recorded.keys()]).toEqual([
+                doseAt(rare, '08-16 09:30').id,
+            ]);
         });
 
         it('writes only the difference', async () => {
@@ -257,45 +290,6 @@ describe.each(['ios', 'android'] as const)(
         });
     },
 );
-
-describe('on Android', () => {
-    it('lets a late alarm ring through a rebuild, unless its dose is recorded', async () => {
-        const phone = await opened('android', []);
-        phone.system.lateness = 40 * MINUTE;
-        phone.plans = [aPlan()];
-        await phone.open();
-        await until(phone, '03-10 08:10');
-        await phone.open();
-        expect(outline(await until(phone, '03-11 08:10'))).toEqual([
-            '03-10 08:40 dose',
-        ]);
-        phone.mark(doseAt(phone.plans[0], '03-11 08:00'), 'taken');
-        await phone.open();
-        expect(await until(phone, '03-11 23:00')).toEqual([]);
-    });
-
-    it('counts a blocked dose channel as denied', async () => {
-        const phone = await opened('android');
-        expect(phone.system.channels.get('doses').importance).toBe(
-            IMPORTANCE.MAX,
-        );
-        phone.system.channels.get('doses').importance = IMPORTANCE.NONE;
-        await phone.open();
-        expect(phone.engine.status.getState().permission).toBe('denied');
-    });
-
-    it.each([
-        ['muted', { importance: IMPORTANCE.LOW }],
-        ['muted', { sound: null, enableVibrate: false }],
-        ['granted', { sound: null }],
-        ['granted', { importance: IMPORTANCE.DEFAULT }],
-    ])('answers %s for a dose channel set to %o', async (answer, choices) => {
-        const phone = await opened('android');
-        Object.assign(phone.system.channels.get('doses'), choices);
-        await phone.open();
-        expect(phone.engine.status.getState().permission).toBe(answer);
-    });
-});
 
 it('answers muted when iOS allows no sound, and still shows the reminder', async () => {
     const phone = await opened('ios');

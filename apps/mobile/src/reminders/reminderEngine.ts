@@ -1,9 +1,16 @@
-import type { ReminderPermission } from '@/device/reminders/service';
 import {
+    isAllowed,
+    type Hindrance,
+    type ReminderEvent,
+    type ReminderPermission,
+} from '@/device/reminders/service';
+import {
+    ALARM_GRACE,
     DAY,
     openBetween,
     planReminders,
     testReminder,
+    unrungReminders,
     type Reminder,
 } from '@medication-reminder/core';
 import { Mutex } from 'async-mutex';
@@ -20,6 +27,7 @@ import type { ReminderPorts, ReminderRecords } from './ports';
 export interface ReminderStatus {
     /** Null until a rebuild has finished for this account. */
     permission: ReminderPermission | null;
+    hindrances: Hindrance[];
     /** As last handed to the system, or as they would be if switched on. */
     planned: Reminder[];
     /** The last rebuild failed, so some reminders may be missing. */
@@ -28,6 +36,7 @@ export interface ReminderStatus {
 
 const UNKNOWN: ReminderStatus = {
     permission: null,
+    hindrances: [],
     planned: [],
     failed: false,
 };
@@ -117,9 +126,14 @@ export class ReminderEngine {
                 ? [testReminder(new Date(testAt))]
                 : [];
         const capacity = this.ports.service.capacity - tests.length;
+        const choices = {
+            snoozes,
+            followUps,
+            deviceZone: this.ports.timeZone(),
+        };
         return [
             ...tests,
-            ...planReminders({ ...records, now, capacity, snoozes, followUps }),
+            ...planReminders({ ...records, now, capacity, ...choices }),
         ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
     }
 
@@ -128,7 +142,8 @@ export class ReminderEngine {
         records: ReminderRecords,
     ): Promise<void> {
         const { service, describe, labels } = this.ports;
-        const { enabled, showNames, keptHomeTimeIn } = this.state.current;
+        const { enabled, showNames, keptHomeTimeIn, ringWhenSilent } =
+            this.state.current;
         const options = {
             showNames: !!showNames,
             timeZone: this.ports.timeZone(),
@@ -136,19 +151,42 @@ export class ReminderEngine {
         // The answer held for one stay, so the next trip asks again.
         if (keptHomeTimeIn && keptHomeTimeIn !== options.timeZone)
             await this.state.update({ keptHomeTimeIn: null });
+        if (service.android)
+            service.android.ringsWhenSilent = ringWhenSilent ?? true;
         await service.setLabels(labels());
         if (!enabled) await service.cancelAll();
 
         const now = this.ports.now();
         const planned = this.plan(records, now);
+        const toEvent = (reminder: Reminder): ReminderEvent => {
+            const { id, kind, at, dueAt, doseIds, monthly } = reminder;
+            const text = describe(reminder, records, options);
+            return {
+                id,
+                accountId,
+                kind,
+                at,
+                dueAt,
+                doseIds,
+                monthly,
+                ...text,
+            };
+        };
         const permission = await service.schedule(
-            (enabled ? planned : []).map((reminder) => {
-                const { id, kind, at, dueAt, doseIds } = reminder;
-                const text = describe(reminder, records, options);
-                return { id, accountId, kind, at, dueAt, doseIds, ...text };
-            }),
+            enabled ? planned.map(toEvent) : [],
         );
-        this.status.setState({ permission, planned, failed: false });
+        const hindrances = (await service.android?.hindrances()) ?? [];
+        this.status.setState({
+            permission,
+            hindrances,
+            planned,
+            failed: false,
+        });
+        await this.showUnrung(
+            { ...records, now },
+            toEvent,
+            enabled && isAllowed(permission),
+        );
 
         // It reaches ahead, for a dose that fell due during this rebuild.
         const open = openBetween(
@@ -158,5 +196,24 @@ export class ReminderEngine {
         );
         const openIds = new Set(open.map(({ id }) => id));
         await service.withdraw((doseId) => openIds.has(doseId));
+    }
+
+    /** Android discards what fell due before the first unlock, or after a force stop. */
+    private async showUnrung(
+        source: ReminderRecords & { now: Date },
+        toEvent: (reminder: Reminder) => ReminderEvent,
+        rings: boolean,
+    ): Promise<void> {
+        const { android } = this.ports.service;
+        if (!android) return;
+        const { checkedUpTo } = this.state.current;
+        if (rings && checkedUpTo) {
+            const shownIds = await android.shownIds();
+            const after = new Date(checkedUpTo);
+            for (const reminder of unrungReminders(source, after, shownIds))
+                await android.showNow(toEvent(reminder));
+        }
+        const upTo = new Date(source.now.getTime() - ALARM_GRACE);
+        await this.state.update({ checkedUpTo: upTo.toISOString() });
     }
 }

@@ -41,3 +41,6 @@ jest.mock('expo-notifications', () => {
     const system = new NotificationCentre(OS, new Date(0));
     return { ...system.launchApp(), system };
 });
+jest.mock('@/device/reminders/nativeAlarms', () => ({
+    nativeAlarms: jest.requireMock<any>('expo-notifications').system.native,
+}));

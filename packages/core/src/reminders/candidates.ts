@@ -38,7 +38,7 @@ export function byTime(a: Reminder, b: Reminder): number {
     return Date.parse(a.at) - Date.parse(b.at) || (a.id < b.id ? -1 : 1);
 }
 
-function aboutDoses(
+export function aboutDoses(
     kind: ReminderKind,
     group: DoseGroup,
     at: string,

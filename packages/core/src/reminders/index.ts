@@ -3,3 +3,4 @@ export * from './outlook';
 export * from './planReminders';
 export * from './reminder';
 export * from './travel';
+export * from './unrung';

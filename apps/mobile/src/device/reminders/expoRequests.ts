@@ -9,34 +9,42 @@ import {
 
 export type ExpoNotifications = typeof Expo;
 
-export const DOSE_CHANNEL = 'doses';
 const NOTICE_CHANNEL = 'notices';
 const DOSE_CATEGORY = 'dose';
 
+/** A channel's sound is fixed once it is made, so each way of ringing has its own. */
+export function doseChannelId(ringsWhenSilent: boolean): string {
+    return ringsWhenSilent ? 'dose-alarms' : 'doses';
+}
+
 export function toRequest(
     expo: ExpoNotifications,
-    { title, body, ...payload }: ReminderEvent,
+    { title, body, monthly, ...payload }: ReminderEvent,
+    doseChannel?: string,
 ): Expo.NotificationRequestInput {
     const hasDoses = payload.doseIds.length > 0;
     // A test must travel the same way as a dose, or it proves nothing.
     const likeDose = hasDoses || payload.kind === 'test';
+    const channelId = likeDose ? doseChannel : NOTICE_CHANNEL;
+    const { DATE, MONTHLY } = expo.SchedulableTriggerInputTypes;
     return {
         identifier: payload.id,
         content: {
             title,
             body,
-            // As text, so that neither system can reorder or retype it.
-            data: { reminder: JSON.stringify(payload) },
+            // As text, so that neither system can reorder or retype it. It holds
+            // what the trigger does too, so that a change to that is noticed.
+            data: {
+                reminder: JSON.stringify({ ...payload, monthly, channelId }),
+            },
             sound: 'default',
             interruptionLevel:
                 payload.kind === 'refill' ? 'active' : 'timeSensitive',
             ...(hasDoses && { categoryIdentifier: DOSE_CATEGORY }),
         },
-        trigger: {
-            type: expo.SchedulableTriggerInputTypes.DATE,
-            date: new Date(payload.at),
-            channelId: likeDose ? DOSE_CHANNEL : NOTICE_CHANNEL,
-        },
+        trigger: monthly
+            ? { type: MONTHLY, ...monthly, minute: 0, channelId }
+            : { type: DATE, date: new Date(payload.at), channelId },
     };
 }
 
@@ -80,9 +88,14 @@ export async function setButtons(
 export async function setChannels(
     expo: ExpoNotifications,
     labels: ReminderLabels,
+    ringsWhenSilent: boolean,
 ): Promise<void> {
-    await expo.setNotificationChannelAsync(DOSE_CHANNEL, {
-        name: labels.doseChannel,
+    await expo.setNotificationChannelAsync(doseChannelId(ringsWhenSilent), {
+        name: ringsWhenSilent ? labels.alarmChannel : labels.doseChannel,
+        // The alarm stream passes silent mode, and as a rule Do Not Disturb.
+        ...(ringsWhenSilent && {
+            audioAttributes: { usage: expo.AndroidAudioUsage.ALARM },
+        }),
         importance: expo.AndroidImportance.MAX,
         enableVibrate: true,
         vibrationPattern: [0, 600, 300, 600, 300, 600],

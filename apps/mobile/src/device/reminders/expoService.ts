@@ -3,6 +3,7 @@ import type {
     NotificationRequest,
     NotificationResponse,
 } from 'expo-notifications';
+import { AndroidAlarms, type NativeAlarms } from './androidAlarms';
 import { readPermission } from './expoPermission';
 import {
     isSameRequest,
@@ -25,19 +26,27 @@ import {
 
 export class ExpoReminderService implements ReminderService {
     readonly capacity: number;
+    readonly android: AndroidAlarms | undefined;
     private labels = '';
     /**
      * Android lists the library's own record, not its alarms. A force stop or a
      * withdrawn permission clears only the alarms, so each launch sets them all.
      */
     private armed = false;
+    /** An alarm stays as inexact as it was set. */
+    private setExactly: boolean | undefined;
 
     constructor(
         private readonly expo: ExpoNotifications,
-        private readonly platform: keyof typeof REMINDER_CAPACITY,
+        platform: keyof typeof REMINDER_CAPACITY,
         private readonly now: () => Date,
+        native: NativeAlarms | null,
     ) {
         this.capacity = REMINDER_CAPACITY[platform];
+        this.android =
+            platform === 'android'
+                ? new AndroidAlarms(expo, native)
+                : undefined;
         // Without a handler, nothing shows while the app is open.
         expo.setNotificationHandler({
             handleNotification: async () => ({
@@ -50,10 +59,13 @@ export class ExpoReminderService implements ReminderService {
     }
 
     async setLabels(labels: ReminderLabels): Promise<void> {
-        if (JSON.stringify(labels) === this.labels) return;
+        const { android } = this;
+        const wanted = JSON.stringify([labels, android?.channelId]);
+        if (wanted === this.labels) return;
         await setButtons(this.expo, labels);
-        if (this.platform === 'android') await setChannels(this.expo, labels);
-        this.labels = JSON.stringify(labels);
+        if (android)
+            await setChannels(this.expo, labels, android.ringsWhenSilent);
+        this.labels = wanted;
     }
 
     async schedule(
@@ -67,11 +79,15 @@ export class ExpoReminderService implements ReminderService {
             if (!wanted.has(id) && !this.isAboutToRing(request))
                 await this.expo.cancelScheduledNotificationAsync(id);
 
-        const trustList = this.armed || this.platform === 'ios';
+        const { android } = this;
+        const areExact = android?.areExact();
+        const trustList =
+            !android || (this.armed && areExact === this.setExactly);
         this.armed = true;
+        this.setExactly = areExact;
         const failures: unknown[] = [];
         for (const event of events) {
-            const request = toRequest(this.expo, event);
+            const request = toRequest(this.expo, event, android?.channelId);
             const inPlace =
                 trustList && isSameRequest(request, pending.get(event.id));
             if (!inPlace && new Date(event.at) > this.now())
@@ -81,7 +97,7 @@ export class ExpoReminderService implements ReminderService {
         }
         if (failures.length > 0) this.rearm();
 
-        const permission = await readPermission(this.expo);
+        const permission = await readPermission(this.expo, android?.channelId);
         // Without permission iOS may refuse each request, which is no fault.
         if (failures.length > 0 && isAllowed(permission)) throw failures[0];
         return permission;
@@ -99,9 +115,14 @@ export class ExpoReminderService implements ReminderService {
         const shown = await this.expo.getPresentedNotificationsAsync();
         for (const { request } of shown) {
             const payload = payloadOf(request);
-            if (payload && isSettled(payload, isOpen))
+            // This very rebuild has done what a lapsed notice asks for.
+            if (
+                payload &&
+                (payload.kind === 'lapsed' || isSettled(payload, isOpen))
+            )
                 await this.expo.dismissNotificationAsync(request.identifier);
         }
+        await this.android?.keepNewest();
     }
 
     async cancelAll(): Promise<void> {
@@ -145,8 +166,10 @@ export class ExpoReminderService implements ReminderService {
 
     /** Due, but not delivered: without exact alarms Android may ring late. */
     private isAboutToRing(request: NotificationRequest): boolean {
-        const at = Date.parse(payloadOf(request)?.at ?? '');
-        const late = this.now().getTime() - at;
+        const payload = payloadOf(request);
+        // It may repeat, and so stays listed after it has rung.
+        if (!payload || payload.kind === 'lapsed') return false;
+        const late = this.now().getTime() - Date.parse(payload.at);
         return late >= 0 && late < MISSED_AFTER;
     }
 }

@@ -1,4 +1,4 @@
-import { REMINDER_KINDS } from '@medication-reminder/core';
+import { REMINDER_KINDS, type Reminder } from '@medication-reminder/core';
 import { z } from 'zod';
 
 /** What a notification carries, and an action hands back. No names. */
@@ -12,7 +12,8 @@ export const payloadSchema = z.object({
 });
 export type ReminderPayload = z.infer<typeof payloadSchema>;
 
-export interface ReminderEvent extends ReminderPayload {
+export interface ReminderEvent
+    extends ReminderPayload, Pick<Reminder, 'monthly'> {
     title: string;
     body: string;
 }
@@ -40,10 +41,25 @@ export function isAllowed(
 /** Text that the system holds apart from any one notification. */
 export interface ReminderLabels extends Record<DoseButton, string> {
     doseChannel: string;
+    alarmChannel: string;
     noticeChannel: string;
 }
 
+/** What makes an allowed reminder silent or late. */
+export type Hindrance = 'doNotDisturb' | 'lateAlarms';
+
+/** What only Android needs, or only Android tells. */
+export interface AndroidReminders {
+    /** Doses sound as alarms. It takes effect with the next `setLabels` and `schedule`. */
+    ringsWhenSilent: boolean;
+    hindrances(): Promise<Hindrance[]>;
+    /** Of the reminders that have lately been shown. */
+    shownIds(): Promise<Set<string>>;
+    showNow(event: ReminderEvent): Promise<void>;
+}
+
 export interface ReminderService {
+    readonly android?: AndroidReminders;
     /** How many reminders may be pending at once. */
     readonly capacity: number;
     setLabels(labels: ReminderLabels): Promise<void>;

@@ -7,11 +7,13 @@ import {
 } from '@/device/reminders/systemPages';
 import { i18n } from '@/i18n';
 import { reasonText } from '@/i18n/reasons';
+import { deviceTimeZone } from '@/lib/timeZone';
 import type { Saved } from '@/reminders/deviceState';
 import { engine } from '@/stores/reminders';
-import { SECOND } from '@medication-reminder/core';
+import { MINUTE, toWallClock } from '@medication-reminder/core';
 
-const TEST_DELAY = 5 * SECOND;
+/** Only Android lets an app sound through silent mode. */
+export const canRingWhenSilent: boolean = reminderService.android !== undefined;
 
 export async function choose(changes: Partial<Saved>): Promise<void> {
     if (!(await engine.choose(changes)))
@@ -26,9 +28,9 @@ export async function askPermission(): Promise<boolean> {
 
 export async function visitSystemPage(page: SystemPage): Promise<void> {
     await openSystemPage(page);
-    // An alarm stays as inexact as it was set, and the grant cannot be read.
+    // A permission that was withdrawn there has taken the alarms with it.
     reminderService.rearm();
-    await choose(page === 'exactAlarms' ? { exactAlarmsSeen: true } : {});
+    await engine.rebuild();
 }
 
 /** Takes whichever steps stand between this device and its reminders. */
@@ -40,10 +42,21 @@ export async function turnOnReminders(): Promise<void> {
     if (permission === 'denied') await visitSystemPage('notifications');
 }
 
+/**
+ * On a whole minute, one or two ahead: time to lock the phone, and to see whether
+ * it is late. Android is punctual with any alarm that is only seconds away.
+ */
 export async function sendTestReminder(): Promise<void> {
-    await choose({ testAt: new Date(Date.now() + TEST_DELAY).toISOString() });
+    const at = new Date((Math.ceil(Date.now() / MINUTE) + 1) * MINUTE);
+    await choose({ testAt: at.toISOString() });
+    const { time } = toWallClock(at, deviceTimeZone());
     if (!engine.status.getState().failed)
-        showToast(i18n.t('reminders.check.testSent'));
+        showToast(i18n.t('reminders.check.testSent', { time }));
+}
+
+/** Android would ring late, until the patient allows exact alarms. */
+export function wouldRingLate(): boolean {
+    return engine.status.getState().hindrances.includes('lateAlarms');
 }
 
 export function retryReminders(): Promise<void> {

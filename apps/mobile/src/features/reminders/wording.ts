@@ -9,6 +9,7 @@ export function systemLabels(): ReminderLabels {
     return {
         ...i18n.t('reminders.buttons', { returnObjects: true }),
         doseChannel: i18n.t('reminders.channels.doses'),
+        alarmChannel: i18n.t('reminders.channels.alarms'),
         noticeChannel: i18n.t('reminders.channels.notices'),
     };
 }
@@ -35,7 +36,9 @@ function bodyOf(
     const when = `${date} ${due.time}`;
     switch (kind) {
         case 'test':
-            return i18n.t('reminders.notification.testBody');
+            return i18n.t('reminders.notification.testBody', {
+                time: due.time,
+            });
         case 'update':
             return i18n.t('reminders.notification.updateBody');
         case 'stay':

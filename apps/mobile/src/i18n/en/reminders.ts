@@ -1,6 +1,10 @@
 export const reminders = {
     buttons: { taken: 'Taken', skipped: 'Skip', snooze: 'Snooze 10 min' },
-    channels: { doses: 'Medicine times', notices: 'Visits and notices' },
+    channels: {
+        doses: 'Medicine times',
+        alarms: 'Medicine times (ring when silent)',
+        notices: 'Visits and notices',
+    },
     notification: {
         dose: 'Time for your medicine',
         snooze: 'Your snoozed medicine reminder',
@@ -21,7 +25,8 @@ export const reminders = {
         updateBody:
             'This version cannot remind you of one of your medicines. Until you update, follow its bag.',
         test: 'Test reminder',
-        testBody: 'Reminders reach you on this device.',
+        testBody:
+            'This was set for {{time}}. If it came late or made no sound, tap here.',
     },
     outcome: {
         snoozed: 'You will be reminded again in 10 minutes.',
@@ -62,6 +67,17 @@ export const reminders = {
         message:
             'This phone shows them silently, so they are easy to miss. Turn on their sound in its settings.',
     },
+    late: 'Reminders may come late',
+    doNotDisturb: {
+        title: 'Do Not Disturb is on',
+        message: 'Medicine reminders make no sound until you turn it off.',
+    },
+    whenSilent: {
+        question: 'Should medicine reminders ring when the phone is silent?',
+        help: 'Like an alarm clock, they use the alarm volume.',
+        ring: 'Ring even when silent',
+        quiet: 'Stay silent',
+    },
     failed: {
         title: 'Some reminders could not be set',
         message: 'Until they are, check today’s list for what is due.',
@@ -97,7 +113,8 @@ export const reminders = {
         browser:
             'In a browser, reminders come only while this page is open. Use the phone app for daily reminders.',
         test: 'Send a test reminder',
-        testSent: 'A test reminder comes in 5 seconds.',
+        testSent:
+            'A test should ring at {{time}}. Lock the screen and wait for it.',
         device: 'On this device',
         enabled: 'Reminders on this device',
         enabledHelp: 'Your other devices have their own switch.',
@@ -109,7 +126,7 @@ export const reminders = {
         open: 'Open settings',
         notifications: {
             title: 'Notifications',
-            help: 'Allow notifications and their sound, also during Do Not Disturb.',
+            help: 'Allow notifications and their sound, also during Do Not Disturb. An iPhone on silent plays no sound.',
         },
         exactAlarms: {
             title: 'Ring on time',

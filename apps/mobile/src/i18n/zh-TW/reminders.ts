@@ -3,7 +3,11 @@ import type { Translation } from '../translation';
 
 export const reminders: Translation<typeof english> = {
     buttons: { taken: '吃了', skipped: '略過', snooze: '10 分鐘後提醒' },
-    channels: { doses: '服藥時間', notices: '回診與其他通知' },
+    channels: {
+        doses: '服藥時間',
+        alarms: '服藥時間（靜音時也會響）',
+        notices: '回診與其他通知',
+    },
     notification: {
         dose: '該吃藥了',
         snooze: '再次提醒您吃藥',
@@ -22,7 +26,7 @@ export const reminders: Translation<typeof english> = {
         updateBody:
             '有一種藥，這個版本無法提醒。更新之前，請照藥袋上的指示用藥。',
         test: '測試提醒',
-        testBody: '這台裝置收得到提醒。',
+        testBody: '這個提醒排在 {{time}}。如果太晚出現或沒有聲音，請按這裡。',
     },
     outcome: {
         snoozed: '10 分鐘後會再提醒您。',
@@ -60,6 +64,17 @@ export const reminders: Translation<typeof english> = {
         message:
             '這支手機把提醒設成靜音，很容易錯過。請到手機的設定開啟提示音。',
     },
+    late: '提醒可能不準時',
+    doNotDisturb: {
+        title: '勿擾模式開著',
+        message: '關閉勿擾模式之前，用藥提醒不會有聲音。',
+    },
+    whenSilent: {
+        question: '手機靜音時，用藥提醒也要響嗎？',
+        help: '和鬧鐘一樣，使用鬧鐘的音量。',
+        ring: '靜音時也要響',
+        quiet: '靜音時不要響',
+    },
     failed: {
         title: '有些提醒沒有排定成功',
         message: '排定之前，請查看首頁的「今天的藥」。',
@@ -92,7 +107,7 @@ export const reminders: Translation<typeof english> = {
         browser:
             '在瀏覽器中，只有這個頁面開著時才會提醒。每天的提醒請使用手機 App。',
         test: '傳送測試提醒',
-        testSent: '5 秒後會收到測試提醒。',
+        testSent: '測試提醒應該在 {{time}} 響。請關上螢幕等候。',
         device: '這台裝置',
         enabled: '在這台裝置提醒',
         enabledHelp: '其他裝置有各自的開關。',
@@ -104,7 +119,7 @@ export const reminders: Translation<typeof english> = {
         open: '前往設定',
         notifications: {
             title: '通知',
-            help: '請允許通知與提示音，並允許在勿擾模式下通知。',
+            help: '請允許通知與提示音，並允許在勿擾模式下通知。iPhone 設為靜音時不會有聲音。',
         },
         exactAlarms: {
             title: '準時提醒',

@@ -1,3 +1,4 @@
+import type { NativeAlarms } from '@/device/reminders/androidAlarms';
 import type { ExpoNotifications } from '@/device/reminders/expoRequests';
 import { ExpoReminderService } from '@/device/reminders/expoService';
 import type { ReminderService } from '@/device/reminders/service';
@@ -12,6 +13,7 @@ import {
     type DoseMark,
     type DoseRow,
     type MedPlan,
+    type Stay,
     type Visit,
 } from '@medication-reminder/core';
 import type { TextStorage } from '../deviceState';
@@ -22,10 +24,11 @@ export type ServiceFactory = (
     expo: ExpoNotifications,
     platform: Platform,
     now: () => Date,
+    native: NativeAlarms | null,
 ) => ReminderService;
 
-export const realService: ServiceFactory = (expo, platform, now) =>
-    new ExpoReminderService(expo, platform, now);
+export const realService: ServiceFactory = (...parts) =>
+    new ExpoReminderService(...parts);
 
 /** The fakes answer through promises alone, so one turn finishes their work. */
 export const settle = () => new Promise((done) => setImmediate(done));
@@ -35,6 +38,7 @@ export class Phone {
     readonly system: NotificationCentre;
     plans: MedPlan[] = [];
     visits: Visit[] = [];
+    stays: Stay[] = [];
     readonly recorded = new Map<string, DoseRow>();
     session: ReminderSession = {
         restored: true,
@@ -73,6 +77,7 @@ export class Phone {
             this.engine = new ReminderEngine(storage);
             this.engine.connect(ports);
         }
+        this.system.openedAt = this.system.now;
         void this.engine.rebuild();
         await settle();
     }
@@ -115,6 +120,7 @@ export class Phone {
                 system.launchApp(),
                 system.platform,
                 this.now,
+                system.native,
             ),
             storage: {
                 getItem: async (key) => this.stored.get(key) ?? null,
@@ -132,6 +138,7 @@ export class Phone {
                 return {
                     plans: this.plans,
                     visits: this.visits,
+                    stays: this.stays,
                     recorded,
                     supplies: [],
                 };
@@ -141,6 +148,7 @@ export class Phone {
                 skipped: 'skip',
                 snooze: 'snooze',
                 doseChannel: 'doses',
+                alarmChannel: 'alarms',
                 noticeChannel: 'notices',
             }),
             describe: ({ kind }, _records, { showNames }) => ({

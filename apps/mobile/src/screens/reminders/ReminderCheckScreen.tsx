@@ -8,6 +8,7 @@ import {
     Text,
 } from '@/components/ui';
 import {
+    canRingWhenSilent,
     choose,
     systemPages,
     useReminders,
@@ -28,19 +29,22 @@ const PAGE_ICONS = {
 
 export function ReminderCheckScreen(): ReactNode {
     const { t } = useTranslation();
-    const { off, failed, permission } = useReminders();
+    const { off, failed, permission, hindrances } = useReminders();
     // A page shows its own prompts, with or without the browser's permission.
     const rings = !off || (off !== 'switchedOff' && systemPages.length === 0);
     return (
         <Screen title={t('reminders.check.title')}>
             <TroubleNotice />
-            {permission === 'granted' && !off && !failed && (
-                <Notice
-                    tone="success"
-                    icon="checkmark-circle"
-                    title={t('reminders.check.on')}
-                />
-            )}
+            {permission === 'granted' &&
+                !off &&
+                !failed &&
+                hindrances.length === 0 && (
+                    <Notice
+                        tone="success"
+                        icon="checkmark-circle"
+                        title={t('reminders.check.on')}
+                    />
+                )}
             {rings && <ScheduleCard />}
             <DeviceChoices />
             <SystemGuidance />
@@ -50,7 +54,8 @@ export function ReminderCheckScreen(): ReactNode {
 
 function DeviceChoices(): ReactNode {
     const { t } = useTranslation();
-    const { enabled, showNames, followUps } = useReminders().choices;
+    const { enabled, showNames, followUps, ringWhenSilent } =
+        useReminders().choices;
     const travel = useTravel();
     const [choosingZone, setChoosingZone] = useState(false);
     return (
@@ -62,6 +67,14 @@ function DeviceChoices(): ReactNode {
                     value={enabled}
                     onChange={(value) => choose({ enabled: value })}
                 />
+                {canRingWhenSilent && (
+                    <SwitchRow
+                        title={t('reminders.whenSilent.ring')}
+                        detail={t('reminders.whenSilent.help')}
+                        value={ringWhenSilent ?? true}
+                        onChange={(value) => choose({ ringWhenSilent: value })}
+                    />
+                )}
                 <SwitchRow
                     title={t('reminders.privacy.label')}
                     detail={t('reminders.privacy.help')}

@@ -1,10 +1,9 @@
 import { Button, Inline, Notice } from '@/components/ui';
 import {
+    canRingWhenSilent,
     choose,
-    systemPages,
     useReminders,
     useTravel,
-    visitSystemPage,
 } from '@/features/reminders';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,10 +14,14 @@ import { TroubleNotice } from './TroubleNotice';
 export function ReminderNotices(): ReactNode {
     const { off, failed, needed, permission, choices } = useReminders();
     if (!permission && !failed) return null;
-    const notAskedYet = off === 'undetermined' && !needed;
+    // With nothing to be reminded of, only a refusal or a failure is worth a word.
+    const isEarly =
+        !needed &&
+        (off === 'undetermined' ||
+            (!off && permission === 'granted' && !failed));
     return (
         <>
-            {!notAskedYet && <TroubleNotice />}
+            {!isEarly && <TroubleNotice />}
             <TravelQuestion answeredIn={choices.keptHomeTimeIn} />
         </>
     );
@@ -62,40 +65,62 @@ function TravelQuestion({
 export function ReminderQuestion(): ReactNode {
     const { t } = useTranslation();
     const { off, needed, permission, choices } = useReminders();
-    const { exactAlarmsSeen, showNames } = choices;
     if (!permission || !needed || off) return null;
-    if (!exactAlarmsSeen && systemPages.includes('exactAlarms'))
+    if (canRingWhenSilent && choices.ringWhenSilent === null)
         return (
             <Notice
-                tone="warning"
-                icon="alarm"
-                title={t('reminders.system.exactAlarms.title')}
-                message={t('reminders.system.exactAlarms.help')}
-                action={{
-                    label: t('reminders.system.open'),
-                    onPress: () => visitSystemPage('exactAlarms'),
-                }}
-            />
+                icon="volume-high"
+                title={t('reminders.whenSilent.question')}
+                message={t('reminders.whenSilent.help')}
+            >
+                <Answers
+                    answers={[
+                        [
+                            t('reminders.whenSilent.quiet'),
+                            { ringWhenSilent: false },
+                        ],
+                        [
+                            t('reminders.whenSilent.ring'),
+                            { ringWhenSilent: true },
+                        ],
+                    ]}
+                />
+            </Notice>
         );
-    if (showNames !== null) return null;
+    if (choices.showNames !== null) return null;
     return (
         <Notice
             icon="eye"
             title={t('reminders.privacy.question')}
             message={t('reminders.privacy.help')}
         >
-            <Inline wrap gap="sm">
-                {(['hide', 'show'] as const).map((option) => (
-                    <Button
-                        key={option}
-                        grow
-                        compact
-                        variant="outline"
-                        label={t(`reminders.privacy.${option}`)}
-                        onPress={() => choose({ showNames: option === 'show' })}
-                    />
-                ))}
-            </Inline>
+            <Answers
+                answers={[
+                    [t('reminders.privacy.hide'), { showNames: false }],
+                    [t('reminders.privacy.show'), { showNames: true }],
+                ]}
+            />
         </Notice>
+    );
+}
+
+function Answers({
+    answers,
+}: {
+    answers: [label: string, changes: Parameters<typeof choose>[0]][];
+}): ReactNode {
+    return (
+        <Inline wrap gap="sm">
+            {answers.map(([label, changes]) => (
+                <Button
+                    key={label}
+                    grow
+                    compact
+                    variant="outline"
+                    label={label}
+                    onPress={() => choose(changes)}
+                />
+            ))}
+        </Inline>
     );
 }

@@ -10,9 +10,10 @@ import {
 import { groupNamed } from '@/components/ui/groupNamed';
 import {
     askPermission,
+    canRingWhenSilent,
     choose,
-    systemPages,
     visitSystemPage,
+    wouldRingLate,
 } from '@/features/reminders';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,14 +22,15 @@ import { useTranslation } from 'react-i18next';
 export function ReminderPrimer(): ReactNode {
     const { t } = useTranslation();
     const [showNames, setShowNames] = useState(false);
+    const [ringWhenSilent, setRingWhenSilent] = useState(true);
     const decline = (): void => void choose({ primerSeen: true });
 
     async function accept(): Promise<void> {
         const [allowed] = await Promise.all([
             askPermission(),
-            choose({ primerSeen: true, showNames }),
+            choose({ primerSeen: true, showNames, ringWhenSilent }),
         ]);
-        if (!allowed || !systemPages.includes('exactAlarms')) return;
+        if (!allowed || !wouldRingLate()) return;
         const agreed = await confirm({
             title: t('reminders.system.exactAlarms.title'),
             message: t('reminders.system.exactAlarms.help'),
@@ -63,6 +65,14 @@ export function ReminderPrimer(): ReactNode {
                 title={t('reminders.primer.headline')}
                 detail={t('reminders.primer.message')}
             />
+            {canRingWhenSilent && (
+                <CheckRow
+                    title={t('reminders.whenSilent.ring')}
+                    detail={t('reminders.whenSilent.help')}
+                    value={ringWhenSilent}
+                    onChange={() => setRingWhenSilent(!ringWhenSilent)}
+                />
+            )}
             <Stack
                 gap="xxs"
                 {...groupNamed(t('reminders.privacy.question'), 'radiogroup')}

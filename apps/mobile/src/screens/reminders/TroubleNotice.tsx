@@ -8,6 +8,7 @@ import {
 } from '@/features/reminders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HindranceNotice } from './HindranceNotice';
 
 /** Why this device will not ring, and the way to mend it. */
 export function TroubleNotice(): ReactNode {
@@ -37,18 +38,17 @@ export function TroubleNotice(): ReactNode {
                 action={{ label: t('common.retry'), onPress: retryReminders }}
             />
         );
+    if (permission !== 'muted') return <HindranceNotice />;
     return (
-        permission === 'muted' && (
-            <Notice
-                tone="warning"
-                icon="volume-mute"
-                title={t('reminders.muted.title')}
-                message={t('reminders.muted.message')}
-                action={{
-                    label: t('reminders.system.open'),
-                    onPress: () => visitSystemPage('notifications'),
-                }}
-            />
-        )
+        <Notice
+            tone="warning"
+            icon="volume-mute"
+            title={t('reminders.muted.title')}
+            message={t('reminders.muted.message')}
+            action={{
+                label: t('reminders.system.open'),
+                onPress: () => visitSystemPage('notifications'),
+            }}
+        />
     );
 }

@@ -1,5 +1,6 @@
 import { DialogHost } from '@/components/ui';
 import {
+    FILTER,
     IMPORTANCE,
     NotificationCentre,
 } from '@/device/reminders/testing/notificationCentre';
@@ -26,6 +27,7 @@ import { Platform } from 'react-native';
 import {
     aPlan,
     aVisit,
+    inTaipei,
     taipei,
 } from '../../../../../packages/core/src/doses/testing/builders';
 import { ReminderCheckScreen } from './ReminderCheckScreen';
@@ -92,7 +94,11 @@ const [[, topUp]] = jest.mocked(defineTask).mock.calls;
 
 beforeEach(async () => {
     jest.clearAllMocks();
-    system.permission = 'granted';
+    Object.assign(system, {
+        permission: 'granted',
+        exactAlarms: true,
+        interruptionFilter: FILTER.all,
+    });
     signIn();
     await engine.choose({ ...FRESH, accountId: 'patient' });
 });
@@ -106,8 +112,8 @@ test('a background run waits for the stored account, then tops the reminders up'
     await jest.advanceTimersByTimeAsync(1000);
     expect(finished).not.toHaveBeenCalled();
     signIn();
-    // 28 doses, the visit, the refill notice and the renew notice.
-    expect(await run).toEqual(['success', 31]);
+    // 28 doses, the visit, and the refill, renew and three lapsed notices.
+    expect(await run).toEqual(['success', 34]);
 });
 
 test('notifications name no medicine or hospital until that is allowed', async () => {
@@ -120,7 +126,7 @@ test('notifications name no medicine or hospital until that is allowed', async (
         'One of your medicines will run out around Sat, Mar 20.',
     );
 
-    await engine.choose({ exactAlarmsSeen: true });
+    await engine.choose({ ringWhenSilent: true });
     show(<ReminderQuestion />);
     await press(/Show names/);
     await waitFor(() =>
@@ -152,7 +158,7 @@ test("Home's banner leads to the system's page when notifications are refused", 
 test('a phone that has silenced the reminders is told so, until their sound is back', async () => {
     const setSound = async (on: boolean) => {
         system.allowsSound = on;
-        const channel = system.channels.get('doses');
+        const channel = system.channels.get('dose-alarms');
         if (channel) channel.importance = on ? IMPORTANCE.MAX : IMPORTANCE.LOW;
     };
     await setSound(false);
@@ -189,7 +195,7 @@ test('the reminder check opens each system page, and Android then sets its alarm
             { data: 'package:an.app' },
         ],
     ]);
-    await waitFor(() => expect(system.alarms.size).toBe(31));
+    await waitFor(() => expect(system.alarms.size).toBe(34));
 });
 
 test('an action waits until a screen can show what it marked', async () => {
@@ -205,6 +211,7 @@ test('an action waits until a screen can show what it marked', async () => {
 
 test('the primer comes before the system asks, and on Android goes on to exact alarms', async () => {
     system.permission = 'undetermined';
+    system.exactAlarms = false;
     await engine.rebuild();
     show(
         <>
@@ -212,6 +219,12 @@ test('the primer comes before the system asks, and on Android goes on to exact a
             <DialogHost />
         </>,
     );
+    expect(
+        screen.queryAllByRole('checkbox', {
+            name: /Ring even when silent/,
+            checked: true,
+        }),
+    ).toHaveLength(Number(onAndroid));
     await press(/^Turn on$/);
     await waitFor(() => expect(screen.queryByText('Not now')).toBeNull());
     expect([system.permission, engine.state.current.showNames]).toEqual([
@@ -220,6 +233,54 @@ test('the primer comes before the system asks, and on Android goes on to exact a
     ]);
     if (onAndroid) await press(/Open settings/);
     await waitFor(() =>
-        expect(engine.state.current.exactAlarmsSeen).toBe(onAndroid),
+        expect(startActivityAsync).toHaveBeenCalledTimes(Number(onAndroid)),
+    );
+});
+
+test("Android's warning of late reminders stays until exact alarms are really allowed", async () => {
+    system.exactAlarms = false;
+    await engine.rebuild();
+    show(<ReminderNotices />);
+    const warning = () => screen.queryByText('Reminders may come late');
+    if (!onAndroid) return expect(warning()).toBeNull();
+    await press(/Open settings/);
+    await act(() => engine.rebuild());
+    expect(warning()).toBeTruthy();
+    jest.mocked(startActivityAsync).mockImplementationOnce(
+        async () => void (system.exactAlarms = true),
+    );
+    await press(/Open settings/);
+    await waitFor(() => expect(warning()).toBeNull());
+});
+
+test('Android asks once about silent mode, and warns of Do Not Disturb where it mutes a dose', async () => {
+    system.interruptionFilter = FILTER.priority;
+    show(
+        <>
+            <ReminderNotices />
+            <ReminderQuestion />
+        </>,
+    );
+    if (!onAndroid) return expect(screen.queryByText(/silent/)).toBeNull();
+    await press(/Stay silent/);
+    await screen.findByText('Do Not Disturb is on');
+    expect(screen.queryByText('Stay silent')).toBeNull();
+    await press(/Ring even when silent/);
+    await waitFor(() =>
+        expect(screen.queryByText('Do Not Disturb is on')).toBeNull(),
+    );
+});
+
+test('a test reminder names its minute, and is far enough off to come late as a dose would', async () => {
+    Object.assign(system, { exactAlarms: false, now: Date.now() });
+    show(<ReminderCheckScreen />);
+    await press(/Send a test reminder/);
+    await waitFor(() => expect(system.alarms.has('test')).toBe(true));
+    const { testAt } = engine.state.current;
+    expect(system.listed.get('test').content.body).toContain(
+        inTaipei(testAt).slice(-5),
+    );
+    expect(system.alarms.get('test') - Date.parse(testAt) > 40_000).toBe(
+        onAndroid,
     );
 });

@@ -1,3 +1,13 @@
+import {
+    DAY,
+    fromWallClock,
+    HOUR,
+    SECOND,
+    shiftDate,
+    TAIPEI,
+    toWallClock,
+} from '@medication-reminder/core';
+import { KEPT_ON_SCREEN, type NativeAlarms } from '../androidAlarms';
 import type { ExpoNotifications } from '../expoRequests';
 import type { ReminderPayload } from '../service';
 
@@ -12,7 +22,11 @@ interface Request {
         categoryIdentifier?: string;
         interruptionLevel?: string;
     };
-    trigger: { type: string; date: Date; channelId?: string };
+    trigger: { channelId?: string } & (
+        | { type: 'date'; date: Date }
+        | { type: 'monthly'; day: number; hour: number }
+        | { type?: undefined }
+    );
 }
 
 interface Response {
@@ -25,16 +39,25 @@ interface Channel {
     importance: number;
     sound?: string | null;
     enableVibrate?: boolean;
+    bypassDnd?: boolean;
+    audioAttributes?: { usage: number };
 }
 
 export interface Ring {
     time: number;
     request: Request;
     payload: ReminderPayload;
+    audible: boolean;
 }
 
 export const TAP = 'expo.modules.notifications.actions.DEFAULT';
 const LIMIT = { ios: 64, android: 500 };
+/** Android's own is 50. This is the least that phones are reported to allow. */
+const SHADE_LIMIT = 25;
+const ALARM_USAGE = 4;
+/** Unopened for this long, an Android app may set off one inexact alarm a day. */
+const RESTRICTED_AFTER = 8 * DAY;
+export const FILTER = { all: 1, priority: 2, none: 3, alarms: 4 };
 export const IMPORTANCE = { NONE: 2, LOW: 4, DEFAULT: 5, HIGH: 6, MAX: 7 };
 
 /**
@@ -46,8 +69,16 @@ export class NotificationCentre {
     permission: 'granted' | 'undetermined' | 'denied' = 'granted';
     /** The app's Sounds switch on iOS. */
     allowsSound = true;
-    /** How late Android rings without the exact-alarm permission. */
-    lateness = 0;
+    /** Android's "Alarms & reminders", which counts as each alarm is set. */
+    exactAlarms = true;
+    silentMode = false;
+    interruptionFilter = FILTER.all;
+    openedAt = 0;
+    /** Stands in for modules/reminder-alarms. Null in a build without it. */
+    native: NativeAlarms | null = {
+        canScheduleExactAlarms: () => this.exactAlarms,
+        shownIdentifiers: () => this.history,
+    };
     /** What the library lists. On Android this is its own record. */
     readonly listed = new Map<string, Request>();
     /** What will really ring, and when. */
@@ -66,6 +97,9 @@ export class NotificationCentre {
     /** Runs before each such call, to fail it or to kill the app. */
     beforeWrite: () => void = () => {};
 
+    private history: string[] = [];
+    private readonly inexact = new Set<string>();
+    private wokeAt = 0;
     private app: {
         handler?: {
             handleNotification(): Promise<{ shouldShowBanner: boolean }>;
@@ -83,17 +117,20 @@ export class NotificationCentre {
 
     /** Lets time pass, ringing what falls due. */
     async runUntil(time: number) {
-        const due = [...this.alarms].filter(([, at]) => at <= time);
-        for (const [id, at] of due.sort((a, b) => a[1] - b[1])) {
+        for (;;) {
+            const [id, due] = this.nextAlarm();
+            if (due > time) break;
+            const at = this.allowedAt(id, due);
+            if (at > due) {
+                this.alarms.set(id, at);
+                continue;
+            }
+            this.now = this.wokeAt = at;
             const request = this.listed.get(id)!;
-            this.remove(id);
-            if (this.permission !== 'granted') continue;
+            this.arm(id, request.trigger);
             const behaviour = await this.app?.handler?.handleNotification();
-            if (this.app && !behaviour?.shouldShowBanner) continue;
-            const payload = JSON.parse(request.content.data.reminder);
-            const ring = { time: at, request, payload };
-            this.rings.push(ring);
-            this.shown.set(id, ring);
+            if (!this.app || behaviour?.shouldShowBanner)
+                this.present(request, at);
         }
         this.now = time;
     }
@@ -116,9 +153,7 @@ export class NotificationCentre {
         this.killApp();
         this.now = time;
         this.shown.clear();
-        for (const [id, { trigger }] of this.listed)
-            if (trigger.date.getTime() <= time) this.remove(id);
-            else this.alarms.set(id, trigger.date.getTime() + this.lateness);
+        for (const [id, { trigger }] of this.listed) this.arm(id, trigger);
     }
 
     /** Presses a button of a notification, or with `TAP` its body. */
@@ -150,7 +185,8 @@ export class NotificationCentre {
             change();
         };
         const library = {
-            SchedulableTriggerInputTypes: { DATE: 'date' },
+            SchedulableTriggerInputTypes: { DATE: 'date', MONTHLY: 'monthly' },
+            AndroidAudioUsage: { ALARM: ALARM_USAGE },
             AndroidImportance: IMPORTANCE,
             setNotificationHandler: (handler: typeof app.handler) => {
                 app.handler = handler;
@@ -158,9 +194,13 @@ export class NotificationCentre {
             getPermissionsAsync: async () => ({
                 granted: this.permission === 'granted',
                 canAskAgain: this.permission !== 'denied',
-                ...(this.platform === 'ios' && {
-                    ios: { allowsSound: this.allowsSound },
-                }),
+                ...(this.platform === 'ios'
+                    ? { ios: { allowsSound: this.allowsSound } }
+                    : {
+                          android: {
+                              interruptionFilter: this.interruptionFilter,
+                          },
+                      }),
             }),
             requestPermissionsAsync: async () => {
                 if (this.permission === 'undetermined')
@@ -190,9 +230,11 @@ export class NotificationCentre {
                 write(() => this.remove(id)),
             cancelAllScheduledNotificationsAsync: () =>
                 write(() => this.emptyQueue()),
-            getPresentedNotificationsAsync: async () => [
-                ...this.shown.values(),
-            ],
+            getPresentedNotificationsAsync: async () =>
+                [...this.shown.values()].map(({ time, request }) => ({
+                    date: time,
+                    request,
+                })),
             dismissNotificationAsync: async (id: string) =>
                 this.shown.delete(id),
             dismissAllNotificationsAsync: async () => this.shown.clear(),
@@ -215,6 +257,14 @@ export class NotificationCentre {
         this.alarms.clear();
     }
 
+    private nextAlarm(): [string, number] {
+        let [next, soonest] = ['', Infinity];
+        this.alarms.forEach((at, id) => {
+            if (at < soonest) [next, soonest] = [id, at];
+        });
+        return [next, soonest];
+    }
+
     private remove(id: string) {
         this.listed.delete(id);
         this.alarms.delete(id);
@@ -222,7 +272,8 @@ export class NotificationCentre {
 
     private add(request: Request) {
         const { identifier, trigger } = request;
-        const at = trigger.date.getTime();
+        if (!trigger.type) return this.present(request, this.now);
+        const at = this.nextTime(trigger, this.now);
         const isFull =
             !this.alarms.has(identifier) &&
             this.alarms.size >= LIMIT[this.platform];
@@ -243,6 +294,74 @@ export class NotificationCentre {
                 throw new Error('The reminder would use the fallback channel');
         }
         this.listed.set(identifier, request);
-        this.alarms.set(identifier, at + this.lateness);
+        this.arm(identifier, trigger, this.now - 1);
+    }
+
+    /** A monthly trigger has no start: it takes the first day that matches. */
+    private nextTime(trigger: Request['trigger'], after: number): number {
+        if (trigger.type !== 'monthly')
+            return trigger.type ? trigger.date.getTime() : after;
+        const time = `${String(trigger.hour).padStart(2, '0')}:00`;
+        let { date } = toWallClock(new Date(after), TAIPEI);
+        for (; ; date = shiftDate(date, 1)) {
+            if (Number(date.slice(-2)) !== trigger.day) continue;
+            const at = fromWallClock({ date, time }, TAIPEI).getTime();
+            if (at > after) return at;
+        }
+    }
+
+    /** An inexact alarm may slip by three quarters of its distance, up to an hour. */
+    private arm(id: string, trigger: Request['trigger'], after = this.now) {
+        const at = this.nextTime(trigger, after);
+        if (at <= after) return this.remove(id);
+        const isExact = this.platform === 'ios' || this.exactAlarms;
+        this.inexact[isExact ? 'delete' : 'add'](id);
+        const distance = at - this.now;
+        const slips = !isExact && distance >= 10 * SECOND;
+        this.alarms.set(id, at + (slips ? Math.min(0.75 * distance, HOUR) : 0));
+    }
+
+    /** Exact alarms are exempt from the standby quotas. Only the strictest is modelled. */
+    private allowedAt(id: string, at: number): number {
+        return this.inexact.has(id) && at - this.openedAt > RESTRICTED_AFTER
+            ? Math.max(at, this.wokeAt + DAY)
+            : at;
+    }
+
+    private isAudible({ trigger }: Request): boolean {
+        const channel = this.channels.get(trigger.channelId ?? '');
+        const filter = this.interruptionFilter;
+        if (channel?.audioAttributes?.usage === ALARM_USAGE)
+            return filter !== FILTER.none;
+        const passes =
+            filter === FILTER.all ||
+            (filter === FILTER.priority && !!channel?.bypassDnd);
+        return passes && !this.silentMode;
+    }
+
+    private present(request: Request, time: number) {
+        if (this.permission !== 'granted') return;
+        const id = request.identifier;
+        this.shown.delete(id);
+        if (this.platform === 'android') {
+            if (this.native) {
+                for (const old of [...this.shown.keys()].slice(
+                    0,
+                    1 - KEPT_ON_SCREEN,
+                ))
+                    this.shown.delete(old);
+                this.history = [...this.history.slice(-99), id];
+            }
+            if (this.shown.size >= SHADE_LIMIT) return;
+        }
+        const payload = JSON.parse(request.content.data.reminder);
+        const ring = {
+            time,
+            request,
+            payload,
+            audible: this.isAudible(request),
+        };
+        this.rings.push(ring);
+        this.shown.set(id, ring);
     }
 }
