@@ -3,6 +3,7 @@ import { dosesAndPlans } from './legs/dosesAndPlans';
 import { lostConnection } from './legs/lostConnection';
 import { newcomer } from './legs/newcomer';
 import { newPatient } from './legs/newPatient';
+import { oldReadings } from './legs/oldReadings';
 import { patient } from './legs/patient';
 import { readingsAndTheAccount } from './legs/readingsAndTheAccount';
 import { relative } from './legs/relative';
@@ -21,6 +22,7 @@ export function itinerary(words: Words): Record<string, Leg> {
         'doses and plans': dosesAndPlans(words),
         'readings and the account': readingsAndTheAccount(words),
         'reminders abroad': remindersAbroad(words),
+        'old readings': oldReadings(words),
         'a relative': relative(words),
         'a silent server': silentServer(words),
         'a lost connection': lostConnection(words),

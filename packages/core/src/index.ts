@@ -4,6 +4,7 @@ export * from './content';
 export * from './diary';
 export * from './doses';
 export * from './healthPlatform';
+export * from './imports';
 export * from './prescriptions';
 export * from './records';
 export * from './reminders';

@@ -8,6 +8,8 @@ import {
 import { AddMealScreen, EditMealScreen } from '@/screens/diary/MealScreens';
 import { ArticleScreen } from '@/screens/education/ArticleScreen';
 import { HotlineScreen } from '@/screens/hotline/HotlineScreen';
+import { ImportScreen } from '@/screens/imports/ImportScreen';
+import { PaperWeekScreen } from '@/screens/imports/PaperWeekScreen';
 import { PlanEditorScreen } from '@/screens/medications/PlanEditorScreen';
 import { PartnersScreen } from '@/screens/partners/PartnersScreen';
 import { ReminderCheckScreen } from '@/screens/reminders/ReminderCheckScreen';
@@ -64,6 +66,8 @@ export const patientRoutes = {
     ReminderCheck: { screen: ReminderCheckScreen, linking: 'reminders' },
     VitalEntry: { screen: VitalEntryScreen, linking: 'vitals/reading' },
     VitalTarget: { screen: VitalTargetScreen, linking: 'vitals/target' },
+    ImportReadings: { screen: ImportScreen, linking: 'vitals/import' },
+    PaperWeek: { screen: PaperWeekScreen, linking: 'vitals/paper' },
     AddMeal: { screen: AddMealScreen, linking: 'meals/new' },
     EditMeal: { screen: EditMealScreen, linking: 'meals/:date/:id' },
     AddExercise: { screen: AddExerciseScreen, linking: 'exercise/new' },

@@ -9,13 +9,15 @@ export function derivedId(name: string): string {
 }
 
 const prefixOf = memoize(
-    (planId: string) => derivedId(planId).slice(0, 24),
+    (name: string) => derivedId(name).slice(0, 24),
     10_000,
 );
 
-/** A hash of the plan's id, then the instant in the last 48 bits. */
-export function doseIdFor(planId: string, at: Date | string): string {
+/** A hash of the name, then the instant in the last 48 bits. Quick for many instants of one name. */
+export function timedId(name: string, at: Date | string): string {
     return (
-        prefixOf(planId) + new Date(at).getTime().toString(16).padStart(12, '0')
+        prefixOf(name) + new Date(at).getTime().toString(16).padStart(12, '0')
     );
 }
+
+export const doseIdFor: (planId: string, at: Date | string) => string = timedId;

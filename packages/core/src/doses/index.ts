@@ -2,7 +2,7 @@ export * from './adherence';
 export * from './amounts';
 export * from './asNeeded';
 export * from './editSafety';
-export { derivedId, doseIdFor } from './ids';
+export { derivedId, doseIdFor, timedId } from './ids';
 export * from './listDoses';
 export * from './marking';
 export * from './medicine';

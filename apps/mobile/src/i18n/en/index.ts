@@ -7,6 +7,7 @@ export * from './family';
 export * from './healthPlatform';
 export * from './home';
 export * from './hotline';
+export * from './imports';
 export * from './lock';
 export * from './medications';
 export * from './partners';

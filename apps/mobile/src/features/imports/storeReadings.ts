@@ -1,0 +1,55 @@
+import {
+    MINUTE,
+    newReadings,
+    type VitalReading,
+} from '@medication-reminder/core';
+import { readRecords, saveRecords, syncNow, type RecordEdit } from '../records';
+
+const ROWS_PER_SAVE = 2000;
+
+export class ImportError extends Error {
+    constructor(readonly reason: string) {
+        super(reason);
+    }
+}
+
+/** Those that the patient does not have yet. It needs every reading of their days. */
+export async function withoutHeld(
+    readings: VitalReading[],
+): Promise<VitalReading[]> {
+    const times = readings.map(({ takenAt }) => takenAt).sort();
+    if (times.length === 0) return [];
+    const { rows, status } = await readRecords('vitals', {
+        from: new Date(Date.parse(times[0]!) - MINUTE),
+        to: new Date(Date.parse(times.at(-1)!) + MINUTE),
+    });
+    if (status !== 'ready') throw new ImportError('history_unavailable');
+    return newReadings(readings, rows);
+}
+
+export const addition = (row: VitalReading): RecordEdit => ({
+    table: 'vitals',
+    row,
+});
+
+export const removal = ({ id }: VitalReading): RecordEdit => ({
+    table: 'vitals',
+    row: { id },
+    deleted: true,
+});
+
+/** Saves any number of edits, and says after each part how many are stored. */
+export async function saveInParts(
+    edits: RecordEdit[],
+    onSaved: (count: number) => Promise<void>,
+): Promise<void> {
+    for (let saved = 0; saved < edits.length; saved += ROWS_PER_SAVE) {
+        const part = edits.slice(saved, saved + ROWS_PER_SAVE);
+        // A browser's queue holds some thousands, and has room again once they are sent.
+        await saveRecords(part).catch(async () => {
+            await syncNow();
+            await saveRecords(part);
+        });
+        await onSaved(saved + part.length);
+    }
+}

@@ -1,0 +1,75 @@
+import type { imports as english } from '../en/imports';
+import type { Translation } from '../translation';
+
+export const imports: Translation<typeof english> = {
+    title: '匯入以前的紀錄',
+    file: {
+        title: '從檔案匯入',
+        help: '其他 App 匯出或自己做的 CSV、Excel 檔。檔案只在這台裝置上讀取。',
+        another: '選擇其他檔案',
+    },
+    paper: {
+        title: '照紙本輸入',
+        help: '一次輸入一週的紙本紀錄，只要按數字。',
+
+        withPulse: '包含脈搏',
+        twice: '每次量兩遍',
+        earlier: '上一週',
+        later: '下一週',
+        how: '數字打完會自動跳到下一格。沒量的那一行請按 0。',
+        howWithEnter: '沒量的那一行請按 0。',
+        second: '{{period}}第 2 遍',
+        boxes: {
+            v1: '收縮壓',
+            v2: '舒張壓',
+            companion: '脈搏',
+            only: '{{unit}}',
+        },
+    },
+    working: '處理中…',
+    questions: {
+        dateOrder: '「{{example}}」是哪一天？',
+        year: '「{{example}}」是哪一年？',
+        vital: '「{{example}}」量的是什麼？',
+        weightUnit: '體重「{{example}}」的單位是什麼？',
+        glucoseUnit: '血糖「{{example}}」的單位是什麼？',
+    },
+    questionHelp: '檔案裡沒有寫清楚。其他列也會照您的回答來讀。',
+    orders: { ymd: '年、月、日', mdy: '月、日、年', dmy: '日、月、年' },
+    found_other: '{{count}} 筆新紀錄',
+    nothingNew: '沒有新的紀錄',
+    held_other: '有 {{count}} 筆已經在 App 裡，不會重複加入。',
+    untimed_other: '有 {{count}} 筆沒有寫幾點，會依時段填入常見的時間。',
+    skipped_other: '{{count}} 筆不會匯入',
+    row: '第 {{row}} 列',
+    more: '顯示更多',
+    add_other: '加入 {{count}} 筆紀錄',
+    saved_other: '已加入 {{count}} 筆紀錄',
+    errors: {
+        file_too_large: '檔案超過 {{limit}} MB，請匯出較短的期間。',
+        too_many_rows: '檔案超過 {{limit}} 列，請匯出較短的期間。',
+        unreadable_file:
+            '無法開啟這個檔案。請另存成沒有密碼的 CSV 或 .xlsx 檔。',
+        no_columns:
+            '找不到紀錄。檔案需要一列標題，寫明日期和項目，例如「日期、收縮壓、舒張壓」。',
+        history_unavailable: '請先連上網路，已有的紀錄才不會重複加入。',
+        device_full:
+            '這台裝置放不下全部的紀錄。請連上網路，再選一次檔案，就會補上其餘的。',
+        average: '平均或合計不是量測紀錄。',
+        control_test: '品管測試不是量測紀錄。',
+        no_value: '這一列沒有數值。',
+        no_date: '沒有日期。',
+        unreadable_date: '看不出是哪一天。',
+        unreadable_time: '看不出是幾點。',
+        unknown_zone: '看不出是哪個時區。',
+        unknown_unit: 'App 不認得這個單位。',
+        half_a_pair: '血壓需要收縮壓和舒張壓。',
+        not_a_number: '這不是數字。',
+        unclear_comma: '看不出逗號是千分位還是小數點。',
+        out_of_range: '超出 App 可記錄的範圍。',
+        whole_number_required: '必須是整數。',
+        not_expected: '多了一個不屬於這個項目的數字。',
+        diastolic_not_below_systolic: '舒張壓必須低於收縮壓。',
+        too_long: '備註超過 {{limit}} 個字。',
+    },
+};

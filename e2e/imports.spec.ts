@@ -1,0 +1,99 @@
+import type { Page } from '@playwright/test';
+import { workbook } from '../packages/core/src/imports/testing/workbook';
+import {
+    button,
+    expect,
+    field,
+    succeeded,
+    test,
+    text,
+    type Person,
+} from './support/fixtures';
+import { chooseFile } from './support/imports';
+
+const stored = async (patient: Person) =>
+    (await succeeded(patient.get('/vitals'))).items;
+const values = async (patient: Person) =>
+    (await stored(patient))
+        .map(
+            ({ takenAt, v1, v2 }) =>
+                `${takenAt.slice(5, 16)} ${[v1, v2].filter(Boolean).join('/')}`,
+        )
+        .sort();
+const fromFile = (page: Page) => button(page, /^From a file/);
+
+test('a sheet is asked about, previewed, added once and undone', async ({
+    openApp,
+    patient,
+}) => {
+    const sheet = workbook({
+        血壓: [
+            ['血壓紀錄'],
+            ['日期', '早 第1遍', '晚 第1遍'],
+            ['3月1日', '128/82', '80/120'],
+            ['3月2日', '131/84', null],
+            ['平均', '130/83', null],
+        ],
+    });
+    const page = await openApp(patient, 'health');
+    await button(page, 'Bring in old readings').click();
+    await chooseFile(fromFile(page), 'photo.csv', 'no headings\n1,2,3');
+    await expect(text(page, /^No readings were found/)).toBeVisible();
+
+    const bring = async (from = fromFile(page)) => {
+        await chooseFile(from, '血壓.xlsx', sheet);
+        await expect(text(page, 'In which year is “3月1日”?')).toBeVisible();
+        await button(page, /2027/).click();
+    };
+    await bring();
+    for (const words of [
+        '2 new readings',
+        'Row 3 · 80/120',
+        'The diastolic must be below the systolic.',
+        'An average or total is no reading.',
+    ])
+        await expect(text(page, words).first()).toBeVisible();
+    expect(await stored(patient)).toEqual([]);
+    await button(page, 'Add 2 readings').click();
+    await expect
+        .poll(() => values(patient))
+        .toEqual(['02-28T23:00 128/82', '03-01T23:00 131/84']);
+    await button(page, 'Undo').click();
+    await expect.poll(() => values(patient)).toEqual([]);
+
+    await bring();
+    await button(page, 'Add 2 readings').click();
+    await bring(button(page, 'Choose another file'));
+    await expect(
+        text(page, 'You already have 2, which are not added again.'),
+    ).toBeVisible();
+    await expect(button(page, /^Add /)).toHaveCount(0);
+    await expect.poll(() => values(patient)).toHaveLength(2);
+});
+
+test('a week of paper is typed with digits alone, and a slip is caught at its line', async ({
+    openApp,
+    patient,
+}) => {
+    const page = await openApp(patient, 'vitals/import');
+    await button(page, /^From paper/).click();
+    await field(page, 'Thu, Mar 4 Morning Systolic').click();
+    await page.keyboard.type('1288270' + '0' + '135850' + '8012066');
+    await button(page, 'Save').click();
+    await expect(field(page, 'Fri, Mar 5 Evening Diastolic')).toBeFocused();
+    expect(await stored(patient)).toEqual([]);
+    await field(page, 'Fri, Mar 5 Evening Systolic').click();
+    await page.keyboard.press('ControlOrMeta+a');
+    await page.keyboard.type('12080');
+    await button(page, 'Save').click();
+    await expect(text(page, '5 readings added')).toBeVisible();
+    await expect
+        .poll(() => values(patient))
+        .toEqual([
+            '03-03T23:00 128/82',
+            '03-03T23:00 70',
+            '03-04T23:00 135/85',
+            '03-05T10:00 120/80',
+            '03-05T10:00 66',
+        ]);
+});
