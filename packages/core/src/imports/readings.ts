@@ -7,7 +7,12 @@ import {
     toWallClock,
     zoneOffset,
 } from '../time';
-import { vitalReadingSchema, VITALS, type VitalReading } from '../vitals';
+import {
+    needsMeal,
+    vitalReadingSchema,
+    VITALS,
+    type VitalReading,
+} from '../vitals';
 import { copiedIds, untimedInstant } from './copied';
 import type { Entry, Skip } from './entries';
 import { plainWords, type Role } from './meanings';
