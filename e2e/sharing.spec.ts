@@ -144,7 +144,7 @@ test('an invite can be copied, sent and scanned, shows its time left, and can be
     await page.getByRole('checkbox', { name: /^Medicines/ }).click();
     await button(page, 'Create invite code').click();
     const code = await text(page, CODE).innerText();
-    const link = `${server.url}/app/join#${code.replace('-', '')}`;
+    const link = `${server.url}/app/join?openExternalBrowser=1#${code.replace('-', '')}`;
 
     const picture = page.getByRole('img', { name: /QR code/ }).locator('svg');
     const { data, width, height } = PNG.sync.read(await picture.screenshot());
@@ -175,7 +175,7 @@ test('an invite can be copied, sent and scanned, shows its time left, and can be
     await button(page, 'Cancel the invite for Medicines, Visits').click();
     await expect(text(page, 'Open invites')).toBeHidden();
     const viewer = await server.signUpViewer();
-    expect((await viewer.post('/share/redeem', { code })).status).toBe(404);
+    expect((await viewer.post('/share/redeem', { code })).status).toBe(410);
 });
 
 test('the patient is told who joined, sees what they see, and finds their reads in the history', async ({

@@ -4,12 +4,12 @@ import type {
     AccessLine,
     GivenGrant,
     Grant,
+    GrantChange,
     NewInvite,
     OpenInvite,
     Page,
     ReceivedGrant,
     Scope,
-    ScopeChange,
 } from '@medication-reminder/core';
 import type { AxiosRequestConfig } from 'axios';
 
@@ -33,7 +33,7 @@ export const fetchGrants = (config?: AxiosRequestConfig): Promise<Grant[]> =>
 
 export async function patchGrant(
     id: string,
-    change: ScopeChange,
+    change: GrantChange,
 ): Promise<GivenGrant> {
     return (await api.patch<GivenGrant>(`/share/grants/${id}`, change)).data;
 }

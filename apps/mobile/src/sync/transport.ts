@@ -22,10 +22,13 @@ export function createTransport(
     return {
         sync(request) {
             // The device that is written on is the one that is with the patient.
-            const timeZone = request.changes.length
-                ? deviceTimeZone()
-                : undefined;
-            return postSync(client, { ...request, timeZone }, { accountId });
+            const deviceZone = deviceTimeZone();
+            const timeZone = request.changes.length ? deviceZone : undefined;
+            return postSync(
+                client,
+                { ...request, timeZone, deviceZone },
+                { accountId },
+            );
         },
         list: (table, range) =>
             listRecords(client, table, range, { accountId }),

@@ -94,14 +94,21 @@ export const article = core.articleSchema.parse({
     sample: false,
 });
 
-const shared = { scopes: core.SCOPES, createdAt: at };
+const shared = {
+    scopes: core.SCOPES,
+    createdAt: at,
+    patient: { name: 'Test Relative', timeZone: core.TAIPEI, lastSyncAt: at, allSyncedAt: at },
+    mayAlert: true,
+    alerts: [],
+    alertChannel: 'mail',
+};
 export const given = core.grantSchema.parse({
     ...shared,
     id: nextId(),
     side: 'given',
     patientId,
     viewerId: relativeId,
-    viewer: { name: 'Test Relative', maskedContact: 'r***@example.com' },
+    viewer: { name: 'Test Relative', joinedAs: 'Test Relative', maskedContact: 'r***@example.com' },
     acknowledged: false,
 });
 export const received = core.grantSchema.parse({
@@ -110,7 +117,6 @@ export const received = core.grantSchema.parse({
     side: 'received',
     patientId: relativeId,
     viewerId: patientId,
-    patient: { name: 'Test Relative', timeZone: core.TAIPEI, lastSyncAt: at },
 });
 
 const lists = {
@@ -131,10 +137,13 @@ const lists = {
         }),
     ],
     'share/grants': [given, received],
+    'share/departures': [],
     'share/invites': [
         core.openInviteSchema.parse({
             ...shared,
             id: nextId(),
+            label: '',
+            barredFor: [],
             expiresAt: taipei('03-12 07:00').toISOString(),
         }),
     ],
@@ -142,6 +151,7 @@ const lists = {
         core.accessLineSchema.parse({
             viewerId: relativeId,
             viewerName: 'Test Relative',
+            maskedContact: 'r***@example.com',
             scope: 'vitals',
             at,
         }),

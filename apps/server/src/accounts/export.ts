@@ -6,10 +6,16 @@ import {
     TABLE_NAMES,
 } from '@medication-reminder/core';
 import { z } from 'zod';
+import { alertChoices } from '../alerts/tables';
 import type { Queries } from '../db/access';
 import { exportRecords } from '../records/export';
 import { accessLog, syncStates } from '../records/tables';
-import { shareGrants, shareInvites } from '../sharing/tables';
+import {
+    deviceSyncs,
+    printLog,
+    shareGrants,
+    shareInvites,
+} from '../sharing/tables';
 import { readAccount } from './profiles';
 import { accounts } from './tables';
 
@@ -28,7 +34,9 @@ export const exportSchema = z.object({
     invites: z.array(
         z.object({
             ...made,
+            label: z.string(),
             expiresAt: instantSchema,
+            cancelledAt: instantSchema.nullable(),
             usedAt: instantSchema.nullable(),
         }),
     ),
@@ -37,7 +45,24 @@ export const exportSchema = z.object({
             ...made,
             patientId: idSchema,
             viewerId: idSchema,
+            mayAlert: z.boolean(),
             revokedAt: instantSchema.nullable(),
+        }),
+    ),
+    alertChoices: z.array(
+        z.object({ grantId: idSchema, kind: z.string(), since: instantSchema }),
+    ),
+    devices: z.array(
+        z.object({
+            syncedAt: instantSchema.nullable(),
+            timeZone: z.string().nullable(),
+        }),
+    ),
+    prints: z.array(
+        z.object({
+            viewerId: idSchema,
+            printout: z.string(),
+            readAt: instantSchema,
         }),
     ),
     accessHistory: z.array(
@@ -66,6 +91,9 @@ export async function exportAccount(
         lastSyncAt: syncState?.lastSyncAt ?? null,
         invites: await orm.select().from(shareInvites),
         grants: await orm.select().from(shareGrants),
+        alertChoices: await orm.select().from(alertChoices),
+        devices: await orm.select().from(deviceSyncs),
+        prints: await orm.select().from(printLog).orderBy(printLog.readAt),
         accessHistory: await orm
             .select()
             .from(accessLog)

@@ -1,8 +1,8 @@
-import { SCOPES, TABLE_NAMES } from '@medication-reminder/core';
+import { TABLE_NAMES } from '@medication-reminder/core';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { rowFor } from '../records/testing/rows';
-import { invite, share } from '../sharing/testing/share';
+import { invite, shareWithAlerts } from '../sharing/testing/share';
 import { succeeded, type Person } from '../testing';
 import { contentsOf, recordOneOfEach } from '../testing/contents';
 import { refusal, serverForFile } from '../testing/suite';
@@ -22,7 +22,11 @@ async function entangled() {
         [person, other],
         [other, person],
     ] as const) {
-        await share(patient, viewer, SCOPES);
+        const { id } = await shareWithAlerts(patient, viewer);
+        await succeeded(
+            viewer.post(`/share/grants/${id}/prints`, { printout: 'report' }),
+        );
+        await succeeded(patient.post('/sync', { cursor: null, changes: [] }));
         await succeeded(viewer.get(`/vitals?patientId=${patient.id}`));
     }
     const { code } = await invite(person, ['vitals']);
@@ -48,6 +52,9 @@ test('the export covers every table that names the person, but for secrets', asy
         sync_states: data.lastSyncAt,
         share_invites: data.invites[1],
         share_grants: data.grants[1],
+        alert_choices: data.alertChoices[0],
+        device_syncs: data.devices[0],
+        print_log: data.prints[0],
         access_log: data.accessHistory[0],
     };
     const secrets = ['passwords', 'sign_ins', 'challenges'];

@@ -1,6 +1,7 @@
 import { MINUTE, SECOND } from '@medication-reminder/core';
 import type { FastifyInstance } from 'fastify';
 import { fileURLToPath } from 'node:url';
+import { startAlerts } from '../alerts/worker';
 import { systemClock } from '../clock';
 import { openDatabase } from '../db/open';
 import { keepHouse } from '../housekeeping';
@@ -80,13 +81,14 @@ export async function serve(settings: Settings): Promise<void> {
                 app.log.error({ err: error }, 'housekeeping failed'),
             );
         const timer = setInterval(tidy, HOUSEKEEPING_INTERVAL);
+        const stopAlerts = startAlerts(app);
 
         await stopped;
         clearInterval(timer);
         setTimeout(() => app.server.closeAllConnections(), DRAIN_LIMIT).unref();
         // A kept connection falls idle only once its last answer has gone out.
         setInterval(() => app.server.closeIdleConnections(), 100).unref();
-        await app.close();
+        await Promise.all([stopAlerts(), app.close()]);
     } finally {
         await db.close();
     }

@@ -6,6 +6,8 @@ export type PrivilegedPurpose =
     | 'throttle'
     /** The invite belongs to somebody who has shared nothing yet. */
     | 'redeemInvite'
+    /** Finds and sends the alerts to which both sides have consented. */
+    | 'alertFamily'
     /** Ends grants in both directions and leaves the hashed id. */
     | 'deleteAccount'
     /** No request: start-up, samples, housekeeping and server commands. */

@@ -1,5 +1,6 @@
 export * from '../accounts/tables';
 export * from '../admin/tables';
+export * from '../alerts/tables';
 export * from '../content/tables';
 export * from '../drugs/tables';
 export * from '../records/tables';

@@ -24,6 +24,8 @@ export const signedOut = (): HttpError =>
     new HttpError(401, 'signed_out', 'This sign-in has ended. Sign in again.');
 export const accountDeleted = (): HttpError =>
     new HttpError(401, 'account_deleted', 'This account has been deleted.');
+export const forbidden = (): HttpError =>
+    new HttpError(403, 'forbidden', 'You may not do this.');
 export const notFound = (): HttpError =>
     new HttpError(404, 'not_found', 'There is nothing at this address.');
 
@@ -31,8 +33,7 @@ const BY_SQL_STATE: Record<string, () => HttpError> = {
     MR001: signedOut,
     MR002: accountDeleted,
     // Row-level security refused a write.
-    [INSUFFICIENT_PRIVILEGE]: () =>
-        new HttpError(403, 'forbidden', 'You may not do this.'),
+    [INSUFFICIENT_PRIVILEGE]: forbidden,
 };
 
 /** The core's schemas word a refusal as `reason` or `reason:limit`. */

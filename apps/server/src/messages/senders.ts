@@ -9,6 +9,8 @@ export interface Message {
     text: string;
     /** A one-time code. Other texts leave half of the day's ceilings to these. */
     isCode?: boolean;
+    /** The same on every try, so that the receiver can drop a repeat. */
+    id?: string;
 }
 
 /** Ends within 8 seconds, and rejects unless the message was taken. */
@@ -24,7 +26,7 @@ const TIMEOUT = 8 * SECOND;
 
 function smtpSender({ url, from }: NonNullable<Settings['smtp']>): Sender {
     const transport = createTransport({ url });
-    return async ({ to, subject, text }) => {
+    return async ({ to, subject, text, id }) => {
         const recipient = { name: '', address: to };
         // The transport's own timeouts start again at each line that arrives.
         const signal = AbortSignal.timeout(TIMEOUT);
@@ -33,6 +35,7 @@ function smtpSender({ url, from }: NonNullable<Settings['smtp']>): Sender {
             to: recipient,
             subject,
             text,
+            messageId: id && `<${id}@medication-reminder.invalid>`,
             signal,
         });
     };
@@ -42,11 +45,12 @@ function smsSender({
     url,
     token,
 }: NonNullable<Settings['smsGateway']>): Sender {
-    return async ({ to, text }) => {
+    return async ({ to, text, id }) => {
         const response = await fetch(url, {
             method: 'POST',
             headers: {
                 'content-type': 'application/json',
+                ...(id && { 'idempotency-key': id }),
                 ...(token && { authorization: `Bearer ${token}` }),
             },
             body: JSON.stringify({ to, text }),

@@ -71,9 +71,11 @@ describe.each([
         const { nextCursor } = await succeeded(
             patient.get('/share/access-history'),
         );
-        await expectOnePage('access_log', (db) => readAccessHistory(db));
         await expectOnePage('access_log', (db) =>
-            readAccessHistory(db, nextCursor),
+            readAccessHistory(db, patient.id),
+        );
+        await expectOnePage('access_log', (db) =>
+            readAccessHistory(db, patient.id, nextCursor),
         );
     });
 });

@@ -67,7 +67,7 @@ const SHARED_PAGE = `
     select page.* from granted, (${PAGE}) as page`;
 
 /** A patient who does not exist gets the same answer. */
-function notShared(): HttpError {
+export function notShared(): HttpError {
     return new HttpError(403, 'not_shared', 'This is not shared with you.');
 }
 

@@ -1,3 +1,4 @@
+import etag from '@fastify/etag';
 import {
     definitionOf,
     syncAnswerSchema,
@@ -8,6 +9,7 @@ import {
     type TableName,
 } from '@medication-reminder/core';
 import type { Routes } from '../http/routes';
+import { deviceSyncStatement } from '../sharing/devices';
 import { listAllDoses, listedDoseSchema } from './doses';
 import { checksFormats, requireReadable } from './formats';
 import {
@@ -107,11 +109,15 @@ function writeRoutes(app: App, table: TableName): void {
     );
 }
 
+/** A viewer's open screen asks again with the tag of what it holds. */
+const listRoutes: Routes = async (app) => {
+    await app.register(etag);
+    for (const table of TABLE_NAMES) listRoute(app, table);
+};
+
 export const recordRoutes: Routes = async (app) => {
-    for (const table of TABLE_NAMES) {
-        listRoute(app, table);
-        writeRoutes(app, table);
-    }
+    await app.register(listRoutes);
+    for (const table of TABLE_NAMES) writeRoutes(app, table);
     await app.register(planRoutes);
     app.post(
         '/sync',
@@ -127,7 +133,12 @@ export const recordRoutes: Routes = async (app) => {
             const reading = readingOf(request);
             await requireReadable(request, reading);
             const keepsUnknown = checksFormats(request);
-            const answer = await sync(reading, request.body, { keepsUnknown });
+            const { user, body } = request;
+            const alongside = deviceSyncStatement(user, body, reading.now);
+            const answer = await sync(reading, body, {
+                keepsUnknown,
+                alongside,
+            });
             // Another device may have written such a row just before the pull.
             await requireReadable(request, reading);
             return sendJson(reply, answer);

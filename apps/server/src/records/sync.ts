@@ -123,9 +123,10 @@ function reloadFor(
 export async function sync(
     reading: Reading,
     request: SyncRequest,
-    options: { keepsUnknown?: boolean } = {},
+    options: { keepsUnknown?: boolean; alongside?: PlainStatement } = {},
 ): Promise<string> {
     const { statements, refused } = planSync(reading, request, options);
+    if (options.alongside) statements.push(options.alongside);
     const [, [pulled]] = await reading.db.run<[[], [Pulled]]>(...statements);
     const reload = reloadFor(request, pulled, refused.length);
     const { epoch, head, count, last, changes } = pulled;

@@ -86,6 +86,7 @@ async function createFamily(
             patientId,
             viewerId,
             scopes: [...SCOPES],
+            viewerName: relative.displayName,
             maskedContact: maskContact(identifier),
             acknowledged: true,
             createdAt: start.toISOString(),

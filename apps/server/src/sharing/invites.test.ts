@@ -35,10 +35,12 @@ describe('making an invite', () => {
     it('gives the code once, for 48 hours, and keeps only its hash', async () => {
         const { status, body } = await patient.post('/share/invites', {
             scopes: ['meds', 'vitals', 'meds'],
+            label: ' 小美 ',
         });
         const { code, ...shown } = body;
         expect(status).toBe(201);
         expect(code).toMatch(/^[2-9A-Y]{8}$/);
+        expect(shown.label).toBe('小美');
         expect(shown.scopes).toEqual(['vitals', 'meds']);
         expect(Date.parse(shown.expiresAt) - +server.clock.now()).toBe(
             48 * HOUR,
@@ -108,11 +110,11 @@ describe('redeeming', () => {
         expect(await redeem(code)).toBe(201);
     });
 
-    it('replaces the scopes of the one grant that a pair has', async () => {
+    it('adds to the scopes of the one grant that a pair has', async () => {
         const { id } = await share(patient, viewer, ['vitals', 'meds']);
         await share(patient, viewer, ['visits']);
         expect(await list(viewer, 'grants')).toMatchObject([
-            { id, scopes: ['visits'] },
+            { id, scopes: ['vitals', 'meds', 'visits'] },
         ]);
     });
 
@@ -123,9 +125,12 @@ describe('redeeming', () => {
             const spare = await invite(patient, ['vitals']);
             const ender = how === 'left' ? viewer : patient;
             await ender.delete(`/share/grants/${grant.id}`);
-            expect(await redeem(spare.code)).toBe('410 expired');
+            expect(await redeem(spare.code)).toBe('410 share_ended');
+            expect(await list(patient, 'invites')).toMatchObject([
+                { barredFor: ['Test Viewer'] },
+            ]);
             await share(patient, viewer, ['visits']);
-            expect(await redeem(spare.code)).toBe('410 expired');
+            expect(await redeem(spare.code)).toBe('410 share_ended');
             expect(await redeem(spare.code, await server.signUpViewer())).toBe(
                 201,
             );
@@ -178,10 +183,12 @@ describe('redeeming', () => {
 });
 
 describe('cancelling', () => {
-    it('makes the code unknown', async () => {
+    it('says so to whoever has the code, and counts it as no guess', async () => {
         const { id, code } = await invite(patient, ['vitals']);
         expect((await patient.delete(`/share/invites/${id}`)).status).toBe(204);
-        expect(await redeem(code)).toBe('404 unknown_code');
+        for (let tries = 0; tries < 6; tries++)
+            expect(await redeem(code)).toBe('410 cancelled');
+        expect(await list(patient, 'invites')).toEqual([]);
     });
 
     it('says so when somebody has already joined', async () => {

@@ -3,11 +3,11 @@ import {
     makeInviteCode,
     MAX_OPEN_INVITES,
     readInviteCode,
+    type InviteInput,
     type NewInvite,
     type OpenInvite,
-    type Scope,
 } from '@medication-reminder/core';
-import { and, desc, eq, gt, isNull } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, sql } from 'drizzle-orm';
 import { randomInt } from 'node:crypto';
 import type { Keys } from '../accounts/keys';
 import type { Queries } from '../db/access';
@@ -15,8 +15,11 @@ import { HttpError, notFound } from '../http/errors';
 import type { Services } from '../http/routes';
 import { shareInvites } from './tables';
 
-const { id, scopes, createdAt, expiresAt } = shareInvites;
-const SHOWN = { id, scopes, createdAt, expiresAt };
+const { id, scopes, label, createdAt, expiresAt } = shareInvites;
+const SHOWN = { id, scopes, label, createdAt, expiresAt };
+const barredFor = sql<string[]>`array(
+    select distinct viewer_name from share_grants
+    where patient_id = share_invites.patient_id and share_invites.id = any (barred_invites))`;
 
 export const alreadyUsed = (): HttpError =>
     new HttpError(409, 'already_used', 'This code is already used.');
@@ -31,10 +34,14 @@ export function listOpenInvites(
     now: Date,
 ): Promise<OpenInvite[]> {
     return orm
-        .select(SHOWN)
+        .select({ ...SHOWN, barredFor })
         .from(shareInvites)
         .where(
-            and(isNull(shareInvites.usedAt), gt(expiresAt, now.toISOString())),
+            and(
+                isNull(shareInvites.usedAt),
+                isNull(shareInvites.cancelledAt),
+                gt(expiresAt, now.toISOString()),
+            ),
         )
         .orderBy(desc(createdAt), id);
 }
@@ -43,7 +50,7 @@ export function listOpenInvites(
 export async function createInvite(
     { clock, keys }: Pick<Services, 'clock' | 'keys'>,
     db: Queries,
-    offer: { patientId: string; scopes: Scope[] },
+    offer: InviteInput & { patientId: string },
 ): Promise<NewInvite> {
     const now = clock.now();
     if ((await listOpenInvites(db, now)).length >= MAX_OPEN_INVITES)
@@ -65,7 +72,7 @@ export async function createInvite(
             })
             .onConflictDoNothing()
             .returning(SHOWN);
-        if (invite) return { ...invite, code };
+        if (invite) return { ...invite, code, barredFor: [] };
     }
 }
 
@@ -73,10 +80,12 @@ export async function createInvite(
 export async function cancelInvite(
     { orm }: Queries,
     inviteId: string,
+    now: Date,
 ): Promise<void> {
     const isIt = eq(id, inviteId);
     const cancelled = await orm
-        .delete(shareInvites)
+        .update(shareInvites)
+        .set({ cancelledAt: now.toISOString() })
         .where(isIt)
         .returning({ id });
     if (cancelled.length > 0) return;

@@ -49,11 +49,14 @@ function mayRead(table: string, row: StoredRow, caller: Caller): boolean {
         case 'accounts':
         case 'profiles':
         case 'sync_states':
+        case 'device_syncs':
             return caller.isOwner;
         case 'access_log':
+        case 'print_log':
         case 'share_invites':
             return row.patient_id === me;
         case 'share_grants':
+        case 'alert_choices':
             return row.patient_id === me || row.viewer_id === me;
         case 'records': {
             const scope = SCOPE_OF[row.table_name as Resource];
@@ -206,6 +209,40 @@ it('lets nobody make, widen, move or revive a grant for themselves', async () =>
     ).toEqual(stored.get('share_grants'));
 });
 
+it('lets a viewer neither allow their own alerts, nor leave unannounced', async () => {
+    const viewer = named('viewer of vitals');
+    const choose = `insert into alert_choices (grant_id, kind, scope, patient_id, viewer_id, language, since)
+        select id, 'dangerousReading', 'vitals', patient_id, viewer_id, 'en', now() from share_grants`;
+    for (const text of [
+        'update share_grants set may_alert = true',
+        'update share_grants set revoked_at = now(), acknowledged = true',
+        `update share_grants set revoked_at = now(), viewer_name = 'Nobody'`,
+        choose,
+    ])
+        expect
+            .soft(await attempt(viewer, 'share_grants', text), text)
+            .toBe(DENIED);
+});
+
+it('lets a patient revive no ended grant or cancelled invite, and choose no alert', async () => {
+    for (const text of [
+        'update share_grants set revoked_at = null where revoked_at is not null',
+        'update share_invites set cancelled_at = null',
+        'insert into alert_choices select * from alert_choices',
+    ])
+        expect
+            .soft(await attempt(named('owner'), 'share_grants', text), text)
+            .toBe(DENIED);
+});
+
+it('opens the outbox of alerts to neither side', async () => {
+    expect(stored.get('alerts')).toHaveLength(1);
+    for (const { user } of [circle.owner, circle.other])
+        expect(
+            await rowsIn(server.db.asUser(user), 'alerts').catch(sqlStateOf),
+        ).toBe(DENIED);
+});
+
 it('names people only to those who share with them', async () => {
     for (const caller of circle.callers) {
         const [patients = [], viewers = []] = await accessOf(caller).run(
@@ -214,7 +251,7 @@ it('names people only to those who share with them', async () => {
         );
         expect
             .soft(patients.some(isOwners), caller.name)
-            .toBe(caller.scopes.length > 0);
+            .toBe(caller.isOwner || caller.scopes.length > 0);
         expect
             .soft(circle.leaksIn([patients, viewers], caller), caller.name)
             .toEqual([]);
@@ -228,8 +265,11 @@ it('has no function that steps outside the policies, but for these', async () =>
     });
     expect(functions.map(({ proname }) => proname)).toEqual([
         'act_as',
+        'follow_grant',
         'guard_grant',
         'my_patients',
         'my_viewers',
+        'start_alert_choice',
+        'wake_alert_choices',
     ]);
 });

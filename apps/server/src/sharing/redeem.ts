@@ -1,5 +1,5 @@
-import { maskContact, MINUTE } from '@medication-reminder/core';
-import { and, eq, isNull } from 'drizzle-orm';
+import { maskContact, MINUTE, SCOPES } from '@medication-reminder/core';
+import { and, eq } from 'drizzle-orm';
 import { accounts, profiles } from '../accounts/tables';
 import type { Queries } from '../db/access';
 import { HttpError } from '../http/errors';
@@ -9,11 +9,12 @@ import { alreadyUsed, hashOfCode } from './invites';
 import { shareGrants, shareInvites } from './tables';
 
 type Invite = typeof shareInvites.$inferSelect;
+type StoredGrant = typeof shareGrants.$inferSelect;
 
 const unknownCode = (): HttpError =>
     new HttpError(404, 'unknown_code', 'There is no such code.');
-const expired = (): HttpError =>
-    new HttpError(410, 'expired', 'This code has expired. Ask for a new one.');
+const gone = (reason: string, why: string): HttpError =>
+    new HttpError(410, reason, `This code ${why}. Ask for a new one.`);
 
 /** The limit on an address is wide, because a whole clinic may share one. */
 function guessingInvites(viewerId: string, address: string): Counter[] {
@@ -24,26 +25,29 @@ function guessingInvites(viewerId: string, address: string): Counter[] {
     ];
 }
 
-/** The lock makes one person's redeems take turns. Gives their identifier. */
-async function lockViewer({ orm }: Queries, viewerId: string): Promise<string> {
+/** The lock makes one person's redeems take turns. */
+async function lockViewer(
+    { orm }: Queries,
+    viewerId: string,
+): Promise<{ identifier: string; name: string }> {
     const [viewer] = await orm
-        .select({ identifier: accounts.identifier })
+        .select({ identifier: accounts.identifier, name: profiles.displayName })
         .from(profiles)
         .innerJoin(accounts, eq(accounts.id, profiles.id))
         .where(eq(profiles.id, viewerId))
         .for('no key update');
-    if (viewer) return viewer.identifier;
+    if (viewer) return viewer;
     throw new HttpError(403, 'no_profile', 'Set up the profile first.');
 }
 
 /** Locks the pair's grants, so a revoke comes wholly before this or after. */
-async function isBarred(
+function lockGrants(
     { orm }: Queries,
-    { id, patientId }: Invite,
+    patientId: string,
     viewerId: string,
-): Promise<boolean> {
-    const grants = await orm
-        .select({ barred: shareGrants.barredInvites })
+): Promise<StoredGrant[]> {
+    return orm
+        .select()
         .from(shareGrants)
         .where(
             and(
@@ -51,21 +55,39 @@ async function isBarred(
                 eq(shareGrants.viewerId, viewerId),
             ),
         )
-        .for('update');
-    return grants.some(({ barred }) => barred.includes(id));
+        .for('no key update');
 }
 
-async function requireUsable(
-    tx: Queries,
+function requireUsable(
     invite: Invite,
     viewerId: string,
+    grants: StoredGrant[],
     now: string,
-): Promise<void> {
+): void {
     if (invite.usedAt) throw alreadyUsed();
-    if (invite.expiresAt <= now) throw expired();
+    if (invite.cancelledAt) throw gone('cancelled', 'was cancelled');
+    if (invite.expiresAt <= now) throw gone('expired', 'has expired');
     if (invite.patientId === viewerId)
         throw new HttpError(422, 'own_code', 'This code is your own.');
-    if (await isBarred(tx, invite, viewerId)) throw expired();
+    if (grants.some(({ barredInvites }) => barredInvites.includes(invite.id)))
+        throw gone('share_ended', 'was made before your share ended');
+}
+
+/** A code adds to what is shared and takes nothing away. The patient is told of more. */
+async function widen(
+    { orm }: Queries,
+    grant: StoredGrant,
+    invite: Invite,
+    now: string,
+): Promise<string> {
+    const both = [...grant.scopes, ...invite.scopes];
+    const scopes = SCOPES.filter((scope) => both.includes(scope));
+    if (scopes.length > grant.scopes.length)
+        await orm
+            .update(shareGrants)
+            .set({ scopes, changedAt: now, acknowledged: false })
+            .where(eq(shareGrants.id, grant.id));
+    return grant.id;
 }
 
 /** Uses the code and makes the grant, or does neither. Gives the grant's id. */
@@ -75,7 +97,7 @@ function redeemInvite(
     code: string,
 ): Promise<string> {
     return db.privileged('redeemInvite').transaction(async (tx) => {
-        const identifier = await lockViewer(tx, viewerId);
+        const { identifier, name } = await lockViewer(tx, viewerId);
         const [invite] = await tx.orm
             .select()
             .from(shareInvites)
@@ -83,26 +105,25 @@ function redeemInvite(
             .for('update');
         if (!invite) throw unknownCode();
         const now = clock.now().toISOString();
-        await requireUsable(tx, invite, viewerId, now);
-
         const { patientId, scopes } = invite;
+        const grants = await lockGrants(tx, patientId, viewerId);
+        requireUsable(invite, viewerId, grants, now);
+
         await tx.orm
             .update(shareInvites)
             .set({ usedAt: now, usedBy: viewerId })
             .where(eq(shareInvites.id, invite.id));
+        const active = grants.find(({ revokedAt }) => !revokedAt);
+        if (active) return widen(tx, active, invite, now);
         const [grant] = await tx.orm
             .insert(shareGrants)
             .values({
                 patientId,
                 viewerId,
                 scopes,
+                viewerName: name,
                 maskedContact: maskContact(identifier),
                 createdAt: now,
-            })
-            .onConflictDoUpdate({
-                target: [shareGrants.viewerId, shareGrants.patientId],
-                targetWhere: isNull(shareGrants.revokedAt),
-                set: { scopes },
             })
             .returning({ id: shareGrants.id });
         return grant!.id;

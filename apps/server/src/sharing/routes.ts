@@ -1,25 +1,31 @@
+import etag from '@fastify/etag';
 import {
     accessLineSchema,
+    alertChoiceSchema,
+    departureSchema,
+    grantChangeSchema,
     grantSchema,
     idSchema,
     inviteInputSchema,
     newInviteSchema,
     openInviteSchema,
     pageSchema,
+    printSchema,
     redeemSchema,
-    scopeChangeSchema,
 } from '@medication-reminder/core';
 import { z } from 'zod';
+import { chooseAlerts } from '../alerts/choices';
 import { addressOf } from '../http/guards';
 import type { Routes } from '../http/routes';
 import {
     acknowledgeGrant,
-    changeScopes,
+    changeGrant,
     endGrant,
+    listDepartures,
     listGrants,
     readGrant,
 } from './grants';
-import { historyCursorSchema, readAccessHistory } from './history';
+import { historyCursorSchema, notePrint, readAccessHistory } from './history';
 import { cancelInvite, createInvite, listOpenInvites } from './invites';
 import { redeemWithinLimit } from './redeem';
 
@@ -37,7 +43,7 @@ const inviteRoutes: Routes = async (app) => {
             },
         },
         async ({ db, user, body }, reply) => {
-            const offer = { patientId: user.id, scopes: body.scopes };
+            const offer = { ...body, patientId: user.id };
             return reply.code(201).send(await createInvite(app, db, offer));
         },
     );
@@ -66,7 +72,7 @@ const inviteRoutes: Routes = async (app) => {
             },
         },
         async (request, reply) => {
-            await cancelInvite(request.db, request.params.id);
+            await cancelInvite(request.db, request.params.id, app.clock.now());
             return reply.code(204).send();
         },
     );
@@ -89,12 +95,14 @@ const inviteRoutes: Routes = async (app) => {
                 address: addressOf(request),
                 code: body.code,
             });
-            return reply.code(201).send(await readGrant(db, user.id, id));
+            return reply.code(201).send(await readGrant(request, id));
         },
     );
 };
 
 const grantRoutes: Routes = async (app) => {
+    // An open viewer screen asks every five seconds, and is mostly told 304.
+    await app.register(etag);
     app.get(
         '/share/grants',
         {
@@ -103,8 +111,23 @@ const grantRoutes: Routes = async (app) => {
                 response: { 200: pageSchema(grantSchema) },
             },
         },
-        async ({ db, user }) => ({
-            items: await listGrants(db, user.id),
+        async (request) => ({
+            items: await listGrants(request),
+            nextCursor: null,
+        }),
+    );
+
+    app.get(
+        '/share/departures',
+        {
+            schema: {
+                summary:
+                    'Ended grants whose notice the patient has not answered',
+                response: { 200: pageSchema(departureSchema) },
+            },
+        },
+        async (request) => ({
+            items: await listDepartures(request),
             nextCursor: null,
         }),
     );
@@ -113,18 +136,18 @@ const grantRoutes: Routes = async (app) => {
         '/share/grants/:id',
         {
             schema: {
-                summary: 'Change what a viewer may read',
+                summary: 'Change what a viewer may read, or allow them alerts',
                 params,
-                body: scopeChangeSchema,
+                body: grantChangeSchema,
                 response: { 200: grantSchema },
             },
         },
         (request) =>
-            changeScopes(
-                request.db,
-                request.user.id,
+            changeGrant(
+                request,
                 request.params.id,
                 request.body,
+                app.clock.now(),
             ),
     );
 
@@ -159,9 +182,50 @@ const grantRoutes: Routes = async (app) => {
     );
 };
 
+const viewerRoutes: Routes = async (app) => {
+    app.put(
+        '/share/grants/:id/alerts',
+        {
+            schema: {
+                summary: 'As its viewer, choose the alerts of a grant',
+                params,
+                body: alertChoiceSchema,
+                response: { 200: grantSchema },
+            },
+        },
+        async (request) => {
+            const grant = await readGrant(request, request.params.id);
+            await request.db.transaction((tx) =>
+                chooseAlerts(tx, grant, request.body, app.clock.now()),
+            );
+            return readGrant(request, grant.id);
+        },
+    );
+
+    app.post(
+        '/share/grants/:id/prints',
+        {
+            schema: {
+                summary:
+                    "As its viewer, note a print in the patient's access history",
+                params,
+                body: printSchema,
+                response: noContent,
+            },
+        },
+        async (request, reply) => {
+            const { db, body } = request;
+            const grant = await readGrant(request, request.params.id);
+            await notePrint(db, grant, body.printout, app.clock.now());
+            return reply.code(204).send();
+        },
+    );
+};
+
 export const sharingRoutes: Routes = async (app) => {
     await app.register(inviteRoutes);
     await app.register(grantRoutes);
+    await app.register(viewerRoutes);
     app.get(
         '/share/access-history',
         {
@@ -173,6 +237,6 @@ export const sharingRoutes: Routes = async (app) => {
                 response: { 200: pageSchema(accessLineSchema) },
             },
         },
-        ({ db, query }) => readAccessHistory(db, query.cursor),
+        ({ db, user, query }) => readAccessHistory(db, user.id, query.cursor),
     );
 };

@@ -101,6 +101,7 @@ describe('adherence', () => {
             taken: 20,
             skipped: 2,
             missed: 6,
+            unheard: 0,
             percent: 71,
         });
     });

@@ -2,8 +2,6 @@ import { DAY, HOUR, shiftDate, startOfDate, toWallClock } from '../time';
 import {
     doseTime,
     dosingOf,
-    isOpen,
-    MISSED_AFTER,
     type Dose,
     type DoseMark,
     type RecordedDose,
@@ -87,42 +85,4 @@ export function checkTakenAt(
     if (takenAt > now) return 'in_future';
     const distance = Math.abs(takenAt.getTime() - Date.parse(dose.scheduledAt));
     return distance > DAY ? 'far_from_dose' : null;
-}
-
-/**
- * For a viewer, when the patient last synced (null if never). Leave it out
- * for one's own records.
- */
-export type LastSync = string | null | undefined;
-
-/** The patient may have recorded it on a phone that has not synced since. */
-export function awaitsWord(dose: Dose, lastSyncAt: LastSync): boolean {
-    if (lastSyncAt === undefined || !isOpen(dose)) return false;
-    return (
-        lastSyncAt === null ||
-        Date.parse(lastSyncAt) < Date.parse(dose.scheduledAt) + MISSED_AFTER
-    );
-}
-
-export type DoseState =
-    | DoseMark
-    | 'recorded'
-    | 'held'
-    | 'upcoming'
-    | 'overdue'
-    | 'missed'
-    | 'noWord';
-
-/** What a screen says of a dose. */
-export function doseState(
-    dose: Dose,
-    now: Date,
-    lastSyncAt?: LastSync,
-): DoseState {
-    if (dose.status !== 'pending' && dose.status !== 'missed')
-        return dose.status;
-    const late = now.getTime() - Date.parse(dose.scheduledAt);
-    if (late < 0) return 'upcoming';
-    if (awaitsWord(dose, lastSyncAt)) return 'noWord';
-    return late < MISSED_AFTER ? 'overdue' : 'missed';
 }

@@ -32,6 +32,8 @@ export const syncRequestSchema = z.object({
     holdsMore: z.boolean().default(false),
     /** Becomes the patient's zone. One that the server lacks is ignored. */
     timeZone: z.string().max(100).optional(),
+    /** Becomes the patient's zone only when it differs from what this device last said. */
+    deviceZone: z.string().max(100).optional(),
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 

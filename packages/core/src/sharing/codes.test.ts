@@ -26,6 +26,10 @@ describe('invite codes', () => {
         'K7MP\u3000—\u200b2X85',
         'K7MPー2X85',
         'K7MP-ZXBS',
+        '邀請碼 K7MP-2X85',
+        '邀請碼：K7MP2X85，48 小時內有效',
+        'Here make sure, type K7MP 2X85 when asked',
+        'use k7mp-2x85 by 2027-0311',
         'https://example.com/app/join#K7MP2X85',
         'medication-reminder://app/join#k7mp-2x85',
         '請開啟 https://example.com/app/join?from=chat#K7MP2X85。謝謝',
@@ -42,7 +46,9 @@ describe('invite codes', () => {
                 );
                 const link = inviteLink('https://example.com/', code);
                 expect(code).toHaveLength(8);
-                expect(link).toBe(`https://example.com/app/join#${code}`);
+                expect(link).toBe(
+                    `https://example.com/app/join?openExternalBrowser=1#${code}`,
+                );
                 expect(readInviteCode(formatInviteCode(code))).toBe(code);
                 expect(readInviteCode(link)).toBe(code);
             }),

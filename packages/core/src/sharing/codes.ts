@@ -16,6 +16,11 @@ const LOOK_ALIKES: Record<string, string> = {
 
 /** Spaces, invisible marks, and every dash, the one of East Asian keyboards too. */
 const SEPARATORS = /[\s\p{Cf}\p{Pd}−ー]/gu;
+/** Two groups of four. It only looks ahead, so that matches may overlap. */
+const WRITTEN_CODE = new RegExp(
+    `(?:^|[^a-z\\d])(?=([a-z\\d]{4}${SEPARATORS.source}*[a-z\\d]{4})(?![a-z\\d]))`,
+    'giu',
+);
 const LINKED_CODE = new RegExp(
     `${JOIN_PATH.slice(1)}/?(?:\\?[^#\\s]*)?#([\\w-]+)`,
 );
@@ -32,12 +37,20 @@ export function codeInInviteLink(text: string): string | undefined {
     return LINKED_CODE.exec(text)?.[1];
 }
 
-/** Drops what is only a way of writing: case, width, spaces, hyphens, the link. */
+/** A code among other words. One with a digit or in capitals beats "hospital". */
+function codeInMessage(text: string): string | undefined {
+    const likeness = (found: string): number =>
+        Number(/\d/.test(found)) + Number(found === found.toUpperCase());
+    return Array.from(text.matchAll(WRITTEN_CODE), ([, found = '']) => found)
+        .filter((found) => !/[01ILO]/i.test(found))
+        .sort((a, b) => likeness(b) - likeness(a))[0];
+}
+
+/** Drops what is only a way of writing: case, width, spaces, hyphens, and the link or words around it. */
 export function tidyInviteCode(typed: string): string {
     const text = typed.normalize('NFKC');
-    return (codeInInviteLink(text) ?? text)
-        .replace(SEPARATORS, '')
-        .toUpperCase();
+    const code = codeInInviteLink(text) ?? codeInMessage(text) ?? text;
+    return code.replace(SEPARATORS, '').toUpperCase();
 }
 
 /** The code that was meant, even if an 8 was copied down as a B. */
@@ -53,7 +66,10 @@ export function formatInviteCode(code: string): string {
     return `${code.slice(0, half)}-${code.slice(half)}`;
 }
 
-/** A browser never sends the fragment, so the code reaches no server's log. */
+/**
+ * A browser never sends the fragment, so the code reaches no server's log. The
+ * query makes LINE open the phone's own browser, which keeps the sign-in.
+ */
 export function inviteLink(serverUrl: string, code: string): string {
-    return `${serverUrl.replace(/\/+$/, '')}${JOIN_PATH}#${code}`;
+    return `${serverUrl.replace(/\/+$/, '')}${JOIN_PATH}?openExternalBrowser=1#${code}`;
 }

@@ -3,7 +3,7 @@ import {
     grantSchema,
     inviteInputSchema,
     redeemSchema,
-    scopeChangeSchema,
+    grantChangeSchema,
 } from '.';
 import { refusalsOf } from '../common/testing/refusals';
 
@@ -22,19 +22,19 @@ test('an invite needs a known scope, while a grant may be left with none', () =>
     expect(refusalsOf(inviteInputSchema, { scopes: ['bookmarks'] })).toEqual([
         'scopes,0: unknown_scope',
     ]);
-    expect(scopeChangeSchema.parse({ scopes: [] })).toEqual({ scopes: [] });
+    expect(grantChangeSchema.parse({ scopes: [] })).toEqual({ scopes: [] });
 });
 
 test("a received grant holds the patient's name, zone and last sync, and no more", () => {
     const id = '00000000-0000-4000-8000-000000000001';
-    const patient = { name: 'Sample', timeZone: 'UTC', lastSyncAt: null };
+    const patient = { name: 'Sample', timeZone: 'UTC', lastSyncAt: null, allSyncedAt: null };
     const grant = {
         id,
         patientId: id,
         viewerId: id,
         scopes: ['vitals'],
         createdAt: '2027-03-10T00:00:00.000Z',
-        side: 'received',
+        side: 'received', mayAlert: false, alerts: [], alertChannel: null,
         patient,
     };
     expect(

@@ -45,7 +45,7 @@ function cautionFor(
 export function useDoses(range: InstantRange, planId?: string): Doses {
     const now = useNow();
     const nameOf = useMedicineName();
-    const { lastSyncAt } = useRecordOwner();
+    const { lastSyncAt, allSyncedAt } = useRecordOwner();
     const { plans, ...planLoad } = usePlans();
     const { rows, ...doseLoad } = useRecords('dose-events', range);
     const { stays, ...stayLoad } = useStays();
@@ -65,7 +65,7 @@ export function useDoses(range: InstantRange, planId?: string): Doses {
             const shown = {
                 ...dose,
                 name,
-                state: doseState(dose, now, lastSyncAt),
+                state: doseState(dose, now, lastSyncAt, allSyncedAt),
             };
             if (shown.state !== 'overdue') return shown;
             const current = planInEffect(plan, now);
@@ -74,7 +74,19 @@ export function useDoses(range: InstantRange, planId?: string): Doses {
                 caution: cautionFor(shown, current, nameOf(current)),
             };
         });
-    }, [status, plans, planId, rows, stays, from, to, now, nameOf, lastSyncAt]);
+    }, [
+        status,
+        plans,
+        planId,
+        rows,
+        stays,
+        from,
+        to,
+        now,
+        nameOf,
+        lastSyncAt,
+        allSyncedAt,
+    ]);
 
     const retry = (): void => loads.forEach((load) => load.retry());
     return { doses, plans, status, retry };

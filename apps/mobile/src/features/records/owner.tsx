@@ -15,6 +15,8 @@ export interface RecordOwner {
     readOnly: boolean;
     /** A sharing patient's, null if never. Undefined for one's own records. */
     lastSyncAt?: string | null;
+    /** The same of their device that is furthest behind. Nothing after it counts as missed. */
+    allSyncedAt?: string | null;
 }
 
 interface SharedRecordsProps {
@@ -26,12 +28,12 @@ const SharedOwner = createContext<RecordOwner | null>(null);
 
 /** Everything inside shows this patient's records, read-only, from the server. */
 export function SharedRecords({
-    patient: { id, name, timeZone, lastSyncAt },
+    patient: { id, name, timeZone, lastSyncAt, allSyncedAt },
     children,
 }: SharedRecordsProps): ReactElement {
     const owner = useMemo(
-        () => ({ id, name, timeZone, lastSyncAt, readOnly: true }),
-        [id, name, timeZone, lastSyncAt],
+        () => ({ id, name, timeZone, lastSyncAt, allSyncedAt, readOnly: true }),
+        [id, name, timeZone, lastSyncAt, allSyncedAt],
     );
     return <SharedOwner value={owner}>{children}</SharedOwner>;
 }

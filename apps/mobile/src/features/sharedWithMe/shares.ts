@@ -1,19 +1,19 @@
 import { queryClient } from '@/lib/queryClient';
 import {
-    type Grant,
-    type ReceivedGrant,
-    type Scope,
     compareText,
     knownScopes,
+    type Grant,
+    type Scope,
 } from '@medication-reminder/core';
 import { useEffect, useState } from 'react';
-import { useProfile } from '../account/useProfile';
-import { useSyncStatus } from '../records';
 
-export type SharedPatient = ReceivedGrant['patient'] & { id: string };
+export type SharedPatient = Grant['patient'] & { id: string };
 
 /** A grant as its viewer sees it. */
-export interface Share {
+export interface Share extends Pick<
+    Grant,
+    'mayAlert' | 'alerts' | 'alertChannel'
+> {
     grantId: string;
     patient: SharedPatient;
     scopes: Scope[];
@@ -21,52 +21,58 @@ export interface Share {
     previewFor?: string;
 }
 
+export function shareOf(grant: Grant): Share {
+    const { id, patientId, patient, mayAlert, alerts, alertChannel } = grant;
+    return {
+        grantId: id,
+        patient: { ...patient, id: patientId },
+        scopes: knownScopes(grant.scopes),
+        mayAlert,
+        alerts,
+        alertChannel,
+        previewFor: grant.side === 'given' ? grant.viewer.name : undefined,
+    };
+}
+
 /** Newest first, so that somebody who has just joined lands on that patient. */
 export function receivedShares(grants: Grant[]): Share[] {
     return grants
         .filter((grant) => grant.side === 'received')
         .sort((a, b) => compareText(b.createdAt, a.createdAt))
-        .map(({ id, patientId, patient, scopes }) => ({
-            grantId: id,
-            patient: { ...patient, id: patientId },
-            scopes: knownScopes(scopes),
-        }));
+        .map(shareOf);
 }
 
 /** What the viewer of one's own grant sees, if that grant still stands. */
-export function usePreviewShare(
+export function previewShare(
     grants: Grant[],
     grantId?: string,
 ): Share | undefined {
-    const profile = useProfile();
-    const lastSyncAt = useSyncStatus('lastSyncAt');
     const grant = grants.find(({ id }) => id === grantId);
-    if (!profile || grant?.side !== 'given') return undefined;
-    const { id, displayName: name, timeZone } = profile;
-    return {
-        grantId: grant.id,
-        patient: { id, name, timeZone, lastSyncAt },
-        scopes: knownScopes(grant.scopes),
-        previewFor: grant.viewer.name,
-    };
+    return grant?.side === 'given' ? shareOf(grant) : undefined;
 }
 
 /**
- * Holds a newer sync time back until the rows have been read again. With the
- * old rows, a dose that was just taken would read as missed.
+ * Reads the rows again when the patient has synced, and holds the newer times
+ * back until then. With the old rows, a dose just taken would read as missed.
  */
 export function useCaughtUp(patient: SharedPatient): SharedPatient {
-    const { id, lastSyncAt } = patient;
-    const [caughtUpTo, setCaughtUpTo] = useState(lastSyncAt);
+    const { id, lastSyncAt, allSyncedAt } = patient;
+    const [caughtUp, setCaughtUp] = useState({ lastSyncAt, allSyncedAt });
+    const isBehind =
+        lastSyncAt !== caughtUp.lastSyncAt ||
+        allSyncedAt !== caughtUp.allSyncedAt;
     useEffect(() => {
-        if (lastSyncAt === caughtUpTo) return;
+        if (!isBehind) return;
         let current = true;
+        const rows = { queryKey: ['shared', id] };
+        // A first read that is still under way may date from before the sync.
         void queryClient
-            .invalidateQueries({ queryKey: ['shared', id] })
-            .then(() => current && setCaughtUpTo(lastSyncAt));
+            .cancelQueries(rows)
+            .then(() => queryClient.invalidateQueries(rows))
+            .then(() => current && setCaughtUp({ lastSyncAt, allSyncedAt }));
         return () => {
             current = false;
         };
-    }, [id, lastSyncAt, caughtUpTo]);
-    return { ...patient, lastSyncAt: caughtUpTo };
+    }, [id, isBehind, lastSyncAt, allSyncedAt]);
+    return { ...patient, ...caughtUp };
 }

@@ -67,10 +67,12 @@ export const family: Translation<typeof english> = {
     },
     errors: {
         code_too_short: '邀請碼共有 {{limit}} 個字。',
-        unknown_code: '查無這組邀請碼。請逐字確認，或詢問對方是否已取消。',
+        unknown_code: '查無這組邀請碼，請逐字確認。',
         already_used:
             '這組邀請碼已經用過了。如果是您用的，請到「家人」查看；否則請對方重新邀請。',
         expired: '這組邀請碼已過期，請對方重新邀請。',
+        cancelled: '對方已取消這組邀請碼，請對方重新邀請。',
+        share_ended: '這組邀請碼是在上次停止分享之前產生的，您不能使用。請對方重新邀請。',
         own_code: '這是您自己的邀請碼，仍然有效，請交給您要邀請的人。',
         too_many_attempts: '輸入錯誤太多次了，請等 15 分鐘後再試。',
     },

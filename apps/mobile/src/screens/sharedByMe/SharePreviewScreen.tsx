@@ -1,5 +1,5 @@
 import { Notice, Screen } from '@/components/ui';
-import { usePreviewShare } from '@/features/sharedWithMe/shares';
+import { previewShare } from '@/features/sharedWithMe/shares';
 import type { Grant } from '@medication-reminder/core';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -26,7 +26,7 @@ export function SharePreviewScreen({
 
 function Preview({ grants, grantId }: Params & { grants: Grant[] }): ReactNode {
     const { t } = useTranslation();
-    const share = usePreviewShare(grants, grantId);
+    const share = previewShare(grants, grantId);
     if (!share) return <ShareEnded />;
     return (
         <>

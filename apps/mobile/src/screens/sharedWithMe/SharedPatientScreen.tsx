@@ -1,8 +1,5 @@
 import { Screen, Segments, Stack, Text } from '@/components/ui';
-import {
-    receivedShares,
-    usePreviewShare,
-} from '@/features/sharedWithMe/shares';
+import { previewShare, receivedShares } from '@/features/sharedWithMe/shares';
 import { space } from '@/styles/tokens';
 import type { Grant, Scope } from '@medication-reminder/core';
 import type { StaticScreenProps } from '@react-navigation/native';
@@ -75,7 +72,7 @@ function Records({
 }: RecordsProps): ReactNode {
     const { t } = useTranslation();
     const share =
-        usePreviewShare(grants, preview) ??
+        previewShare(grants, preview) ??
         receivedShares(grants).find(({ patient }) => patient.id === patientId);
     const shown =
         share?.scopes.find((granted) => granted === scope) ?? share?.scopes[0];

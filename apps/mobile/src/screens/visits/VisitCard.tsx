@@ -43,8 +43,8 @@ export function VisitCard({ visit, onPress }: Props): ReactNode {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const momentText = useMomentText();
-    const { readOnly, lastSyncAt } = useRecordOwner();
-    const state = visitState(visit, useNow(), lastSyncAt);
+    const { readOnly, allSyncedAt } = useRecordOwner();
+    const state = visitState(visit, useNow(), allSyncedAt);
     const { tone, icon } = LOOKS[state];
     const edit = (): void =>
         navigation.navigate('VisitForm', { visitId: visit.id });

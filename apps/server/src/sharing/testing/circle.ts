@@ -8,6 +8,7 @@ import {
     type TableName,
 } from '@medication-reminder/core';
 import { randomUUID } from 'node:crypto';
+import { inspectDueChoices } from '../../alerts/inspect';
 import { planRow, rowFor } from '../../records/testing/rows';
 import {
     succeeded,
@@ -15,7 +16,7 @@ import {
     type Person,
     type TestServer,
 } from '../../testing';
-import { invite, share } from './share';
+import { invite, share, shareWithAlerts } from './share';
 
 /** Stated here, and not read from the registry that it is meant to check. */
 export const SCOPE_OF: Record<TableName | 'med-plans', Scope | null> = {
@@ -157,7 +158,20 @@ export async function buildCircle(server: TestServer) {
     const callers = await gatherCallers(server, owner);
 
     const other = await server.signUpViewer({ displayName: 'Other Viewer' });
-    const otherGrant = await share(owner, other, ['vitals']);
+    const otherGrant = await shareWithAlerts(owner, other);
+    await succeeded(
+        other.post(`/share/grants/${otherGrant.id}/prints`, {
+            printout: 'report',
+        }),
+    );
+    const now = server.clock.now().toISOString();
+    const low = rowFor('vitals', now, { type: 'glucose', v1: 62, v2: null });
+    const changes = [{ table: 'vitals', row: low }];
+    await succeeded(owner.post('/sync', { cursor: null, changes }));
+    await inspectDueChoices(server.app);
+    const passer = await server.signUpViewer({ displayName: 'Passer-by' });
+    const { id: leftId } = await share(owner, passer, ['vitals']);
+    await succeeded(passer.delete(`/share/grants/${leftId}`));
     await succeeded(other.get(`/vitals?patientId=${owner.id}`));
     const openInvite = await invite(owner, SCOPES);
     const neverShared = {
@@ -165,6 +179,7 @@ export async function buildCircle(server: TestServer) {
         'a condition': condition,
         'another viewer': other.id,
         "another viewer's name": 'Other Viewer',
+        'a past viewer': 'Passer-by',
         'an invite': openInvite.id,
     };
     for (const [what, text] of Object.entries(neverShared))
@@ -179,5 +194,5 @@ export async function buildCircle(server: TestServer) {
             .filter(({ text }) => JSON.stringify(data).includes(text))
             .map(({ what }) => what);
 
-    return { owner, callers, rows, otherGrant, openInvite, leaksIn };
+    return { owner, other, callers, rows, otherGrant, openInvite, leaksIn };
 }

@@ -110,6 +110,18 @@ function shareRoutes({ owner, otherGrant, openInvite }: Circle): Expectations {
         },
         'POST /share/grants/{id}/acknowledge': { status: ownerOnly(204), id },
         'DELETE /share/grants/{id}': { status: ownerOnly(204), id },
+        // Only that grant's viewer may, who is none of these callers.
+        'PUT /share/grants/{id}/alerts': {
+            status: ownerOnly(403),
+            id,
+            body: () => ({ kinds: [] }),
+        },
+        'POST /share/grants/{id}/prints': {
+            status: ownerOnly(403),
+            id,
+            body: () => ({ printout: 'report' }),
+        },
+        'GET /share/departures': { status: 200, holds: forOwner('Passer-by') },
         'GET /share/access-history': {
             status: 200,
             holds: forOwner('Other Viewer'),

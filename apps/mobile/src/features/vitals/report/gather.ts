@@ -114,7 +114,7 @@ export async function gatherReport(
                 name: medicineNameOf(plan, currentLanguage()),
                 plan,
                 earlierDose: earlierDoseOf(plan, own),
-                adherence: adherenceOf(own, subject.owner.lastSyncAt),
+                adherence: adherenceOf(own, subject.owner.allSyncedAt),
             };
         });
     return {
@@ -122,6 +122,6 @@ export async function gatherReport(
         vitals,
         targets,
         medicines,
-        adherence: adherenceOf(doses, subject.owner.lastSyncAt),
+        adherence: adherenceOf(doses, subject.owner.allSyncedAt),
     };
 }

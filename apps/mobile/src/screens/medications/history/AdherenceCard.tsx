@@ -29,7 +29,7 @@ export function AdherenceCard({
     const { doses, status, retry } = useDoses(useDaysAround(days - 1), planId);
     const { percent, ...counts } = adherenceOf(
         doses,
-        useRecordOwner().lastSyncAt,
+        useRecordOwner().allSyncedAt,
     );
     const title = t('medications.history.adherence');
     return (
