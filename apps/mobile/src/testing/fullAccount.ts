@@ -97,7 +97,12 @@ export const article = core.articleSchema.parse({
 const shared = {
     scopes: core.SCOPES,
     createdAt: at,
-    patient: { name: 'Test Relative', timeZone: core.TAIPEI, lastSyncAt: at, allSyncedAt: at },
+    patient: {
+        name: 'Test Relative',
+        timeZone: core.TAIPEI,
+        lastSyncAt: at,
+        allSyncedAt: at,
+    },
     mayAlert: true,
     alerts: [],
     alertChannel: 'mail',
@@ -108,7 +113,11 @@ export const given = core.grantSchema.parse({
     side: 'given',
     patientId,
     viewerId: relativeId,
-    viewer: { name: 'Test Relative', joinedAs: 'Test Relative', maskedContact: 'r***@example.com' },
+    viewer: {
+        name: 'Test Relative',
+        joinedAs: 'Test Relative',
+        maskedContact: 'r***@example.com',
+    },
     acknowledged: false,
 });
 export const received = core.grantSchema.parse({

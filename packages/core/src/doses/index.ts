@@ -3,7 +3,6 @@ export * from './amounts';
 export * from './asNeeded';
 export * from './editSafety';
 export { derivedId, doseIdFor, timedId } from './ids';
-export { derivedId, doseIdFor } from './ids';
 export * from './limitEpisodes';
 export * from './listDoses';
 export * from './marking';

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import {
+    grantChangeSchema,
     grantSchema,
     inviteInputSchema,
     redeemSchema,
-    grantChangeSchema,
 } from '.';
 import { refusalsOf } from '../common/testing/refusals';
 
@@ -27,14 +27,22 @@ test('an invite needs a known scope, while a grant may be left with none', () =>
 
 test("a received grant holds the patient's name, zone and last sync, and no more", () => {
     const id = '00000000-0000-4000-8000-000000000001';
-    const patient = { name: 'Sample', timeZone: 'UTC', lastSyncAt: null, allSyncedAt: null };
+    const patient = {
+        name: 'Sample',
+        timeZone: 'UTC',
+        lastSyncAt: null,
+        allSyncedAt: null,
+    };
     const grant = {
         id,
         patientId: id,
         viewerId: id,
         scopes: ['vitals'],
         createdAt: '2027-03-10T00:00:00.000Z',
-        side: 'received', mayAlert: false, alerts: [], alertChannel: null,
+        side: 'received',
+        mayAlert: false,
+        alerts: [],
+        alertChannel: null,
         patient,
     };
     expect(

@@ -68,13 +68,14 @@ export const family = {
     },
     errors: {
         code_too_short: 'An invite code has {{limit}} characters.',
-        unknown_code:
-            'There is no such code. Check each character.',
+        unknown_code: 'There is no such code. Check each character.',
         already_used:
             'This code is already used. If that was you, look under Family; otherwise ask for a new one.',
         expired: 'This code has expired. Ask for a new one.',
-        cancelled: 'The person who made this code has cancelled it. Ask for a new one.',
-        share_ended: 'This code was made before your share ended, so it does not work for you. Ask for a new one.',
+        cancelled:
+            'The person who made this code has cancelled it. Ask for a new one.',
+        share_ended:
+            'This code was made before your share ended, so it does not work for you. Ask for a new one.',
         own_code:
             'This is your own code. Give it to the person you are inviting; it still works.',
         too_many_attempts:
