@@ -13,7 +13,7 @@ import {
 } from './chunks';
 import { keepDeletions, readDeletions } from './deletions';
 import type { Manifest, ManifestData } from './manifest';
-import type { QueuedChange } from './outbox';
+import { identityOf, type QueuedChange } from './outbox';
 import type { KeyValueStorage } from './ports';
 
 export type Chunks = Map<string, AnyRow[]>;
@@ -56,14 +56,19 @@ export class Replica {
         return this.memory.get(chunk) ?? (isEmpty ? [] : undefined);
     }
 
-    /** Looks among the rows that have been read. */
-    find(table: TableName, id: string): AnyRow | undefined {
+    /** Looks among the rows that have been read. Gives them by `identityOf`. */
+    find(
+        wanted: { table: TableName; row: { id: string } }[],
+    ): Map<string, AnyRow> {
+        const found = new Map<string, AnyRow>();
+        const ids = new Set(wanted.map(({ row }) => row.id));
         for (const [chunk, rows] of this.memory) {
-            if (tableOfChunk(chunk) !== table) continue;
-            const found = rows.find((row) => row.id === id);
-            if (found) return found;
+            const table = tableOfChunk(chunk);
+            if (!wanted.some((one) => one.table === table)) continue;
+            for (const row of rows)
+                if (ids.has(row.id)) found.set(identityOf({ table, row }), row);
         }
-        return undefined;
+        return found;
     }
 
     async read(chunks: string[]): Promise<void> {

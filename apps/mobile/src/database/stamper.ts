@@ -1,4 +1,4 @@
-import { SECOND, type AnyRow } from '@medication-reminder/core';
+import { definitionOf, SECOND, type AnyRow } from '@medication-reminder/core';
 import { learn, settledStamp, type ClockSample } from './clock';
 import { rowOfEdit, type Edit } from './drafts';
 import { identityOf, type QueuedChange } from './outbox';
@@ -17,7 +17,8 @@ function latestStamp(changes: QueuedChange[]): number {
 /**
  * Gives writes the server's time. A stamp is final before it is first sent and
  * the server leaves it alone, so a resent or delayed write gains nothing.
- * Stamps rise strictly along the outbox, even if the clock stands still.
+ * Stamps rise from save to save, even if the clock stands still. The rows of one
+ * save share theirs where they can, or thousands would run seconds ahead of it.
  */
 export class Stamper {
     private checkedAt = -Infinity;
@@ -37,11 +38,23 @@ export class Stamper {
         const { clock } = manifest.data;
         const earliest = Math.max(clock.notBefore, latestStamp(settled) + 1);
         let stamp = latestStamp(queue);
+        const stored = replica.find(edits);
+        const stamped = new Set<string>();
         return edits.map((edit) => {
-            const confirmed = replica.find(edit.table, edit.row.id);
+            const confirmed = stored.get(identityOf(edit));
+            // Revisions of one plan are ordered by their stamps.
+            const rises =
+                stamped.size === 0 ||
+                stamped.has(identityOf(edit)) ||
+                !!definitionOf(edit.table).immutable;
+            stamped.add(identityOf(edit));
             const current = queued.get(identityOf(edit)) ?? confirmed;
             const notBefore = Math.max(earliest, stampOf(confirmed) + 1);
-            stamp = Math.max(deviceTime + clock.offset, notBefore, stamp + 1);
+            stamp = Math.max(
+                deviceTime + clock.offset,
+                notBefore,
+                stamp + Number(rises),
+            );
             return {
                 table: edit.table,
                 row: rowOfEdit(edit, new Date(stamp).toISOString(), current),
@@ -59,6 +72,7 @@ export class Stamper {
         const now = { offset, serverTime: platform.now() + offset };
         const settles = outbox.changes.some(({ provisional }) => provisional);
         let stamp = 0;
+        let previous: string | undefined;
         await outbox.rewrite((change) => {
             const { provisional, row, ...rest } = change;
             if (!provisional) {
@@ -66,7 +80,11 @@ export class Stamper {
                 return change;
             }
             const settled = settledStamp(stampOf(row), provisional, now);
-            stamp = Math.max(settled, stamp + 1);
+            stamp = Math.max(
+                settled,
+                stamp + Number(row.updatedAt !== previous),
+            );
+            previous = row.updatedAt;
             const updatedAt = new Date(stamp).toISOString();
             return { ...rest, row: { ...row, updatedAt } };
         });

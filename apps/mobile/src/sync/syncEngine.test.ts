@@ -230,3 +230,18 @@ test('an upgrade that brings a table loads the rows that the cursor has passed',
     );
     expect(await device.launch(patient().id).read('visits')).toHaveLength(1);
 });
+
+test('thousands of rows that are saved, sent and deleted at once stay deleted', async () => {
+    const phone = await newDevice();
+    const saves = [0, 1, 2].map(() =>
+        Array.from({ length: 2000 }, () => rowFor('vitals', at(7))),
+    );
+    for (const deleted of [undefined, true]) {
+        for (const rows of saves)
+            await phone.store.save(
+                rows.map((row): any => ({ table: 'vitals', row, deleted })),
+            );
+        await phone.sync();
+    }
+    expect(await onServer('vitals')).toEqual([]);
+});
