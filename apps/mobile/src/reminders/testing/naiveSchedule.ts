@@ -1,127 +1,135 @@
-// A second, slow calculation of when doses are due. It shares no code with the
-// core: it asks Intl about every quarter of an hour and replays every edit.
+// A second, plain calculation of when doses are due and how much. It shares no
+// code with the core: it walks the days one by one and replays every edit.
+
+import { instantOf } from './naiveClock';
+
+export interface NaiveDose {
+    at: number;
+    amount: number | null;
+}
+
+export interface NaiveStep {
+    days: number | null;
+    doses: { time: string; amount: number }[];
+}
 
 export interface NaiveFields {
     times: string[];
+    amount: number | null;
+    course: { steps: NaiveStep[]; repeats: boolean } | null;
     weekdays: number[];
     everyDays: number;
+    monthly: { day: number; every: number } | null;
     startDate: string;
+    startTime: string | null;
     endDate: string | null;
+    doseCount: number | null;
+    asNeeded: boolean;
     timeZone: string;
     active: boolean;
     removed: boolean;
 }
 
-export interface NaivePlan {
-    id: string;
-    createdAt: number;
-    first: NaiveFields;
-    /** In the order of writing. */
-    edits: { from: number; changes: Partial<NaiveFields> }[];
-}
+const MINUTE = 60_000;
+const DAY = 1440 * MINUTE;
 
-const QUARTER = 900_000;
-const HOUR = 4 * QUARTER;
-const DAY = 24 * HOUR;
-
-function remembered<Value>(
-    known: Map<string, Value>,
-    key: string,
-    find: () => Value,
-): Value {
-    if (!known.has(key)) known.set(key, find());
-    return known.get(key)!;
-}
-
-const formats = new Map<string, Intl.DateTimeFormat>();
-const clocks = new Map<string, number>();
-const instants = new Map<string, number>();
-
-/** What the zone's clocks show, as if that were UTC. */
-function clockAt(ms: number, timeZone: string): number {
-    return remembered(clocks, `${timeZone} ${ms}`, () => {
-        const format = remembered(
-            formats,
-            timeZone,
-            () =>
-                new Intl.DateTimeFormat('sv', {
-                    timeZone,
-                    dateStyle: 'short',
-                    timeStyle: 'short',
-                }),
-        );
-        return Date.parse(`${format.format(ms).replace(' ', 'T')}Z`);
-    });
-}
-
-/** The first instant at which the clocks show `wall`. */
-function instantOf(wall: number, timeZone: string): number {
-    const rest = wall % QUARTER;
-    const quarter = wall - rest;
-    const found = remembered(instants, `${timeZone} ${quarter}`, () => {
-        for (
-            let ms = quarter - 14 * HOUR;
-            ms <= quarter + 12 * HOUR;
-            ms += QUARTER
-        )
-            if (clockAt(ms, timeZone) === quarter) return ms;
-        // The clocks skipped it, so it comes when it would have without the jump.
-        return instantOf(quarter - 3 * HOUR, timeZone) + 3 * HOUR;
-    });
-    return found + rest;
-}
-
-function fieldsAt(plan: NaivePlan, ms: number): NaiveFields {
-    const fields = { ...plan.first };
-    for (const { from, changes } of plan.edits)
-        if (from <= ms) Object.assign(fields, changes);
-    return fields;
-}
-
-function isDoseDay(fields: NaiveFields, midnight: number): boolean {
-    const sinceStart = (midnight - Date.parse(fields.startDate)) / DAY;
+function isMonthlyDay({ monthly, startDate }: NaiveFields, midnight: number) {
+    if (!monthly) return true;
+    const [date, start] = [new Date(midnight), new Date(startDate)];
+    const months =
+        12 * (date.getUTCFullYear() - start.getUTCFullYear()) +
+        (date.getUTCMonth() - start.getUTCMonth());
+    const isLast = new Date(midnight + DAY).getUTCDate() === 1;
+    const day = date.getUTCDate();
     return (
-        fields.active &&
-        !fields.removed &&
-        sinceStart >= 0 &&
-        sinceStart % fields.everyDays === 0 &&
-        (fields.endDate === null || midnight <= Date.parse(fields.endDate)) &&
-        fields.weekdays.includes(((new Date(midnight).getUTCDay() + 6) % 7) + 1)
+        months % monthly.every === 0 &&
+        (day === monthly.day || (isLast && day < monthly.day))
     );
 }
 
-/** The plan's dose instants in (after, upTo], in no order. */
-export function naiveDoses(
-    plan: NaivePlan,
-    after: number,
-    upTo: number,
-): number[] {
-    const changesAt = plan.edits
-        .map(({ from }) => from)
-        .filter((from) => from > after && from <= upTo);
-    const found = new Set<number>();
-    for (const start of [after, ...changesAt]) {
-        const end = Math.min(
-            upTo + 1,
-            ...changesAt.filter((from) => from > start),
-        );
-        const fields = fieldsAt(plan, start);
-        for (
-            let day = start - (start % DAY) - 2 * DAY;
-            day < end + DAY;
-            day += DAY
-        )
-            for (const time of isDoseDay(fields, day) ? fields.times : []) {
-                const wall = day + Date.parse(`1970-01-01T${time}Z`);
-                const ms = instantOf(wall, fields.timeZone);
-                if (
-                    ms > after &&
-                    ms >= start &&
-                    ms < end &&
-                    ms >= plan.createdAt
-                )
-                    found.add(ms);
-            }
+function ofCourse(course: NonNullable<NaiveFields['course']>, day: number) {
+    let passed = 0;
+    do {
+        for (const { days, doses } of course.steps) {
+            if (days === null || day < passed + days) return doses;
+            passed += days;
+        }
+    } while (course.repeats);
+    return [];
+}
+
+function dosesOn(fields: NaiveFields, midnight: number) {
+    const { course, times, amount, startTime, endDate } = fields;
+    const day = (midnight - Date.parse(fields.startDate)) / DAY;
+    const weekday = ((new Date(midnight).getUTCDay() + 6) % 7) + 1;
+    const isDoseDay =
+        day >= 0 &&
+        day % fields.everyDays === 0 &&
+        (endDate === null || midnight <= Date.parse(endDate)) &&
+        fields.weekdays.includes(weekday) &&
+        isMonthlyDay(fields, midnight);
+    if (!isDoseDay) return [];
+    return (
+        course ? ofCourse(course, day) : times.map((time) => ({ time, amount }))
+    ).filter(({ time }) => day > 0 || !startTime || time >= startTime);
+}
+
+/** In [start, end), in time order. Of two that a clock change joins, the later stands. */
+function dosesUnder(fields: NaiveFields, start: number, end: number) {
+    if (!fields.active || fields.removed || fields.asNeeded) return [];
+    const found = new Map<number, NaiveDose>();
+    for (let day = start - (start % DAY) - 2 * DAY; day < end + DAY; day += DAY)
+        for (const { time, amount } of dosesOn(fields, day)) {
+            const minutes = 60 * +time.slice(0, 2) + +time.slice(3);
+            const at = instantOf(day + minutes * MINUTE, fields.timeZone);
+            if (at >= start && at < end) found.set(at, { at, amount });
+        }
+    return [...found.values()].sort((a, b) => a.at - b.at);
+}
+
+export class NaivePlan {
+    /** In the order of writing. */
+    private readonly edits: { from: number; changes: Partial<NaiveFields> }[] =
+        [];
+    /** Every dose since the plan was made, up to `walkedTo`. */
+    private walked: NaiveDose[] = [];
+    private walkedTo: number;
+
+    constructor(
+        readonly id: string,
+        createdAt: number,
+        private readonly first: NaiveFields,
+    ) {
+        this.walkedTo = createdAt;
     }
-    return [...found];
+
+    edit(from: number, changes: Partial<NaiveFields>) {
+        this.edits.push({ from, changes });
+        this.walked = this.walked.filter(({ at }) => at < from);
+        this.walkedTo = Math.min(this.walkedTo, from);
+    }
+
+    fieldsAt(ms: number): NaiveFields {
+        const fields = { ...this.first };
+        for (const { from, changes } of this.edits)
+            if (from <= ms) Object.assign(fields, changes);
+        return fields;
+    }
+
+    /** Those in (after, upTo], in time order. */
+    doses(after: number, upTo: number): NaiveDose[] {
+        while (this.walkedTo <= upTo) this.walkOn(upTo + 7 * DAY);
+        const first = this.walked.findLastIndex(({ at }) => at <= after) + 1;
+        return this.walked.slice(first).filter(({ at }) => at <= upTo);
+    }
+
+    private walkOn(goal: number) {
+        const start = this.walkedTo;
+        const changesAt = this.edits.map(({ from }) => from);
+        this.walkedTo = Math.min(goal, ...changesAt.filter((at) => at > start));
+        const fields = this.fieldsAt(start);
+        for (const dose of dosesUnder(fields, start, this.walkedTo))
+            if (this.walked.length < (fields.doseCount ?? Infinity))
+                this.walked.push(dose);
+    }
 }

@@ -5,16 +5,17 @@ import {
     listDoses,
     medPlanSchema,
     MINUTE,
-    reviewEdit,
+    staySchema,
     revisePlan,
     VISIT_LEAD_MINUTES,
     visitSchema,
 } from '@medication-reminder/core';
 import { randomUUID } from 'node:crypto';
 import type { Dice } from './dice';
-import type { NaiveFields } from './naiveSchedule';
+import type { Ledger } from './ledger';
+import { NaivePlan, type NaiveFields } from './naiveSchedule';
 import type { Phone } from './phone';
-import type { Referee } from './referee';
+import { someAmount, someShape, someTimes } from './randomShapes';
 
 // Among them a half-hour clock change, changes at midnight, and the date line.
 const ZONES = [
@@ -26,19 +27,15 @@ const ZONES = [
     'Asia/Kathmandu',
     'Pacific/Auckland',
 ];
-const TIMES =
-    '00:00 00:30 01:30 02:00 02:30 03:00 03:30 07:00 08:00 08:01 08:30 12:00 14:00 17:50 18:00 20:00 22:00 23:30 23:59'.split(
-        ' ',
-    );
 
-/** Changes the phone's records at random, and tells the referee of each change. */
+/** Changes the phone's records at random, and writes each change in the ledger. */
 export class RandomPatient {
     private zone: string;
 
     constructor(
         private readonly dice: Dice,
         private readonly phone: Phone,
-        private readonly referee: Referee,
+        private readonly ledger: Ledger,
     ) {
         this.zone = dice.pick(ZONES);
     }
@@ -52,11 +49,7 @@ export class RandomPatient {
         if (phone.plans.filter(({ removed }) => !removed).length >= 6)
             return this.editPlan({ removed: true });
         const first: NaiveFields = {
-            times: dice.some(TIMES, dice.chance(10) ? 24 : 4),
-            weekdays: dice.chance(75)
-                ? EVERY_WEEKDAY
-                : dice.some(EVERY_WEEKDAY, 5),
-            everyDays: dice.chance(75) ? 1 : dice.pick([2, 3, 14, 30]),
+            ...someShape(dice),
             startDate: this.dateIn(-10, dice.chance(15) ? 40 : 0),
             endDate: dice.chance(30) ? this.dateIn(40, 90) : null,
             timeZone: this.zone,
@@ -74,7 +67,7 @@ export class RandomPatient {
                 updatedAt: createdAt,
             }),
         );
-        this.referee.plans.push({ id, createdAt: this.now, first, edits: [] });
+        this.ledger.plans.push(new NaivePlan(id, this.now, first));
     }
 
     editPlan(changes?: Partial<NaiveFields>, planId?: string) {
@@ -83,35 +76,25 @@ export class RandomPatient {
         if (inUse.length === 0) return;
         const plan = inUse.find(({ id }) => id === planId) ?? dice.pick(inUse);
         changes ??= dice.pick<Partial<NaiveFields>>([
-            { times: dice.some(TIMES, 4) },
-            {
-                times: dice.some(TIMES, 4),
-                weekdays: EVERY_WEEKDAY,
-                everyDays: 1,
-                active: true,
-            },
-            { weekdays: dice.some(EVERY_WEEKDAY, 7) },
-            { everyDays: dice.int(1, 4) },
+            { times: someTimes(dice) },
+            { amount: someAmount(dice) },
+            { ...someShape(dice), active: true },
+            plan.monthly ? {} : { weekdays: dice.some(EVERY_WEEKDAY, 7) },
+            plan.monthly ? {} : { everyDays: dice.int(1, 4) },
             { endDate: dice.chance(50) ? this.dateIn(0, 30) : null },
             { active: !plan.active },
             { removed: dice.chance(50) },
         ]);
-        const review = reviewEdit(
-            plan,
-            changes,
-            [...phone.recorded.values()],
-            phone.now(),
-        );
-        const { effectiveAt } =
-            review[dice.chance(70) ? review.suggested : 'today'];
+        const wait = dice.chance(50) ? 0 : dice.int(1, 24 * 60) * MINUTE;
+        const effectiveAt = new Date(this.now + wait);
         phone.plans[phone.plans.indexOf(plan)] = revisePlan(
             plan,
             changes,
             effectiveAt,
         );
-        this.referee.plans
+        this.ledger.plans
             .find(({ id }) => id === plan.id)!
-            .edits.push({ from: effectiveAt.getTime(), changes });
+            .edit(effectiveAt.getTime(), changes);
     }
 
     travel() {
@@ -131,12 +114,34 @@ export class RandomPatient {
         for (const dose of listDoses(phone.plans, [], range).filter(() =>
             dice.chance(40),
         ))
-            if (this.referee.recorded.delete(dose.id))
+            if (this.ledger.recorded.delete(dose.id))
                 phone.recorded.delete(dose.id);
             else {
                 phone.mark(dose, dice.pick(['taken', 'skipped'] as const));
-                this.referee.recorded.add(dose.id);
+                this.ledger.recorded.add(dose.id);
             }
+    }
+
+    get isInHospital(): boolean {
+        return this.ledger.isInHospital(this.now);
+    }
+
+    /** Going in and coming home are both often entered late. */
+    goInOrComeHome() {
+        const { dice, phone, ledger } = this;
+        const late = dice.chance(50) ? 0 : dice.int(1, 48 * 60) * MINUTE;
+        const at = this.now - late;
+        if (this.isInHospital) {
+            const stay = ledger.stays.at(-1)!;
+            stay.to = Math.max(stay.from + 1, at);
+        } else ledger.stays.push({ from: at, to: Infinity });
+        const { from, to } = ledger.stays.at(-1)!;
+        phone.stays[ledger.stays.length - 1] = staySchema.parse({
+            id: randomUUID(),
+            from: new Date(from).toISOString(),
+            to: to === Infinity ? null : new Date(to).toISOString(),
+            updatedAt: phone.now().toISOString(),
+        });
     }
 
     bookVisit() {
@@ -157,7 +162,7 @@ export class RandomPatient {
                 ...times,
             }),
         );
-        this.referee.visits.set(id, at - leadMinutes * MINUTE);
+        this.ledger.visits.set(id, at - leadMinutes * MINUTE);
     }
 
     private dateIn(least: number, most: number): string {

@@ -6,13 +6,15 @@ import { DAY, HOUR, MINUTE, SECOND } from '@medication-reminder/core';
 import { Dice } from './dice';
 import { Phone, type ServiceFactory } from './phone';
 import { RandomPatient } from './randomPatient';
-import { Referee } from './referee';
+import { Ledger } from './ledger';
+import { amountsText, NO_TOTALS, Referee } from './referee';
 
 const START = Date.parse('2027-01-01T00:00:00Z');
 
 /** Lets a year pass on one phone, with its kills, reboots and answered reminders. */
 class SimulatedYear {
     readonly referee: Referee;
+    private readonly ledger = new Ledger();
     private readonly phone: Phone;
     private readonly dice: Dice;
     private readonly patient: RandomPatient;
@@ -20,8 +22,9 @@ class SimulatedYear {
     constructor(seed: number, platform: Platform, service?: ServiceFactory) {
         this.dice = new Dice(seed);
         this.phone = new Phone(platform, new Date(START), service);
-        this.referee = new Referee(platform);
-        this.patient = new RandomPatient(this.dice, this.phone, this.referee);
+        this.phone.overrides.describe = ({ kind, doses }) => ({ title: kind, body: amountsText(doses) });
+        this.referee = new Referee(platform, this.ledger);
+        this.patient = new RandomPatient(this.dice, this.phone, this.ledger);
     }
 
     private get now() {
@@ -36,6 +39,7 @@ class SimulatedYear {
             [5, () => this.inApp(() => this.patient.markOrUndo())],
             [2, () => this.inApp(() => this.patient.bookVisit())],
             [1, () => this.inApp(() => this.patient.travel())],
+            [1, () => this.passHospital()],
             [1, () => this.switchFollowUps()],
             [7, () => this.answer()],
             [3, async () => this.phone.kill()],
@@ -53,7 +57,9 @@ class SimulatedYear {
                 until,
                 await this.phone.waitUntil(new Date(until)),
             );
-            await this.dice.pick(steps)();
+            if (this.patient.isInHospital && this.dice.chance(25))
+                await this.passHospital();
+            else await this.dice.pick(steps)();
             if (this.phone.system.overflows > 0)
                 throw new Error("The system's limit was passed");
         }
@@ -61,9 +67,9 @@ class SimulatedYear {
 
     private nextMoment(): number {
         const { dice, now } = this;
-        if (dice.chance(2)) return now + dice.int(7, 45) * DAY;
+        if (dice.chance(2)) return now + dice.int(7, dice.chance(5) ? 200 : 45) * DAY;
         if (dice.chance(40)) return now + dice.int(1, 48 * 3600) * SECOND;
-        const [next = now + HOUR] = this.referee
+        const [next = now + HOUR] = this.ledger
             .openDoses(now, now + DAY)
             .keys();
         return Math.max(
@@ -95,14 +101,18 @@ class SimulatedYear {
         this.referee.rebuilt(this.now);
     }
 
+    private passHospital() {
+        return this.inApp(() => this.patient.goInOrComeHome());
+    }
+
     private async switchFollowUps() {
         await this.inApp(() => {});
-        this.referee.followUps = this.dice.chance(30);
-        await this.phone.engine.choose({ followUps: this.referee.followUps });
+        this.ledger.followUps = this.dice.chance(30);
+        await this.phone.engine.choose({ followUps: this.ledger.followUps });
     }
 
     private async answer() {
-        const { dice, phone, referee } = this;
+        const { dice, phone, ledger } = this;
         const shown = [...phone.system.shown.values()].filter(
             ({ time, payload }) =>
                 payload.doseIds.length > 0 && time > this.now - 7 * DAY,
@@ -118,25 +128,29 @@ class SimulatedYear {
             TAP,
         ]);
         const due = Date.parse(ring.payload.dueAt);
-        const open = (referee.openDoses(due - 1, due).get(due) ?? []).filter(
-            (id) => ring.payload.doseIds.includes(id),
-        );
+        const amounts = ledger.openAt(due);
+        const open = ring.payload.doseIds.filter((id) => amounts.has(id));
         if (button === 'snooze' && open.length > 0 && this.now < due + 2 * HOUR)
-            referee.snoozes.set(due, {
+            ledger.snoozes.set(due, {
                 at: this.now + 10 * MINUTE,
                 doseIds: ring.payload.doseIds,
             });
         if (button === 'taken' || button === 'skipped')
-            for (const id of open) referee.recorded.add(id);
+            for (const id of open) ledger.recorded.add(id);
 
         await phone.press(ring, button);
         if (dice.chance(25)) {
             if (dice.chance(50)) phone.kill();
             await phone.press(ring, button);
         }
-        referee.rebuilt(this.now);
-        if (phone.recorded.size !== referee.recorded.size)
+        this.referee.rebuilt(this.now);
+        if (phone.recorded.size !== ledger.recorded.size)
             throw new Error('An action marked the wrong doses');
+        for (const id of open) {
+            const row = phone.recorded.get(id);
+            if (row && (row.amount ?? null) !== amounts.get(id))
+                throw new Error('An action recorded the wrong amount');
+        }
     }
 
     private reboot() {
@@ -160,12 +174,7 @@ export async function simulateYears(
     years: number,
     service?: ServiceFactory,
 ) {
-    const totals = {
-        dosesRung: 0,
-        dosesAfterRenew: 0,
-        snoozesRung: 0,
-        visitsRung: 0,
-    };
+    const totals = { ...NO_TOTALS };
     for (let seed = firstSeed; seed < firstSeed + years; seed++) {
         const year = new SimulatedYear(
             seed,
