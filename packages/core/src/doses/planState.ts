@@ -1,5 +1,5 @@
 import { foldText, isUnderstood } from '../common';
-import { toWallClock } from '../time';
+import { DAY, toWallClock } from '../time';
 import { lastCountedDose } from './doseCount';
 import { lastDateOf } from './schedule';
 import type { MedPlan, PlanFields } from './schemas';
@@ -14,6 +14,19 @@ export function finalDate(plan: MedPlan): string | null {
     return last === Infinity
         ? lastDateOf(plan)
         : toWallClock(new Date(last), plan.timeZone).date;
+}
+
+/** False where it is plain that no dose is left, which spares searching the years. */
+export function mayHaveDosesFrom(plan: MedPlan, from: number): boolean {
+    return timelineOf(plan).some(({ to, fields }) => {
+        if (to <= from || !fields.active || fields.removed || fields.asNeeded)
+            return false;
+        const lastDate = lastDateOf(fields);
+        return (
+            lastCountedDose(plan, fields) >= from &&
+            (!lastDate || Date.parse(lastDate) + 2 * DAY > from)
+        );
+    });
 }
 
 /** Plans that a newer app wrote. They give no doses here, and must not be edited. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { formatSchema, instantSchema, rowFields } from '../common';
+import { memoize } from '../common/memoize';
 
 /** Time in hospital, where the ward gives the medicines. It covers [from, to). */
 export const staySchema = z
@@ -21,6 +22,9 @@ export type StaySpan = Pick<Stay, 'from' | 'to'>;
 /** An app of the first format would ring through a stay. */
 export const formatOfStay = (): number => 2;
 
+// Each dose is held against each stay.
+const msOf = memoize(Date.parse, 1000);
+
 /** The stay that covers the instant, if any. */
 export function stayAt<Item extends StaySpan>(
     stays: readonly Item[],
@@ -28,7 +32,7 @@ export function stayAt<Item extends StaySpan>(
 ): Item | undefined {
     return stays.find(
         ({ from, to }) =>
-            Date.parse(from) <= +at && (to === null || +at < Date.parse(to)),
+            msOf(from) <= +at && (to === null || +at < msOf(to)),
     );
 }
 

@@ -1,4 +1,4 @@
-import { LIMITS } from '../common';
+import { compareText, LIMITS } from '../common';
 import {
     groupByInstant,
     isOpen,
@@ -35,7 +35,7 @@ const UPDATE_TIMES = ['08:00', '18:00'];
 const UPDATE_DAYS = [0, 1, 2, 3];
 
 export function byTime(a: Reminder, b: Reminder): number {
-    return Date.parse(a.at) - Date.parse(b.at) || (a.id < b.id ? -1 : 1);
+    return compareText(a.at, b.at) || compareText(a.id, b.id);
 }
 
 export function aboutDoses(
@@ -129,7 +129,7 @@ export function snoozeReminders(
             doseIds.includes(id),
         );
         return groupByInstant(doses).map((group) =>
-            aboutDoses('snooze', group, at),
+            aboutDoses('snooze', group, new Date(at).toISOString()),
         );
     });
 }

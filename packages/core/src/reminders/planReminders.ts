@@ -16,9 +16,8 @@ export type { ReminderInput };
 const RARE_SHARE = 1 / 8;
 
 function ahead(reminders: Reminder[], now: Date): Reminder[] {
-    return reminders
-        .filter(({ at }) => Date.parse(at) > now.getTime())
-        .sort(byTime);
+    const past = now.toISOString();
+    return reminders.filter(({ at }) => at > past).sort(byTime);
 }
 
 /** Each keeps its first place. */

@@ -1,4 +1,4 @@
-import { nextDoses, type MedPlan } from '../doses';
+import { mayHaveDosesFrom, nextDoses, type MedPlan } from '../doses';
 import { DAY } from '../time';
 import { doseRemindersAt, RESERVE, WEEK, type DoseSource } from './candidates';
 import type { Reminder } from './reminder';
@@ -28,7 +28,7 @@ function fewAfter(
  */
 export function rareDoseReminders(source: DoseSource): Reminder[][] {
     const now = source.now.getTime();
-    return source.plans.map((plan) =>
+    return source.plans.filter((plan) => mayHaveDosesFrom(plan, now)).map((plan) =>
         (
             fewAfter(source, plan, now + WEEK) ??
             fewAfter(source, plan, now + RESERVE) ??

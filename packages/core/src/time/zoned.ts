@@ -38,23 +38,28 @@ function lookUpOffset(ms: number, timeZone: string): number {
     return (Math.trunc(hhmm / 100) * 60 + (hhmm % 100)) * MINUTE;
 }
 
-// Intl is slow, so it is asked once for each zone and week. No zone changes
-// its clocks and changes them back within one week.
-const SPAN = 7 * DAY;
+// Intl is slow, so it is asked once for each zone and week, and about single days
+// and hours only around a change. No zone changes its clocks and back in one week.
+const SPANS = [7 * DAY, DAY, HOUR, MINUTE];
 const offsetsIn = memoize(
     (timeZone: string) =>
-        memoize((span: number) => lookUpOffset(span * SPAN, timeZone), 1000),
+        memoize(
+            (minute: number) => lookUpOffset(minute * MINUTE, timeZone),
+            5000,
+        ),
     100,
 );
 
 /** Milliseconds by which the zone's clocks are ahead of UTC at that instant. */
 export function zoneOffset(ms: number, timeZone: string): number {
-    const span = Math.floor(ms / SPAN);
-    const offsetAtStartOf = offsetsIn(timeZone);
-    const offset = offsetAtStartOf(span);
-    return offset === offsetAtStartOf(span + 1)
-        ? offset
-        : lookUpOffset(ms, timeZone);
+    const offsetAt = offsetsIn(timeZone);
+    let offset = 0;
+    for (const span of SPANS) {
+        const start = Math.floor(ms / span) * span;
+        offset = offsetAt(start / MINUTE);
+        if (offset === offsetAt((start + span) / MINUTE)) break;
+    }
+    return offset;
 }
 
 function twoDigits(value: number): string {
@@ -71,6 +76,13 @@ export function toWallClock(at: Date | string, timeZone: string): WallClock {
     };
 }
 
+// Every dose of every rebuild comes this way, and parsing is the slow part.
+const midnightOf = memoize((date: string) => Date.parse(date), 10_000);
+const timeOfDay = memoize(
+    (time: string) => Date.parse(`1970-01-01T${time}:00Z`),
+    24 * 60,
+);
+
 /**
  * A time that daylight saving skips moves forward; one that it repeats means
  * its first occurrence.
@@ -79,7 +91,7 @@ export function fromWallClock(
     { date, time }: WallClock,
     timeZone: string,
 ): Date {
-    const local = Date.parse(`${date}T${time}:00Z`);
+    const local = midnightOf(date) + timeOfDay(time);
     const before = zoneOffset(local - DAY, timeZone);
     const after = zoneOffset(local + DAY, timeZone);
     const onlyAfterFits =
