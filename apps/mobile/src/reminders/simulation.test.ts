@@ -64,7 +64,10 @@ const FAULTS: [string, ServiceFactory, RegExp][] = [
     [
         'half a tablet rings as one',
         withEvents((events) =>
-            events.map((event) => ({ ...event, body: event.body.replace('0.5', '1') })),
+            events.map((event) => ({
+                ...event,
+                body: event.body.replace('0.5', '1'),
+            })),
         ),
         /wrong amount/,
     ],
@@ -72,7 +75,9 @@ const FAULTS: [string, ServiceFactory, RegExp][] = [
         'no dose is set beyond the renew notice',
         withEvents((events) => {
             const renew = events.find(({ kind }) => kind === 'renew');
-            return events.filter(({ kind, at }) => kind !== 'dose' || !renew || at < renew.at);
+            return events.filter(
+                ({ kind, at }) => kind !== 'dose' || !renew || at < renew.at,
+            );
         }),
         /assured dose/,
     ],
@@ -92,7 +97,11 @@ const FAULTS: [string, ServiceFactory, RegExp][] = [
     ],
     [
         "Android's list is trusted after a force stop",
-        (...parts) => Object.assign(realService(...parts), { armed: true, setExactly: true }),
+        (...parts) =>
+            Object.assign(realService(...parts), {
+                armed: true,
+                setExactly: true,
+            }),
         /did not ring/,
     ],
 ];

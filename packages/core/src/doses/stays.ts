@@ -31,8 +31,7 @@ export function stayAt<Item extends StaySpan>(
     at: Date | number,
 ): Item | undefined {
     return stays.find(
-        ({ from, to }) =>
-            msOf(from) <= +at && (to === null || +at < msOf(to)),
+        ({ from, to }) => msOf(from) <= +at && (to === null || +at < msOf(to)),
     );
 }
 

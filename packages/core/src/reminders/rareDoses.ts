@@ -28,11 +28,13 @@ function fewAfter(
  */
 export function rareDoseReminders(source: DoseSource): Reminder[][] {
     const now = source.now.getTime();
-    return source.plans.filter((plan) => mayHaveDosesFrom(plan, now)).map((plan) =>
-        (
-            fewAfter(source, plan, now + WEEK) ??
-            fewAfter(source, plan, now + RESERVE) ??
-            []
-        ).flatMap((at) => doseRemindersAt(source, at)),
-    );
+    return source.plans
+        .filter((plan) => mayHaveDosesFrom(plan, now))
+        .map((plan) =>
+            (
+                fewAfter(source, plan, now + WEEK) ??
+                fewAfter(source, plan, now + RESERVE) ??
+                []
+            ).flatMap((at) => doseRemindersAt(source, at)),
+        );
 }

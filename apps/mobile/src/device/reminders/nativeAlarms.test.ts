@@ -38,7 +38,8 @@ it("takes the library's events ahead of its own receiver", async () => {
     const [ours, theirs] = await Promise.all(
         [OURS, LIBRARY].map(async (folder) => {
             const manifest = await read(folder, 'AndroidManifest.xml');
-            const filter = /priority="(-?\d+)">\s*<action [^>]*NOTIFICATION_EVENT"/g;
+            const filter =
+                /priority="(-?\d+)">\s*<action [^>]*NOTIFICATION_EVENT"/g;
             return Number(all(manifest, filter)[0]);
         }),
     );

@@ -5,8 +5,8 @@ import {
     listDoses,
     medPlanSchema,
     MINUTE,
-    staySchema,
     revisePlan,
+    staySchema,
     VISIT_LEAD_MINUTES,
     visitSchema,
 } from '@medication-reminder/core';

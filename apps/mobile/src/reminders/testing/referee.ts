@@ -51,7 +51,9 @@ export class Referee {
         if (this.promised && this.platform === 'android') {
             const checked = this.promised.rebuiltAt - MINUTE;
             const after = Math.max(checked, time - 12 * HOUR);
-            for (const due of this.ledger.openDoses(after, time - MINUTE).keys())
+            for (const due of this.ledger
+                .openDoses(after, time - MINUTE)
+                .keys())
                 if (!this.shown.has(due)) this.owed.add(due);
         }
         this.promised = new Promised(this.platform, this.ledger, time);
@@ -72,7 +74,8 @@ export class Referee {
     judge(after: number, upTo: number, rings: Ring[]) {
         const expected = this.ledger.openDoses(after, upTo);
         for (const ring of rings)
-            if (ring.payload.doseIds.length > 0) this.judgeDoses(ring, expected);
+            if (ring.payload.doseIds.length > 0)
+                this.judgeDoses(ring, expected);
             else this.judgeNotice(ring);
         for (const due of this.owed) fail('A lost dose was never shown', due);
         if (this.wiped) return;

@@ -4,9 +4,9 @@ import {
 } from '@/device/reminders/testing/notificationCentre';
 import { DAY, HOUR, MINUTE, SECOND } from '@medication-reminder/core';
 import { Dice } from './dice';
+import { Ledger } from './ledger';
 import { Phone, type ServiceFactory } from './phone';
 import { RandomPatient } from './randomPatient';
-import { Ledger } from './ledger';
 import { amountsText, NO_TOTALS, Referee } from './referee';
 
 const START = Date.parse('2027-01-01T00:00:00Z');
@@ -22,7 +22,10 @@ class SimulatedYear {
     constructor(seed: number, platform: Platform, service?: ServiceFactory) {
         this.dice = new Dice(seed);
         this.phone = new Phone(platform, new Date(START), service);
-        this.phone.overrides.describe = ({ kind, doses }) => ({ title: kind, body: amountsText(doses) });
+        this.phone.overrides.describe = ({ kind, doses }) => ({
+            title: kind,
+            body: amountsText(doses),
+        });
         this.referee = new Referee(platform, this.ledger);
         this.patient = new RandomPatient(this.dice, this.phone, this.ledger);
     }
@@ -67,7 +70,8 @@ class SimulatedYear {
 
     private nextMoment(): number {
         const { dice, now } = this;
-        if (dice.chance(2)) return now + dice.int(7, dice.chance(5) ? 200 : 45) * DAY;
+        if (dice.chance(2))
+            return now + dice.int(7, dice.chance(5) ? 200 : 45) * DAY;
         if (dice.chance(40)) return now + dice.int(1, 48 * 3600) * SECOND;
         const [next = now + HOUR] = this.ledger
             .openDoses(now, now + DAY)
