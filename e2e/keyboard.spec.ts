@@ -82,6 +82,8 @@ test('by keyboard: a plan is added, from its first error to its history', async 
     const page = await openApp(patient, 'medications');
     await operate(button(page, 'Add'));
     await expect(page).toHaveTitle('Add a medicine · Medication Reminder');
+    await expect(field(page, 'Search, or type a name')).toBeFocused();
+    await page.keyboard.press('Escape');
     await operate(field(page, 'Dose each time'));
     const picker = button(page, 'Choose a medicine');
     await expect(picker).toBeFocused();

@@ -15,7 +15,9 @@ import {
     breakStorage,
     choice,
     doseRow,
+    editPlan,
     group,
+    inPlanSheet,
     pickMedicine,
     seedPlan,
 } from './support/medications';
@@ -24,7 +26,7 @@ import { seedRows } from './support/records';
 const check = (page: Page, name: string) =>
     page.getByRole('checkbox', { name, exact: true }).click();
 const preview = (page: Page) =>
-    group(page, 'Next doses').getByText(/\d\d:\d\d/);
+    group(page, 'Two weeks ahead').getByRole('listitem');
 
 test.describe('a new plan', () => {
     test.use({ now: taipei('2027-03-10 15:00') });
@@ -38,19 +40,19 @@ test.describe('a new plan', () => {
         });
         const page = await openApp(patient, 'home');
         await button(page, 'Add another medicine').click();
+        await button(page, 'Close').click();
         await choice(page, 'Certain days').click();
-        await page.getByRole('switch', { name: 'Has an end date' }).click();
+        await choice(page, 'Until a date').click();
         await field(page, 'End date').fill('2027-03-09');
         await field(page, 'How many you have now').fill('1,200');
         await button(page, 'Save').click();
         await expect(page.getByRole('alert')).toContainText([
             'Choose a medicine, or type its name.',
-            'Please fill this in.',
             'Choose at least one day.',
             'Choose at least one time.',
+            'Please fill this in.',
             'The end date is before the start date.',
             'Enter a number, such as 28 or 0.5.',
-            'Please fill this in.',
             'Not saved yet. Please check: Medicine name',
         ]);
 
@@ -70,18 +72,19 @@ test.describe('a new plan', () => {
         await field(page, 'Time 2').fill('20:00');
         await check(page, 'Mon');
         await expect(preview(page)).toHaveText([
-            'Mon, Mar 15 08:00',
-            'Mon, Mar 15 20:00',
+            'Mon, Mar 15½ tablet at 08:00, 20:00',
+            'Tue, Mar 16 – Wed, Mar 17No dose',
         ]);
-        await choice(page, 'Every few days').click();
+        await choice(page, 'Another way…').click();
+        await choice(page, /^Every few days/).click();
         await field(page, 'Once every how many days').fill('７');
         await expect(preview(page)).toHaveText([
-            'Today 20:00',
-            'Wed, Mar 17 08:00',
-            'Wed, Mar 17 20:00',
+            'Today½ tablet at 20:00',
+            'Tomorrow – Tue, Mar 16No dose',
+            'Wed, Mar 17½ tablet at 08:00, 20:00',
         ]);
         await field(page, 'How many you have now').fill('28');
-        await field(page, 'How many in each dose').fill('0,5');
+        await expect(field(page, 'How many in each dose')).toHaveCount(0);
 
         const mend = await breakStorage(page);
         await button(page, 'Save').click();
@@ -134,22 +137,21 @@ test.describe('a new plan', () => {
         await button(page, 'Keep both').click();
         await expect(group(page, 'fish OIL')).toContainText('As needed');
 
-        await button(group(page, 'fish OIL'), /^fish/).click();
+        await editPlan(page, 'fish OIL');
         await button(page, 'Remove this medicine').click();
         await button(page, 'Remove').click();
         await expect(text(page, /^Removed: fish/)).toBeVisible();
         await expect(group(page, 'fish OIL')).toHaveCount(0);
 
-        const inUse = group(page, 'Fish oil').getByRole('switch');
-        await inUse.click();
+        await inPlanSheet(page, 'Fish oil', 'Pause');
         await expect(group(page, 'Fish oil')).toContainText('Paused');
         await tab(page, 'Home').click();
         await expect(
             text(page, 'No doses are planned for today.'),
         ).toBeVisible();
         await tab(page, 'Medicines').click();
-        await inUse.click();
-        await expect(inUse).toBeChecked();
+        await inPlanSheet(page, 'Fish oil', 'Resume');
+        await expect(group(page, 'Fish oil')).not.toContainText('Paused');
         await tab(page, 'Home').click();
         await expect(group(page, '18:00')).toContainText('Fish oil');
     });
@@ -174,13 +176,13 @@ test.describe('an edit', () => {
         );
         const page = await openApp(patient, 'medications');
 
-        await button(page, /^Beta/).click();
+        await editPlan(page, 'Beta');
         await field(page, 'Time 1').fill('17:50');
         await expect(text(page, 'Next dose: Today 17:50')).toBeVisible();
         await button(page, 'Save').click();
         await expect(group(page, 'Beta')).toContainText('17:50');
 
-        await button(page, /^Alpha/).click();
+        await editPlan(page, 'Alpha');
         await field(page, 'Time 1').fill('09:00');
         await expect(text(page, 'Next dose: Tomorrow 09:00')).toBeVisible();
         const now = server.clock.now().toISOString();
@@ -195,7 +197,7 @@ test.describe('an edit', () => {
         ]);
         await page.evaluate("dispatchEvent(new Event('online'))");
         await travelTo(taipei('2027-03-10 08:40'));
-        await expect(page.getByText('Half a tablet')).toHaveCount(2);
+        await expect(preview(page)).toContainText(['Half a tablet at 09:00']);
         await button(page, 'Save').click();
         const question = page.getByRole('dialog');
         await expect(choice(question, 'From tomorrow')).toBeChecked();

@@ -12,7 +12,9 @@ import {
 import {
     breakStorage,
     doseRow,
+    editPlan,
     group,
+    inPlanSheet,
     recordedDoses,
     seedPlan,
 } from './support/medications';
@@ -130,9 +132,9 @@ test.describe('six medicines, four times a day', () => {
         await expect(group(page, '08:00')).toContainText('6 missed');
 
         await tab(page, 'Medicines').click();
-        await group(page, 'Beta').getByRole('switch').click();
+        await inPlanSheet(page, 'Beta', 'Pause');
         await expect(text(page, 'Paused: Beta')).toBeVisible();
-        await button(page, /^Alpha/).click();
+        await editPlan(page, 'Alpha');
         await button(page, 'Half a tablet').click();
         await button(page, 'Save').click();
         await tab(page, 'Home').click();

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { fileURLToPath } from 'node:url';
 import { button, expect, field, tab } from './fixtures';
 
-const PHOTO = fileURLToPath(
+export const PHOTO = fileURLToPath(
     new URL('../../apps/mobile/assets/icon.png', import.meta.url),
 );
 

@@ -18,15 +18,23 @@ export const group = (page: Pick<Page, 'getByRole'>, name: string) =>
 export const choice = (page: Pick<Page, 'getByRole'>, name: string | RegExp) =>
     page.getByRole('radio', { name, exact: true });
 
-/** Picks the medicine from the list, or types it as the patient's own. */
+/** In the picker that a new plan opens with, picks the medicine from the list, or types it as the patient's own. */
 export async function pickMedicine(page: Page, name: string, own = false) {
-    await button(page, 'Choose a medicine').click();
     await field(page, 'Search, or type a name').fill(name);
     await button(
         page.getByRole('dialog'),
         new RegExp(own ? '^Use “' : `^${name}`),
     ).click();
 }
+
+/** On Medicines, presses a button in the medicine's sheet of details. */
+export async function inPlanSheet(page: Page, name: string, action: string) {
+    await group(page, name).getByRole('button').click();
+    await button(page.getByRole('dialog'), action).click();
+}
+
+export const editPlan = (page: Page, name: string) =>
+    inPlanSheet(page, name, 'Edit');
 
 /** Adds a daily plan through the editor. It starts on any tab and ends on Medicines. */
 export async function addPlan(

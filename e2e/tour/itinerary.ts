@@ -5,6 +5,7 @@ import { newcomer } from './legs/newcomer';
 import { newPatient } from './legs/newPatient';
 import { oldReadings } from './legs/oldReadings';
 import { patient } from './legs/patient';
+import { planShapes } from './legs/planShapes';
 import { readingsAndTheAccount } from './legs/readingsAndTheAccount';
 import { relative } from './legs/relative';
 import { remindersAbroad } from './legs/remindersAbroad';
@@ -20,6 +21,7 @@ export function itinerary(words: Words): Record<string, Leg> {
         'a new patient': newPatient(words),
         'a patient': patient(words),
         'doses and plans': dosesAndPlans(words),
+        'the shapes of plans': planShapes(words),
         'readings and the account': readingsAndTheAccount(words),
         'reminders abroad': remindersAbroad(words),
         'old readings': oldReadings(words),

@@ -19,8 +19,11 @@ export function dosesAndPlans({ common, medications, visits }: Words): Leg {
                         opens: 'CorrectionSheet',
                     },
                     recount: {
-                        by: [dismiss, open('Aspirin{{count}}4')],
-                        opens: 'LowSupplies',
+                        by: [
+                            dismiss,
+                            open(`Aspirin{{gap}}${medications.supply.about}`),
+                        ],
+                        opens: 'RecountSheet',
                     },
                     'too early': {
                         by: [
@@ -50,7 +53,7 @@ export function dosesAndPlans({ common, medications, visits }: Words): Leg {
                 route: 'medications',
                 views: {
                     edit: {
-                        by: [open('Aspirin')],
+                        by: [open('Aspirin'), press(common.edit)],
                         shows: editor.editTitle,
                     },
                     'today or tomorrow': {
@@ -70,7 +73,7 @@ export function dosesAndPlans({ common, medications, visits }: Words): Leg {
             {
                 route: 'medications/plan',
                 views: {
-                    '': {},
+                    '': { by: [dismiss] },
                     errors: {
                         by: [press(medications.repeat.weekdays, 'radio'), save],
                         shows: editor.checkField,

@@ -1,5 +1,5 @@
 import type { Words } from '../../support/tour';
-import { choose, open, press } from '../steps';
+import { choose, press } from '../steps';
 import { newDevice, unansweredIn, type Leg } from '../stops';
 
 export function silentServer(words: Words): Leg {
@@ -36,11 +36,7 @@ export function silentServer(words: Words): Leg {
                 common.loadFailed,
                 'meals',
             ),
-            unanswered(
-                'medications/plan',
-                [open(`{{label}}${editor.choose}`)],
-                editor.listUnavailable,
-            ),
+            unanswered('medications/plan', [], editor.listUnavailable),
             {
                 route: 'reminders',
                 views: { '': { shows: reminders.check.waiting } },

@@ -2,6 +2,7 @@ export * from './adherence';
 export * from './amounts';
 export * from './asNeeded';
 export * from './editSafety';
+export * from './hourly';
 export { derivedId, doseIdFor, timedId } from './ids';
 export * from './limitEpisodes';
 export * from './listDoses';

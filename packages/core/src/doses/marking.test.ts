@@ -157,6 +157,9 @@ describe('a plan in use', () => {
         expect(duplicatePlan([listed], typed('ｍｅｔ formin'), now)).toBe(
             listed,
         );
+        expect(duplicatePlan([listed], typed('二甲雙胍 Metformin'), now)).toBe(
+            listed,
+        );
         expect(duplicatePlan([listed], typed('Aspirin'), now)).toBeUndefined();
         const waiting = { ...listed, startDate: '2027-04-01' };
         expect(duplicatePlan([waiting], typed('二甲雙胍'), now)).toBe(waiting);

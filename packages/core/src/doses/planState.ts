@@ -1,4 +1,4 @@
-import { foldText, isUnderstood } from '../common';
+import { bagNameOf, foldText, isUnderstood } from '../common';
 import { DAY, toWallClock } from '../time';
 import { lastCountedDose } from './doseCount';
 import { lastDateOf } from './schedule';
@@ -53,7 +53,9 @@ export function isInUse(plan: MedPlan, now: Date): boolean {
 type Medicine = Pick<PlanFields, 'medicineId' | 'medicineName' | 'customName'>;
 
 function namesOf({ medicineId, medicineName, customName }: Medicine): string[] {
-    return [medicineId, medicineName?.name, medicineName?.nameZh, customName]
+    const { name, nameZh } = medicineName ?? {};
+    const onBag = medicineName && bagNameOf(medicineName, 'zh-TW');
+    return [medicineId, name, nameZh, onBag, customName]
         .filter((name) => typeof name === 'string')
         .map(foldText);
 }

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { supplyStatus } from '.';
+import { likelyLeft, supplyStatus } from '.';
 import { aPlan, inTaipei, marked, taipei } from './testing/builders';
+import { sampleCase } from './testing/sampleCase';
 
 const plan = aPlan();
 
@@ -70,4 +71,18 @@ describe('supply', () => {
             ),
         ).toEqual(['03-16 08:00', '03-16 08:00']);
     });
+});
+
+it('what is likely left counts the doses that nobody marked', () => {
+    const { plans, supplies } = sampleCase();
+    const likelyAt = (wallClock: string) =>
+        likelyLeft(
+            plans.insulin,
+            { ...supplies.insulin, left: 300 },
+            [],
+            taipei(wallClock),
+        );
+    expect(['01-11 19:00', '01-12 12:00', '03-01 00:00'].map(likelyAt)).toEqual(
+        [300, 278, 0],
+    );
 });

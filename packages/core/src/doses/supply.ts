@@ -99,3 +99,22 @@ export function supplyStatus(
     }
     return { left, runsOutAt: null, low: false };
 }
+
+/** What is likely in the cupboard: `left`, less the missed doses, which many patients took without marking. */
+export function likelyLeft(
+    plan: MedPlan,
+    { countedAt, unitsPerDose = 1, left }: Supply & Pick<SupplyStatus, 'left'>,
+    recorded: readonly RecordedDose[],
+    now: Date,
+    stays: readonly StaySpan[] = [],
+): number {
+    const unmarked = listDoses([plan], recorded, {
+        from: new Date(countedAt),
+        to: now,
+        now,
+        stays,
+    })
+        .filter(({ status }) => status === 'missed')
+        .reduce((sum, { amount }) => sum + (amount ?? unitsPerDose), 0);
+    return Math.max(0, rounded(left - unmarked));
+}

@@ -4,6 +4,11 @@ import type { Dose, DoseUnit, Look } from '@medication-reminder/core';
 /** Units that are cut in two, where `0.5` is easily read as 5. */
 const HALVED: (DoseUnit | null)[] = ['tablet', 'sachet', 'patch'];
 
+/** "tablets", for the box beside a number. */
+export function unitText(unit: DoseUnit | null): string | undefined {
+    return unit ? i18n.t(`dosing.units.${unit}`, { count: 2 }) : undefined;
+}
+
 /** "2 tablets", "½ tablet", or the bare number where there is no unit. */
 export function amountText(amount: number, unit: DoseUnit | null): string {
     if (!unit) return String(amount);

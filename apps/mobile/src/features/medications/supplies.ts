@@ -3,6 +3,7 @@ import { useNow } from '@/lib/useNow';
 import {
     CORRECTABLE_DAYS,
     DAY,
+    likelyLeft,
     supplyStatus,
     toWallClock,
     type MedPlan,
@@ -13,12 +14,16 @@ import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDaysAround, useToday } from '../clock/ownerClock';
 import { useRecordOwner, useRecords, type RecordEdit } from '../records';
+import { amountText } from './amountWords';
 import { useStays } from './useStays';
 
 /** An older count says little, and would have years of doses loaded. */
 const COUNT_LASTS = 366 * DAY;
 
-export type SupplyLevel = Supply & SupplyStatus;
+export interface SupplyLevel
+    extends Supply, SupplyStatus, Pick<MedPlan, 'unit'> {
+    likelyLeft: number;
+}
 export type SupplyCount = Pick<Supply, 'count' | 'unitsPerDose'>;
 
 /** What is left, by plan id. Empty until the doses since the counts are loaded. */
@@ -57,9 +62,8 @@ export function useSupplies(
     return useMemo(
         () =>
             new Map(
-                known.counts.map(({ plan, supply }) => [
-                    plan.id,
-                    {
+                known.counts.map(({ plan, supply }) => {
+                    const status = {
                         ...supply,
                         ...supplyStatus(
                             plan,
@@ -68,8 +72,22 @@ export function useSupplies(
                             now,
                             stays,
                         ),
-                    },
-                ]),
+                    };
+                    return [
+                        plan.id,
+                        {
+                            ...status,
+                            likelyLeft: likelyLeft(
+                                plan,
+                                status,
+                                known.recorded,
+                                now,
+                                stays,
+                            ),
+                            unit: plan.unit,
+                        },
+                    ];
+                }),
             ),
         [known, now, stays],
     );
@@ -86,15 +104,24 @@ export function supplyEdit(
         : { table: 'supplies', row: { id }, deleted: true };
 }
 
-/** Gives a function that words a level as "6 left · runs out Sat, Mar 13". */
+/** Gives a function that words a level as "6 tablets left · runs out Sat, Mar 13". */
 export function useSupplyText(): (level: SupplyLevel) => string {
     const { t } = useTranslation();
     const today = useToday();
     const { timeZone } = useRecordOwner();
-    return ({ left, runsOutAt }) => {
+    return ({ left, likelyLeft, runsOutAt, unit }) => {
         if (left === 0) return t('medications.supply.none');
-        if (!runsOutAt) return t('medications.supply.left', { left });
-        const day = formatDay(toWallClock(runsOutAt, timeZone).date, today);
-        return t('medications.supply.runsOut', { left, day });
+        const date = runsOutAt && toWallClock(runsOutAt, timeZone).date;
+        const day = date && formatDay(date, today);
+        // Only unmarked doses used it up, so she may still have some.
+        if (date && date < today && likelyLeft < left)
+            return t('medications.supply.ranOut', { day });
+        const amount = t(
+            likelyLeft < left
+                ? 'medications.supply.about'
+                : 'medications.supply.left',
+            { left: amountText(likelyLeft, unit) },
+        );
+        return day ? t('medications.supply.runsOut', { amount, day }) : amount;
     };
 }

@@ -1,128 +1,152 @@
 import { useLeaveGuard } from '@/components/form';
+import { showToast } from '@/components/ui';
 import { i18n } from '@/i18n';
 import { useNow } from '@/lib/useNow';
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-    changedFields,
-    nextDoses,
-    type Dose,
+    usedFields,
     type Medicine,
     type MedPlan,
     type PlanChanges,
-    type UnusualGap,
 } from '@medication-reminder/core';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import {
-    useForm,
-    useWatch,
-    type Control,
-    type UseFormReturn,
-} from 'react-hook-form';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useToday } from '../clock/ownerClock';
+import { keepPhoto, removePhoto } from '../photos/photos';
 import { useRecordOwner, type RecordEdit } from '../records';
 import { saveAndTell } from '../records/saveAndTell';
+import { changesOf } from './form/changes';
+import { planFormSchema, type PlanEntry } from './form/planForm';
+import type { Update } from './form/updates';
+import { blankValues, type PlanValues } from './form/values';
+import { valuesOf } from './form/valuesOf';
 import { planMedicineOf } from './names';
 import { allowsDuplicate, removePlan, revisionEdit } from './planActions';
-import {
-    blankValues,
-    planFormSchema,
-    previewPlan,
-    valuesOf,
-    type PlanEntry,
-    type PlanValues,
-} from './planForm';
 import { supplyEdit, useSupplies } from './supplies';
+import { usePlanPreview, type PlanPreview } from './usePlanPreview';
 import { usePlans } from './usePlans';
 import { useSafeEdit, type StartQuestion } from './useSafeEdit';
 
-const PREVIEWED_DOSES = 4;
-
-export type PlanForm = UseFormReturn<PlanValues, unknown, PlanEntry>;
-export type PlanControl = Control<PlanValues, unknown, PlanEntry>;
-
-export interface PlanPreview {
-    doses: Dose[];
-    gap: UnusualGap | null;
+/** What the editor's fields read and write. */
+export interface PlanDraft {
+    form: UseFormReturn<PlanValues, unknown, PlanEntry>;
+    values: PlanValues;
+    /** The values of a stored plan as it was opened. */
+    stored: PlanValues | undefined;
+    update: (update: Update) => void;
 }
 
 interface PlanEditor {
-    form: PlanForm;
-    /** Null while the schedule is incomplete, or has no times. */
+    draft: PlanDraft;
     preview: PlanPreview | null;
     question: StartQuestion | null;
-    save: () => void;
+    /** Once it is saved, calls `then`, or else leaves the screen. */
+    save: (then?: () => void) => void;
     remove: () => void;
 }
 
-/** The editor of `plan`, or of a new one, which may start with `medicine` chosen. */
-export function usePlanEditor(
-    plan: MedPlan | undefined,
-    medicine?: Medicine,
-): PlanEditor {
+export interface EditorSubject {
+    /** Undefined for a new plan, which may start with `medicine` chosen. */
+    plan: MedPlan | undefined;
+    medicine: Medicine | undefined;
+    photo: string | null;
+}
+
+export function usePlanEditor({
+    plan,
+    medicine,
+    photo,
+}: EditorSubject): PlanEditor {
     const now = useNow();
-    const { timeZone } = useRecordOwner();
+    const today = useToday();
+    const { id: accountId, timeZone } = useRecordOwner();
     const { plans } = usePlans();
     const level = useSupplies(plans).get(plan?.id ?? '');
-    const { recorded, outcomeOf, editsFor, question } = useSafeEdit();
+    const safeEdit = useSafeEdit();
     // Changes count from the plan as it was opened, so that an edit synced in
     // the meantime is not undone. One id means that saving twice adds one plan.
-    const [opened] = useState(() => ({
-        plan,
-        id: plan?.id ?? randomUUID(),
-        values: plan
-            ? valuesOf(plan, level)
-            : blankValues(now, timeZone, medicine && planMedicineOf(medicine)),
-    }));
+    const [{ id, before, opened }] = useState(() => {
+        const values = plan
+            ? { ...valuesOf(plan, level), photo }
+            : blankValues(now, timeZone, medicine && planMedicineOf(medicine));
+        return {
+            id: plan?.id ?? randomUUID(),
+            before: values,
+            opened: plan && { plan, values },
+        };
+    });
+    const stored = plan && opened && { plan, opened };
     const form = useForm({
         resolver: zodResolver(planFormSchema),
-        defaultValues: opened.values,
+        defaultValues: before,
     });
-    const leave = useLeaveGuard(form.formState.isDirty);
+    const { isDirty, isSubmitted } = form.formState;
+    const leave = useLeaveGuard(isDirty);
     const values = useWatch({ control: form.control }) as PlanValues;
+    const preview = usePlanPreview(values, stored, safeEdit);
 
-    const changesIn = (fields: PlanChanges): PlanChanges =>
-        opened.plan ? changedFields(opened.plan, fields) : fields;
-
-    function preview(): PlanPreview | null {
-        const draft = previewPlan(values, now, plan?.timeZone ?? timeZone);
-        if (!draft || draft.asNeeded) return null;
-        const changes = plan && changesIn({ ...draft, active: undefined });
-        const outcome = changes && outcomeOf(plan, changes);
-        const span = { now, count: PREVIEWED_DOSES };
-        return {
-            doses: nextDoses([outcome?.plan ?? draft], recorded, span),
-            gap: outcome?.gap ?? null,
-        };
+    function update(changed: Update): void {
+        for (const [name, value] of Object.entries(changed))
+            form.setValue(name as keyof PlanValues, value, {
+                shouldDirty: true,
+            });
+        // One field can mend another, or take it off the screen.
+        if (isSubmitted) void form.trigger();
     }
 
     /** Null if the patient goes back to the form. */
     async function revisionsFor(
         changes: PlanChanges,
     ): Promise<RecordEdit[] | null> {
-        if (plan) return editsFor(plan, changes);
-        const { id } = opened;
+        if (plan) return safeEdit.editsFor(plan, changes);
         const first = { ...changes, timeZone, active: true, removed: false };
         return [revisionEdit(id, first, { id })];
     }
 
-    const save = form.handleSubmit(async ({ fields, supply }) => {
-        const { id, values: before } = opened;
-        const changes = changesIn(fields);
+    /** After the plan, so that a photo which cannot be stored costs no reminder. */
+    async function savePhoto(): Promise<void> {
+        if (values.photo === before.photo) return;
+        const key = { accountId, rowId: id };
+        await (
+            values.photo ? keepPhoto(key, values.photo) : removePhoto(key)
+        ).catch(() =>
+            showToast(i18n.t('planEditor.photo.notSaved'), { failed: true }),
+        );
+    }
+
+    async function store({ fields, supply }: PlanEntry): Promise<boolean> {
+        const changes = opened
+            ? changesOf(opened, values, today)
+            : usedFields(fields);
         const renamed = changes.medicineId ?? changes.customName;
         if (renamed && !(await allowsDuplicate(plans, { ...fields, id })))
-            return;
+            return false;
         const edits = await revisionsFor(changes);
-        if (!edits) return;
+        if (!edits) return false;
         const recounted =
             values.count !== before.count ||
             (supply && values.unitsPerDose !== before.unitsPerDose);
         if (recounted) edits.push(supplyEdit(id, supply));
-        if (await saveAndTell(edits, i18n.t('common.saved'))) leave();
-    });
+        if (!(await saveAndTell(edits, i18n.t('common.saved')))) return false;
+        await savePhoto();
+        return true;
+    }
+
+    const save = (then = leave): Promise<void> =>
+        form.handleSubmit(async (entry) => {
+            if (await store(entry)) then();
+        })();
 
     const remove = async (): Promise<void> => {
         if (plan && (await removePlan(plan))) leave();
     };
 
-    return { form, preview: preview(), question, save, remove };
+    return {
+        draft: { form, values, stored: opened?.values, update },
+        preview,
+        question: safeEdit.question,
+        save,
+        remove,
+    };
 }

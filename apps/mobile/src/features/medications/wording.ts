@@ -144,3 +144,16 @@ export function scheduleLines(plan: PlanFields): string[] {
         limitText(plan),
     ].filter((line) => line !== null);
 }
+
+const SUMMARY_LINES = 3;
+
+/** The schedule in one line. A long course only says what kind it is, since its first step may be long past. */
+export function scheduleSummary(plan: PlanFields): string {
+    const lines = scheduleLines(plan);
+    const { course } = plan;
+    if (!course || lines.length <= SUMMARY_LINES) return lines.join(' · ');
+    const times = new Set(
+        course.steps.flatMap(({ doses }) => doses.map(({ time }) => time)),
+    );
+    return `${i18n.t(course.repeats ? 'planList.varies' : 'medications.repeat.taper')} · ${listText([...times].sort())}`;
+}

@@ -1,5 +1,10 @@
 export const medications = {
-    views: { label: 'View', plans: 'My medicines', history: 'History' },
+    views: {
+        label: 'View',
+        plans: 'My medicines',
+        week: 'Pill box',
+        history: 'History',
+    },
     add: 'Add a medicine',
     unnamed: 'Unnamed medicine',
     medicines_one: '{{count}} medicine',
@@ -25,11 +30,17 @@ export const medications = {
             'Just paused or removed. For this dose, follow your doctor’s advice.',
     },
     repeat: {
-        label: 'How often',
+        label: 'How do you take it?',
         daily: 'Every day',
         weekdays: 'Certain days',
         interval: 'Every few days',
         asNeeded: 'As needed',
+        hourly: 'Every few hours',
+        alternate: 'Two amounts in turn',
+        byWeekday: 'Amounts by weekday',
+        taper: 'Less or more over time',
+        cycle: 'Days on, days off',
+        monthly: 'Monthly',
     },
     state: {
         upcoming: 'Not due yet',
@@ -101,9 +112,8 @@ export const medications = {
         clear: 'Remove the mark',
     },
     plan: {
-        inUse: 'Pauses or resumes {{name}}',
         paused: 'Paused',
-        pausedHelp: 'No doses and no reminders until you switch it on.',
+        pausedHelp: 'No doses and no reminders until you resume it.',
         ended: 'Ended {{date}}',
         notStarted: 'Starts {{date}}',
         until: 'Until {{date}}',
@@ -115,9 +125,10 @@ export const medications = {
         wasRemoved: 'Removed: {{name}}',
     },
     supply: {
-        bar: 'Supply of {{name}}',
         left: '{{left}} left',
-        runsOut: '{{left}} left · runs out {{day}}',
+        about: 'About {{left}} left',
+        runsOut: '{{amount}} · runs out {{day}}',
+        ranOut: 'If taken as planned, it ran out {{day}}. Please count it again.',
         none: 'None left',
         low: 'Running low',
         lowHelp:
@@ -125,7 +136,7 @@ export const medications = {
         countHint: 'The new ones and those still left, together.',
         count: 'How many you have now',
         unitsPerDose: 'How many in each dose',
-        help: 'Optional. The count goes down with each dose taken, and you are warned a week before it runs out.',
+        help: 'Optional. You are warned a week before it runs out, whether or not you mark your doses.',
     },
     editor: {
         editTitle: 'Edit medicine',
@@ -161,6 +172,9 @@ export const medications = {
         presets: {
             beforeBreakfast: 'Before breakfast',
             breakfast: 'After breakfast',
+            beforeLunch: 'Before lunch',
+            beforeDinner: 'Before dinner',
+            waking: 'On waking',
             lunch: 'After lunch',
             dinner: 'After dinner',
             bedtime: 'At bedtime',
@@ -169,10 +183,8 @@ export const medications = {
         removeTime: 'Remove time {{place}}',
         addTime: 'Add another time',
         startDate: 'Start date',
-        hasEnd: 'Has an end date',
         endDate: 'End date',
         endDateHint: 'The last day on which you take it.',
-        preview: 'Next doses',
         checkField: 'Not saved yet. Please check: {{field}}',
         start: {
             title: 'From today or tomorrow?',
@@ -211,6 +223,14 @@ export const medications = {
         invalid_interval: 'Enter a whole number from 1 to {{limit}}.',
         invalid_amount: 'Enter a number, such as 28 or 0.5.',
         amount_too_large: 'Enter at most {{limit}}.',
+        other_unit:
+            'This is in another unit than the dose. Use the same unit for both.',
+        unit_required: 'Choose what the amounts are counted in.',
+        time_repeated: 'One time is listed twice. Change or remove it.',
+        course_without_doses:
+            'Every amount is 0, so there would be no dose at all.',
+        too_many_doses:
+            'Too many steps and times: together they can hold {{limit}} doses.',
         amount_zero: 'Enter more than 0.',
         far_from_dose: 'This is more than a day away from the planned time.',
     },

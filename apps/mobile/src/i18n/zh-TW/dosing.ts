@@ -49,7 +49,7 @@ export const dosing: Translation<typeof english> = {
     },
     look: '{{color}}{{shape}}',
     schedule: {
-        at: '{{times}} {{dose}}',
+        at: '{{times}} 用 {{dose}}',
         step: '{{days}}：{{doses}}',
         day: '第 {{day}} 天',
         days: '第 {{first}}–{{last}} 天',

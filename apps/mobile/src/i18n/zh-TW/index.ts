@@ -12,6 +12,8 @@ export * from './lock';
 export * from './medications';
 export * from './partners';
 export * from './pickUps';
+export * from './planEditor';
+export * from './planList';
 export * from './reminders';
 export * from './settings';
 export * from './sharing';

@@ -13,11 +13,17 @@ import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 
 interface Props {
+    /** Whose texts say what the photo is of. */
+    area?: 'diary' | 'planEditor';
     uri: string | null;
     onChange: (uri: string | null) => void;
 }
 
-export function PhotoField({ uri, onChange }: Props): ReactNode {
+export function PhotoField({
+    area = 'diary',
+    uri,
+    onChange,
+}: Props): ReactNode {
     const { t } = useTranslation();
     const [problem, setProblem] = useState<PhotoProblem>();
     const recover = useEffectEvent((found: string | undefined) => {
@@ -46,7 +52,7 @@ export function PhotoField({ uri, onChange }: Props): ReactNode {
                         <Image
                             source={{ uri }}
                             cachePolicy="none"
-                            accessibilityLabel={t('diary.photo.alt')}
+                            accessibilityLabel={t(`${area}.photo.alt`)}
                             style={styles.photo}
                         />
                         <IconButton
@@ -78,7 +84,7 @@ export function PhotoField({ uri, onChange }: Props): ReactNode {
                 {problem && (
                     <Notice
                         tone="warning"
-                        message={t(`diary.photo.${problem}`)}
+                        message={t(`${area}.photo.${problem}`)}
                         action={problem === 'denied' ? openSettings : undefined}
                     />
                 )}

@@ -1,23 +1,15 @@
-import { FormTextField } from '@/components/form';
-import { Button, Notice, Row, RowGroup, Sheet } from '@/components/ui';
+import { Notice, Row, RowGroup } from '@/components/ui';
 import {
-    supplyEdit,
     useMedicineName,
     useSupplies,
     useSupplyText,
     type SupplyLevel,
 } from '@/features/medications';
-import {
-    supplyFormSchema,
-    supplyValuesOf,
-} from '@/features/medications/planForm';
-import { saveAndTell } from '@/features/records/saveAndTell';
 import { useNow } from '@/lib/useNow';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { isInUse, type MedPlan } from '@medication-reminder/core';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { RecountSheet } from './RecountSheet';
 
 interface Shortage {
     name: string;
@@ -66,45 +58,5 @@ export function LowSupplies({ plans }: { plans: MedPlan[] }): ReactNode {
                 />
             )}
         </>
-    );
-}
-
-function RecountSheet({
-    name,
-    level,
-    onClose,
-}: Shortage & { onClose: () => void }): ReactNode {
-    const { t } = useTranslation();
-    const { control, handleSubmit, setError } = useForm({
-        resolver: zodResolver(supplyFormSchema),
-        defaultValues: { ...supplyValuesOf(level), count: '' },
-    });
-    const save = handleSubmit(async (counted) => {
-        if (
-            await saveAndTell(
-                [supplyEdit(level.id, counted)],
-                t('common.saved'),
-            )
-        )
-            onClose();
-        else setError('count', { message: 'not_saved' });
-    });
-    return (
-        <Sheet
-            title={name}
-            onClose={onClose}
-            footer={<Button grow label={t('common.save')} onPress={save} />}
-        >
-            <FormTextField
-                control={control}
-                name="count"
-                area="medications"
-                large
-                autoFocus
-                inputMode="decimal"
-                label={t('medications.supply.count')}
-                hint={t('medications.supply.countHint')}
-            />
-        </Sheet>
     );
 }

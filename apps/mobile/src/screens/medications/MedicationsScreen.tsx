@@ -3,14 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DoseHistory } from './DoseHistory';
+import { PillBox } from './PillBox';
 import { PlanList } from './PlanList';
 
-const VIEWS = ['plans', 'history'] as const;
+const VIEWS = ['plans', 'week', 'history'] as const;
+const PANELS = { plans: PlanList, week: PillBox, history: DoseHistory };
 
 export function MedicationsScreen(): ReactNode {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const [view, setView] = useState<(typeof VIEWS)[number]>('plans');
+    const Panel = PANELS[view];
     return (
         <Screen
             title={t('common.tabs.Medications')}
@@ -33,7 +36,7 @@ export function MedicationsScreen(): ReactNode {
                 value={view}
                 onChange={setView}
             />
-            {view === 'plans' ? <PlanList /> : <DoseHistory />}
+            <Panel />
         </Screen>
     );
 }

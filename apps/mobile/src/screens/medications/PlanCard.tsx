@@ -1,174 +1,67 @@
+import { Card, Icon, Inline, Stack, Text, Touchable } from '@/components/ui';
 import {
-    Card,
-    Inline,
-    Pill,
-    ProgressBar,
-    Row,
-    Stack,
-    SwitchRow,
-    Text,
-} from '@/components/ui';
-import {
-    planInEffect,
-    repeatText,
+    scheduleSummary,
     useMedicineName,
-    useSupplyText,
     type SupplyLevel,
 } from '@/features/medications';
-import { formatDate } from '@/i18n/dates';
-import { listText } from '@/i18n/lists';
 import { useNow } from '@/lib/useNow';
-import { createStyles } from '@/styles/theme';
+import { useIsCramped } from '@/styles/theme';
 import { size, space } from '@/styles/tokens';
-import {
-    changedFields,
-    planState,
-    type MedPlan,
-} from '@medication-reminder/core';
-import { useNavigation } from '@react-navigation/native';
+import { planState, type MedPlan } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { MedicineTile } from './MedicineTile';
+import { PlanPills } from './PlanPills';
+import { SupplyBar } from './SupplyBar';
 import { ZoneNote } from './ZoneNote';
 
 interface Props {
     plan: MedPlan;
     level: SupplyLevel | undefined;
-    onSwitch: () => void;
+    onPress: () => void;
 }
 
-export function PlanCard({ plan, level, onSwitch }: Props): ReactNode {
+export function PlanCard({ plan, level, onPress }: Props): ReactNode {
     const { t } = useTranslation();
-    const navigation = useNavigation();
     const name = useMedicineName()(plan);
-    const state = planState(plan, useNow());
-    const resting = state === 'paused' || state === 'ended';
-    const styles = useStyles();
-    const times = listText(plan.times);
+    const cramped = useIsCramped();
+    const ended = planState(plan, useNow()) === 'ended';
     return (
-        <Card aria-label={name}>
-            <Row
-                flush
-                icon={plan.asNeeded ? 'bandage' : 'capsule'}
-                tone={resting ? 'neutral' : 'primary'}
-                title={name}
-                detail={plan.doseText}
-                accessibilityHint={t('common.edit')}
-                onPress={() =>
-                    navigation.navigate('PlanEditor', { planId: plan.id })
-                }
-            />
-            <PlanPills plan={plan} low={!resting && !!level?.low} />
-            {level && state !== 'ended' && (
-                <SupplyBar name={name} level={level} />
-            )}
-            {state !== 'ended' && (
-                <Stack gap="xs" style={styles.schedule}>
-                    <SwitchRow
-                        flush
-                        title={times || repeatText(plan)}
-                        detail={
-                            plan.active
-                                ? times && repeatText(plan)
-                                : t('medications.plan.pausedHelp')
-                        }
-                        accessibilityHint={t('medications.plan.inUse', {
-                            name,
-                        })}
-                        value={plan.active}
-                        onChange={onSwitch}
-                    />
-                    <ZoneNote timeZone={plan.timeZone} />
-                </Stack>
-            )}
+        <Card aria-label={name} style={styles.card}>
+            <Touchable
+                accessibilityHint={t('planList.details')}
+                onPress={onPress}
+            >
+                <Inline wrap={cramped} style={styles.row}>
+                    <MedicineTile medicine={plan} side={size.control} />
+                    <Stack gap="xxs" fill={!cramped} style={styles.words}>
+                        <Text variant="rowTitle">
+                            {name}
+                            {plan.strength && (
+                                <Text color="textSecondary">{` ${plan.strength}`}</Text>
+                            )}
+                        </Text>
+                        <Text variant="detail">{scheduleSummary(plan)}</Text>
+                        <ZoneNote timeZone={plan.timeZone} />
+                        {level && !ended && <SupplyBar level={level} />}
+                        <PlanPills plan={plan} low={!!level?.low} />
+                    </Stack>
+                    {!cramped && (
+                        <Icon
+                            name="chevron-forward"
+                            color="hint"
+                            size={size.smallIcon}
+                        />
+                    )}
+                </Inline>
+            </Touchable>
         </Card>
     );
 }
 
-function PlanPills({ plan, low }: { plan: MedPlan; low: boolean }): ReactNode {
-    const { t } = useTranslation();
-    const now = useNow();
-    const state = planState(plan, now);
-    const inEffect = planInEffect(plan, now);
-    const changeWaits = Object.keys(changedFields(plan, inEffect)).length > 0;
-    const dated = (
-        key: 'notStarted' | 'until' | 'ended',
-        date: string,
-    ): ReactNode => (
-        <Pill
-            key={key}
-            icon="calendar-outline"
-            label={t(`medications.plan.${key}`, {
-                date: formatDate(date, 'full'),
-            })}
-        />
-    );
-    const pills = [
-        state === 'paused' && (
-            <Pill
-                key="paused"
-                icon="pause"
-                label={t('medications.plan.paused')}
-            />
-        ),
-        state === 'notStarted' && dated('notStarted', plan.startDate),
-        plan.endDate &&
-            dated(state === 'ended' ? 'ended' : 'until', plan.endDate),
-        changeWaits && (
-            <Pill
-                key="waits"
-                tone="info"
-                icon="time"
-                label={t('medications.plan.changeWaits')}
-            />
-        ),
-        low && (
-            <Pill
-                key="low"
-                tone="warning"
-                icon="alert-circle"
-                label={t('medications.supply.low')}
-            />
-        ),
-    ].filter(Boolean);
-    return (
-        pills.length > 0 && (
-            <Inline wrap gap="sm">
-                {pills}
-            </Inline>
-        )
-    );
-}
-
-function SupplyBar({
-    name,
-    level,
-}: {
-    name: string;
-    level: SupplyLevel;
-}): ReactNode {
-    const { t } = useTranslation();
-    const supplyText = useSupplyText();
-    return (
-        <Stack gap="xs">
-            <ProgressBar
-                label={t('medications.supply.bar', { name })}
-                share={level.count && level.left / level.count}
-                color={level.low ? 'warning' : 'primary'}
-            />
-            <Text variant="detail">{supplyText(level)}</Text>
-        </Stack>
-    );
-}
-
-const useStyles = createStyles((colors) => ({
-    // The card's foot, from edge to edge.
-    schedule: {
-        margin: -space.lg,
-        marginTop: space.xs,
-        paddingHorizontal: space.lg,
-        paddingVertical: space.sm,
-        borderTopWidth: size.hairline,
-        borderColor: colors.border,
-        backgroundColor: colors.inset,
-    },
-}));
+const styles = StyleSheet.create({
+    card: { padding: 0 },
+    row: { padding: space.md },
+    words: { maxWidth: '100%' },
+});

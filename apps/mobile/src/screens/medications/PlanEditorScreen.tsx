@@ -2,24 +2,26 @@ import { MessageCard, WhenLoaded } from '@/components/state';
 import { Button, Screen } from '@/components/ui';
 import { medicinesQuery } from '@/features/catalog/queries';
 import { usePlans } from '@/features/medications';
-import { usePlanEditor } from '@/features/medications/usePlanEditor';
 import {
-    isUnderstood,
-    type Medicine,
-    type MedPlan,
-} from '@medication-reminder/core';
+    usePlanEditor,
+    type EditorSubject,
+} from '@/features/medications/usePlanEditor';
+import { usePhoto } from '@/features/photos/photos';
+import { isUnderstood } from '@medication-reminder/core';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UpdateNotice } from '../sync/UpdateNotice';
+import { AboutFields } from './editor/AboutFields';
+import { DraftContext } from './editor/draft';
 import { EditorCard } from './editor/EditorCard';
 import { EditorFooter } from './editor/EditorFooter';
 import { MedicineFields } from './editor/MedicineFields';
-import { NextDoses } from './editor/NextDoses';
 import { ScheduleFields } from './editor/ScheduleFields';
 import { StartSheet } from './editor/StartSheet';
 import { SupplyFields } from './editor/SupplyFields';
+import { TwoWeeks } from './editor/TwoWeeks';
 
 type Props = StaticScreenProps<
     { planId?: string; medicineId?: string } | undefined
@@ -34,18 +36,24 @@ export function PlanEditorScreen({ route: { params } }: Props): ReactNode {
     const medicine = useQuery(medicinesQuery).data?.find(
         ({ id }) => id === params?.medicineId,
     );
+    const photo = usePhoto(plan?.id);
+    const [added, setAdded] = useState(0);
     if (plan && !isUnderstood(plan))
         return (
             <Screen title={t('medications.editor.editTitle')}>
                 <UpdateNotice plans={[plan]} />
             </Screen>
         );
+    if (photo.loading)
+        return <Screen title={t('medications.editor.editTitle')} />;
     if (plan || !params?.planId)
         return (
             <PlanEditor
-                key={plan?.id ?? medicine?.id}
+                key={added || (plan?.id ?? medicine?.id)}
                 plan={plan}
-                medicine={medicine}
+                medicine={added ? undefined : medicine}
+                photo={photo.uri}
+                onAdded={() => setAdded(added + 1)}
             />
         );
     return (
@@ -60,55 +68,64 @@ export function PlanEditorScreen({ route: { params } }: Props): ReactNode {
     );
 }
 
-interface EditorProps {
-    plan: MedPlan | undefined;
-    medicine: Medicine | undefined;
+interface EditorProps extends EditorSubject {
+    /** Opens a blank editor for the next bag. */
+    onAdded: () => void;
 }
 
-function PlanEditor({ plan, medicine }: EditorProps): ReactNode {
+function PlanEditor({ onAdded, ...subject }: EditorProps): ReactNode {
     const { t } = useTranslation();
-    const { form, preview, question, save, remove } = usePlanEditor(
-        plan,
-        medicine,
-    );
+    const { plan } = subject;
+    const { draft, preview, question, save, remove } = usePlanEditor(subject);
     return (
-        <Screen
-            title={t(plan ? 'medications.editor.editTitle' : 'medications.add')}
-            footer={
-                <EditorFooter
-                    control={form.control}
-                    preview={preview}
-                    onSave={save}
-                />
-            }
-        >
-            <EditorCard icon="capsule" title={t('medications.editor.medicine')}>
-                <MedicineFields form={form} planId={plan?.id} />
-            </EditorCard>
-            <EditorCard
-                icon="alarm"
-                tone="secondary"
-                title={t('medications.editor.schedule')}
+        <DraftContext value={draft}>
+            <Screen
+                title={t(
+                    plan ? 'medications.editor.editTitle' : 'medications.add',
+                )}
+                footer={
+                    <EditorFooter preview={preview} onSave={() => save()} />
+                }
             >
-                <ScheduleFields form={form} timeZone={plan?.timeZone} />
-                {preview && <NextDoses {...preview} />}
-            </EditorCard>
-            <EditorCard
-                icon="cube"
-                tone="warning"
-                title={t('medications.editor.supply')}
-            >
-                <SupplyFields control={form.control} />
-            </EditorCard>
-            {plan && (
-                <Button
-                    variant="danger"
-                    icon="trash-outline"
-                    label={t('medications.editor.remove')}
-                    onPress={remove}
-                />
-            )}
-            {question && <StartSheet {...question} />}
-        </Screen>
+                <EditorCard
+                    icon="capsule"
+                    title={t('medications.editor.medicine')}
+                >
+                    <MedicineFields planId={plan?.id} />
+                    <AboutFields />
+                </EditorCard>
+                <EditorCard
+                    icon="alarm"
+                    tone="secondary"
+                    title={t('medications.editor.schedule')}
+                >
+                    <ScheduleFields timeZone={plan?.timeZone} />
+                    {preview && <TwoWeeks {...preview} />}
+                </EditorCard>
+                <EditorCard
+                    icon="cube"
+                    tone="warning"
+                    title={t('medications.editor.supply')}
+                >
+                    <SupplyFields />
+                </EditorCard>
+                {plan ? (
+                    <Button
+                        variant="danger"
+                        icon="trash-outline"
+                        label={t('medications.editor.remove')}
+                        onPress={remove}
+                    />
+                ) : (
+                    <Button
+                        variant="outline"
+                        icon="add"
+                        label={t('planEditor.saveAndAdd')}
+                        onPress={() => save(onAdded)}
+                    />
+                )}
+                {question && <StartSheet {...question} />}
+            </Screen>
+        </DraftContext>
     );
 }

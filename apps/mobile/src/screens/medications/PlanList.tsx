@@ -1,7 +1,6 @@
 import { WhenLoaded } from '@/components/state';
 import { Section } from '@/components/ui';
-import { usePlans, useSupplies } from '@/features/medications';
-import { pauseOrResume } from '@/features/medications/planActions';
+import { useMedicineName, usePlans, useSupplies } from '@/features/medications';
 import { useUnplanned } from '@/features/medications/useUnplanned';
 import { useNow } from '@/lib/useNow';
 import {
@@ -9,11 +8,13 @@ import {
     planState,
     type MedPlan,
 } from '@medication-reminder/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UpdateNotice } from '../sync/UpdateNotice';
 import { NoPlans } from './NoPlans';
 import { PlanCard } from './PlanCard';
+import { PlanSheet } from './PlanSheet';
+import { RecountSheet } from './RecountSheet';
 import { Unplanned } from './Unplanned';
 
 export function PlanList(): ReactNode {
@@ -24,12 +25,20 @@ export function PlanList(): ReactNode {
     const unplanned = useUnplanned(plans);
     const kept = plans.filter(({ removed }) => !removed);
     const ended = kept.filter((plan) => planState(plan, now) === 'ended');
+    const nameOf = useMedicineName();
+    const [open, setOpen] = useState<{
+        id: string;
+        sheet: 'details' | 'count';
+    }>();
+    const shown = kept.find(({ id }) => id === open?.id);
+    const level = shown && levels.get(shown.id);
+    const close = (): void => setOpen(undefined);
     const card = (plan: MedPlan): ReactNode => (
         <PlanCard
             key={plan.id}
             plan={plan}
             level={levels.get(plan.id)}
-            onSwitch={() => pauseOrResume(plan, plans)}
+            onPress={() => setOpen({ id: plan.id, sheet: 'details' })}
         />
     );
     return (
@@ -44,6 +53,21 @@ export function PlanList(): ReactNode {
                 <Section title={t('medications.plan.finished')}>
                     {[...ended].reverse().map(card)}
                 </Section>
+            )}
+            {shown && open?.sheet === 'details' && (
+                <PlanSheet
+                    plan={shown}
+                    level={level}
+                    onRecount={() => setOpen({ id: shown.id, sheet: 'count' })}
+                    onClose={close}
+                />
+            )}
+            {level && open?.sheet === 'count' && (
+                <RecountSheet
+                    name={nameOf(shown)}
+                    level={level}
+                    onClose={close}
+                />
             )}
         </WhenLoaded>
     );

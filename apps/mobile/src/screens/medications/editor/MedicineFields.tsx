@@ -1,37 +1,51 @@
-import { Field, FormTextField, useBoxStyles } from '@/components/form';
-import { Button, Icon, Inline, Notice, Text, Touchable } from '@/components/ui';
-import { useMedicineName, usePlans } from '@/features/medications';
-import type { PlanForm } from '@/features/medications/usePlanEditor';
+import { Field, useBoxStyles } from '@/components/form';
+import { Icon, Notice, Text, Touchable } from '@/components/ui';
+import {
+    useMedicineName,
+    usePlans,
+    type PickedMedicine,
+} from '@/features/medications';
 import { useNow } from '@/lib/useNow';
 import { duplicatePlan } from '@medication-reminder/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDraft, usePlanField } from './draft';
 import { MedicinePicker } from './MedicinePicker';
-import { usePlanField } from './usePlanField';
 
-const USUAL_DOSES = ['half', 'one', 'two'] as const;
-
-interface Props {
-    form: PlanForm;
+export function MedicineFields({
+    planId,
+}: {
     planId: string | undefined;
-}
-
-export function MedicineFields({ form, planId }: Props): ReactNode {
+}): ReactNode {
     const { t } = useTranslation();
     const box = useBoxStyles();
     const nameOf = useMedicineName();
-    const [picking, setPicking] = useState(false);
-    const { ref, value, onChange, error } = usePlanField(
-        form.control,
-        'medicine',
-    );
-    const dose = usePlanField(form.control, 'doseText');
+    const { values, update } = useDraft();
+    const { ref, value, error } = usePlanField('medicine');
+    const name = (value.medicineId ?? value.customName) && nameOf(value);
+    // A new plan begins with its name.
+    const [picking, setPicking] = useState(!name);
     const duplicate = duplicatePlan(
         usePlans().plans,
         { ...value, id: planId },
         useNow(),
     );
-    const name = (value.medicineId ?? value.customName) && nameOf(value);
+
+    function pick({
+        strength,
+        form,
+        drug = null,
+        ...medicine
+    }: PickedMedicine): void {
+        setPicking(false);
+        update({
+            medicine,
+            drug,
+            strength: strength ?? values.strength,
+            form: form ?? values.form,
+        });
+    }
+
     return (
         <>
             <Field ref={ref} label={t('medications.editor.name')} error={error}>
@@ -57,34 +71,10 @@ export function MedicineFields({ form, planId }: Props): ReactNode {
                     })}
                 />
             )}
-            <FormTextField
-                control={form.control}
-                name="doseText"
-                label={t('medications.editor.dose')}
-                hint={t('medications.editor.doseHint')}
-            />
-            <Inline wrap gap="sm">
-                {USUAL_DOSES.map((usual) => {
-                    const label = t(`medications.editor.doses.${usual}`);
-                    return (
-                        <Button
-                            key={usual}
-                            compact
-                            variant="tinted"
-                            style={{ flexGrow: 1 }}
-                            label={label}
-                            onPress={() => dose.onChange(label)}
-                        />
-                    );
-                })}
-            </Inline>
             {picking && (
                 <MedicinePicker
                     onClose={() => setPicking(false)}
-                    onPick={(medicine) => {
-                        setPicking(false);
-                        onChange(medicine);
-                    }}
+                    onPick={pick}
                 />
             )}
         </>

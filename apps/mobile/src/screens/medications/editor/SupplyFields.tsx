@@ -1,33 +1,31 @@
-import { FormTextField } from '@/components/form';
-import { Text } from '@/components/ui';
-import { unitsInDose } from '@/features/medications/planForm';
-import type { PlanControl } from '@/features/medications/usePlanEditor';
+import { unitText } from '@/features/medications';
+import { fieldsOf } from '@/features/medications/form/planForm';
+import { asksUnitsPerDose } from '@/features/medications/form/readSupply';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useDraft } from './draft';
+import { PlanTextField } from './PlanTextField';
 
-export function SupplyFields({ control }: { control: PlanControl }): ReactNode {
+export function SupplyFields(): ReactNode {
     const { t } = useTranslation();
-    const doseText = useWatch({ control, name: 'doseText' });
-    const amount = {
-        control,
-        area: 'medications',
-        inputMode: 'decimal',
-    } as const;
+    const { values } = useDraft();
+    const fields = fieldsOf(values);
     return (
         <>
-            <Text color="textSecondary">{t('medications.supply.help')}</Text>
-            <FormTextField
-                {...amount}
+            <PlanTextField
                 name="count"
+                inputMode="decimal"
                 label={t('medications.supply.count')}
+                hint={t('medications.supply.help')}
+                unit={unitText(fields.unit)}
             />
-            <FormTextField
-                {...amount}
-                name="unitsPerDose"
-                placeholder={unitsInDose(doseText)}
-                label={t('medications.supply.unitsPerDose')}
-            />
+            {!!values.count.trim() && asksUnitsPerDose(fields) && (
+                <PlanTextField
+                    name="unitsPerDose"
+                    inputMode="decimal"
+                    label={t('medications.supply.unitsPerDose')}
+                />
+            )}
         </>
     );
 }

@@ -1,24 +1,23 @@
 import { Field, PickerField } from '@/components/form';
 import { Button, Chip, IconButton, Inline, Stack } from '@/components/ui';
-import { USUAL_TIMES } from '@/features/medications/planForm';
-import type { PlanControl } from '@/features/medications/usePlanEditor';
-import { toggled } from '@/lib/toggled';
+import {
+    addTime,
+    removeTime,
+    toggleUsualTime,
+} from '@/features/medications/form/updates';
+import { USUAL_TIMES } from '@/features/medications/form/values';
 import { useTextScale } from '@/styles/theme';
 import { size, space } from '@/styles/tokens';
 import { LIMITS } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { usePlanField } from './usePlanField';
+import { useDraft, usePlanField } from './draft';
 
-export function TimesField({ control }: { control: PlanControl }): ReactNode {
+export function TimesField(): ReactNode {
     const { t } = useTranslation();
-    const {
-        ref,
-        value: times,
-        onChange,
-        error,
-    } = usePlanField(control, 'times');
+    const { ref, value: times, onChange, error } = usePlanField('times');
+    const { values, update } = useDraft();
     // Columns, so that a tick moves no other preset.
     const flexBasis = size.control * 2.7 * useTextScale();
     return (
@@ -31,7 +30,9 @@ export function TimesField({ control }: { control: PlanControl }): ReactNode {
                             label={t(`medications.editor.presets.${name}`)}
                             selected={times.includes(time)}
                             style={[styles.preset, { flexBasis }]}
-                            onPress={() => onChange(toggled(times, time))}
+                            onPress={() =>
+                                update(toggleUsualTime(values, time))
+                            }
                         />
                     ))}
                 </Inline>
@@ -60,9 +61,7 @@ export function TimesField({ control }: { control: PlanControl }): ReactNode {
                             label={t('medications.editor.removeTime', {
                                 place: index + 1,
                             })}
-                            onPress={() =>
-                                onChange(times.filter((_, at) => at !== index))
-                            }
+                            onPress={() => update(removeTime(values, index))}
                         />
                     </Inline>
                 ))}
@@ -72,7 +71,7 @@ export function TimesField({ control }: { control: PlanControl }): ReactNode {
                         variant="tinted"
                         icon="add"
                         label={t('medications.editor.addTime')}
-                        onPress={() => onChange([...times, ''])}
+                        onPress={() => update(addTime(values, ''))}
                     />
                 )}
             </Stack>
@@ -81,6 +80,6 @@ export function TimesField({ control }: { control: PlanControl }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    preset: { paddingHorizontal: space.sm },
+    preset: { paddingHorizontal: space.xxs },
     time: { alignItems: 'flex-end' },
 });
