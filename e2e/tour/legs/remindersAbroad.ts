@@ -26,7 +26,16 @@ export function remindersAbroad({ reminders }: Words): Leg {
                 route: 'reminders',
                 views: {
                     prompt: {
-                        by: [press(reminders.check.test)],
+                        by: [
+                            press(reminders.check.test),
+                            (page) =>
+                                page
+                                    .getByText(
+                                        reminders.check.testSent.split('{{')[0],
+                                    )
+                                    .waitFor(),
+                            (page) => page.clock.fastForward('02:00'),
+                        ],
                         shows: reminders.notification.testBody,
                     },
                 },

@@ -3,6 +3,7 @@ import { reminderService } from '@/device/reminders';
 import { isAllowed } from '@/device/reminders/service';
 import {
     openSystemPage,
+    systemPages,
     type SystemPage,
 } from '@/device/reminders/systemPages';
 import { i18n } from '@/i18n';
@@ -50,8 +51,9 @@ export async function sendTestReminder(): Promise<void> {
     const at = new Date((Math.ceil(Date.now() / MINUTE) + 1) * MINUTE);
     await choose({ testAt: at.toISOString() });
     const { time } = toWallClock(at, deviceTimeZone());
+    const sent = systemPages.length > 0 ? 'testSentOnPhone' : 'testSent';
     if (!engine.status.getState().failed)
-        showToast(i18n.t('reminders.check.testSent', { time }));
+        showToast(i18n.t(`reminders.check.${sent}`, { time }));
 }
 
 /** Android would ring late, until the patient allows exact alarms. */

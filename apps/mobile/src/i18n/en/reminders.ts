@@ -113,7 +113,8 @@ export const reminders = {
         browser:
             'In a browser, reminders come only while this page is open. Use the phone app for daily reminders.',
         test: 'Send a test reminder',
-        testSent:
+        testSent: 'A test should ring at {{time}}.',
+        testSentOnPhone:
             'A test should ring at {{time}}. Lock the screen and wait for it.',
         device: 'On this device',
         enabled: 'Reminders on this device',

@@ -73,7 +73,7 @@ export const reminders: Translation<typeof english> = {
         question: '手機靜音時，用藥提醒也要響嗎？',
         help: '和鬧鐘一樣，使用鬧鐘的音量。',
         ring: '靜音時也要響',
-        quiet: '靜音時不要響',
+        quiet: '保持安靜',
     },
     failed: {
         title: '有些提醒沒有排定成功',
@@ -107,7 +107,8 @@ export const reminders: Translation<typeof english> = {
         browser:
             '在瀏覽器中，只有這個頁面開著時才會提醒。每天的提醒請使用手機 App。',
         test: '傳送測試提醒',
-        testSent: '測試提醒應該在 {{time}} 響。請關上螢幕等候。',
+        testSent: '測試提醒應該在 {{time}} 響。',
+        testSentOnPhone: '測試提醒應該在 {{time}} 響。請關上螢幕等候。',
         device: '這台裝置',
         enabled: '在這台裝置提醒',
         enabledHelp: '其他裝置有各自的開關。',
