@@ -13,11 +13,14 @@ const prefixOf = memoize(
     10_000,
 );
 
+const suffixOf = memoize(
+    (ms: number) => ms.toString(16).padStart(12, '0'),
+    10_000,
+);
+
 /** A hash of the name, then the instant in the last 48 bits. Quick for many instants of one name. */
 export function timedId(name: string, at: Date | string): string {
-    return (
-        prefixOf(name) + new Date(at).getTime().toString(16).padStart(12, '0')
-    );
+    return prefixOf(name) + suffixOf(new Date(at).getTime());
 }
 
 export const doseIdFor: (planId: string, at: Date | string) => string = timedId;

@@ -19,32 +19,42 @@ export function doseChannelId(ringsWhenSilent: boolean): string {
 
 export function toRequest(
     expo: ExpoNotifications,
-    { title, body, monthly, ...payload }: ReminderEvent,
+    event: ReminderEvent,
     doseChannel?: string,
 ): Expo.NotificationRequestInput {
-    const hasDoses = payload.doseIds.length > 0;
+    const { id, accountId, kind, at, dueAt, doseIds, monthly, title, body } =
+        event;
+    const hasDoses = doseIds.length > 0;
     // A test must travel the same way as a dose, or it proves nothing.
-    const likeDose = hasDoses || payload.kind === 'test';
+    const likeDose = hasDoses || kind === 'test';
     const channelId = likeDose ? doseChannel : NOTICE_CHANNEL;
     const { DATE, MONTHLY } = expo.SchedulableTriggerInputTypes;
     return {
-        identifier: payload.id,
+        identifier: id,
         content: {
             title,
             body,
             // As text, so that neither system can reorder or retype it. It holds
             // what the trigger does too, so that a change to that is noticed.
             data: {
-                reminder: JSON.stringify({ ...payload, monthly, channelId }),
+                reminder: JSON.stringify({
+                    id,
+                    accountId,
+                    kind,
+                    at,
+                    dueAt,
+                    doseIds,
+                    monthly,
+                    channelId,
+                }),
             },
             sound: 'default',
-            interruptionLevel:
-                payload.kind === 'refill' ? 'active' : 'timeSensitive',
+            interruptionLevel: kind === 'refill' ? 'active' : 'timeSensitive',
             ...(hasDoses && { categoryIdentifier: DOSE_CATEGORY }),
         },
         trigger: monthly
             ? { type: MONTHLY, ...monthly, minute: 0, channelId }
-            : { type: DATE, date: new Date(payload.at), channelId },
+            : { type: DATE, date: new Date(at), channelId },
     };
 }
 

@@ -35,6 +35,8 @@ export class ExpoReminderService implements ReminderService {
     private armed = false;
     /** An alarm stays as inexact as it was set. */
     private setExactly: boolean | undefined;
+    /** The ids last scheduled, which spares reading hundreds of payloads back. */
+    private wanted = new Set<string>();
 
     constructor(
         private readonly expo: ExpoNotifications,
@@ -73,10 +75,10 @@ export class ExpoReminderService implements ReminderService {
     ): Promise<ReminderPermission> {
         const listed = await this.expo.getAllScheduledNotificationsAsync();
         const pending = new Map(listed.map((one) => [one.identifier, one]));
-        const wanted = new Set(events.map(({ id }) => id));
+        this.wanted = new Set(events.map(({ id }) => id));
         // Removals come first, because iOS drops whatever exceeds its limit.
         for (const [id, request] of pending)
-            if (!wanted.has(id) && !this.isAboutToRing(request))
+            if (!this.wanted.has(id) && !this.isAboutToRing(request))
                 await this.expo.cancelScheduledNotificationAsync(id);
 
         const { android } = this;
@@ -166,6 +168,7 @@ export class ExpoReminderService implements ReminderService {
 
     /** Due, but not delivered: without exact alarms Android may ring late. */
     private isAboutToRing(request: NotificationRequest): boolean {
+        if (this.wanted.has(request.identifier)) return false;
         const payload = payloadOf(request);
         // It may repeat, and so stays listed after it has rung.
         if (!payload || payload.kind === 'lapsed') return false;

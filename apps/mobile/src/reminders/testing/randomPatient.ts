@@ -28,6 +28,10 @@ const ZONES = [
     'Pacific/Auckland',
 ];
 
+/** As in the editor, a new amount comes with its words. */
+const textOf = ({ amount }: Partial<NaiveFields>) =>
+    amount === undefined ? {} : { doseText: String(amount ?? 'A little') };
+
 /** Changes the phone's records at random, and writes each change in the ledger. */
 export class RandomPatient {
     private zone: string;
@@ -57,7 +61,7 @@ export class RandomPatient {
             removed: false,
         };
         const [id, createdAt] = [randomUUID(), phone.now().toISOString()];
-        const names = { customName: 'Sample', doseText: '1' };
+        const names = { customName: 'Sample', ...textOf(first) };
         phone.plans.push(
             medPlanSchema.parse({
                 ...first,
@@ -89,7 +93,7 @@ export class RandomPatient {
         const effectiveAt = new Date(this.now + wait);
         phone.plans[phone.plans.indexOf(plan)] = revisePlan(
             plan,
-            changes,
+            { ...changes, ...textOf(changes) },
             effectiveAt,
         );
         this.ledger.plans
