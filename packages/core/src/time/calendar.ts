@@ -1,31 +1,33 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
-import { addDays } from 'date-fns/addDays';
-import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
-import { formatISO } from 'date-fns/formatISO';
-import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { getISODay } from 'date-fns/getISODay';
 import { memoize } from '../common/memoize';
 import { DAY } from './durations';
 
-// Calendar dates are `YYYY-MM-DD` text and belong to no zone, so date-fns works
-// on them in UTC.
+// Calendar dates are `YYYY-MM-DD` text and belong to no zone, so only Date's own
+// UTC methods touch them. A subclass such as date-fns's UTCDate falls back to
+// the device's zone wherever Date is replaced, and is then a day off in America.
 
-const EPOCH = new UTCDateMini(0);
-const read = (date: string): Date => new UTCDateMini(date);
-const write = (day: Date): string => formatISO(day, { representation: 'date' });
+const write = (day: Date): string => day.toISOString().split('T')[0]!;
 
 // The same few dates are asked for again and again.
 const REMEMBERED = 10_000;
 const dateOfDay = memoize(
-    (day: number) => write(addDays(EPOCH, day)),
+    (day: number) => write(new Date(day * DAY)),
     REMEMBERED,
 );
 const dayOfDate = memoize(
-    (date: string) => differenceInCalendarDays(read(date), EPOCH),
+    (date: string) => Math.floor(Date.parse(date) / DAY),
     REMEMBERED,
 );
+
+function endOfMonth(date: string, monthsOn: number): Date {
+    const day = new Date(date);
+    day.setUTCMonth(day.getUTCMonth() + monthsOn + 1, 0);
+    return day;
+}
+
+function monthOfDate(date: string): number {
+    const day = new Date(date);
+    return 12 * day.getUTCFullYear() + day.getUTCMonth();
+}
 
 /** The date in UTC. */
 export function dateAt(ms: number): string {
@@ -42,22 +44,24 @@ export function daysBetween(earlier: string, later: string): number {
 
 /** A shorter month gives its last day. */
 export function shiftMonths(date: string, months: number): string {
-    return write(addMonths(read(date), months));
+    const day = endOfMonth(date, months);
+    day.setUTCDate(Math.min(day.getUTCDate(), new Date(date).getUTCDate()));
+    return write(day);
 }
 
 /** How often the month turns between them. */
 export function monthsBetween(earlier: string, later: string): number {
-    return differenceInCalendarMonths(read(later), read(earlier));
+    return monthOfDate(later) - monthOfDate(earlier);
 }
 
 /** 1 is Monday, 7 is Sunday. */
 export const weekdayOf = memoize(
-    (date: string) => getISODay(read(date)),
+    (date: string) => new Date(date).getUTCDay() || 7,
     REMEMBERED,
 );
 
 export function lengthOfMonth(date: string): number {
-    return getDaysInMonth(read(date));
+    return endOfMonth(date, 0).getUTCDate();
 }
 
 /** Every date of the month that holds `date`. */
