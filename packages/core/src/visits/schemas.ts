@@ -6,6 +6,7 @@ import {
     noteSchema,
     rowFields,
     textSchema,
+    timeZoneSchema,
 } from '../common';
 
 export const VISIT_LEAD_MINUTES = [1440, 180, 60] as const;
@@ -15,6 +16,8 @@ export const visitSchema = z.object({
     hospital: nameSchema,
     department: textSchema(LIMITS.nameLength).default(''),
     at: instantSchema,
+    /** The hospital's clock. Without it, the visit shows on the patient's. */
+    timeZone: timeZoneSchema.optional(),
     leadMinutes: z.literal(VISIT_LEAD_MINUTES).default(1440),
     notes: noteSchema,
     // Missed follows from the clock, so a visit put back as missed stays open.

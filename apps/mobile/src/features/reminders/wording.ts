@@ -4,6 +4,7 @@ import { currentLanguage, i18n } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import type { ReminderRecords, Wording } from '@/reminders/ports';
 import { planAt, toWallClock, type Reminder } from '@medication-reminder/core';
+import { visitTimeText } from '../visits/visitClock';
 
 export function systemLabels(): ReminderLabels {
     return {
@@ -59,9 +60,14 @@ function bodyOf(
         }
         case 'visit': {
             const visit = records.visits.find(({ id }) => id === subjectId);
-            return showNames && visit
-                ? `${when} · ${visit.hospital} ${visit.department}`.trim()
-                : when;
+            if (!visit) return when;
+            const at = visitTimeText(visit, timeZone, (zone) => {
+                const { date, time } = toWallClock(dueAt, zone);
+                return `${formatDate(date)} ${time}`;
+            });
+            return showNames
+                ? `${at} · ${visit.hospital} ${visit.department}`.trim()
+                : at;
         }
         default: {
             const count = i18n.t('reminders.notification.doseCount', {

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useRecordOwner } from '../records';
 import { deleteVisit, saveVisit } from './actions';
+import { useVisits } from './useVisits';
 import { visitFormSchema, visitValuesOf, type VisitValues } from './visitForm';
 
 export type VisitForm = UseFormReturn<VisitValues>;
@@ -19,15 +20,16 @@ interface VisitEditor {
 /** The editor of `visit`, or of a new one. */
 export function useVisitEditor(visit: Visit | undefined): VisitEditor {
     const { timeZone } = useRecordOwner();
+    const { rows } = useVisits();
     // One id, so that saving twice adds one visit.
     const [id] = useState(() => visit?.id ?? randomUUID());
     const form = useForm<VisitValues>({
         resolver: zodResolver(visitFormSchema.required()),
-        defaultValues: visitValuesOf(visit, timeZone),
+        defaultValues: visitValuesOf(visit, rows, timeZone),
     });
     const leave = useLeaveGuard(form.formState.isDirty);
     const save = form.handleSubmit(async ({ clock, ...fields }) => {
-        const at = fromWallClock(clock, timeZone).toISOString();
+        const at = fromWallClock(clock, fields.timeZone).toISOString();
         const status = visit?.status ?? 'upcoming';
         if (await saveVisit({ ...fields, id, at, status }, visit, timeZone))
             leave();

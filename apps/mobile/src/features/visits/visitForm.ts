@@ -1,4 +1,6 @@
 import {
+    TAIPEI,
+    timeZoneSchema,
     toWallClock,
     visitSchema,
     wallClockSchema,
@@ -8,14 +10,25 @@ import { z } from 'zod';
 
 export const visitFormSchema = visitSchema
     .pick({ hospital: true, department: true, leadMinutes: true, notes: true })
-    .extend({ clock: wallClockSchema });
+    .extend({ clock: wallClockSchema, timeZone: timeZoneSchema });
 export type VisitValues = z.output<typeof visitFormSchema>;
+
+/** A traveller's hospital is at home, unless her latest visit was where she is now. */
+function likelyZone(visits: readonly Visit[], here: string): string {
+    const [latest] = recentPlaces(visits);
+    return latest?.timeZone === here ? here : TAIPEI;
+}
 
 export function visitValuesOf(
     visit: Visit | undefined,
-    timeZone: string,
+    visits: readonly Visit[],
+    here: string,
 ): VisitValues {
+    const timeZone = visit
+        ? (visit.timeZone ?? here)
+        : likelyZone(visits, here);
     return {
+        timeZone,
         hospital: visit?.hospital ?? '',
         department: visit?.department ?? '',
         clock: visit ? toWallClock(visit.at, timeZone) : { date: '', time: '' },

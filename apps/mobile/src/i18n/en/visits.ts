@@ -27,6 +27,10 @@ export const visits = {
     department: 'Department (optional)',
     notes: 'Notes (optional)',
     notesHint: 'Such as your queue number, or a question for the doctor.',
+    clock: 'Which clock is this time on?',
+    localTime: 'Local time',
+    zoneTime: '{{zone}} time',
+    onClock: '{{when}} ({{zone}} time)',
     remind: 'Remind me',
     leads: {
         '1440': '1 day before',

@@ -1,7 +1,7 @@
 import { WhenLoaded } from '@/components/state';
 import { Row, Text } from '@/components/ui';
-import { useMomentText } from '@/features/clock/ownerClock';
 import { useVisits } from '@/features/visits/useVisits';
+import { useVisitTime } from '@/features/visits/useVisitTime';
 import { placeText } from '@/features/visits/visitForm';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 /** The next visit alone. It sits inside a viewer's card. */
 export function NextVisitSummary(): ReactNode {
     const { t } = useTranslation();
-    const momentText = useMomentText();
+    const visitTime = useVisitTime();
     const { upcoming, status, retry } = useVisits();
     const [next] = upcoming;
     return (
@@ -19,7 +19,7 @@ export function NextVisitSummary(): ReactNode {
                     flush
                     icon="calendar"
                     tone="secondary"
-                    title={momentText(next.at)}
+                    title={visitTime(next)}
                     detail={placeText(next)}
                 />
             ) : (

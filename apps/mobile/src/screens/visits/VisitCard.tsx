@@ -7,9 +7,9 @@ import {
     Text,
     type IconName,
 } from '@/components/ui';
-import { useMomentText, useToday } from '@/features/clock/ownerClock';
 import { useRecordOwner } from '@/features/records';
 import { markAttended } from '@/features/visits/actions';
+import { useVisitTime } from '@/features/visits/useVisitTime';
 import { placeText } from '@/features/visits/visitForm';
 import { useNow } from '@/lib/useNow';
 import type { Tone } from '@/styles/tokens';
@@ -42,7 +42,7 @@ interface Props {
 export function VisitCard({ visit, onPress }: Props): ReactNode {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const momentText = useMomentText();
+    const visitTime = useVisitTime();
     const { readOnly, allSyncedAt } = useRecordOwner();
     const state = visitState(visit, useNow(), allSyncedAt);
     const { tone, icon } = LOOKS[state];
@@ -54,7 +54,7 @@ export function VisitCard({ visit, onPress }: Props): ReactNode {
                 flush
                 icon="calendar"
                 tone={tone}
-                title={momentText(visit.at)}
+                title={visitTime(visit)}
                 detail={placeText(visit)}
                 onPress={readOnly ? undefined : (onPress ?? edit)}
             />
@@ -87,7 +87,9 @@ function Countdown({ visit }: Pick<Props, 'visit'>): ReactNode {
     const { t } = useTranslation();
     const now = useNow();
     const { readOnly, timeZone } = useRecordOwner();
-    const days = daysBetween(useToday(), toWallClock(visit.at, timeZone).date);
+    const dateOf = (at: Date | string): string =>
+        toWallClock(at, visit.timeZone ?? timeZone).date;
+    const days = daysBetween(dateOf(now), dateOf(visit.at));
     // Today and tomorrow are named in the title.
     const farOff = days > 1;
     const willRing = !readOnly && visitReminderAt(visit) > now;

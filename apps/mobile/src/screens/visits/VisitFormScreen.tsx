@@ -14,11 +14,14 @@ import {
     type VisitForm,
 } from '@/features/visits/useVisitEditor';
 import { useVisits } from '@/features/visits/useVisits';
+import { distinctClocks } from '@/features/visits/visitClock';
 import { placeText, recentPlaces } from '@/features/visits/visitForm';
+import { zoneName } from '@/i18n/dates';
 import { reasonText } from '@/i18n/reasons';
 import { useNow } from '@/lib/useNow';
 import {
     instantOf,
+    TAIPEI,
     VISIT_LEAD_MINUTES,
     visitReminderAt,
     type Visit,
@@ -128,7 +131,16 @@ function TimeFields({ form: { control } }: { form: VisitForm }): ReactNode {
         fieldState: { error },
     } = useController({ control, name: 'clock' });
     const { field: lead } = useController({ control, name: 'leadMinutes' });
-    const at = instantOf(clock.value, useRecordOwner().timeZone);
+    const { field: zone, formState } = useController({
+        control,
+        name: 'timeZone',
+    });
+    const here = useRecordOwner().timeZone;
+    const zones = distinctClocks(
+        [formState.defaultValues?.timeZone ?? TAIPEI, TAIPEI, here],
+        now,
+    );
+    const at = instantOf(clock.value, zone.value);
     const ringsAt =
         at &&
         visitReminderAt({ at: at.toISOString(), leadMinutes: lead.value });
@@ -145,6 +157,22 @@ function TimeFields({ form: { control } }: { form: VisitForm }): ReactNode {
                 onChange={clock.onChange}
                 error={error && reasonText(error.message ?? '')}
             />
+            {zones.length > 1 && (
+                <ChipsField
+                    label={t('visits.clock')}
+                    options={zones.map((value) => ({
+                        value,
+                        label:
+                            value === here && here !== TAIPEI
+                                ? t('visits.localTime')
+                                : t('visits.zoneTime', {
+                                      zone: zoneName(value),
+                                  }),
+                    }))}
+                    value={zone.value}
+                    onChange={zone.onChange}
+                />
+            )}
             <ChipsField
                 label={t('visits.remind')}
                 hint={hint ?? undefined}
