@@ -206,7 +206,7 @@ test.describe('an edit', () => {
         );
         await button(question, 'Save').click();
         await expect(group(page, 'Alpha')).toContainText(
-            'The change has not started yet',
+            'The change starts: Tomorrow',
         );
 
         await tab(page, 'Home').click();

@@ -3,6 +3,7 @@ import {
     changedFields,
     DAY,
     derivedId,
+    EDIT_LOOKS_BACK_DAYS,
     isUnderstood,
     reviewEdit,
     revisionsOf,
@@ -26,7 +27,7 @@ export async function readPlans(reading: Reading): Promise<OwnedPlan[]> {
     }));
 }
 
-/** As in the app, a change that could repeat a dose waits for tomorrow. */
+/** Nobody can be asked here, so it starts when the app would suggest. */
 async function revisionOf(
     reading: Reading,
     plan: MedPlan,
@@ -35,8 +36,13 @@ async function revisionOf(
 ): Promise<PlanRevision[]> {
     if (Object.keys(changes).length === 0) return [];
     const madeAt = new Date(updatedAt);
-    const from = new Date(madeAt.getTime() - 2 * DAY).toISOString();
-    const [page] = await readPages(reading, ['dose-events', { from }]);
+    const from = new Date(
+        madeAt.getTime() - EDIT_LOOKS_BACK_DAYS * DAY,
+    ).toISOString();
+    const [page] = await readPages(reading, [
+        'dose-events',
+        { from, all: true },
+    ]);
     const review = reviewEdit(
         plan,
         changes,

@@ -1,6 +1,15 @@
-import { DAY, MINUTE, shiftDate, startOfDate, toWallClock } from '../time';
+import { DAY, MINUTE, rangeOfDates, shiftDate, toWallClock } from '../time';
 import {
-    doseTime,
+    bendsWithTheDay,
+    BROKEN_DAY,
+    doseBefore,
+    handOverAt,
+    type Edit,
+    type Handover,
+    type UnusualDay,
+    type UnusualGap,
+} from './handover';
+import {
     isRecorded,
     listDoses,
     nextDoses,
@@ -11,51 +20,50 @@ import { revisePlan, type PlanChanges } from './revisions';
 import { plannedDoses } from './schedule';
 import type { MedPlan, PlanFields } from './schemas';
 import { planAt } from './timeline';
+import { countedDays, usualGaps } from './usualGaps';
 
-export type EditStart = 'today' | 'tomorrow';
+export type { UnusualDay, UnusualGap };
 
-export interface UnusualGap {
-    kind: 'short' | 'long';
-    /** From the last dose before the edit starts to the first one after. */
-    milliseconds: number;
-    /** That first dose after. */
-    doseAt: string;
-}
+/** `later` is tomorrow, or the first day after it that repeats and drops nothing. */
+export type EditStart = 'today' | 'later';
 
 export interface EditOutcome {
     effectiveAt: Date;
     /** The plan as it would be, for a preview. */
     plan: MedPlan;
+    todaysDoses: Dose[];
     nextDose: Dose | null;
+    /** The first dose that follows the edit. */
+    firstChanged: Dose | null;
     gap: UnusualGap | null;
+    day: UnusualDay | null;
 }
 
 export interface EditReview extends Record<EditStart, EditOutcome> {
-    /** Ask "from today or tomorrow?". */
+    /** The latest dose that was due or taken. */
+    lastDose: Dose | null;
+    /** Ask when it starts. */
     mustAsk: boolean;
-    /** What is chosen at first, and what applies when nothing is asked. */
+    /** What is chosen at first, and what applies when nobody can be asked. */
     suggested: EditStart;
 }
 
-interface Edit {
-    plan: MedPlan;
-    changes: PlanChanges;
-    recorded: readonly RecordedDose[];
-    now: Date;
-}
+/** How far back an edit looks at when doses were really taken. */
+export const EDIT_LOOKS_BACK_DAYS = 35;
 
-/** These can put a second dose into a day that has had its own. */
-const MOVES_TIMES = ['times', 'course', 'timeZone', 'asNeeded'] as const;
 const MOVES_DOSES = [
-    ...MOVES_TIMES,
+    'times',
+    'course',
+    'timeZone',
+    'asNeeded',
     'weekdays',
     'everyDays',
     'monthly',
     'startDate',
     'startTime',
 ] as const;
-const SHORT_SHARE = 0.75;
-const LONG_SHARE = 1.25;
+const MOVES_THE_END = ['endDate', 'doseCount'] as const;
+const LONGEST_WAIT_DAYS = 92;
 
 function touches(
     changes: PlanChanges,
@@ -64,108 +72,159 @@ function touches(
     return fields.some((field) => changes[field] !== undefined);
 }
 
-/** The gaps of two whole cycles, whatever the plan's dates and state. */
-function usualGaps(plan: PlanFields): number[] {
-    const from = Date.parse(plan.startDate);
-    const instants = plannedDoses({
-        from,
-        to: from + 15 * plan.everyDays * DAY,
-        fields: { ...plan, active: true, endDate: null, timeZone: 'UTC' },
-    }).map(({ at }) => at);
-    return instants.slice(1).map((at, index) => at - instants[index]!);
+function dayAround(at: Date, timeZone: string): { from: Date; to: Date } {
+    const { date } = toWallClock(at, timeZone);
+    return rangeOfDates(date, date, timeZone);
 }
 
-function gapAcross(
-    { plan, recorded, now }: Edit,
-    revised: MedPlan,
-    effectiveAt: Date,
-): UnusualGap | null {
-    const usual = [...usualGaps(planAt(plan, now)), ...usualGaps(revised)];
-    const [first] = nextDoses([revised], recorded, {
-        now: effectiveAt,
-        count: 1,
-    });
-    if (!first || usual.length === 0) return null;
-
-    const [shortest, longest] = [Math.min(...usual), Math.max(...usual)];
-    const firstAt = Date.parse(first.scheduledAt);
-    // It reaches past `first`, for a later dose that was taken early.
-    const before = listDoses([revised], recorded, {
-        from: new Date(effectiveAt.getTime() - longest - DAY),
-        to: new Date(effectiveAt.getTime() + DAY),
-        now,
-    })
-        .filter(
-            (dose) =>
-                dose.status === 'taken' ||
-                Date.parse(dose.scheduledAt) < firstAt,
-        )
-        .map(doseTime);
-    if (before.length === 0) return null;
-
-    const milliseconds = firstAt - Math.max(...before);
-    const gap = { milliseconds, doseAt: first.scheduledAt };
-    if (milliseconds < shortest * SHORT_SHARE) return { kind: 'short', ...gap };
-    return milliseconds > longest * LONG_SHARE
-        ? { kind: 'long', ...gap }
-        : null;
+/** An outcome changes only as a dose passes. A new zone can start at any hour, other edits with a day. */
+function startsBetween(edit: Edit, from: number, to: number): number[] {
+    const { plan, changes, now } = edit;
+    const starts = [planAt(plan, now), { ...plan, ...changes }].flatMap(
+        (fields) =>
+            plannedDoses({ from, to, fields }).map(({ at }) =>
+                changes.timeZone
+                    ? at + MINUTE
+                    : dayAround(new Date(at), plan.timeZone).to.getTime(),
+            ),
+    );
+    return [...new Set(starts)].sort((a, b) => a - b);
 }
 
-function outcomeFrom(edit: Edit, effectiveAt: Date): EditOutcome {
-    const { changes, recorded, now } = edit;
-    const plan = revisePlan(edit.plan, changes, effectiveAt);
+/**
+ * The start that does least harm, and of those the earliest. It waits a round
+ * of the schedule for a better gap, and a whole course not to break a day.
+ */
+function bestHandover(edit: Edit, earliest: Date): Handover {
+    const { plan, usual } = edit;
+    const from = earliest.getTime();
+    const isRare = Math.min(...usual.acrossDays) > DAY;
+    const patience = from + Math.max(DAY, ...(isRare ? usual.acrossDays : []));
+    const days = Math.min(LONGEST_WAIT_DAYS, countedDays(plan) + 7);
+    let best = handOverAt(edit, earliest);
+    if (best.harm === 0) return best;
+    for (const start of startsBetween(edit, from, patience + days * DAY)) {
+        if (best.harm === 0 || (start >= patience && best.harm < BROKEN_DAY))
+            break;
+        const next = handOverAt(edit, new Date(start));
+        if (next.harm < best.harm) best = next;
+    }
+    return best;
+}
+
+function handovers(edit: Edit): Record<EditStart, Handover> {
+    const { plan, changes, now } = edit;
+    const midnight = dayAround(now, changes.timeZone ?? plan.timeZone).to;
+    if (!touches(changes, MOVES_DOSES)) {
+        const plainly = (effectiveAt: Date): Handover => ({
+            effectiveAt,
+            plan: revisePlan(plan, changes, effectiveAt),
+            gap: null,
+            brokenDays: [],
+            harm: 0,
+        });
+        return { today: plainly(now), later: plainly(midnight) };
+    }
+    // A journey is no reason to repeat or drop a rare dose, whatever the answer.
+    const mustFit = changes.timeZone && !bendsWithTheDay(edit);
+    return {
+        today: (mustFit ? bestHandover : handOverAt)(edit, now),
+        later: bestHandover(edit, midnight),
+    };
+}
+
+/** On the clock that the plan will follow. */
+function dayAhead({ plan, changes, now }: Edit, days: number): string {
+    return shiftDate(
+        toWallClock(now, changes.timeZone ?? plan.timeZone).date,
+        days,
+    );
+}
+
+function dosesOn(edit: Edit, version: MedPlan, date: string): Dose[] {
+    const { plan, changes, recorded, now } = edit;
+    const day = rangeOfDates(date, date, changes.timeZone ?? plan.timeZone);
+    return listDoses([version], recorded, { ...day, now });
+}
+
+function unusualDay(
+    edit: Edit,
+    { plan, brokenDays }: Handover,
+): UnusualDay | null {
+    // A traveller counts a daily medicine by the days where she is.
+    const bends = bendsWithTheDay(edit);
+    const changed = (bends ? [0, 1, 2] : [0])
+        .map((days) => dayAhead(edit, days))
+        .map((date) => ({
+            date,
+            count: dosesOn(edit, plan, date).length,
+            usual: dosesOn(edit, edit.plan, date).length,
+        }))
+        .find(({ count, usual }) => count !== usual);
+    return changed ?? (bends ? null : brokenDays[0]) ?? null;
+}
+
+function outcomeOf(edit: Edit, handover: Handover): EditOutcome {
+    const { effectiveAt, plan, gap } = handover;
+    const firstFrom = (now: Date): Dose | null =>
+        nextDoses([plan], edit.recorded, { now, count: 1 })[0] ?? null;
     return {
         effectiveAt,
         plan,
-        nextDose: nextDoses([plan], recorded, { now, count: 1 })[0] ?? null,
-        gap: touches(changes, MOVES_DOSES)
-            ? gapAcross(edit, plan, effectiveAt)
-            : null,
+        todaysDoses: dosesOn(edit, plan, dayAhead(edit, 0)),
+        nextDose: firstFrom(edit.now),
+        firstChanged: firstFrom(effectiveAt),
+        gap,
+        day: unusualDay(edit, handover),
     };
 }
 
 /**
- * Further west it is still today at the old zone's midnight, and a late dose
- * would come round again. The switch then waits until that dose has passed.
- */
-function outcomeFromTomorrow(edit: Edit, midnight: Date): EditOutcome {
-    const plain = outcomeFrom(edit, midnight);
-    if (!edit.changes.timeZone || plain.gap?.kind !== 'short') return plain;
-    return outcomeFrom(edit, new Date(Date.parse(plain.gap.doseAt) + MINUTE));
-}
-
-/**
- * What an edit would do if it started now, or tomorrow. `changes` come from
- * `changedFields`; `recorded` must cover yesterday to tomorrow.
+ * What an edit would do if it started today, or later. `changes` come from
+ * `changedFields`; `recorded` covers `EDIT_LOOKS_BACK_DAYS` and the next two.
  */
 export function reviewEdit(
     plan: MedPlan,
     changes: PlanChanges,
-    recorded: readonly RecordedDose[],
+    allRecorded: readonly RecordedDose[],
     now: Date,
 ): EditReview {
-    const edit = { plan, changes, recorded, now };
-    const { timeZone } = planAt(plan, now);
-    const dayStart = (zone: string, days = 0): Date =>
-        startOfDate(shiftDate(toWallClock(now, zone).date, days), zone);
-    const midnight = dayStart(timeZone, 1);
-    const todayFrom = Math.min(
-        dayStart(timeZone).getTime(),
-        dayStart(changes.timeZone ?? timeZone).getTime(),
+    const recorded = allRecorded.filter(({ planId }) => planId === plan.id);
+    const both = [planAt(plan, now), { ...plan, ...changes }].map(usualGaps);
+    const usual = {
+        all: both.flatMap(({ all }) => all),
+        acrossDays: both.flatMap(({ acrossDays }) => acrossDays),
+    };
+    const edit = { plan, changes, recorded, now, usual };
+
+    const ways = handovers(edit);
+    const today = outcomeOf(edit, ways.today);
+    const later = outcomeOf(edit, ways.later);
+    const lastDose = doseBefore(edit, now.getTime() + 1);
+    const review = { today, later, lastDose };
+
+    // A stop never waits, and an end is put off only if the patient says so.
+    const stops = changes.active === false || changes.removed;
+    if (stops || !touches(changes, MOVES_DOSES)) {
+        const mustAsk =
+            !stops && touches(changes, MOVES_THE_END) && !!today.day;
+        return { ...review, mustAsk, suggested: 'today' };
+    }
+
+    const date = dayAhead(edit, 0);
+    const underWay = dosesOn(edit, plan, date).some(
+        (dose) => isRecorded(dose) || new Date(dose.scheduledAt) <= now,
     );
-    const mustAsk =
-        touches(changes, MOVES_TIMES) &&
-        listDoses([plan], recorded, {
-            from: new Date(todayFrom),
-            to: midnight,
-            now,
-        }).some(
-            (dose) => isRecorded(dose) || new Date(dose.scheduledAt) <= now,
-        );
+    // Waiting would cut the first day off a plan that is only now to begin.
+    const begins =
+        !!changes.startDate &&
+        (changes.startDate === date || !lastDose) &&
+        today.gap?.kind !== 'short';
+    const fitsToday =
+        begins || (!today.day && ways.today.harm <= ways.later.harm);
     return {
-        mustAsk,
-        suggested: mustAsk ? 'tomorrow' : 'today',
-        today: outcomeFrom(edit, now),
-        tomorrow: outcomeFromTomorrow(edit, midnight),
+        ...review,
+        mustAsk: underWay || !!today.day || !!today.gap,
+        suggested: fitsToday && !underWay ? 'today' : 'later',
     };
 }

@@ -24,4 +24,5 @@ export * from './shapes';
 export * from './stays';
 export * from './supply';
 export { planAt } from './timeline';
+export * from './waitingChange';
 export * from './word';

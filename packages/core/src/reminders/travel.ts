@@ -1,94 +1,91 @@
 import {
     nextDoses,
+    planAt,
     planState,
     reviewEdit,
+    revisePlan,
     type Dose,
+    type EditOutcome,
     type EditStart,
     type MedPlan,
-    type UnusualGap,
 } from '../doses';
 import { zoneOffset } from '../time';
 import type { DoseSource } from './candidates';
 
-export interface TravelSwitch {
-    /** One revision of the zone for each plan. */
-    edits: { planId: string; effectiveAt: Date }[];
-    nextDose: Dose | null;
+export type TravelAnswer = 'keep' | EditStart;
+
+export interface Journey {
+    /** Plans in use whose clocks differ from the device's, or are about to. */
+    plans: MedPlan[];
+    homeZone: string;
+    /** The patient has switched them all, and some switch has yet to start. */
+    switching: boolean;
+}
+
+export interface MedicineJourney extends Pick<
+    EditOutcome,
+    'plan' | 'nextDose' | 'gap' | 'day'
+> {
+    lastDose: Dose | null;
     /** The first dose that follows the new zone's clock. */
     firstLocalDose: Dose | null;
-    /** A short one if any plan has one, since that is the dangerous kind. */
-    gap: UnusualGap | null;
+    /** The revision to write, if the answer needs one. */
+    edit: { timeZone: string; effectiveAt: Date } | null;
 }
 
-export interface TravelReview extends Record<EditStart, TravelSwitch> {
-    homeZone: string;
-    /** The next dose if the plans keep their zone. */
-    keptDose: Dose | null;
-    /** Offer both starts. Otherwise the switch applies at once. */
-    mustAsk: boolean;
-}
-
-/** Plans still in use whose clocks differ from those of `timeZone`. */
-function plansAwayFrom(
-    plans: readonly MedPlan[],
+/** Null while the plans' clocks agree with those of `timeZone`. */
+export function journeyOf(
+    allPlans: readonly MedPlan[],
     timeZone: string,
     now: Date,
-): MedPlan[] {
-    const here = zoneOffset(now.getTime(), timeZone);
-    return plans.filter(
+): Journey | null {
+    const differs = (zone: string): boolean =>
+        zoneOffset(now.getTime(), zone) !== zoneOffset(now.getTime(), timeZone);
+    const otherZoneOf = (plan: MedPlan): string | undefined =>
+        [planAt(plan, now).timeZone, plan.timeZone].find(differs);
+    const plans = allPlans.filter(
         (plan) =>
             !plan.asNeeded &&
-            !['removed', 'ended', 'needsUpdate'].includes(
-                planState(plan, now),
-            ) &&
-            zoneOffset(now.getTime(), plan.timeZone) !== here,
+            otherZoneOf(plan) &&
+            !['removed', 'ended', 'needsUpdate'].includes(planState(plan, now)),
     );
+    const homeZone = plans[0] && otherZoneOf(plans[0]);
+    if (!homeZone) return null;
+    const switching = !plans.some((plan) => differs(plan.timeZone));
+    return { plans, homeZone, switching };
 }
 
-function earliest(doses: (Dose | null | undefined)[]): Dose | null {
-    return doses.reduce<Dose | null>(
-        (first, dose) =>
-            dose && (!first || dose.scheduledAt < first.scheduledAt)
-                ? dose
-                : first,
-        null,
-    );
-}
-
-/** What each answer to "keep home time, or switch?" would do. */
+/** What each answer to "keep home time, or switch?" would do to each of a journey's plans. */
 export function reviewTravel(
-    { plans, recorded, now }: DoseSource,
+    { plans, recorded, now }: Pick<DoseSource, 'plans' | 'recorded' | 'now'>,
     timeZone: string,
-): TravelReview | null {
-    const away = plansAwayFrom(plans, timeZone, now);
-    if (!away[0]) return null;
-    const reviews = away.map((plan) =>
-        reviewEdit(plan, { timeZone }, recorded, now),
-    );
-    const firstOf = (some: MedPlan[], from: Date): Dose | undefined =>
-        nextDoses(some, recorded, { now: from, count: 1 })[0];
-    const switchFrom = (start: EditStart): TravelSwitch => {
-        const outcomes = reviews.map((review) => review[start]);
-        const gaps = outcomes.flatMap(({ gap }) => gap ?? []);
-        return {
-            edits: outcomes.map(({ plan, effectiveAt }) => ({
-                planId: plan.id,
-                effectiveAt,
-            })),
-            nextDose: earliest(outcomes.map(({ nextDose }) => nextDose)),
-            firstLocalDose: earliest(
-                outcomes.map(({ plan, effectiveAt }) =>
-                    firstOf([plan], effectiveAt),
-                ),
-            ),
-            gap: gaps.find(({ kind }) => kind === 'short') ?? gaps[0] ?? null,
+): Record<TravelAnswer, MedicineJourney>[] {
+    return plans.map((plan) => {
+        const review = reviewEdit(plan, { timeZone }, recorded, now);
+        const { lastDose } = review;
+        const switched = (outcome: EditOutcome): MedicineJourney => ({
+            ...outcome,
+            lastDose,
+            firstLocalDose: outcome.firstChanged,
+            edit: { timeZone, effectiveAt: outcome.effectiveAt },
+        });
+        // Keeping home time also cancels a switch to this zone that still waits.
+        const home = { timeZone: planAt(plan, now).timeZone };
+        const cancels = plan.timeZone === timeZone;
+        const kept = cancels ? revisePlan(plan, home, now) : plan;
+        const keep = {
+            plan: kept,
+            lastDose,
+            nextDose: nextDoses([kept], recorded, { now, count: 1 })[0] ?? null,
+            firstLocalDose: null,
+            gap: null,
+            day: null,
+            edit: cancels ? { ...home, effectiveAt: now } : null,
         };
-    };
-    return {
-        homeZone: away[0].timeZone,
-        keptDose: firstOf(away, now) ?? null,
-        mustAsk: reviews.some(({ mustAsk }) => mustAsk),
-        today: switchFrom('today'),
-        tomorrow: switchFrom('tomorrow'),
-    };
+        return {
+            keep,
+            today: switched(review.today),
+            later: switched(review.later),
+        };
+    });
 }

@@ -1,16 +1,21 @@
 import { useNow } from '@/lib/useNow';
 import {
+    EDIT_LOOKS_BACK_DAYS,
+    MINUTE,
     reviewEdit,
+    waitingChange,
+    type DoseEvent,
     type EditOutcome,
     type EditReview,
     type EditStart,
     type MedPlan,
     type PlanChanges,
     type RecordedDose,
+    type WaitingChange,
 } from '@medication-reminder/core';
 import { useState } from 'react';
 import { useDaysAround } from '../clock/ownerClock';
-import { useRecords, type RecordEdit } from '../records';
+import { useRecords, type RecordEdit, type RecordsResult } from '../records';
 import { revisionEdit } from './planActions';
 
 export interface StartQuestion {
@@ -30,25 +35,50 @@ export interface SafeEdit {
     question: StartQuestion | null;
 }
 
+export function useDosesForEdits(): RecordsResult<DoseEvent> {
+    return useRecords('dose-events', useDaysAround(EDIT_LOOKS_BACK_DAYS, 2));
+}
+
+/** Not an edit that took effect since `useNow` last ticked. */
+export function stillWaiting(plan: MedPlan, now: Date): WaitingChange | null {
+    return waitingChange(plan, new Date(now.getTime() + MINUTE));
+}
+
 /** The one way to change a stored plan's schedule. `changes` come from `changedFields`. */
 export function useSafeEdit(): SafeEdit {
     const now = useNow();
-    const { rows: recorded } = useRecords('dose-events', useDaysAround(2, 2));
+    const { rows: recorded } = useDosesForEdits();
     const [question, setQuestion] = useState<StartQuestion | null>(null);
 
-    function outcomeOf(plan: MedPlan, changes: PlanChanges): EditOutcome {
-        const review = reviewEdit(plan, changes, recorded, now);
+    /** The patient sees the plan as last written, so her answer covers what still waits. A stop is not held up by it. */
+    function withWaiting(
+        plan: MedPlan,
+        edited: PlanChanges,
+    ): { changes: PlanChanges; reviewAt(at: Date): EditReview } {
+        const stops = edited.active === false || edited.removed;
+        const waiting = stops ? null : stillWaiting(plan, now);
+        const changes = { ...waiting?.changes, ...edited };
+        return {
+            changes,
+            reviewAt: (at) => ({
+                ...reviewEdit(plan, changes, recorded, at),
+                ...(waiting && { mustAsk: true, suggested: 'later' }),
+            }),
+        };
+    }
+
+    function outcomeOf(plan: MedPlan, edited: PlanChanges): EditOutcome {
+        const review = withWaiting(plan, edited).reviewAt(now);
         return review[review.suggested];
     }
 
     async function editsFor(
         plan: MedPlan,
-        changes: PlanChanges,
+        edited: PlanChanges,
     ): Promise<RecordEdit[] | null> {
+        const { changes, reviewAt } = withWaiting(plan, edited);
         if (Object.keys(changes).length === 0) return [];
-        const reviewNow = (): EditReview =>
-            reviewEdit(plan, changes, recorded, new Date());
-        const review = reviewNow();
+        const review = reviewAt(new Date());
         const start = review.mustAsk
             ? await new Promise<EditStart | null>((answer) =>
                   setQuestion({ review, answer }),
@@ -56,7 +86,7 @@ export function useSafeEdit(): SafeEdit {
             : review.suggested;
         if (!start) return null;
         // Read the clock again: the question may have stood open for long.
-        const { effectiveAt } = reviewNow()[start];
+        const { effectiveAt } = reviewAt(new Date())[start];
         return [revisionEdit(plan.id, changes, { effectiveAt })];
     }
 

@@ -1,28 +1,26 @@
 import { usePlans } from '@/features/medications';
-import { useRecordOwner, useRecords } from '@/features/records';
+import { useRecordOwner } from '@/features/records';
 import { saveAndTell } from '@/features/records/saveAndTell';
 import { i18n } from '@/i18n';
 import { zoneName } from '@/i18n/dates';
 import { useNow } from '@/lib/useNow';
 import {
+    journeyOf,
+    MINUTE,
     reviewTravel,
-    type EditStart,
-    type TravelReview,
+    type Journey,
+    type MedicineJourney,
+    type TravelAnswer,
 } from '@medication-reminder/core';
 import { useMemo } from 'react';
-import { useDaysAround } from '../clock/ownerClock';
 import { revisionEdit } from '../medications/planActions';
+import { useDosesForEdits } from '../medications/useSafeEdit';
 import { choose } from './choices';
 
-export type TravelAnswer = 'keep' | EditStart;
-
-export interface Travel {
-    review: TravelReview;
+export interface Travel extends Journey {
     /** The plans' zone, as people call it. */
     home: string;
     timeZone: string;
-    /** False if it could not be saved. */
-    answer(choice: TravelAnswer): Promise<boolean>;
 }
 
 /** Null while the plans' clocks agree with the device's. */
@@ -30,34 +28,51 @@ export function useTravel(): Travel | null {
     const now = useNow();
     const { timeZone } = useRecordOwner();
     const { plans } = usePlans();
+    const journey = useMemo(
+        // A switch that was saved since `useNow` last ticked has started.
+        () => journeyOf(plans, timeZone, new Date(now.getTime() + MINUTE)),
+        [plans, timeZone, now],
+    );
+    return (
+        journey && { ...journey, home: zoneName(journey.homeZone), timeZone }
+    );
+}
 
-    const { rows: recorded, status } = useRecords(
-        'dose-events',
-        useDaysAround(3, 3),
+interface TravelAnswers {
+    /** Null until the recorded doses have loaded. */
+    medicines: Record<TravelAnswer, MedicineJourney>[] | null;
+    /** False if it could not be saved. */
+    answer(choice: TravelAnswer): Promise<boolean>;
+}
+
+export function useTravelAnswers({ plans, timeZone }: Travel): TravelAnswers {
+    const now = useNow();
+    const { rows: recorded, status } = useDosesForEdits();
+    const medicines = useMemo(
+        () =>
+            status === 'ready'
+                ? reviewTravel({ plans, recorded, now }, timeZone)
+                : null,
+        [plans, recorded, status, now, timeZone],
     );
-    const review = useMemo(
-        () => reviewTravel({ plans, recorded, now }, timeZone),
-        [plans, recorded, now, timeZone],
-    );
-    if (!review || status !== 'ready') return null;
 
     async function answer(choice: TravelAnswer): Promise<boolean> {
-        if (choice === 'keep') {
-            await choose({ keptHomeTimeIn: timeZone });
-            return true;
-        }
         // Worked out again, since an edit must not start before it is made.
-        const fresh = reviewTravel(
+        const edits = reviewTravel(
             { plans, recorded, now: new Date() },
             timeZone,
+        ).flatMap(({ [choice]: { plan, edit } }) =>
+            edit
+                ? revisionEdit(
+                      plan.id,
+                      { timeZone: edit.timeZone },
+                      { effectiveAt: edit.effectiveAt },
+                  )
+                : [],
         );
-        return saveAndTell(
-            (fresh?.[choice].edits ?? []).map(({ planId, effectiveAt }) =>
-                revisionEdit(planId, { timeZone }, { effectiveAt }),
-            ),
-            i18n.t('common.saved'),
-        );
+        if (choice === 'keep') await choose({ keptHomeTimeIn: timeZone });
+        return edits.length === 0 || saveAndTell(edits, i18n.t('common.saved'));
     }
 
-    return { review, home: zoneName(review.homeZone), timeZone, answer };
+    return { medicines, answer };
 }

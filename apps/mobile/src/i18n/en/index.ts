@@ -2,6 +2,7 @@ export * from './account';
 export * from './common';
 export * from './diary';
 export * from './dosing';
+export * from './edits';
 export * from './education';
 export * from './family';
 export * from './healthPlatform';

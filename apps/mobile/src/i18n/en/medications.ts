@@ -117,7 +117,6 @@ export const medications = {
         ended: 'Ended {{date}}',
         notStarted: 'Starts {{date}}',
         until: 'Until {{date}}',
-        changeWaits: 'The change has not started yet',
         zone: 'On {{zone}} time',
         finished: 'Finished',
         wasPaused: 'Paused: {{name}}',
@@ -186,13 +185,6 @@ export const medications = {
         endDate: 'End date',
         endDateHint: 'The last day on which you take it.',
         checkField: 'Not saved yet. Please check: {{field}}',
-        start: {
-            title: 'From today or tomorrow?',
-            message:
-                'A dose of today is already due or recorded. Starting tomorrow avoids taking it twice; today then keeps its old times and dose.',
-            today: 'From today',
-            tomorrow: 'From tomorrow',
-        },
         remove: 'Remove this medicine',
         removeTitle: 'Remove {{name}}?',
         removeMessage: 'Its reminders stop. Its history stays.',

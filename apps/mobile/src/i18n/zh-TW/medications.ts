@@ -113,7 +113,6 @@ export const medications: Translation<typeof english> = {
         ended: '{{date}} 已結束',
         notStarted: '{{date}} 開始',
         until: '服用到 {{date}}',
-        changeWaits: '這次的修改還沒生效',
         zone: '依照{{zone}}時間',
         finished: '已結束的藥品',
         wasPaused: '已暫停：{{name}}',
@@ -178,13 +177,6 @@ export const medications: Translation<typeof english> = {
         endDate: '結束日期',
         endDateHint: '用藥的最後一天。',
         checkField: '還沒有儲存，請檢查：{{field}}',
-        start: {
-            title: '從今天還是明天開始？',
-            message:
-                '今天有一次藥已經記錄，或時間已經到了。選「從明天開始」才不會重複吃；今天仍照原本的時間和用量。',
-            today: '從今天開始',
-            tomorrow: '從明天開始',
-        },
         remove: '移除這種藥',
         removeTitle: '要移除「{{name}}」嗎？',
         removeMessage: '之後不會再提醒，過去的服藥紀錄會保留。',

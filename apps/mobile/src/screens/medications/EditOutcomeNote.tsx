@@ -1,8 +1,7 @@
 import { Notice, Text } from '@/components/ui';
-import { useMomentText } from '@/features/clock/ownerClock';
-import { formatDuration } from '@/i18n/dates';
-import type { Tone } from '@/styles/tokens';
-import type { Dose, EditOutcome, UnusualGap } from '@medication-reminder/core';
+import { useMomentText, useToday } from '@/features/clock/ownerClock';
+import { formatDay, formatDuration } from '@/i18n/dates';
+import type { Dose, UnusualDay, UnusualGap } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,38 +19,49 @@ export function NextDose({ dose }: { dose?: Dose | null }): ReactNode {
     );
 }
 
-export function GapWarning({
-    gap,
-    tone = 'warning',
-}: {
-    gap: UnusualGap;
-    tone?: Tone;
-}): ReactNode {
+function useGapText(): (gap: UnusualGap) => string {
     const { t } = useTranslation();
     const momentText = useMomentText();
-    return (
-        <Notice
-            tone={tone}
-            message={t(`medications.gap.${gap.kind}`, {
-                when: momentText(gap.doseAt),
-                gap: formatDuration(gap.milliseconds),
-            })}
-        />
-    );
+    return ({ kind, doseAt, milliseconds }) =>
+        t(`medications.gap.${kind}`, {
+            when: momentText(doseAt),
+            gap: formatDuration(milliseconds),
+        });
+}
+
+export function GapWarning({ gap }: { gap: UnusualGap }): ReactNode {
+    return <Notice tone="warning" message={useGapText()(gap)} />;
 }
 
 interface Props {
-    outcome: Pick<EditOutcome, 'nextDose' | 'gap'>;
+    /** Left out inside a card that already names the medicine. */
+    name?: string;
+    outcome: { gap: UnusualGap | null; day: UnusualDay | null };
 }
 
-/** The next dose after an edit, on this device's clock, and any unusual gap. */
+/** What is unusual about a medicine's doses after an edit, if anything is. */
 export function EditOutcomeNote({
-    outcome: { nextDose, gap },
+    name,
+    outcome: { gap, day },
 }: Props): ReactNode {
+    const { t } = useTranslation();
+    const today = useToday();
+    const gapText = useGapText();
+    if (!gap && !day) return null;
+    const lines = [
+        day &&
+            t('edits.dayCount', {
+                day: formatDay(day.date, today),
+                count: day.count,
+                usual: day.usual,
+            }),
+        gap && gapText(gap),
+    ];
     return (
-        <>
-            <NextDose dose={nextDose} />
-            {gap && <GapWarning gap={gap} />}
-        </>
+        <Notice
+            tone={gap?.kind === 'short' ? 'danger' : 'warning'}
+            title={name}
+            message={lines.filter(Boolean).join('\n')}
+        />
     );
 }

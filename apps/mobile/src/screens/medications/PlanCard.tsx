@@ -14,6 +14,7 @@ import { StyleSheet } from 'react-native';
 import { MedicineTile } from './MedicineTile';
 import { PlanPills } from './PlanPills';
 import { SupplyBar } from './SupplyBar';
+import { WaitingChangeNotice } from './WaitingChangeNotice';
 import { ZoneNote } from './ZoneNote';
 
 interface Props {
@@ -56,6 +57,7 @@ export function PlanCard({ plan, level, onPress }: Props): ReactNode {
                     )}
                 </Inline>
             </Touchable>
+            <WaitingChangeNotice plan={plan} style={styles.waiting} />
         </Card>
     );
 }
@@ -63,5 +65,6 @@ export function PlanCard({ plan, level, onPress }: Props): ReactNode {
 const styles = StyleSheet.create({
     card: { padding: 0 },
     row: { padding: space.md },
+    waiting: { margin: space.md, marginTop: 0 },
     words: { maxWidth: '100%' },
 });

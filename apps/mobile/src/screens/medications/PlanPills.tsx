@@ -1,10 +1,8 @@
 import { Inline, Pill } from '@/components/ui';
 import { useToday } from '@/features/clock/ownerClock';
-import { planInEffect } from '@/features/medications';
 import { formatDate } from '@/i18n/dates';
 import { useNow } from '@/lib/useNow';
 import {
-    changedFields,
     finalDate,
     isInUse,
     planState,
@@ -26,8 +24,6 @@ export function PlanPills({
     const today = useToday();
     const state = planState(plan, now);
     const lastDate = finalDate(plan);
-    const changeWaits =
-        Object.keys(changedFields(plan, planInEffect(plan, now))).length > 0;
     const dated = (
         key: 'notStarted' | 'until' | 'ended',
         date: string,
@@ -53,14 +49,6 @@ export function PlanPills({
         ),
         state === 'notStarted' && dated('notStarted', plan.startDate),
         lastDate && dated(state === 'ended' ? 'ended' : 'until', lastDate),
-        changeWaits && (
-            <Pill
-                key="waits"
-                tone="info"
-                icon="time"
-                label={t('medications.plan.changeWaits')}
-            />
-        ),
         low && isInUse(plan, now) && (
             <Pill
                 key="low"

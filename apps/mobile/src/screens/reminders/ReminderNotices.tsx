@@ -38,7 +38,7 @@ function TravelQuestion({
     if (!travel) return null;
     return (
         <>
-            {travel.timeZone !== answeredIn && (
+            {!travel.switching && travel.timeZone !== answeredIn && (
                 <Notice
                     icon="airplane"
                     title={t('reminders.travel.title')}

@@ -1,32 +1,58 @@
-import { Button, CheckRow, Notice, Sheet, Stack, Text } from '@/components/ui';
+import {
+    Button,
+    Card,
+    CheckRow,
+    Notice,
+    Sheet,
+    Stack,
+    Text,
+} from '@/components/ui';
 import { useMomentText } from '@/features/clock/ownerClock';
-import type { Travel, TravelAnswer } from '@/features/reminders';
+import { useMedicineName } from '@/features/medications';
+import { useTravelAnswers, type Travel } from '@/features/reminders';
+import { formatDuration } from '@/i18n/dates';
 import { reasonText } from '@/i18n/reasons';
-import { type Dose } from '@medication-reminder/core';
+import {
+    doseTime,
+    type MedicineJourney,
+    type TravelAnswer,
+} from '@medication-reminder/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GapWarning } from '../medications/EditOutcomeNote';
+import { EditOutcomeNote } from '../medications/EditOutcomeNote';
+
+const ANSWERS = ['keep', 'later', 'today'] as const;
 
 interface Props {
     travel: Travel;
     onClose: () => void;
 }
 
+/** Short gaps come first, then whatever else is unusual. */
+function urgencyOf({ gap, day }: MedicineJourney): number {
+    return Number(gap?.kind === 'short') + Number(!!(gap ?? day));
+}
+
 export function TravelSheet({ travel, onClose }: Props): ReactNode {
     const { t } = useTranslation();
-    const { mustAsk } = travel.review;
-    const answers: TravelAnswer[] = mustAsk
-        ? ['keep', 'tomorrow', 'today']
-        : ['keep', 'today'];
-    const [picked, setPicked] = useState<TravelAnswer>('keep');
-    const chosen = answers.includes(picked) ? picked : 'keep';
-    const gap = chosen === 'keep' ? null : travel.review[chosen].gap;
-
+    const momentText = useMomentText();
+    const { medicines, answer } = useTravelAnswers(travel);
+    const [chosen, setChosen] = useState<TravelAnswer>(
+        travel.switching ? 'later' : 'keep',
+    );
     const saving = useMutation({
-        mutationFn: travel.answer,
+        mutationFn: answer,
         onSuccess: (saved) => saved && onClose(),
     });
+    const under = (choice: TravelAnswer): MedicineJourney[] =>
+        medicines?.map((medicine) => medicine[choice]) ?? [];
+    const nextUnder = (choice: TravelAnswer): string | undefined => {
+        const [first] = under(choice)
+            .flatMap(({ nextDose }) => nextDose?.scheduledAt ?? [])
+            .sort();
+        return first && t('medications.nextDose', { when: momentText(first) });
+    };
 
     return (
         <Sheet
@@ -35,78 +61,94 @@ export function TravelSheet({ travel, onClose }: Props): ReactNode {
             footer={
                 <Button
                     grow
-                    busy={saving.isPending}
+                    busy={saving.isPending || !medicines}
                     label={t('common.save')}
                     onPress={() => saving.mutate(chosen)}
                 />
             }
         >
+            {/* On Android the sheet covers the toast that says so. */}
+            {saving.data === false && (
+                <Notice tone="danger" message={reasonText('not_saved')} />
+            )}
             <Text variant="detail">{t('reminders.travel.localClock')}</Text>
             <Stack
                 gap="xxs"
                 role="radiogroup"
                 aria-label={t('reminders.travel.choose')}
             >
-                {answers.map((answer) => (
-                    <AnswerRow
-                        key={answer}
-                        travel={travel}
-                        answer={answer}
-                        chosen={answer === chosen}
-                        onChoose={() => setPicked(answer)}
+                {ANSWERS.map((choice) => (
+                    <CheckRow
+                        key={choice}
+                        role="radio"
+                        title={t(`reminders.travel.${choice}`, {
+                            home: travel.home,
+                        })}
+                        detail={nextUnder(choice)}
+                        value={choice === chosen}
+                        onChange={() => setChosen(choice)}
                     />
                 ))}
             </Stack>
-            {gap && (
-                <GapWarning
-                    gap={gap}
-                    tone={gap.kind === 'short' ? 'danger' : 'warning'}
-                />
-            )}
-            {/* On Android the sheet covers the toast that says so. */}
-            {saving.data === false && (
-                <Notice tone="danger" message={reasonText('not_saved')} />
-            )}
+            {under(chosen)
+                .sort((a, b) => urgencyOf(b) - urgencyOf(a))
+                .map((medicine) => (
+                    <MedicineCard
+                        key={medicine.plan.id}
+                        medicine={medicine}
+                        switchesFrom={chosen === 'keep' ? null : travel.home}
+                    />
+                ))}
         </Sheet>
     );
 }
 
-interface AnswerProps {
-    travel: Travel;
-    answer: TravelAnswer;
-    chosen: boolean;
-    onChoose: () => void;
+interface CardProps {
+    medicine: MedicineJourney;
+    /** The zone that it leaves, if it does. */
+    switchesFrom: string | null;
 }
 
-function AnswerRow({
-    travel: { review, home },
-    answer,
-    chosen,
-    onChoose,
-}: AnswerProps): ReactNode {
+function MedicineCard({ medicine, switchesFrom }: CardProps): ReactNode {
     const { t } = useTranslation();
     const momentText = useMomentText();
-    const outcome = answer === 'keep' ? null : review[answer];
-    const next = outcome ? outcome.nextDose : review.keptDose;
-    const firstLocal = outcome?.firstLocalDose;
-    const when = (dose: Dose): { when: string } => ({
-        when: momentText(dose.scheduledAt),
-    });
+    const { plan, lastDose, nextDose, firstLocalDose } = medicine;
+    const name = useMedicineName()(plan);
     const lines = [
-        next
-            ? t('reminders.travel.nextDose', when(next))
-            : t('reminders.travel.noDose'),
+        lastDose &&
+            t(
+                lastDose.status === 'taken'
+                    ? 'edits.lastTaken'
+                    : 'edits.lastDue',
+                {
+                    when: momentText(new Date(doseTime(lastDose))),
+                },
+            ),
+        nextDose
+            ? t('medications.nextDose', {
+                  when: momentText(nextDose.scheduledAt),
+              })
+            : t('medications.noNextDose'),
+        lastDose &&
+            nextDose &&
+            t('edits.apart', {
+                gap: formatDuration(doseTime(nextDose) - doseTime(lastDose)),
+            }),
+        switchesFrom &&
+            nextDose?.id !== firstLocalDose?.id &&
+            (firstLocalDose
+                ? t('reminders.travel.firstLocal', {
+                      when: momentText(firstLocalDose.scheduledAt),
+                  })
+                : t('reminders.travel.staysHome', { home: switchesFrom })),
     ];
-    if (firstLocal && firstLocal.scheduledAt !== next?.scheduledAt)
-        lines.push(t('reminders.travel.firstLocal', when(firstLocal)));
-    const name = outcome && !review.mustAsk ? 'switch' : answer;
     return (
-        <CheckRow
-            role="radio"
-            title={t(`reminders.travel.${name}`, { home })}
-            detail={lines.join('\n')}
-            value={chosen}
-            onChange={onChoose}
-        />
+        <Card aria-label={name}>
+            <Stack gap="xxs">
+                <Text variant="rowTitle">{name}</Text>
+                <Text>{lines.filter(Boolean).join('\n')}</Text>
+            </Stack>
+            <EditOutcomeNote outcome={medicine} />
+        </Card>
     );
 }

@@ -1,16 +1,27 @@
 import { Button, Card, CheckRow, Sheet, Stack, Text } from '@/components/ui';
 import { groupNamed } from '@/components/ui/groupNamed';
+import { useMomentText, useToday } from '@/features/clock/ownerClock';
+import { useMedicineName } from '@/features/medications';
 import type { StartQuestion } from '@/features/medications/useSafeEdit';
+import { useRecordOwner } from '@/features/records';
+import { formatDay } from '@/i18n/dates';
+import { listText } from '@/i18n/lists';
+import {
+    daysBetween,
+    toWallClock,
+    type EditOutcome,
+    type EditStart,
+} from '@medication-reminder/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditOutcomeNote } from '../EditOutcomeNote';
 
-const STARTS = ['tomorrow', 'today'] as const;
+const STARTS = ['later', 'today'] as const;
 
 export function StartSheet({ review, answer }: StartQuestion): ReactNode {
     const { t } = useTranslation();
     const [chosen, setChosen] = useState(review.suggested);
-    const title = t('medications.editor.start.title');
+    const title = t('edits.start.title');
     return (
         <Sheet
             title={title}
@@ -31,26 +42,77 @@ export function StartSheet({ review, answer }: StartQuestion): ReactNode {
                 </>
             }
         >
-            <Text color="textSecondary">
-                {t('medications.editor.start.message')}
-            </Text>
+            <Text color="textSecondary">{t('edits.start.message')}</Text>
             <Stack {...groupNamed(title, 'radiogroup')}>
                 {STARTS.map((start) => (
-                    <Card
+                    <StartCard
                         key={start}
-                        tone={start === chosen ? 'primary' : undefined}
-                    >
-                        <CheckRow
-                            flush
-                            role="radio"
-                            title={t(`medications.editor.start.${start}`)}
-                            value={start === chosen}
-                            onChange={() => setChosen(start)}
-                        />
-                        <EditOutcomeNote outcome={review[start]} />
-                    </Card>
+                        start={start}
+                        outcome={review[start]}
+                        chosen={start === chosen}
+                        onChoose={() => setChosen(start)}
+                    />
                 ))}
             </Stack>
         </Sheet>
+    );
+}
+
+interface CardProps {
+    start: EditStart;
+    outcome: EditOutcome;
+    chosen: boolean;
+    onChoose: () => void;
+}
+
+function StartCard({ start, outcome, chosen, onChoose }: CardProps): ReactNode {
+    const { t } = useTranslation();
+    const today = useToday();
+    const momentText = useMomentText();
+    const { timeZone } = useRecordOwner();
+    const { plan, effectiveAt, todaysDoses, nextDose, firstChanged } = outcome;
+    const { date } = toWallClock(effectiveAt, timeZone);
+    const title =
+        start === 'today'
+            ? t('edits.start.today')
+            : t(
+                  daysBetween(today, date) > 1
+                      ? 'edits.start.on'
+                      : 'edits.start.tomorrow',
+                  {
+                      day: formatDay(date, today),
+                  },
+              );
+    const doses = todaysDoses.map(({ scheduledAt, status }) => {
+        const { time } = toWallClock(scheduledAt, timeZone);
+        return status === 'taken' ? t('edits.takenDose', { time }) : time;
+    });
+    const lines = [
+        doses.length > 0
+            ? t('edits.todaysDoses', { doses: listText(doses) })
+            : t('edits.noDoseToday'),
+        nextDose
+            ? t('medications.nextDose', {
+                  when: momentText(nextDose.scheduledAt),
+              })
+            : t('medications.noNextDose'),
+        firstChanged &&
+            firstChanged.id !== nextDose?.id &&
+            t('edits.firstChanged', {
+                when: momentText(firstChanged.scheduledAt),
+            }),
+    ];
+    return (
+        <Card tone={chosen ? 'primary' : undefined} aria-label={title}>
+            <CheckRow
+                flush
+                role="radio"
+                title={title}
+                value={chosen}
+                onChange={onChoose}
+            />
+            <Text>{lines.filter(Boolean).join('\n')}</Text>
+            <EditOutcomeNote name={useMedicineName()(plan)} outcome={outcome} />
+        </Card>
     );
 }
