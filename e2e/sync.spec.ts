@@ -1,4 +1,5 @@
 import { MINUTE } from '@medication-reminder/core';
+import { pretendFull } from '../apps/server/src/records/testing/fullAccount';
 import { rowFor } from '../apps/server/src/records/testing/rows';
 import { button, expect, tab, taipei, test, text } from './support/fixtures';
 import { group, seedPlan } from './support/medications';
@@ -89,6 +90,22 @@ test('a wrong clock is pointed out, and what it dated ahead is kept until discar
     await button(page.getByRole('dialog'), 'Discard').click();
     await expect(text(page, 'Everything is uploaded')).toBeVisible();
     expect(await storedReadings(patient)).toEqual(['bp 131/81']);
+});
+
+test('a reading past the limit stays on the device, and Sync says why', async ({
+    openApp,
+    patient,
+    server,
+}) => {
+    await pretendFull(server.db, patient.id, 'vitals');
+    const page = await openApp(patient, 'home');
+    await recordBloodPressure(page, 128, 79);
+    await expect(text(page, '1 record could not be uploaded')).toBeVisible();
+    await page.reload();
+    await expect(text(page, '128/79')).toBeVisible();
+    await button(page, 'See details').click();
+    await expect(text(page, /has reached its limit/)).toBeVisible();
+    expect(await storedReadings(patient)).toEqual([]);
 });
 
 test('more readings than localStorage holds stop no reminder, mark or table, and go at sign-out', async ({

@@ -61,6 +61,8 @@ export async function buildServer(
         logController: new LogController({ disableRequestLogging: true }),
         bodyLimit: MAX_BODY_BYTES,
         requestTimeout: MINUTE,
+        // A caller who stops reading would otherwise keep its account's turn.
+        connectionTimeout: 2 * MINUTE,
         trustProxy: settings.trustedProxies,
         frameworkErrors: answerError,
     });

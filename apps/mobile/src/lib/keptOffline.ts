@@ -1,9 +1,10 @@
+import { recordStorage } from '@/device/recordStorage';
 import { MINUTE } from '@medication-reminder/core';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
 
 const { persisterFn } = experimental_createQueryPersister({
-    storage: AsyncStorage,
+    // Android's plain storage could not read back a list of over 2 MB.
+    storage: recordStorage,
     prefix: 'content',
     maxAge: Infinity,
 });

@@ -5,11 +5,14 @@ import {
     SCOPES,
     TABLE_NAMES,
 } from '@medication-reminder/core';
+import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { alertChoices } from '../alerts/tables';
-import type { Queries } from '../db/access';
 import { exportRecords } from '../records/export';
+import { jsonArray } from '../records/lists';
+import type { Reading } from '../records/read';
 import { accessLog, syncStates } from '../records/tables';
+import { NO_TIME } from '../records/write';
 import {
     deviceSyncs,
     printLog,
@@ -70,22 +73,40 @@ export const exportSchema = z.object({
     ),
 });
 
-const withoutRecords = exportSchema.omit({ records: true });
+const shortPart = exportSchema.omit({ records: true, accessHistory: true });
+
+/** A month at a time, across any stretch without a line. */
+async function* accessHistory({
+    db,
+    pause,
+}: Reading): AsyncGenerator<{ items: string }> {
+    const { hour, readAt } = accessLog;
+    for (let after = NO_TIME; ; await pause?.()) {
+        const lines = await db.orm
+            .select()
+            .from(accessLog)
+            .where(
+                sql`${hour} > ${after} and ${hour} < (select min(hour) from access_log where hour > ${after}) + interval '30 days'`,
+            )
+            .orderBy(hour, readAt);
+        if (lines.length === 0) return;
+        const shown = exportSchema.shape.accessHistory.encode(lines);
+        yield { items: JSON.stringify(shown).slice(1, -1) };
+        after = lines.at(-1)!.hour;
+    }
+}
 
 /**
- * A person's own data as JSON text, and none of what is shared with them.
- * Parsing years of records would hold up everybody else's requests.
+ * A person's own data as JSON text in parts, and none of what is shared with
+ * them. Years of records at once would hold up everybody else's requests.
  */
-export async function exportAccount(
-    db: Queries,
-    id: string,
-    now: Date,
-): Promise<string> {
+export async function* exportAccount(reading: Reading): AsyncGenerator<string> {
+    const { db, userId: id, now } = reading;
     const { orm } = db;
     // The policies limit each of these tables to the person's own rows.
     const [consent] = await orm.select().from(accounts);
     const [syncState] = await orm.select().from(syncStates);
-    const rest = withoutRecords.encode({
+    const rest = shortPart.encode({
         exportedAt: now.toISOString(),
         account: { ...consent!, ...(await readAccount(db, id)) },
         lastSyncAt: syncState?.lastSyncAt ?? null,
@@ -94,11 +115,10 @@ export async function exportAccount(
         alertChoices: await orm.select().from(alertChoices),
         devices: await orm.select().from(deviceSyncs),
         prints: await orm.select().from(printLog).orderBy(printLog.readAt),
-        accessHistory: await orm
-            .select()
-            .from(accessLog)
-            .orderBy(accessLog.readAt),
     });
-    const records = await exportRecords(db, id, now);
-    return `${JSON.stringify(rest).slice(0, -1)},"records":${records}}`;
+    yield `${JSON.stringify(rest).slice(0, -1)},"accessHistory":`;
+    yield* jsonArray(accessHistory(reading));
+    yield ',"records":';
+    yield* exportRecords(reading);
+    yield '}';
 }

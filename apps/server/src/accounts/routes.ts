@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { HttpError } from '../http/errors';
 import { addressOf } from '../http/guards';
 import type { Routes } from '../http/routes';
-import { sendJson } from '../records/lists';
+import { readingOf, streamJson } from '../records/lists';
 import { checkPassword } from './credentials';
 import { deleteAccount } from './deletion';
 import { exportAccount, exportSchema } from './export';
@@ -34,8 +34,8 @@ export const accountRoutes: Routes = async (app) => {
                 response: { 200: exportSchema },
             },
         },
-        async ({ db, user }, reply) =>
-            sendJson(reply, await exportAccount(db, user.id, app.clock.now())),
+        async (request, reply) =>
+            streamJson(reply, exportAccount(readingOf(request))),
     );
 
     app.delete(

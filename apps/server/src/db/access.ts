@@ -40,12 +40,19 @@ function throwFailure(error: unknown): never {
 }
 
 class Connection extends Queries {
-    constructor(private readonly client: PoolClient) {
+    constructor(
+        private readonly client: PoolClient,
+        private readonly onAnswer?: () => void,
+    ) {
         super();
     }
 
-    send(queries: Query[]): Promise<Rows[]> {
-        return pipeline(this.client, queries).catch(throwFailure);
+    async send(queries: Query[]): Promise<Rows[]> {
+        const results = await pipeline(this.client, queries).catch(
+            throwFailure,
+        );
+        this.onAnswer?.();
+        return results;
     }
 
     async script(text: string): Promise<Rows> {
@@ -61,6 +68,7 @@ export class Access extends Queries {
         private readonly opening: Query[],
         /** Milliseconds after which a silent connection is given up. */
         private readonly deadline?: number,
+        private readonly onAnswer?: () => void,
     ) {
         super();
     }
@@ -116,7 +124,7 @@ export class Access extends Queries {
             this.deadline &&
             setTimeout(() => client.connection.stream.destroy(), this.deadline);
         try {
-            return await work(new Connection(client));
+            return await work(new Connection(client, this.onAnswer));
         } finally {
             clearTimeout(timer);
             client.release();

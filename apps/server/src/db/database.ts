@@ -14,7 +14,7 @@ export interface SignedInUser {
 
 export interface Database {
     /** Every transaction first checks that the sign-in has not ended. */
-    asUser(user: SignedInUser): Access;
+    asUser(user: SignedInUser, onAnswer?: () => void): Access;
     asVisitor(): Access;
     asContentTeam(): Access;
     privileged(purpose: PrivilegedPurpose): Access;
@@ -81,7 +81,8 @@ export async function connect(engine: Engine): Promise<Database> {
     const access = (...opening: Query[]): Access =>
         new Access(pool, opening, engine.deadline);
     return {
-        asUser: (user) => access(...openingFor(user)),
+        asUser: (user, onAnswer) =>
+            new Access(pool, openingFor(user), engine.deadline, onAnswer),
         asVisitor: () => access(AS_USER),
         asContentTeam: () => access(takeRole(contentRole)),
         privileged: (purpose) =>

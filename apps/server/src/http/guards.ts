@@ -3,6 +3,8 @@ import { MINUTE } from '@medication-reminder/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { accessTokenReader } from '../accounts/accessTokens';
 import { HttpError } from './errors';
+import { parseJsonBodies } from './jsonBodies';
+import { takeTurns } from './turns';
 
 /** A clinic's waiting room may share one address. */
 const PEOPLE_PER_ADDRESS = 5;
@@ -21,7 +23,6 @@ function requireSignIn(app: FastifyInstance): void {
         reply.header('x-content-type-options', 'nosniff');
         if (request.routeOptions.config.public) return;
         request.user = await readToken(request.headers.authorization);
-        request.db = app.db.asUser(request.user);
     });
 }
 
@@ -60,22 +61,11 @@ function warnOfUnnamedProxy(app: FastifyInstance): void {
     });
 }
 
-/** Many clients label a request JSON even when it has no body. */
-function allowEmptyJson(app: FastifyInstance): void {
-    const parse = app.getDefaultJsonParser('error', 'error');
-    app.removeAllContentTypeParsers();
-    app.addContentTypeParser<string>(
-        'application/json',
-        { parseAs: 'string' },
-        (request, body, done) =>
-            body === '' ? done(null, undefined) : parse(request, body, done),
-    );
-}
-
 /** What every API route passes before its handler. */
 export async function guardRoutes(app: FastifyInstance): Promise<void> {
-    allowEmptyJson(app);
+    parseJsonBodies(app);
     warnOfUnnamedProxy(app);
     requireSignIn(app);
     await limitRequestRate(app);
+    takeTurns(app);
 }

@@ -1,25 +1,29 @@
 import {
-    assemblePlans,
     DAY,
     doseEventSchema,
+    gatherBy,
     LIMITS,
     listDoses,
     rangeOfDates,
     shiftDate,
     toWallClock,
     type Dose,
+    type MedPlan,
     type Page,
+    type Row,
 } from '@medication-reminder/core';
 import { z } from 'zod';
 import { HttpError } from '../http/errors';
 import { timeZoneOf } from './lists';
 import {
+    PART,
     positionOf,
     readPages,
     rowsOf,
     type Reading,
     type RowFilter,
 } from './read';
+import { readPlans } from './readPlans';
 
 const DEFAULT_DAYS = 90;
 
@@ -63,6 +67,53 @@ function instantOf(position: string): number {
     return Date.parse(position.slice(0, position.indexOf('_')));
 }
 
+type Placed = [position: string, dose: Dose];
+
+interface Sources {
+    plans: MedPlan[];
+    recorded: Row<'dose-events'>[];
+    stays: Row<'stays'>[];
+}
+
+/**
+ * A page of doses and the one after it. The range shrinks as the page fills, so
+ * each further plan gives only the doses that could still be on it.
+ */
+async function firstDoses(
+    { now, pause }: Reading,
+    { plans, recorded, stays }: Sources,
+    { from, to }: { from: number; to: number },
+    isWanted: (position: string) => boolean,
+): Promise<Placed[]> {
+    const recordedOf = gatherBy(recorded, ({ planId }) => planId);
+    const found: Placed[] = [];
+    function keepFirst(): void {
+        found.sort(([a], [b]) => (a < b ? -1 : 1)).splice(LIMITS.pageRows + 1);
+        const next = found[LIMITS.pageRows];
+        if (next) to = instantOf(next[0]) + 1;
+    }
+    for (; from < to && found.length <= LIMITS.pageRows; from += STRIDE)
+        for (const plan of plans) {
+            await pause?.();
+            for (const dose of listDoses(
+                [plan],
+                recordedOf.get(plan.id) ?? [],
+                {
+                    from: new Date(from),
+                    to: new Date(Math.min(to, from + STRIDE)),
+                    now,
+                    stays,
+                },
+            )) {
+                const position = doseAt(dose);
+                if (isWanted(position)) found.push([position, dose]);
+            }
+            if (found.length > 1.5 * LIMITS.pageRows) keepFirst();
+        }
+    keepFirst();
+    return found;
+}
+
 /** Every dose in the range with its status, recorded or not. */
 export async function listAllDoses(
     reading: Reading,
@@ -82,12 +133,11 @@ export async function listAllDoses(
     };
     const [revisions, stayed, page] = await readPages(
         reading,
-        ['plan-revisions', { all: true }],
+        ['plan-revisions', PART],
         ['stays', { all: true }],
         ['dose-events', { ...range, cursor }],
     );
-    const plans = assemblePlans(rowsOf<'plan-revisions'>(revisions));
-    const stays = rowsOf<'stays'>(stayed);
+    const plans = await readPlans(reading, revisions);
     const recorded = rowsOf<'dose-events'>(page);
     // A dose that nobody has recorded is as new as its plan.
     const stamps = new Map(
@@ -98,20 +148,12 @@ export async function listAllDoses(
     const end = page.nextCursor;
     if (cursor) from = Math.max(from, instantOf(cursor));
     if (end) to = instantOf(end) + 1;
-    const found: [position: string, dose: Dose][] = [];
-    for (; from < to && found.length <= LIMITS.pageRows; from += STRIDE)
-        for (const dose of listDoses(plans, recorded, {
-            from: new Date(from),
-            to: new Date(Math.min(to, from + STRIDE)),
-            now: reading.now,
-            stays,
-        })) {
-            const position = doseAt(dose);
-            if (position >= (cursor ?? '') && (!end || position < end))
-                found.push([position, dose]);
-        }
-
-    found.sort(([a], [b]) => (a < b ? -1 : 1));
+    const found = await firstDoses(
+        reading,
+        { plans, recorded, stays: rowsOf<'stays'>(stayed) },
+        { from, to },
+        (position) => position >= (cursor ?? '') && (!end || position < end),
+    );
     return {
         items: found.slice(0, LIMITS.pageRows).map(([, dose]) => ({
             ...dose,

@@ -1,22 +1,12 @@
-import { TABLE_NAMES, type TableName } from '@medication-reminder/core';
-import type { Queries } from '../db/access';
-import { readPages, type RowFilter } from './read';
+import { TABLE_NAMES } from '@medication-reminder/core';
+import { jsonArray } from './lists';
+import { partsOf, type Reading } from './read';
 
-/** All of a person's own rows by table, as JSON text. */
-export async function exportRecords(
-    db: Queries,
-    ownerId: string,
-    now: Date,
-): Promise<string> {
-    const pages = await readPages(
-        { db, userId: ownerId, ownerId, now },
-        ...TABLE_NAMES.map((table): [TableName, RowFilter] => [
-            table,
-            { all: true },
-        ]),
-    );
-    const tables = pages.map(
-        ({ items }, index) => `"${TABLE_NAMES[index]}":[${items}]`,
-    );
-    return `{${tables.join()}}`;
+/** All of a person's own rows by table, as JSON text in parts. */
+export async function* exportRecords(reading: Reading): AsyncGenerator<string> {
+    for (const [index, table] of TABLE_NAMES.entries()) {
+        yield `${index === 0 ? '{' : ','}"${table}":`;
+        yield* jsonArray(partsOf(reading, table));
+    }
+    yield '}';
 }

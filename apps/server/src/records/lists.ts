@@ -8,6 +8,7 @@ import {
     type Page,
 } from '@medication-reminder/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { Readable } from 'node:stream';
 import { z } from 'zod';
 import type { Access } from '../db/access';
 import { readTimeZone, type Reading, type RowFilter } from './read';
@@ -66,11 +67,16 @@ export function listSchema(row: z.ZodObject): z.ZodObject {
 }
 
 export function readingOf(
-    { db, user, server }: Pick<FastifyRequest, 'db' | 'user' | 'server'>,
+    {
+        db,
+        user,
+        server,
+        pause,
+    }: Pick<FastifyRequest, 'db' | 'user' | 'server' | 'pause'>,
     patientId?: string,
 ): Reading & { db: Access } {
     const now = server.clock.now();
-    return { db, userId: user.id, ownerId: patientId ?? user.id, now };
+    return { db, userId: user.id, ownerId: patientId ?? user.id, now, pause };
 }
 
 /** Where the zone is hidden so are the rows, and any zone will do. */
@@ -97,6 +103,28 @@ export async function filterOf(
 /** Sends text that is JSON already, past the schema's serializer. */
 export function sendJson(reply: FastifyReply, text: string): FastifyReply {
     return reply.type('application/json').send(text);
+}
+
+/** A part is made only once the caller has taken the one before it. */
+export function streamJson(
+    reply: FastifyReply,
+    parts: AsyncIterable<string>,
+): FastifyReply {
+    const stream = Readable.from(parts, { objectMode: false });
+    return reply.type('application/json; charset=utf-8').send(stream);
+}
+
+/** A JSON array, from parts that each hold some of its items, or none. */
+export async function* jsonArray(
+    parts: AsyncIterable<{ items: string }>,
+): AsyncGenerator<string> {
+    let opening = '[';
+    for await (const { items } of parts) {
+        if (!items) continue;
+        yield opening + items;
+        opening = ',';
+    }
+    yield opening === '[' ? '[]' : ']';
 }
 
 export function sendPage(

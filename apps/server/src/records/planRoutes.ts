@@ -13,7 +13,8 @@ import {
     sendJson,
     sendPage,
 } from './lists';
-import { putPlan, readPlans, removePlan } from './plans';
+import { putPlan, removePlan } from './plans';
+import { readPlans } from './readPlans';
 import { deleteSchema, rowParams, tidyQuery, tidyRow } from './requests';
 
 /** A caller may not know these, so only null clears one. A course goes with `times`. */

@@ -14,18 +14,8 @@ import {
 import type { Access } from '../db/access';
 import { HttpError } from '../http/errors';
 import { readPages, rowsOf, type Reading } from './read';
+import { readPlan, type OwnedPlan } from './readPlans';
 import { honestStamp, writeRecords } from './write';
-
-export type OwnedPlan = MedPlan & { profileId: string };
-
-/** Removed plans included. */
-export async function readPlans(reading: Reading): Promise<OwnedPlan[]> {
-    const [page] = await readPages(reading, ['plan-revisions', { all: true }]);
-    return assemblePlans(rowsOf<'plan-revisions'>(page)).map((plan) => ({
-        ...plan,
-        profileId: reading.ownerId,
-    }));
-}
 
 /** Nobody can be asked here, so it starts when the app would suggest. */
 async function revisionOf(
@@ -64,11 +54,9 @@ function revise(
     const { ownerId, now } = reading;
     return reading.db.transaction(async (db) => {
         const inside = { ...reading, db };
-        const read = async (): Promise<OwnedPlan | undefined> =>
-            (await readPlans(inside)).find(({ id }) => id === planId);
         // Even an empty write takes the owner's lock.
         await writeRecords(db, ownerId, [], now);
-        const rows = await decide(inside, await read());
+        const rows = await decide(inside, await readPlan(inside, planId));
         const table = 'plan-revisions' as const;
         await writeRecords(
             db,
@@ -76,7 +64,7 @@ function revise(
             rows.map((row) => ({ table, row })),
             now,
         );
-        return read();
+        return readPlan(inside, planId);
     });
 }
 

@@ -1,4 +1,5 @@
 import { HttpError } from '../http/errors';
+import { requireAllWritten, type Written } from './limits';
 import { ROW_OR_MARKER, type Reading } from './read';
 import {
     refusalOf,
@@ -30,8 +31,9 @@ export async function putRow(
     const refusal = refusalOf(write, now);
     if (refusal)
         throw new HttpError(422, refusal, 'The time lies in the future.');
-    const [, [winner]] = await db.run<[[], [{ row: string }]]>(
+    const [[written], [winner]] = await db.run<[[Written], [{ row: string }]]>(
         ...putStatements(ownerId, write, now),
     );
+    requireAllWritten(written);
     return winner.row;
 }

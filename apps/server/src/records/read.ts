@@ -19,6 +19,8 @@ export interface Reading {
     userId: string;
     ownerId: string;
     now: Date;
+    /** Awaited often in long work, to let other requests through. */
+    pause?(): Promise<void> | undefined;
 }
 
 export interface RowFilter {
@@ -28,6 +30,8 @@ export interface RowFilter {
     cursor?: string;
     /** Gives every row and not a page. */
     all?: boolean;
+    /** The size of a page, if not the API's. */
+    rows?: number;
 }
 
 /** Rows as the JSON text that PostgreSQL holds, which is never parsed here. */
@@ -54,8 +58,24 @@ export const PAGE_ROWS = `
     order by at, id limit $6`;
 
 const PAGE = `
-    select count(*)::int as count, coalesce(string_agg(data::text, E',\\n'), '') as items
-    from (${PAGE_ROWS}) as page`;
+    select count, octet_length(items) as bytes, case
+        when $6 is null or octet_length(items) <= ${LIMITS.pageBytes} then items end as items
+    from (
+        select count(*)::int as count, coalesce(string_agg(data::text, E',\\n'), '') as items
+        from (${PAGE_ROWS}) as page
+    ) as gathered`;
+
+interface Gathered {
+    count: number;
+    bytes: number;
+    /** Null if there are too many bytes. */
+    items: string | null;
+}
+
+/** How many rows to ask for instead of these, which were too long to be sent. */
+export function fewerThan({ count, bytes }: Omit<Gathered, 'items'>): number {
+    return Math.max(1, Math.floor((count * LIMITS.pageBytes) / bytes / 4));
+}
 
 /** The same page, with the grant checked and the read written down. */
 const SHARED_PAGE = `
@@ -86,7 +106,7 @@ export function pageStatement(
     const first = `${from}_${FIRST_ID}`;
     const start =
         filter.cursor && filter.cursor > first ? filter.cursor : first;
-    const limit = filter.all ? null : LIMITS.pageRows + 1;
+    const limit = filter.all ? null : (filter.rows ?? LIMITS.pageRows) + 1;
     const values = [ownerId, table, ...start.split('_'), to, limit];
     if (ownerId === userId) return { text: PAGE, values };
 
@@ -96,29 +116,58 @@ export function pageStatement(
     return { text: SHARED_PAGE, values: [...values, ...line] };
 }
 
-/** A page of each table, all in one round trip. */
+function withoutLast(table: TableName, items: string): StoredPage {
+    const end = items.lastIndexOf(SEPARATOR);
+    const next = JSON.parse(items.slice(end + SEPARATOR.length));
+    return { items: items.slice(0, end), nextCursor: positionOf(table, next) };
+}
+
+/** A page of each table, all in one round trip unless the rows are long. */
 export async function readPages<const Wanted extends [TableName, RowFilter][]>(
     reading: Reading,
     ...wanted: Wanted
 ): Promise<{ [Index in keyof Wanted]: StoredPage }> {
-    const results = await reading.db.run<{ count: number; items: string }[][]>(
+    const results = await reading.db.run<Gathered[][]>(
         ...wanted.map(([table, filter]) =>
             pageStatement(reading, table, filter),
         ),
     );
-    return wanted.map(([table, filter], index): StoredPage => {
+    const pages: StoredPage[] = [];
+    for (const [index, [table, filter]] of wanted.entries()) {
         const page = results[index]?.[0];
         if (!page) throw notShared();
         const { count, items } = page;
-        if (filter.all || count <= LIMITS.pageRows)
-            return { items, nextCursor: null };
-        const end = items.lastIndexOf(SEPARATOR);
-        const next = JSON.parse(items.slice(end + SEPARATOR.length));
-        return {
-            items: items.slice(0, end),
-            nextCursor: positionOf(table, next),
-        };
-    }) as { [Index in keyof Wanted]: StoredPage };
+        if (items === null)
+            pages.push(
+                ...(await readPages(reading, [
+                    table,
+                    { ...filter, rows: fewerThan(page) },
+                ])),
+            );
+        else if (filter.all || count <= (filter.rows ?? LIMITS.pageRows))
+            pages.push({ items, nextCursor: null });
+        else pages.push(withoutLast(table, items));
+    }
+    return pages as { [Index in keyof Wanted]: StoredPage };
+}
+
+/** Few enough to be taken in without holding anybody up. */
+export const PART = { rows: 250 };
+
+/** A whole table in parts. `first` is its first part, if that has been read. */
+export async function* partsOf(
+    reading: Reading,
+    table: TableName,
+    first?: StoredPage,
+): AsyncGenerator<StoredPage> {
+    let part = first ?? (await readPages(reading, [table, PART]))[0];
+    yield part;
+    while (part.nextCursor) {
+        await reading.pause?.();
+        const cursor = part.nextCursor;
+        [part] = await readPages(reading, [table, { ...PART, cursor }]);
+        yield part;
+    }
 }
 
 export function rowsOf<Table extends TableName>(

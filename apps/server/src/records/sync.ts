@@ -12,7 +12,8 @@ import {
 } from '@medication-reminder/core';
 import { z } from 'zod';
 import { keepUnknownFields } from './formats';
-import { ROW_OR_MARKER, type Reading } from './read';
+import { limitMet, type Written } from './limits';
+import { fewerThan, ROW_OR_MARKER, type Reading } from './read';
 import {
     refusalOf,
     writeStatement,
@@ -31,12 +32,15 @@ interface Pulled {
     head: number;
     count: number;
     last: number | null;
-    changes: string;
+    bytes: number;
+    /** Null if there are too many bytes. */
+    changes: string | null;
 }
 
 // A first sync takes the whole history if that is at most one page.
 const PULL = `
-    select state.*, page.*
+    select state.*, count, last, octet_length(changes) as bytes,
+        case when octet_length(changes) <= ${LIMITS.pageBytes} then changes end as changes
     from (
         select replace(epoch::text, '-', '') as epoch, seq as head
         from cursor_epoch, sync_states where owner_id = $1 limit 1
@@ -50,7 +54,7 @@ const PULL = `
             select * from records
             where owner_id = $1 and seq > $3
                 and coalesce(state.epoch = $2, state.head <= ${LIMITS.pageRows})
-            order by seq limit ${LIMITS.pageRows}
+            order by seq limit $4
         ) as changed
     ) as page`;
 
@@ -85,34 +89,46 @@ function parseCursor(
     return [epoch, Number(seq)];
 }
 
+function pullStatement(ownerId: string, cursor: string | null, rows: number): PlainStatement {
+    return { text: PULL, values: [ownerId, ...parseCursor(cursor), rows] };
+}
+
 /** Validates a request, and gives the statements that answer it. */
 export function planSync(
     { ownerId, now }: Pick<Reading, 'ownerId' | 'now'>,
     { cursor, changes, holdsMore, timeZone }: SyncRequest,
     { keepsUnknown = false } = {},
-): { statements: PlainStatement[]; refused: SyncAnswer['refused'] } {
-    const writes: Write[] = [];
+): {
+    statements: PlainStatement[];
+    refused: SyncAnswer['refused'];
+    /** By their position in the request. */
+    writes: Map<number, Write>;
+} {
+    const writes = new Map<number, Write>();
     const refused: SyncAnswer['refused'] = [];
     changes.forEach((change, index) => {
         const result = admit(change, now, keepsUnknown);
         if (typeof result === 'string') refused.push({ index, reason: result });
-        else writes.push(result);
+        else writes.set(index, result);
     });
     const statements = [
-        writeStatement(ownerId, writes, { now, caughtUp: !holdsMore }),
-        { text: PULL, values: [ownerId, ...parseCursor(cursor)] },
+        writeStatement(ownerId, [...writes.values()], {
+            now,
+            caughtUp: !holdsMore,
+        }),
+        pullStatement(ownerId, cursor, LIMITS.pageRows),
     ];
     if (timeZone && isTimeZone(timeZone))
         statements.push({ text: SET_ZONE, values: [ownerId, timeZone] });
-    return { statements, refused };
+    return { statements, refused, writes };
 }
 
 function reloadFor(
     { cursor, changes }: SyncRequest,
-    { epoch, head }: Pulled,
+    { epoch, head, bytes }: Pulled,
     refusals: number,
 ): SyncAnswer['reload'] {
-    if (!cursor) return head > LIMITS.pageRows ? 'long_history' : null;
+    if (!cursor) return head > LIMITS.pageRows || bytes > LIMITS.pageBytes ? 'long_history' : null;
     const [knownEpoch, knownSeq] = parseCursor(cursor);
     // A cursor past the head shows a restore that did not start a new epoch.
     const headBefore = head - changes.length + refusals;
@@ -125,12 +141,25 @@ export async function sync(
     request: SyncRequest,
     options: { keepsUnknown?: boolean; alongside?: PlainStatement } = {},
 ): Promise<string> {
-    const { statements, refused } = planSync(reading, request, options);
+    const { statements, refused, writes } = planSync(reading, request, options);
     if (options.alongside) statements.push(options.alongside);
-    const [, [pulled]] = await reading.db.run<[[], [Pulled]]>(...statements);
-    const reload = reloadFor(request, pulled, refused.length);
+    const [[written], [first]] = await reading.db.run<[[Written], [Pulled]]>(
+        ...statements,
+    );
+    const reload = reloadFor(request, first, refused.length);
+    for (const [index, write] of writes) {
+        const reason = limitMet(written, write);
+        if (reason) refused.push({ index, reason });
+    }
+    let [pulled, rows]: [Pulled, number] = [first, LIMITS.pageRows];
+    while (!reload && pulled.changes === null) {
+        rows = fewerThan(pulled);
+        [[pulled]] = await reading.db.run<[[Pulled]]>(
+            pullStatement(reading.ownerId, request.cursor, rows),
+        );
+    }
     const { epoch, head, count, last, changes } = pulled;
-    const more = !reload && count === LIMITS.pageRows && last !== head;
+    const more = !reload && count === rows && last !== head;
     const rest: Omit<SyncAnswer, 'changes'> = {
         format: RECORD_FORMAT,
         serverTime: reading.now.toISOString(),

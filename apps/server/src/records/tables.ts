@@ -10,6 +10,7 @@ import {
     boolean,
     index,
     json,
+    jsonb,
     pgPolicy,
     pgTable,
     primaryKey,
@@ -36,6 +37,10 @@ export const syncStates = pgTable(
             .references(...toAccount),
         seq: bigint({ mode: 'number' }).notNull().default(0),
         lastSyncAt: instant(),
+        /** With `seq`, at least what all writes so far count against the limits. */
+        kilobytes: bigint({ mode: 'number' }).notNull().default(0),
+        /** What is stored, in each table whose writes `rows_past_limits` checks. */
+        sizes: jsonb().notNull().default({}),
     },
     () => [
         pgPolicy('read_own', { for: 'select', to, using: isOwn }),

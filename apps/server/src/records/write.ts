@@ -1,6 +1,7 @@
 import {
     CLOCK_TOLERANCE,
     definitionOf,
+    LIMITS,
     STAMP_SLACK,
     timeOfRow,
     withNeeds,
@@ -10,6 +11,12 @@ import {
 import { sql } from 'drizzle-orm';
 import type { Queries } from '../db/access';
 import { prepare } from '../db/statements';
+import {
+    isAlwaysCounted,
+    REFUSED,
+    requireAllWritten,
+    type Written,
+} from './limits';
 import { tablesWhere } from './tables';
 
 /** A change whose row has passed its table's schema. */
@@ -34,29 +41,35 @@ function rank(row: string): string {
 
 const { text: WRITE } = prepare(sql`
     with state as (
-        insert into sync_states as old (owner_id, seq, last_sync_at)
-        values ($1, $2, $3)
+        insert into sync_states as old (owner_id, seq, last_sync_at, kilobytes)
+        values ($1, $2, $3, octet_length($4::json::text) / ${sql.raw(String(LIMITS.rowBytes))})
         on conflict (owner_id) do update set
             seq = old.seq + excluded.seq,
+            kilobytes = old.kilobytes + excluded.kilobytes,
             last_sync_at = coalesce(excluded.last_sync_at, old.last_sync_at)
-        returning seq
+        returning seq, kilobytes
+    ), checked as materialized (
+        select seq, ${sql.raw(REFUSED)} as refused from state
+    ), written as (
+        insert into records as stored
+            (owner_id, table_name, id, updated_at, seq, at, data)
+        select distinct on (table_name, id)
+            $1, table_name, id, updated_at, checked.seq - from_end, at, data
+        from checked, json_to_recordset($4) as sent (
+            table_name text, id uuid, updated_at timestamptz,
+            from_end int, at timestamptz, data json)
+        where refused is null or not refused ? (table_name || ' ' || id)
+        order by table_name, id, ${sql.raw(rank('sent'))} desc
+        on conflict (owner_id, table_name, id) do update set
+            updated_at = excluded.updated_at,
+            seq = excluded.seq,
+            at = excluded.at,
+            moved = stored.moved or stored.at is distinct from excluded.at,
+            data = excluded.data
+        where stored.table_name not in ${tablesWhere((table) => !!table.immutable)}
+            and ${sql.raw(rank('excluded'))} > ${sql.raw(rank('stored'))}
     )
-    insert into records as stored
-        (owner_id, table_name, id, updated_at, seq, at, data)
-    select distinct on (table_name, id)
-        $1, table_name, id, updated_at, state.seq - from_end, at, data
-    from state, json_to_recordset($4) as sent (
-        table_name text, id uuid, updated_at timestamptz,
-        from_end int, at timestamptz, data json)
-    order by table_name, id, ${sql.raw(rank('sent'))} desc
-    on conflict (owner_id, table_name, id) do update set
-        updated_at = excluded.updated_at,
-        seq = excluded.seq,
-        at = excluded.at,
-        moved = stored.moved or stored.at is distinct from excluded.at,
-        data = excluded.data
-    where stored.table_name not in ${tablesWhere((table) => !!table.immutable)}
-        and ${sql.raw(rank('excluded'))} > ${sql.raw(rank('stored'))}`);
+    select refused from checked`);
 
 /** Why a row that fits its schema is refused all the same, if it is. */
 export function refusalOf(
@@ -104,15 +117,25 @@ export function writeStatement(
     const lastSyncAt = caughtUp ? now.toISOString() : null;
     return {
         text: WRITE,
-        values: [ownerId, sent.length, lastSyncAt, JSON.stringify(sent)],
+        values: [
+            ownerId,
+            sent.length,
+            lastSyncAt,
+            JSON.stringify(sent),
+            writes.some(({ table }) => isAlwaysCounted(table)),
+        ],
     };
 }
 
+/** Throws if a row meets a limit. Outside a transaction the others stay written. */
 export async function writeRecords(
     db: Queries,
     ownerId: string,
     writes: Write[],
     now: Date,
 ): Promise<void> {
-    await db.run(writeStatement(ownerId, writes, { now }));
+    const [[written]] = await db.run<[[Written]]>(
+        writeStatement(ownerId, writes, { now }),
+    );
+    requireAllWritten(written);
 }

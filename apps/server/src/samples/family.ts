@@ -16,7 +16,7 @@ import { saveProfile } from '../accounts/profiles';
 import { accounts } from '../accounts/tables';
 import type { Queries } from '../db/access';
 import type { Services } from '../http/routes';
-import { readPlans } from '../records/plans';
+import { readPlans } from '../records/readPlans';
 import { writeRecords } from '../records/write';
 import { shareGrants } from '../sharing/tables';
 import { claimSample } from './content';

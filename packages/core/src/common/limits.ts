@@ -10,7 +10,14 @@ export const LIMITS = {
     courseDoses: 200,
     stepDays: 366,
     doseCount: 1000,
+    /** In one account, removed ones included. */
+    plans: 1000,
+    revisionsPerPlan: 1000,
+    /** A stored row counts once for each of these that it has begun. */
+    rowBytes: 1000,
     pageRows: 1000,
+    /** A page of long rows holds fewer. */
+    pageBytes: 1_000_000,
     batchRows: 500,
     rangeDays: 366 * 10,
     earliestYear: 2000,

@@ -11,6 +11,7 @@ export * from './medicine';
 export * from './planState';
 export {
     assemblePlans,
+    byCreation,
     changedFields,
     firstRevision,
     revisePlan,

@@ -154,19 +154,17 @@ function assemblePlan(revisions: PlanRevision[]): MedPlan[] {
     return [plan];
 }
 
+export function byCreation(a: MedPlan, b: MedPlan): number {
+    return compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id);
+}
+
 /**
  * Oldest plan first, removed ones included, since their history still shows.
  * A plan whose first revision has not arrived is left out.
  */
 export function assemblePlans(revisions: readonly PlanRevision[]): MedPlan[] {
     const byPlan = gatherBy(revisions, ({ planId }) => planId);
-    return [...byPlan.values()]
-        .flatMap(assemblePlan)
-        .sort(
-            (a, b) =>
-                compareText(a.createdAt, b.createdAt) ||
-                compareText(a.id, b.id),
-        );
+    return [...byPlan.values()].flatMap(assemblePlan).sort(byCreation);
 }
 
 /** Those of `fields` that differ from the plan as last written. */

@@ -69,6 +69,12 @@ export function definitionOf(table: TableName): TableDefinition {
     return TABLES[table];
 }
 
+/** The most rows of a table that one account may store, deleted ones included. */
+export function maxRowsOf(table: TableName): number {
+    const { maxRows, monthly } = definitionOf(table);
+    return maxRows ?? (monthly ? 200_000 : 10_000);
+}
+
 /** The instant that places a row in a range; null in a table without one. */
 export function timeOfRow(table: TableName, row: AnyRow): string | null {
     const { timeField } = TABLES[table];

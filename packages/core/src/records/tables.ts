@@ -27,6 +27,8 @@ export interface TableDefinition {
     timeField: string | null;
     /** Grows daily, so a device stores and loads it by month. */
     monthly: boolean;
+    /** The most that one account may store, where `maxRowsOf`'s default will not do. */
+    maxRows?: number;
     /** Its time field records something that has already happened. */
     pastOnly?: boolean;
     /** Rows are added, and never changed or deleted. */
@@ -52,6 +54,7 @@ export const TABLES = {
         scope: 'meds',
         timeField: 'scheduledAt',
         monthly: true,
+        maxRows: 500_000,
     },
     supplies: {
         schema: supplySchema,
@@ -64,6 +67,7 @@ export const TABLES = {
         scope: 'meds',
         timeField: null,
         monthly: false,
+        maxRows: 500,
         needs: formatOfStay,
     },
     prescriptions: {
@@ -84,6 +88,7 @@ export const TABLES = {
         scope: 'vitals',
         timeField: 'takenAt',
         monthly: true,
+        maxRows: 900_000,
         pastOnly: true,
     },
     'vital-targets': {

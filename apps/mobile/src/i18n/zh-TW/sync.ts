@@ -19,6 +19,8 @@ export const sync: Translation<typeof english> = {
     refusedList: '無法上傳',
     refusedInFuture:
         '這筆紀錄的時間還沒到，可能是裝置的時間不準。時間到了會自動上傳。',
+    refusedAtLimit:
+        '您帳號裡的這類紀錄已達上限。這筆紀錄仍保存在這台裝置，但家人和您的其他裝置看不到。請撥打衛教專線詢問。',
     refusedOther: '系統沒有收下這筆紀錄。請再試一次，或捨棄後重新輸入。',
     discard: '捨棄',
     discardTitle: '要捨棄這筆變更嗎？',

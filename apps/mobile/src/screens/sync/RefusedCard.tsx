@@ -14,6 +14,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeChange } from './describeChange';
 
+const AT_LIMIT = /^too_many_(rows|plans|revisions):/;
+
+function wordsFor(
+    refusal = '',
+): 'refusedInFuture' | 'refusedAtLimit' | 'refusedOther' {
+    if (refusal === 'in_future') return 'refusedInFuture';
+    return AT_LIMIT.test(refusal) ? 'refusedAtLimit' : 'refusedOther';
+}
+
 export function RefusedCard({ change }: { change: QueuedChange }): ReactNode {
     const { t } = useTranslation();
     const description = describeChange(change, useNow());
@@ -37,11 +46,7 @@ export function RefusedCard({ change }: { change: QueuedChange }): ReactNode {
     return (
         <Card>
             <Row flush tone="warning" {...description} />
-            <Text>
-                {change.refusal === 'in_future'
-                    ? t('sync.refusedInFuture')
-                    : t('sync.refusedOther')}
-            </Text>
+            <Text>{t(`sync.${wordsFor(change.refusal)}`)}</Text>
             <Inline wrap>
                 <Button
                     grow
