@@ -218,6 +218,64 @@ test('typed text outlasts a switch of language, a lost connection, an ended sign
     await expect(field(admin, 'Title')).toBeEmpty();
 });
 
+test('a double click saves once, and a colleague’s change or deletion loses nothing', async ({
+    admin,
+    server,
+}) => {
+    const colleague = await signInAsEditor(server, 'colleague@example.com');
+    const listed = async (path: string) =>
+        (await succeeded(colleague.get(path))).items;
+    async function addAnaemia() {
+        await link(admin, /^Add a/).click();
+        await field(admin, 'English name').fill('Anaemia');
+        await field(admin, 'Chinese name').fill('貧血');
+    }
+    let posts = 0;
+    admin.on('request', (request) => (posts += +(request.method() === 'POST')));
+    await menu(admin, 'Conditions').click();
+    await addAnaemia();
+    await button(admin, 'Save').dblclick();
+    await admin.getByRole('cell', { name: 'Anaemia' }).click();
+    expect(posts).toBe(1);
+
+    await field(admin, 'Chinese name').fill('貧血症');
+    const anaemia = async () =>
+        (await listed('/conditions')).find(({ name }) => name === 'Anaemia');
+    const theirs = await anaemia();
+    await succeeded(
+        colleague.put(`/conditions/${theirs.id}`, { ...theirs, active: false }),
+    );
+    await button(admin, 'Save').click();
+    await expect(text(admin, 'A colleague has saved a newer')).toBeVisible();
+    await expect(admin.getByLabel('Patients can choose it')).not.toBeChecked();
+    await button(admin, 'Save').click();
+    await addAnaemia();
+    expect(await anaemia()).toMatchObject({ nameZh: '貧血症', active: false });
+    await field(admin, 'Chinese name').fill('貧血症');
+    await button(admin, 'Save').click();
+    await expect(text(admin, 'already in the list')).toBeVisible();
+
+    admin.on('dialog', (dialog) => dialog.accept());
+    const [{ id, title }] = await listed('/articles');
+    await admin.goto(`/admin/#/articles/${id}`);
+    await admin.reload();
+    await field(admin, 'Text').fill('An afternoon of work.');
+    await succeeded(colleague.delete(`/articles/${id}`));
+    await button(admin, 'Save').click();
+    await expect(text(admin, 'A colleague has deleted this')).toBeVisible();
+    await admin.reload();
+    await expect(field(admin, 'Text')).toHaveValue('An afternoon of work.');
+    await button(admin, 'Save').click();
+    await expect(button(admin, 'Approve')).toBeVisible();
+    expect(await listed('/articles')).toContainEqual(
+        expect.objectContaining({
+            title,
+            body: 'An afternoon of work.',
+            reviewStatus: 'draft',
+        }),
+    );
+});
+
 test.describe('in a Chinese browser with a new production database', () => {
     test.use({ locale: 'zh-TW', serverOptions: { mode: 'production' } });
 

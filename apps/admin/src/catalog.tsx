@@ -24,11 +24,21 @@ const nameColumns = (
 export const conditionPages: Pages = {
     ...pagesFor({
         sortBy: 'name',
-        columns: nameColumns,
+        defaults: { active: true },
+        columns: (
+            <>
+                {nameColumns}
+                <DataTable.Col source="active" field={BooleanField} />
+            </>
+        ),
         inputs: (
             <>
                 <TextInput source="name" />
                 <TextInput source="nameZh" />
+                <BooleanInput
+                    source="active"
+                    helperText="resources.conditions.help.active"
+                />
             </>
         ),
     }),

@@ -11,8 +11,14 @@ import { unsavedChanges } from './forms/unsavedChanges';
 
 // Content is a few hundred rows, so each list is fetched whole and searched here.
 
+/** A row that a colleague has deleted stays in sight while it has unsaved changes. */
 async function readAll<Row extends RaRecord>(resource: string): Promise<Row[]> {
-    return (await callApi<Page<Row>>('GET', resource)).items;
+    const { items } = await callApi<Page<Row>>('GET', resource);
+    const deleted = unsavedChanges
+        .rowsOf(resource)
+        .filter(({ id }) => !items.some((item) => item.id === id))
+        .map((row) => ({ ...(row as Row), deleted: true }));
+    return [...items, ...deleted];
 }
 
 function matches(
@@ -56,7 +62,7 @@ async function write<Row>(
     id?: Identifier,
     body?: unknown,
 ): Promise<{ data: Row }> {
-    const path = id ? `${resource}/${id}` : resource;
+    const path = method === 'POST' ? resource : `${resource}/${id}`;
     const data = await callApi<Row>(method, path, body);
     unsavedChanges.clear(resource, id);
     return { data };
@@ -89,7 +95,8 @@ export const dataProvider: DataProvider = {
         };
     },
     create: (resource, { data }) => write('POST', resource, undefined, data),
-    update: (resource, { id, data }) => write('PUT', resource, id, data),
+    update: (resource, { id, data }) =>
+        write(data.deleted ? 'POST' : 'PUT', resource, id, data),
     async delete(resource, { id, previousData }) {
         await write('DELETE', resource, id);
         return { data: previousData! };

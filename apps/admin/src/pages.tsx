@@ -36,8 +36,8 @@ function EditPage({
     const refresh = useRefresh();
     function onError({ message, status }: Partial<HttpError>): void {
         notify(message, { type: 'error' });
-        // Brings the colleague's version, which the form then points out.
-        if (status === 409) refresh();
+        // Brings the colleague's version or deletion, which the form then points out.
+        if (status === 409 || status === 404) refresh();
     }
     return (
         <Edit

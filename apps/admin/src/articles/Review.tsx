@@ -32,7 +32,7 @@ function ReviewButton(): ReactNode {
     const translate = useTranslate();
     const notify = useNotify();
     const refresh = useRefresh();
-    if (!article) return null;
+    if (!article || 'deleted' in article) return null;
     const { id, title, revision, reviewStatus } = pending ?? article;
     const step = NEXT_STEP[reviewStatus];
 

@@ -8,11 +8,13 @@ const TONES = {
     approved: 'success',
     scheduled: 'info',
     sample: 'info',
+    deleted: 'error',
 } as const;
 
 function useStatus(): keyof typeof TONES {
-    const { reviewStatus, reviewedBy, publishedAt } =
-        useRecordContext<ManagedArticle>() ?? {};
+    const { reviewStatus, reviewedBy, publishedAt, deleted } =
+        useRecordContext<ManagedArticle & { deleted?: boolean }>() ?? {};
+    if (deleted) return 'deleted';
     if (reviewStatus !== 'approved') return 'draft';
     if (!reviewedBy) return 'sample';
     return new Date(publishedAt ?? 0) > new Date() ? 'scheduled' : 'approved';
@@ -45,7 +47,7 @@ export function StatusNotice(): ReactNode {
 
 export function EditingNotice(): ReactNode {
     const translate = useTranslate();
-    if (useStatus() === 'draft') return null;
+    if (['draft', 'deleted'].includes(useStatus())) return null;
     return (
         <Alert role="note" severity="warning">
             {translate('editingApproved')}

@@ -22,6 +22,7 @@ import {
     useTranslate,
     type RaRecord,
 } from 'react-admin';
+import { useFormState } from 'react-hook-form';
 import { reasonKey } from '../i18n';
 import { unsavedChanges } from './unsavedChanges';
 
@@ -58,11 +59,18 @@ function Keeper({ saved, values }: Record<'saved' | 'values', Values>): null {
                 revision: saved.revision,
                 ...unsavedChanges.read(resource, saved.id),
                 fields: Object.fromEntries(changed),
+                row: saved,
             });
     });
     const typed = JSON.stringify(values);
     useEffect(() => keep(), [typed]);
     return null;
+}
+
+/** Also when nothing has changed, but not while a save is under way. */
+function SaveOnce(): ReactNode {
+    const { isSubmitting } = useFormState();
+    return <SaveButton alwaysEnable={!isSubmitting} />;
 }
 
 const NO_ROW: Values = {};
@@ -79,6 +87,11 @@ export function ContentForm({ children }: PropsWithChildren): ReactNode {
     const [discarded, setDiscarded] = useState<typeof found>();
     const kept = found === discarded ? null : found;
     const overtaken = kept?.revision !== saved.revision;
+    const state = saved.deleted
+        ? 'deleted'
+        : overtaken
+          ? 'overtaken'
+          : 'restored';
     function discard(): void {
         unsavedChanges.clear(resource, saved.id);
         setDiscarded(kept);
@@ -90,7 +103,7 @@ export function ContentForm({ children }: PropsWithChildren): ReactNode {
             validate={(values) => problemsIn(resource, values)}
             toolbar={
                 <Toolbar>
-                    <SaveButton alwaysEnable />
+                    <SaveOnce />
                     {CONTENT_RESOURCES[resource].deletable && saved.id && (
                         <DeleteButton mutationMode="pessimistic" />
                     )}
@@ -99,16 +112,14 @@ export function ContentForm({ children }: PropsWithChildren): ReactNode {
         >
             {kept && (
                 <Alert
-                    severity={overtaken ? 'warning' : 'info'}
+                    severity={state === 'restored' ? 'info' : 'warning'}
                     action={
                         <Button onClick={discard}>
                             {translate('unsaved.discard')}
                         </Button>
                     }
                 >
-                    {translate(
-                        `unsaved.${overtaken ? 'overtaken' : 'restored'}`,
-                    )}
+                    {translate(`unsaved.${state}`)}
                 </Alert>
             )}
             {children}

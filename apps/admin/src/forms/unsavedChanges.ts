@@ -1,11 +1,13 @@
-import type { Identifier } from 'react-admin';
+import type { Identifier, RaRecord } from 'react-admin';
 import { signInStore } from '../api';
 
 export interface UnsavedChanges {
     /** Only the fields that differ from the saved row. */
     fields: Record<string, unknown>;
-    /** Of the article that they were typed over. */
+    /** Of the row that they were first typed over. */
     revision?: number;
+    /** The saved row, for when a colleague deletes it. */
+    row?: Partial<RaRecord>;
 }
 
 const keyOf = (resource: string, id: Identifier = 'new'): string =>
@@ -26,4 +28,10 @@ export const unsavedChanges = {
         localStorage.setItem(keyOf(resource, id), JSON.stringify(changes)),
     clear: (resource: string, id?: Identifier): void =>
         localStorage.removeItem(keyOf(resource, id)),
+    /** The saved rows over which something has been typed. */
+    rowsOf: (resource: string): RaRecord[] =>
+        Object.keys(localStorage)
+            .filter((key) => key.startsWith(keyOf(resource, '')))
+            .map((key) => JSON.parse(localStorage.getItem(key)!).row)
+            .filter((row) => row?.id),
 };

@@ -104,7 +104,14 @@ export const en = {
                 created: 'Condition added',
                 updated: 'Condition saved',
             },
-            fields: { name: 'English name', nameZh: 'Chinese name' },
+            fields: {
+                name: 'English name',
+                nameZh: 'Chinese name',
+                active: 'Patients can choose it',
+            },
+            help: {
+                active: 'When this is off, patients who have chosen it keep it.',
+            },
         },
     },
     articleCategories: ARTICLE_CATEGORY_NAMES.en,
@@ -117,12 +124,15 @@ export const en = {
         approved: 'Approved',
         scheduled: 'Approved, for later',
         sample: 'Sample, not reviewed',
+        deleted: 'Deleted by a colleague',
     },
     whoSees: {
         draft: 'Patients cannot see this draft. Approve it once it has passed medical review.',
         approved: 'Patients can read this article.',
         scheduled: 'Patients will get this article at the time below.',
         sample: 'Patients can read this sample, under a label that says so.',
+        deleted:
+            'Only you see it, because you have unsaved changes. Edit it to save or discard them.',
     },
     editingApproved:
         'Saving a change takes this article out of the app until it is approved again.',
@@ -144,6 +154,8 @@ export const en = {
         restored: 'The form holds changes that you have not saved yet.',
         overtaken:
             'A colleague has saved a newer version. Read it before you save, since your changes below will replace theirs.',
+        deleted:
+            'A colleague has deleted this. Your text is kept below, and saving adds it anew.',
         discard: 'Discard my changes',
     },
     problems: {
@@ -160,7 +172,8 @@ export const en = {
         too_many_attempts: 'Too many tries. Wait 15 minutes.',
         signed_out: 'Your sign-in has ended. Sign in again to go on.',
         changed_meanwhile:
-            'Not done: a colleague has changed this article since you opened it.',
+            'Not done: a colleague has changed this since you opened it.',
+        duplicate: 'Not saved: the same one is already in the list.',
         not_found: 'This no longer exists.',
         unknown: 'That did not work. Try again in a moment.',
     },

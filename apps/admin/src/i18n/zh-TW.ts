@@ -96,7 +96,12 @@ export const zhTW: typeof en = {
             action: { create: '新增疾病' },
             page: { create: '新疾病' },
             notifications: { created: '已新增疾病', updated: '疾病已儲存' },
-            fields: { name: '英文名稱', nameZh: '中文名稱' },
+            fields: {
+                name: '英文名稱',
+                nameZh: '中文名稱',
+                active: '開放病友選擇',
+            },
+            help: { active: '關閉後，已選擇的病友不受影響。' },
         },
     },
     articleCategories: ARTICLE_CATEGORY_NAMES['zh-TW'],
@@ -109,12 +114,15 @@ export const zhTW: typeof en = {
         approved: '已核准',
         scheduled: '已核准，等待上架',
         sample: '範例，未經審核',
+        deleted: '已被同事刪除',
     },
     whoSees: {
         draft: '病友看不到這份草稿。通過醫療審核後，請按「核准」。',
         approved: '病友看得到這篇文章。',
         scheduled: '到了下方的上架時間，病友就看得到。',
         sample: '病友看得到這篇範例，文章上會註明未經審核。',
+        deleted:
+            '因為您有還沒儲存的修改，所以只有您看得到。請按「修改」來儲存或捨棄。',
     },
     editingApproved: '修改並儲存後，這篇文章會先下架，重新核准才會再出現。',
     approve: {
@@ -133,6 +141,8 @@ export const zhTW: typeof en = {
         restored: '表單裡有您還沒儲存的修改。',
         overtaken:
             '同事已經存了較新的版本。儲存前請先查看，因為下方您修改的欄位會蓋過對方的內容。',
+        deleted:
+            '同事已刪除這筆資料。您輸入的內容保留在下方，儲存後會重新加入。',
         discard: '捨棄我的修改',
     },
     problems: {
@@ -148,7 +158,8 @@ export const zhTW: typeof en = {
         wrong_password: '電子郵件或密碼不正確。',
         too_many_attempts: '嘗試次數太多，請等 15 分鐘。',
         signed_out: '登入已失效，請重新登入後繼續。',
-        changed_meanwhile: '沒有完成：您開啟之後，同事修改了這篇文章。',
+        changed_meanwhile: '沒有完成：您開啟之後，同事修改了這筆資料。',
+        duplicate: '沒有儲存：清單裡已經有相同的一筆。',
         not_found: '這筆資料已經不存在。',
         unknown: '沒有成功，請稍後再試。',
     },

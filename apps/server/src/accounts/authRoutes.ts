@@ -147,6 +147,7 @@ export const authRoutes: Routes = async (app) => {
                         body,
                         async (tx, { identifier }) => {
                             const id = await replacePassword(
+                                app,
                                 tx,
                                 identifier,
                                 body.password,

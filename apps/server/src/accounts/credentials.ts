@@ -1,5 +1,7 @@
 import type { Tokens } from '@medication-reminder/core';
 import { and, eq } from 'drizzle-orm';
+import type { FastifyInstance } from 'fastify';
+import { noteReplacedPassword } from '../backup/journal';
 import type { Queries } from '../db/access';
 import { HttpError } from '../http/errors';
 import type { Services } from '../http/routes';
@@ -8,7 +10,7 @@ import { startSignIn } from './signIns';
 import { accounts, passwords, signIns } from './tables';
 import { guessingPassword, sprayingPasswords } from './throttleRules';
 
-type StoredPassword = typeof passwords.$inferSelect;
+type StoredPassword = Omit<typeof passwords.$inferSelect, 'changedAt'>;
 
 interface PasswordAttempt {
     identifier: string;
@@ -100,6 +102,7 @@ export async function logIn(
 
 /** Ends every sign-in of the account, and gives its id. */
 export async function replacePassword(
+    app: FastifyInstance,
     tx: Queries,
     identifier: string,
     password: string,
@@ -109,8 +112,12 @@ export async function replacePassword(
     const { accountId } = stored;
     await tx.orm
         .update(passwords)
-        .set({ hash: await hashPassword(password) })
+        .set({
+            hash: await hashPassword(password),
+            changedAt: app.clock.now().toISOString(),
+        })
         .where(eq(passwords.accountId, accountId));
     await tx.orm.delete(signIns).where(eq(signIns.accountId, accountId));
+    noteReplacedPassword(app, stored.hash);
     return accountId;
 }

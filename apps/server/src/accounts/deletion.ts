@@ -1,14 +1,15 @@
 import type { Account } from '@medication-reminder/core';
 import { eq, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
+import { noteDeletion } from '../backup/journal';
 import { accounts, challenges, deletedAccounts } from './tables';
 
 /** Every other row of the account goes with it, by its foreign key. */
 export async function deleteAccount(
-    { db, log }: FastifyInstance,
+    app: FastifyInstance,
     { id, identifier }: Account,
 ): Promise<void> {
-    const hash = await db
+    const hash = await app.db
         .privileged('deleteAccount')
         .transaction(async ({ orm }) => {
             const [marker] = await orm
@@ -22,6 +23,5 @@ export async function deleteAccount(
             await orm.delete(accounts).where(eq(accounts.id, id));
             return marker?.idHash;
         });
-    // Lets a restore delete it again even if the database itself is lost.
-    log.warn({ deletedAccount: hash }, 'account deleted');
+    if (hash) noteDeletion(app, hash);
 }

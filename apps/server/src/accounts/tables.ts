@@ -61,6 +61,8 @@ export const passwords = pgTable('passwords', {
         .primaryKey()
         .references(...toAccount),
     hash: text().notNull(),
+    /** Null for the first one. A restore keeps the later of two. */
+    changedAt: instant(),
 }).enableRLS();
 
 export const signIns = pgTable(

@@ -1,6 +1,15 @@
 import { HOUR, MINUTE } from '@medication-reminder/core';
 import { afterAll, expect, test, vi } from 'vitest';
-import { httpClient, starterMedicine, startTestServer } from '../testing';
+import { starterCondition } from '../content/starterList';
+import { conditions } from '../content/tables';
+import {
+    httpClient,
+    PATIENT_PROFILE,
+    starterMedicine,
+    startTestServer,
+    succeeded,
+} from '../testing';
+import { refusal } from '../testing/suite';
 import { addEditorCommand, removeEditorCommand } from './commands';
 import { removeEditor, setUpEditor } from './editors';
 import { EDITOR, signInAsEditor } from './testing/editor';
@@ -126,4 +135,75 @@ test('the commands print a password that works until the editor is removed', asy
         removeEditorCommand(server.db, ['nurse@example.com']),
     ).rejects.toThrow('no editor');
     print.mockRestore();
+});
+
+const RESOURCES = {
+    articles: { publishedAt: '2027-08-01T00:00:00.000Z' },
+    'partner-services': { active: false },
+    medicines: { active: false },
+    conditions: { active: false },
+};
+
+test.each(Object.entries(RESOURCES))(
+    "%s take no duplicate, and no save over a colleague's change",
+    async (name, change) => {
+        const editor = await signInAsEditor(server);
+        const [model] = (await editor.get(`/${name}`)).body.items;
+        const typed = {
+            ...model,
+            name: 'Twice',
+            title: 'Twice',
+            publishedAt: null,
+        };
+        const answers = await Promise.all(
+            ['Twice', ' TWICE', 'Ｔｗｉｃｅ'].map((text) =>
+                editor.post(`/${name}`, { ...typed, name: text, title: text }),
+            ),
+        );
+        expect(answers.map(({ body }) => body.reason).sort()).toEqual([
+            'duplicate',
+            'duplicate',
+            undefined,
+        ]);
+        const seen = answers.find(({ status }) => status === 201)!.body;
+        const path = `/${name}/${seen.id}`;
+        expect(
+            await editor.put(path, { ...model, revision: seen.revision }),
+        ).toMatchObject(refusal(409, 'duplicate'));
+
+        await succeeded(editor.put(path, { ...seen, ...change }));
+        expect(await editor.put(path, seen)).toMatchObject(
+            refusal(409, 'changed_meanwhile'),
+        );
+        if (name === 'articles')
+            expect((await editor.post(`${path}/approve`, seen)).status).toBe(
+                409,
+            );
+        expect((await editor.get(`/${name}`)).body.items).toContainEqual(
+            expect.objectContaining({ id: seen.id, ...change }),
+        );
+    },
+);
+
+test('a retired condition leaves the list, and stays with those who have it', async () => {
+    const patient = await server.signUpPatient();
+    const editor = await signInAsEditor(server);
+    const { id, name, nameZh } = starterCondition('hypertension');
+    // A duplicate from before they were refused must not stand in the way.
+    await server.db
+        .asContentTeam()
+        .orm.insert(conditions)
+        .values({ name, nameZh });
+    await succeeded(
+        editor.put(`/conditions/${id}`, { name, nameZh, active: false }),
+    );
+    await succeeded(editor.put(`/conditions/${id}`, { name, nameZh }));
+
+    expect(
+        JSON.stringify((await server.get('/conditions')).body),
+    ).not.toContain(id);
+    expect(
+        (await patient.put('/profile', PATIENT_PROFILE)).body.conditionIds,
+    ).toEqual([id]);
+    await expect(server.signUpPatient()).rejects.toThrow('unknown_condition');
 });

@@ -13,7 +13,7 @@ export async function addEditorCommand(
         throw new StartupError(`"${typed}" is not an e-mail address.`);
     const password = await setUpEditor(db, email);
     console.log(
-        `${email} can sign in at /admin.\nPassword, shown only now: ${password}`,
+        `${email} can sign in at /admin of a server on this database.\nPassword, shown only now: ${password}`,
     );
 }
 

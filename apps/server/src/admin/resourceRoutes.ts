@@ -4,30 +4,17 @@ import {
     pageSchema,
     type ContentResource,
 } from '@medication-reminder/core';
-import { and, eq } from 'drizzle-orm';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { eq } from 'drizzle-orm';
 import { z } from 'zod';
-import {
-    articles,
-    conditions,
-    medicines,
-    partnerServices,
-} from '../content/tables';
-import { notFound } from '../http/errors';
+import { noteContent } from '../backup/journal';
+import { CONTENT_TABLES } from '../content/resources';
 import type { Routes } from '../http/routes';
-import { changedMeanwhile } from './reviewRoutes';
-
-const TABLES: Record<ContentResource, PgTable & { id: PgColumn }> = {
-    articles,
-    'partner-services': partnerServices,
-    medicines,
-    conditions,
-};
+import { saveContent } from './saving';
 
 const params = z.object({ id: idSchema });
 
 function routesOf(name: ContentResource): Routes {
-    const table = TABLES[name];
+    const table = CONTENT_TABLES[name];
     const { row, input, edit, deletable } = CONTENT_RESOURCES[name];
     return async (app) => {
         app.get(
@@ -53,14 +40,8 @@ function routesOf(name: ContentResource): Routes {
                     response: { 201: row },
                 },
             },
-            async ({ db, body }, reply) => {
-                const [added] = await db.orm
-                    .insert(table)
-                    .values(body)
-                    .returning();
-                if (!added) throw notFound();
-                return reply.code(201).send(added);
-            },
+            async ({ db, body }, reply) =>
+                reply.code(201).send(await saveContent(db, name, body)),
         );
 
         app.put(
@@ -74,16 +55,8 @@ function routesOf(name: ContentResource): Routes {
                 },
             },
             async ({ db, params: { id }, body }) => {
-                const isAsSeen =
-                    typeof body.revision === 'number'
-                        ? eq(articles.revision, body.revision)
-                        : undefined;
-                const [edited] = await db.orm
-                    .update(table)
-                    .set(body)
-                    .where(and(eq(table.id, id), isAsSeen))
-                    .returning();
-                if (!edited) throw isAsSeen ? changedMeanwhile() : notFound();
+                const edited = await saveContent(db, name, body, id);
+                noteContent(app, edited);
                 return edited;
             },
         );
@@ -94,6 +67,7 @@ function routesOf(name: ContentResource): Routes {
                 { schema: { summary: `Delete one of ${name}`, params } },
                 async ({ db, params: { id } }, reply) => {
                     await db.orm.delete(table).where(eq(table.id, id));
+                    noteContent(app, { id });
                     return reply.code(204).send();
                 },
             );
@@ -101,6 +75,6 @@ function routesOf(name: ContentResource): Routes {
 }
 
 export const resourceRoutes: Routes = async (app) => {
-    for (const name of Object.keys(TABLES) as ContentResource[])
+    for (const name of Object.keys(CONTENT_TABLES) as ContentResource[])
         await app.register(routesOf(name));
 };

@@ -1,16 +1,11 @@
 import { idSchema, managedArticleSchema } from '@medication-reminder/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { noteContent } from '../backup/journal';
 import { articles } from '../content/tables';
-import { HttpError, notFound } from '../http/errors';
+import { notFound } from '../http/errors';
 import type { Routes } from '../http/routes';
-
-export const changedMeanwhile = (): HttpError =>
-    new HttpError(
-        409,
-        'changed_meanwhile',
-        'Somebody changed this article after you opened it. Open it again to see their version.',
-    );
+import { changedMeanwhile } from './saving';
 
 const params = z.object({ id: idSchema });
 const response = { 200: managedArticleSchema };
@@ -45,6 +40,7 @@ export const reviewRoutes: Routes = async (app) => {
                 )
                 .returning();
             if (!approved) throw changedMeanwhile();
+            noteContent(app, approved);
             return approved;
         },
     );
@@ -65,6 +61,7 @@ export const reviewRoutes: Routes = async (app) => {
                 .where(eq(articles.id, id))
                 .returning();
             if (!withdrawn) throw notFound();
+            noteContent(app, withdrawn);
             return withdrawn;
         },
     );

@@ -1,21 +1,23 @@
-import { inArray, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { existsSync } from 'node:fs';
-import {
-    accounts,
-    challenges,
-    deletedAccounts,
-    signIns,
-} from '../accounts/tables';
+import { challenges, signIns } from '../accounts/tables';
 import { editors } from '../admin/tables';
-import type { Queries } from '../db/access';
 import type { Database } from '../db/database';
 import { LOCK_SCHEMA } from '../db/migrate';
 import { cursorEpoch } from '../db/tables';
 import { isUnused } from '../db/unused';
 import { shareGrants, shareInvites } from '../sharing/tables';
 import { StartupError } from '../startupError';
+import {
+    countAccounts,
+    deleteAgain,
+    hideAgain,
+    readKnown,
+    replacePasswordsAgain,
+} from './changesSince';
 import { dumpLines, loadDump } from './dump';
 import { readLines, writeLines } from './files';
+import { readJournal } from './journal';
 
 /** Any of these may have been ended after the backup was made. */
 const ENDED_BY_RESTORE = [
@@ -25,7 +27,7 @@ const ENDED_BY_RESTORE = [
     challenges,
     editors,
 ];
-const LOGGED_DELETION = /deletedAccount\\?":\\?"([\da-f]{64})/;
+const ACCEPT = '--accept-unknown-changes';
 
 export async function backUp(
     db: Database,
@@ -44,53 +46,37 @@ export async function backUp(
     console.log(`Saved ${file}`);
 }
 
-async function deletionsLoggedIn(logs: string[]): Promise<string[]> {
-    const hashes: string[] = [];
-    for (const log of logs) {
-        const gzipped = log.endsWith('.gz');
-        for await (const line of readLines(log, { gzipped })) {
-            const hash = LOGGED_DELETION.exec(line)?.[1];
-            if (hash) hashes.push(hash);
-        }
-    }
-    return hashes;
-}
-
-async function deleteAgain(tx: Queries, hashes: string[]): Promise<number> {
-    await tx.run({
-        text: 'insert into deleted_accounts select unnest($1::text[]) on conflict do nothing',
-        values: [hashes],
-    });
-    const deleted = await tx.orm
-        .delete(accounts)
-        .where(
-            inArray(
-                sql`account_id_hash(${accounts.id})`,
-                tx.orm.select().from(deletedAccounts),
-            ),
-        )
-        .returning({ id: accounts.id });
-    return deleted.length;
-}
-
 /**
- * Deletions since the backup are read from the database being replaced and,
- * for when that is lost, from the server's logs.
+ * What has changed since the backup is read from the database being replaced
+ * and, for when that is lost, from the server's logs.
  */
-export async function restore(
-    db: Database,
-    [file = '', ...logs]: string[],
-): Promise<void> {
-    const logged = await deletionsLoggedIn(logs);
-    const deleted = await db.privileged('operate').transaction(async (tx) => {
-        await tx.script(`${LOCK_SCHEMA}; lock table deleted_accounts`);
-        const known = await tx.orm.select().from(deletedAccounts);
+export async function restore(db: Database, args: string[]): Promise<void> {
+    const [file = '', ...logs] = args.filter((arg) => arg !== ACCEPT);
+    const journal = await readJournal(logs);
+    const report = await db.privileged('operate').transaction(async (tx) => {
+        await tx.script(
+            `${LOCK_SCHEMA}; lock table deleted_accounts, passwords`,
+        );
+        const known = await readKnown(tx);
         await loadDump(tx, readLines(file, { gzipped: true }));
         for (const table of ENDED_BY_RESTORE) await tx.orm.delete(table);
         await tx.orm.update(cursorEpoch).set({ epoch: sql`default` });
-        return deleteAgain(tx, [...logged, ...known.map((row) => row.idHash)]);
+        const deleted = await deleteAgain(tx, [
+            ...journal.deletedAccount,
+            ...known.deleted,
+        ]);
+        const { restored, unknown } = await countAccounts(tx, known);
+        if (unknown > 0 && !journal.isLog && !args.includes(ACCEPT))
+            throw new StartupError(
+                `This database knows nothing of ${unknown} of the backup's accounts, so deleted accounts and replaced passwords could come back. Name the server's logs since the backup. If they are lost, or nothing has changed since, add ${ACCEPT}. Nothing was changed.`,
+            );
+        const locked = await replacePasswordsAgain(tx, known, journal);
+        const hidden = await hideAgain(tx, known, journal, {
+            isWhole: unknown === 0 && restored > 0,
+        });
+        return `Accounts deleted again: ${deleted}. Passwords that need a reset: ${locked}. Content hidden again: ${hidden}.`;
     });
     console.log(
-        `Restored ${file}. Accounts deleted again: ${deleted}. Everybody must sign in and share again, and editors must be added again.`,
+        `Restored ${file}. ${report} Everybody must sign in and share again, and editors must be added again.`,
     );
 }

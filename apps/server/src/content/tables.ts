@@ -37,9 +37,11 @@ export const conditions = pgTable(
         id: uuid().primaryKey().defaultRandom(),
         name: text().notNull(),
         nameZh: text().notNull(),
+        active: boolean().notNull().default(true),
+        revision: integer().notNull().default(1),
     },
     () => [
-        pgPolicy('read', { for: 'select', to: userRole, using: everyRow }),
+        pgPolicy('read', { for: 'select', to: userRole, using: sql`active` }),
         ...keptByContentTeam(),
     ],
 );
@@ -53,6 +55,7 @@ export const medicines = pgTable(
         sponsorProduct: boolean().notNull().default(false),
         conditionTags: uuid().array().notNull().default([]),
         active: boolean().notNull().default(true),
+        revision: integer().notNull().default(1),
     },
     () => [
         pgPolicy('read', { for: 'select', to: userRole, using: sql`active` }),
@@ -108,6 +111,7 @@ export const partnerServices = pgTable(
         summaryZh: text().notNull(),
         url: text().notNull(),
         active: boolean().notNull().default(false),
+        revision: integer().notNull().default(1),
         sample: boolean().notNull().default(false),
     },
     () => [

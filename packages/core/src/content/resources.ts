@@ -1,7 +1,7 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { articleInputSchema, managedArticleSchema } from './articles';
 import { partnerServiceSchema } from './partners';
-import { conditionSchema, managedMedicineSchema } from './schemas';
+import { conditionSchema, medicineSchema } from './schemas';
 
 export type ContentResource =
     'articles' | 'partner-services' | 'medicines' | 'conditions';
@@ -11,39 +11,54 @@ interface ResourceDefinition {
     /** What an editor sends to add a row, and to change one. */
     input: z.ZodObject;
     edit: z.ZodObject;
+    /** Two rows that agree in all of these are the same thing twice. */
+    identity: string[];
     deletable: boolean;
 }
 
-const partner = partnerServiceSchema.omit({ id: true, sample: true });
-const medicine = managedMedicineSchema.omit({ id: true });
-const condition = conditionSchema.omit({ id: true });
+const { revision } = managedArticleSchema.shape;
+
+/** An edit that names its revision is refused if a colleague has saved since. */
+function schemasOf(
+    saved: z.ZodObject,
+    input: z.ZodObject,
+): Pick<ResourceDefinition, 'row' | 'input' | 'edit'> {
+    return {
+        row: saved.extend({ revision }),
+        input,
+        edit: input.extend({ revision: revision.optional() }),
+    };
+}
+
+// The app lists active ones only.
+const medicine = medicineSchema.extend({ active: z.boolean() });
+const condition = conditionSchema.extend({ active: z.boolean().optional() });
 
 /** What the content team maintains. Its forms and its routes both follow this. */
 export const CONTENT_RESOURCES: Record<ContentResource, ResourceDefinition> = {
     articles: {
         row: managedArticleSchema,
         input: articleInputSchema,
-        edit: articleInputSchema.extend({
-            revision: managedArticleSchema.shape.revision,
-        }),
+        edit: articleInputSchema.extend({ revision }),
+        identity: ['locale', 'title', 'body'],
         deletable: true,
     },
     'partner-services': {
-        row: partnerServiceSchema,
-        input: partner,
-        edit: partner,
+        ...schemasOf(
+            partnerServiceSchema,
+            partnerServiceSchema.omit({ id: true, sample: true }),
+        ),
+        identity: ['category', 'title', 'titleZh', 'url'],
         deletable: true,
     },
     medicines: {
-        row: managedMedicineSchema,
-        input: medicine,
-        edit: medicine,
+        ...schemasOf(medicine, medicine.omit({ id: true })),
+        identity: ['name', 'nameZh'],
         deletable: false,
     },
     conditions: {
-        row: conditionSchema,
-        input: condition,
-        edit: condition,
+        ...schemasOf(condition, condition.omit({ id: true })),
+        identity: ['name', 'nameZh'],
         deletable: false,
     },
 };

@@ -15,11 +15,6 @@ export const medicineSchema = conditionSchema.extend({
 });
 export type Medicine = z.infer<typeof medicineSchema>;
 
-/** A medicine as the content team gets it. The app lists active ones only. */
-export const managedMedicineSchema = medicineSchema.extend({
-    active: z.boolean(),
-});
-
 /** Its id is the article's, so two devices mean the same bookmark. */
 export const bookmarkSchema = z.object({
     ...rowFields,
