@@ -1,9 +1,9 @@
-FROM node:20-bookworm-slim AS build
+FROM node:24-bookworm-slim AS build
 WORKDIR /source
 COPY . .
 RUN npm pack --pack-destination /tmp
 
-FROM node:20-bookworm-slim
+FROM node:24-bookworm-slim
 RUN --mount=from=build,source=/tmp,target=/packed \
     npm install --global /packed/medication-reminder-*.tgz \
     && npm cache clean --force \

@@ -1,7 +1,11 @@
 import { once } from 'node:events';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { request, type IncomingMessage } from 'node:http';
 import { createServer, type AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
+import { root } from '../../../../scripts/lib/run.js';
 import { rowFor } from '../records/testing/rows';
 import { createTestDatabase, succeeded, TEST_PASSWORD } from '../testing';
 import { bundledCommand, launch, serving } from '../testing/process';
@@ -87,11 +91,63 @@ test('a mail server that drips its answer holds up neither the request nor SIGTE
 
 test.each([
     [['restore'], {}, 'Usage: medication-reminder'],
+    [
+        ['add-editor', 'a@example.com'],
+        { MODE: 'stand-in' },
+        'no command reaches',
+    ],
     [[], { MODE: 'production' }, 'DATABASE_URL is required in production'],
 ])('%j with %j ends with a plain message', async (args, env, message) => {
     const { code, output } = await launch([...command, ...args], env).exited;
     expect([code, output]).toEqual([1, expect.stringContaining(message)]);
     expect(output).not.toContain('    at ');
+});
+
+test('a command names the database that it works on, but not its password', async () => {
+    const { env, remove } = await createTestDatabase();
+    onTestFinished(remove);
+    const { code, output } = await launch(
+        [...command, 'add-editor', 'a@example.com'],
+        env,
+    ).exited;
+    expect(code).toBe(0);
+    if ('DATA_DIR' in env) return expect(output).toContain(env.DATA_DIR);
+    const { pathname, host, password } = new URL(env.DATABASE_URL);
+    expect(output).toContain(`${pathname.slice(1)} at ${host}`);
+    expect(output).not.toContain(password);
+});
+
+test('a disk that takes no more ends a first start with a plain message, and the next start works', async () => {
+    const DATA_DIR = mkdtempSync(join(tmpdir(), 'full-disk-'));
+    onTestFinished(() => rmSync(DATA_DIR, { recursive: true }));
+    // Writes past this size fail, as they do on a full disk.
+    const cramped = [
+        'sh',
+        '-c',
+        'ulimit -f 1000 && exec "$@"',
+        'sh',
+        ...command,
+    ];
+    const { code, output } = await launch(cramped, { DATA_DIR }).exited;
+    expect([code, output]).toEqual([
+        1,
+        expect.stringContaining('disk may be full'),
+    ]);
+    expect(output).not.toContain('    at ');
+    await serving(command, { DATA_DIR });
+});
+
+test('the Node that is asked for suits React Native, and the image runs a supported one', () => {
+    const read = (path: string) => readFileSync(join(root, path), 'utf8');
+    const { engines } = JSON.parse(read('package.json'));
+    const native = JSON.parse(read('node_modules/react-native/package.json'));
+    expect(engines.node).toBe(native.engines.node);
+    for (const page of ['README.md', 'docs/operations.md'])
+        expect(read(page)).toContain(`Node ${/[\d.]+/.exec(engines.node)}`);
+    expect(read('Dockerfile').match(/node:\d+/g)).toEqual([
+        'node:24',
+        'node:24',
+    ]);
 });
 
 test('the stand-in accepts 123456', async () => {

@@ -1,8 +1,8 @@
 import { addEditorCommand, removeEditorCommand } from '../admin/commands';
 import { backUp, restore } from '../backup/commands';
 import type { Database } from '../db/database';
-import { openDatabase } from '../db/open';
-import { readSettings } from '../settings';
+import { describeDatabase, explained, openDatabase } from '../db/open';
+import { readSettings, type Settings } from '../settings';
 import { StartupError } from '../startupError';
 import { serve } from './serve';
 
@@ -22,7 +22,8 @@ const COMMANDS: Record<string, Command> = {
     },
     restore: {
         parameters: '<file> [log ...]',
-        summary: 'Replace the database with a backup, less deleted accounts',
+        summary:
+            'Replace the database with a backup, less what has been ended since',
         run: restore,
     },
     'add-editor': {
@@ -48,17 +49,37 @@ const USAGE = [
     ),
 ].join('\n');
 
-export async function runCommand([name, ...args]: string[]): Promise<void> {
-    if (name === undefined) return serve(readSettings(process.env));
-    if (['help', '--help', '-h'].includes(name)) return console.log(USAGE);
-
-    const command = Object.hasOwn(COMMANDS, name) ? COMMANDS[name] : undefined;
-    const required = command?.parameters.match(/</g)?.length ?? 0;
-    if (!command || args.length < required) throw new StartupError(USAGE);
-    const db = await openDatabase(readSettings(process.env));
+async function runOnce(
+    command: Command,
+    args: string[],
+    settings: Settings,
+): Promise<void> {
+    if (settings.mode === 'stand-in')
+        throw new StartupError(
+            'A stand-in keeps its data in its own memory, where no command reaches. Use MODE=local, as npm start does.',
+        );
+    const db = await openDatabase(settings);
     try {
+        console.log(`Using ${describeDatabase(settings)}.`);
         await command.run(db, args);
     } finally {
         await db.close();
+    }
+}
+
+export async function runCommand([name, ...args]: string[]): Promise<void> {
+    if (name && ['help', '--help', '-h'].includes(name))
+        return console.log(USAGE);
+    const command =
+        name && Object.hasOwn(COMMANDS, name) ? COMMANDS[name] : undefined;
+    const required = command?.parameters.match(/</g)?.length ?? 0;
+    if (name !== undefined && (!command || args.length < required))
+        throw new StartupError(USAGE);
+
+    const settings = readSettings(process.env);
+    try {
+        await (command ? runOnce(command, args, settings) : serve(settings));
+    } catch (error) {
+        throw explained(error, settings);
     }
 }

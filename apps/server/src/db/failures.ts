@@ -1,3 +1,5 @@
+import { StartupError } from '../startupError';
+
 class DatabaseUnavailableError extends Error {
     override name = 'DatabaseUnavailableError';
 }
@@ -30,5 +32,17 @@ export function isUnavailable(error: unknown): error is Error {
     return (
         error instanceof DatabaseUnavailableError ||
         (error instanceof Error && isUnavailable(error.cause))
+    );
+}
+
+/** What lies at the bottom of an error, which need not be an Error. */
+export function rootCauseOf(error: unknown): string {
+    const { cause, message, code, name } = Object(error);
+    return cause ? rootCauseOf(cause) : message || code || name;
+}
+
+export function diskFailure(dataDir: string, error: unknown): StartupError {
+    return new StartupError(
+        `The embedded database in ${dataDir} cannot be used (${rootCauseOf(error)}). Its disk may be full, or the folder not writable. Mend that and start again.`,
     );
 }

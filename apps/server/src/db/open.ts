@@ -1,7 +1,15 @@
+import pg from 'pg';
 import type { Settings } from '../settings';
 import { StartupError } from '../startupError';
 import { connect, type Database, type Engine } from './database';
-import { INSUFFICIENT_PRIVILEGE, isUnavailable, sqlStateOf } from './failures';
+import {
+    diskFailure,
+    INSUFFICIENT_PRIVILEGE,
+    isUnavailable,
+    rootCauseOf,
+    sqlStateOf,
+} from './failures';
+import { noticePooler } from './pipeline';
 
 function postgresEngine(settings: Settings): Engine {
     return {
@@ -13,6 +21,8 @@ function postgresEngine(settings: Settings): Engine {
             // Closing an idle one would throw its prepared statements away.
             idleTimeoutMillis: 0,
             connectionTimeoutMillis: settings.databaseTimeout,
+            onConnect: (client) =>
+                noticePooler(client, settings.databaseTimeout),
         },
     };
 }
@@ -24,16 +34,30 @@ async function engineFor(settings: Settings): Promise<Engine> {
     return mode === 'stand-in' ? memoryEngine() : diskEngine(dataDir);
 }
 
+/** Which database the settings lead to, without its password. */
+export function describeDatabase({ databaseUrl, dataDir }: Settings): string {
+    if (!databaseUrl) return `the embedded database in ${dataDir}`;
+    const { database, host, port } = new pg.Client(databaseUrl);
+    return `the PostgreSQL database ${database} at ${host}:${port}`;
+}
+
+/** A failure of the database in words for its operator. Any other error stays. */
+export function explained(error: unknown, settings: Settings): unknown {
+    if (sqlStateOf(error) === INSUFFICIENT_PRIVILEGE)
+        return new StartupError(
+            `The login in DATABASE_URL lacks a right (${(error as Error).message}). See "Database roles" in docs/operations.md.`,
+        );
+    if (!isUnavailable(error)) return error;
+    const cause = rootCauseOf(error);
+    return settings.databaseUrl
+        ? new StartupError(
+              `Cannot reach the database (${cause}). Check DATABASE_URL.`,
+          )
+        : diskFailure(settings.dataDir, error);
+}
+
 export async function openDatabase(settings: Settings): Promise<Database> {
     return connect(await engineFor(settings)).catch((error: unknown) => {
-        if (sqlStateOf(error) === INSUFFICIENT_PRIVILEGE)
-            throw new StartupError(
-                `The login in DATABASE_URL lacks a right (${(error as Error).message}). See "Database roles" in docs/operations.md.`,
-            );
-        if (!isUnavailable(error)) throw error;
-        const { message, code } = error.cause as NodeJS.ErrnoException;
-        throw new StartupError(
-            `Cannot reach the database (${message || code}). Check DATABASE_URL.`,
-        );
+        throw explained(error, settings);
     });
 }

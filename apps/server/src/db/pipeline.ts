@@ -25,6 +25,25 @@ const { prepareValue } = (
 
 const preparedOn = new WeakMap<pg.ClientBase, Set<string>>();
 
+const pooled = new WeakSet<pg.ClientBase>();
+
+/**
+ * A pooler may give each transaction to another backend, which lacks what was
+ * prepared on the last. It shows itself by making up the backend's process id.
+ */
+export async function noticePooler(
+    client: pg.ClientBase,
+    timeout: number,
+): Promise<void> {
+    const query = {
+        text: 'select pg_backend_pid() as pid',
+        query_timeout: timeout,
+    };
+    const { rows } = await client.query(query);
+    const { processID } = client as unknown as { processID: number };
+    if (rows[0].pid !== processID) pooled.add(client);
+}
+
 function rowsOf(
     client: pg.ClientBase,
     { asLists }: Query,
@@ -63,7 +82,8 @@ export async function pipeline(
     function submit(connection: pg.Connection): void {
         // The embedded database has no socket to cork.
         connection.stream.cork?.();
-        queries.forEach(({ text, name = '' }, index) => {
+        queries.forEach(({ text, name: wanted = '' }, index) => {
+            const name = pooled.has(client) ? '' : wanted;
             if (!name || !prepared.has(name)) {
                 // A pipeline that failed may have got as far as preparing it.
                 connection.close({ type: 'S', name }, true);

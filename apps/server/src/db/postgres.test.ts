@@ -8,6 +8,8 @@ import {
     succeeded,
     TEST_PASSWORD,
 } from '../testing';
+import { recordOneOfEach } from '../testing/contents';
+import { pgBouncerTo } from '../testing/pgBouncer';
 import { relayTo } from '../testing/relay';
 import { bearer, refusal, serverForTest } from '../testing/suite';
 import { openDatabase } from './open';
@@ -100,6 +102,34 @@ describe.runIf(POSTGRES_URL)('on a PostgreSQL server', () => {
             `grant ${roles} to ${login}`,
         );
         await (await openDatabase(readSettings(env))).close();
+    });
+
+    test("behind PgBouncer's transaction mode, thirty sign up and each reads her own", async () => {
+        const database = await newDatabase();
+        const direct = readSettings(database.env).databaseUrl!;
+        const DATABASE_URL = await pgBouncerTo(direct, 'transaction');
+        const server = await serverForTest({ database, env: { DATABASE_URL } });
+        await Promise.all(
+            Array.from({ length: 30 }, async () => {
+                const patient = await server.signUpPatient();
+                const { ids } = await recordOneOfEach(
+                    patient,
+                    server.clock.now(),
+                );
+                const { records } = await succeeded(
+                    patient.get('/account/export'),
+                );
+                expect(records.vitals).toMatchObject([{ id: ids.vitals }]);
+            }),
+        );
+    });
+
+    test('behind its statement mode, which has no transactions, it refuses to start', async () => {
+        const direct = readSettings((await newDatabase()).env).databaseUrl!;
+        const DATABASE_URL = await pgBouncerTo(direct, 'statement');
+        await expect(
+            openDatabase(readSettings({ DATABASE_URL })),
+        ).rejects.toThrow('Check DATABASE_URL');
     });
 
     test('servers that start together migrate once and behave as one', async () => {
