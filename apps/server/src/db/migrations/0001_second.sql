@@ -67,11 +67,18 @@ CREATE TABLE "print_log" (
 );
 
 ALTER TABLE "print_log" ENABLE ROW LEVEL SECURITY;
+ALTER TABLE "conditions" ADD COLUMN "active" boolean DEFAULT true NOT NULL;
+ALTER TABLE "conditions" ADD COLUMN "revision" integer DEFAULT 1 NOT NULL;
+ALTER TABLE "medicines" ADD COLUMN "revision" integer DEFAULT 1 NOT NULL;
+ALTER TABLE "partner_services" ADD COLUMN "revision" integer DEFAULT 1 NOT NULL;
+ALTER TABLE "passwords" ADD COLUMN "changed_at" timestamp with time zone;
 ALTER TABLE "share_grants" ADD COLUMN "viewer_name" text DEFAULT '' NOT NULL;
 ALTER TABLE "share_grants" ADD COLUMN "may_alert" boolean DEFAULT false NOT NULL;
 ALTER TABLE "share_grants" ADD COLUMN "changed_at" timestamp with time zone;
 ALTER TABLE "share_invites" ADD COLUMN "label" text DEFAULT '' NOT NULL;
 ALTER TABLE "share_invites" ADD COLUMN "cancelled_at" timestamp with time zone;
+ALTER TABLE "sync_states" ADD COLUMN "kilobytes" bigint DEFAULT 0 NOT NULL;
+ALTER TABLE "sync_states" ADD COLUMN "sizes" jsonb DEFAULT '{}'::jsonb NOT NULL;
 ALTER TABLE "alert_choices" ADD CONSTRAINT "alert_choices_grant_id_share_grants_id_fk" FOREIGN KEY ("grant_id") REFERENCES "public"."share_grants"("id") ON DELETE cascade ON UPDATE no action;
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_grant_id_share_grants_id_fk" FOREIGN KEY ("grant_id") REFERENCES "public"."share_grants"("id") ON DELETE cascade ON UPDATE no action;
 ALTER TABLE "device_syncs" ADD CONSTRAINT "device_syncs_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;
@@ -202,7 +209,9 @@ begin
         new.review_status := 'draft';
     else
         -- Approving gives an undated draft its date, which is no edit.
-        old.published_at := coalesce(old.published_at, new.published_at);
+        if new.review_status = 'approved' then
+            old.published_at := coalesce(old.published_at, new.published_at);
+        end if;
         if to_jsonb(new) - review <> to_jsonb(old) - review then
             new.review_status := 'draft';
             new.revision := old.revision + 1;
@@ -217,6 +226,23 @@ end $$;
 
 create or replace trigger keep_review_honest before insert or update on articles
 for each row execute function keep_review_honest();
+
+-- So that a save can name the version that it saw, as an article's does.
+create or replace function count_revisions() returns trigger
+language plpgsql as $$
+begin
+    if to_jsonb(new) - 'revision' <> to_jsonb(old) - 'revision' then
+        new.revision := old.revision + 1;
+    end if;
+    return new;
+end $$;
+
+create or replace trigger count_revisions before update on partner_services
+for each row execute function count_revisions();
+create or replace trigger count_revisions before update on medicines
+for each row execute function count_revisions();
+create or replace trigger count_revisions before update on conditions
+for each row execute function count_revisions();
 insert into cursor_epoch select where not exists (select from cursor_epoch);
 -- Who shares `scope` with the signed-in person. A function keeps its own plan;
 -- written into the policies, this is set up afresh, many times, per statement.
@@ -237,6 +263,81 @@ where not octet_length(data::text) > 1000;
 
 -- The copy spares a read the table only once a vacuum has seen the row.
 alter table records set (autovacuum_vacuum_insert_scale_factor = 0.01);
+
+-- Of a batch, the rows that would take a table past its entry in `limits`, each
+-- with its reason. A marker for a row that is not there gets none: it is only
+-- left out. The caller holds the owner's lock, and writes all the other rows.
+create or replace function rows_past_limits(
+    account uuid, batch json, limits jsonb,
+    max_plans int, max_revisions int, row_bytes int
+) returns jsonb language plpgsql as $$
+declare
+    size_of jsonb := (select sizes from sync_states where owner_id = account);
+    revisions_of jsonb;
+    plans int;
+    refused jsonb;
+    reason text;
+    change record;
+begin
+    for change in
+        select table_name, sent.id, sent.data is null as is_marker,
+            sent.data ->> 'planId' as plan,
+            (coalesce(octet_length(sent.data::text), 1) - 1) / row_bytes + 1 - coalesce(stored.size, 0) as growth,
+            sent.updated_at > stored.updated_at as is_later
+        from (
+            select distinct on (table_name, id) * from json_to_recordset(batch) as sent (
+                table_name text, id uuid, updated_at timestamptz, from_end int, data json)
+            where limits ? table_name
+            order by table_name, id, updated_at desc, data is null desc, data::text collate "C" desc
+        ) as sent left join lateral (
+            select id, updated_at, (coalesce(octet_length(data::text), 1) - 1) / row_bytes + 1 as size
+            from records
+            where owner_id = account and table_name = sent.table_name and id = sent.id limit 1
+        ) as stored on true
+        where stored.id is null or (table_name <> 'plan-revisions' and sent.updated_at >= stored.updated_at)
+        order by from_end desc
+    loop
+        -- On a tie the stored row may stay, so only a later one makes room.
+        continue when change.growth = 0 or (change.growth < 0 and not change.is_later);
+        if not size_of ? change.table_name then
+            size_of := size_of || jsonb_build_object(change.table_name, (
+                select coalesce(sum((coalesce(octet_length(data::text), 1) - 1) / row_bytes + 1), 0)
+                from records where owner_id = account and table_name = change.table_name));
+        end if;
+        reason := case
+            when change.growth > 0 and (size_of ->> change.table_name)::bigint + change.growth > (limits ->> change.table_name)::bigint
+            then 'too_many_rows:' || (limits ->> change.table_name) end;
+
+        if reason is null and change.table_name = 'plan-revisions' then
+            if revisions_of is null then
+                select coalesce(jsonb_object_agg(plan, count), '{}'), count(*) into revisions_of, plans
+                from (
+                    select data ->> 'planId' as plan, count(*) from records
+                    where owner_id = account and table_name = 'plan-revisions' group by 1
+                ) as counted;
+            end if;
+            if not revisions_of ? change.plan and plans >= max_plans then
+                reason := 'too_many_plans:' || max_plans;
+            elsif (revisions_of ->> change.plan)::int >= max_revisions then
+                reason := 'too_many_revisions:' || max_revisions;
+            else
+                plans := plans + (not revisions_of ? change.plan)::int;
+                revisions_of := revisions_of || jsonb_build_object(
+                    change.plan, coalesce((revisions_of ->> change.plan)::int, 0) + 1);
+            end if;
+        end if;
+
+        if reason is null then
+            size_of := size_of || jsonb_build_object(
+                change.table_name, (size_of ->> change.table_name)::bigint + change.growth);
+        else
+            refused := coalesce(refused, '{}') || jsonb_build_object(
+                change.table_name || ' ' || change.id, case when not change.is_marker then reason end);
+        end if;
+    end loop;
+    update sync_states set sizes = size_of where owner_id = account and sizes <> size_of;
+    return refused;
+end $$;
 -- Grants of the first release take the name that their viewer has today.
 update share_grants set viewer_name = display_name from profiles
 where profiles.id = viewer_id and viewer_name = '';
@@ -313,6 +414,7 @@ CREATE POLICY "read" ON "drug_imports" AS PERMISSIVE FOR SELECT TO "medrem_user"
 CREATE POLICY "read" ON "drugs" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (true);
 CREATE POLICY "read_own" ON "print_log" AS PERMISSIVE FOR SELECT TO "medrem_user" USING (patient_id = (select nullif(current_setting('app.user_id', true), '')::uuid));
 CREATE POLICY "add_own_prints" ON "print_log" AS PERMISSIVE FOR INSERT TO "medrem_user" WITH CHECK (viewer_id = (select nullif(current_setting('app.user_id', true), '')::uuid) and patient_id = any (patients_sharing(scope)));
+ALTER POLICY "read" ON "conditions" TO medrem_user USING (active);
 ALTER POLICY "read" ON "records" TO medrem_user USING (owner_id = (select nullif(current_setting('app.user_id', true), '')::uuid) or (data is not null and (table_name in ('vitals', 'vital-targets') and owner_id = any ((select patients_sharing('vitals'))::uuid[]) or table_name in ('plan-revisions', 'dose-events', 'supplies', 'stays', 'prescriptions') and owner_id = any ((select patients_sharing('meds'))::uuid[]) or table_name in ('visits') and owner_id = any ((select patients_sharing('visits'))::uuid[]) or table_name in ('meal-logs', 'exercise-logs') and owner_id = any ((select patients_sharing('dietExercise'))::uuid[]))));
 REVOKE ALL ON ALL FUNCTIONS IN SCHEMA public FROM PUBLIC;
 GRANT EXECUTE ON ALL FUNCTIONS IN SCHEMA public TO medrem_user;
