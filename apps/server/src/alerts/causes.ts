@@ -1,7 +1,7 @@
 import {
     asNeededLimitCauses,
-    assemblePlans,
     dangerousReadingCauses,
+    gatherBy,
     MINUTE,
     MISSED_AFTER,
     NEWS_FOR,
@@ -9,14 +9,18 @@ import {
     unrecordedDoseCauses,
     type AlertCause,
     type AlertKind,
+    type DoseEvent,
+    type MedPlan,
     type TableName,
 } from '@medication-reminder/core';
 import {
+    PART,
     readPages,
     rowsOf,
     type Reading,
     type RowFilter,
 } from '../records/read';
+import { readPlans } from '../records/readPlans';
 
 export interface Findings {
     causes: AlertCause[];
@@ -30,6 +34,22 @@ const lately = ({ now }: Reading, span: number): RowFilter => ({
     from: new Date(+now - span).toISOString(),
     all: true,
 });
+
+/** One plan at a time, so that an account with a thousand holds up no request. */
+async function byPlan<Result>(
+    { pause }: Reading,
+    plans: MedPlan[],
+    recorded: DoseEvent[],
+    find: (plan: [MedPlan], recorded: DoseEvent[]) => Result,
+): Promise<Result[]> {
+    const recordedOf = gatherBy(recorded, ({ planId }) => planId);
+    const results: Result[] = [];
+    for (const plan of plans) {
+        await pause?.();
+        results.push(find([plan], recordedOf.get(plan.id) ?? []));
+    }
+    return results;
+}
 
 /** Each reads only the last hours of the one patient's records. */
 export const FIND_CAUSES: Record<
@@ -47,11 +67,7 @@ export const FIND_CAUSES: Record<
     },
 
     async asNeededLimit(reading) {
-        const [revisions] = await readPages(reading, [
-            'plan-revisions',
-            { all: true },
-        ]);
-        const plans = assemblePlans(rowsOf<'plan-revisions'>(revisions)).filter(
+        const plans = (await readPlans(reading)).filter(
             (plan) => plan.asNeededLimit,
         );
         if (plans.length === 0) return { causes: [] };
@@ -65,24 +81,33 @@ export const FIND_CAUSES: Record<
             lately(reading, NEWS_FOR + reach),
         ]);
         const recorded = rowsOf<'dose-events'>(page);
-        const causes = asNeededLimitCauses(plans, recorded, reading.now);
-        return { causes, table: 'dose-events' };
+        const found = await byPlan(reading, plans, recorded, (plan, own) =>
+            asNeededLimitCauses(plan, own, reading.now),
+        );
+        return { causes: found.flat(), table: 'dose-events' };
     },
 
     async unrecordedDose(reading) {
         const [revisions, stays, recorded] = await readPages(
             reading,
-            ['plan-revisions', { all: true }],
+            ['plan-revisions', PART],
             ['stays', { all: true }],
             [
                 'dose-events',
                 lately(reading, UNRECORDED_NEWS_FOR + MISSED_AFTER),
             ],
         );
-        return unrecordedDoseCauses(
-            assemblePlans(rowsOf<'plan-revisions'>(revisions)),
+        const when = { now: reading.now, stays: rowsOf<'stays'>(stays) };
+        const found = await byPlan(
+            reading,
+            await readPlans(reading, revisions),
             rowsOf<'dose-events'>(recorded),
-            { now: reading.now, stays: rowsOf<'stays'>(stays) },
+            (plan, own) => unrecordedDoseCauses(plan, own, when),
         );
+        found.push(unrecordedDoseCauses([], [], when));
+        return {
+            causes: found.flatMap(({ causes }) => causes),
+            nextAt: new Date(Math.min(...found.map(({ nextAt }) => +nextAt))),
+        };
     },
 };

@@ -7,6 +7,7 @@ import {
     type AlertKind,
 } from '@medication-reminder/core';
 import type { FastifyInstance } from 'fastify';
+import { setImmediate } from 'node:timers/promises';
 import type { Queries } from '../db/access';
 import type { Statement } from '../db/statements';
 import { FIND_CAUSES, type Findings } from './causes';
@@ -82,10 +83,11 @@ async function newsIn(
     { patientId, since, sinceSeq, known }: DueChoice,
     { causes, table }: Findings,
 ): Promise<string[]> {
+    const told = new Set(known);
     const untold = causes
         .filter(({ at }) => table || at > Date.parse(since))
         .map(({ id }) => id)
-        .filter((id) => !known.includes(id));
+        .filter((id) => !told.has(id));
     if (!table || untold.length === 0) return untold;
     const [written] = await tx.run<[{ id: string }[]]>({
         text: WRITTEN_SINCE,
@@ -106,7 +108,13 @@ async function inspect(
 ): Promise<Statement[]> {
     const { grantId, kind, patientId, viewerId, since, timeZone } = choice;
     if (!choice.allowed) return [lookAgain(choice)];
-    const reading = { db: tx, userId: patientId, ownerId: patientId, now };
+    const reading = {
+        db: tx,
+        userId: patientId,
+        ownerId: patientId,
+        now,
+        pause: () => setImmediate(),
+    };
     const findings = await FIND_CAUSES[kind](reading);
     const news = await newsIn(tx, choice, findings);
     const current = findings.causes.map(({ id }) => id);

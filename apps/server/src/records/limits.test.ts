@@ -13,6 +13,8 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { exportAccount } from '../accounts/export';
+import { FIND_CAUSES } from '../alerts/causes';
+import { MAKING_INVITES } from '../sharing/invites';
 import { seedAccessHistory } from '../sharing/testing/accessHistory';
 import { succeeded, type Person } from '../testing';
 import { refusal, serverForFile } from '../testing/suite';
@@ -309,6 +311,38 @@ test('a list and a pull of long rows come whole, in pages that keep within their
                 LIMITS.pageBytes,
             );
     }
+});
+
+test('the search for alerts takes in no flood of rows, and one plan at a time', async () => {
+    const patient = await server.signUpPatient();
+    const row = rowFor('vitals', NOW, { note: '量'.repeat(LIMITS.noteLength) });
+    await storeCopies(server.db, patient.id, {
+        table: 'vitals',
+        row,
+        count: 1300,
+    });
+    await storeCopies(server.db, patient.id, {
+        table: 'plan-revisions',
+        row: firstRevisionOf(EARLIER),
+        count: 50,
+    });
+    let pauses = 0;
+    const reading = { ...readingAs(patient), pause: () => void pauses++ };
+    await expect(FIND_CAUSES.dangerousReading(reading)).rejects.toThrow(
+        'at most',
+    );
+    expect((await FIND_CAUSES.unrecordedDose(reading)).causes).toHaveLength(50);
+    expect(pauses).toBe(100);
+});
+
+test('cancelling invites makes no room for endless new ones', async () => {
+    const patient = await server.signUpPatient();
+    const invite = () => patient.post('/share/invites', { scopes: ['meds'] });
+    for (let made = 0; made < MAKING_INVITES.limit; made++)
+        await patient.delete(
+            `/share/invites/${(await succeeded(invite())).id}`,
+        );
+    expect(await invite()).toMatchObject(refusal(429, 'too_many_attempts'));
 });
 
 test('the export comes whole, in parts that do not grow with the account', async () => {

@@ -28,7 +28,7 @@ export interface RowFilter {
     to?: string;
     /** From `positionOf`: the first row wanted. */
     cursor?: string;
-    /** Gives every row and not a page. */
+    /** Gives every row and not a page, or fails if they are more than `MOST_AT_ONCE`. */
     all?: boolean;
     /** The size of a page, if not the API's. */
     rows?: number;
@@ -57,9 +57,13 @@ export const PAGE_ROWS = `
     select data from (${IN_RANGE.join(' union all ')}) as in_range
     order by at, id limit $6`;
 
+/** For `all`. No patient has so many rows in the days that it is used for. */
+const MOST_AT_ONCE = { rows: 10_000, bytes: 4_000_000 };
+
 const PAGE = `
-    select count, octet_length(items) as bytes, case
-        when $6 is null or octet_length(items) <= ${LIMITS.pageBytes} then items end as items
+    select count, octet_length(items) as bytes, case when octet_length(items) <=
+        case when $6 > ${MOST_AT_ONCE.rows} then ${MOST_AT_ONCE.bytes} else ${LIMITS.pageBytes} end
+        then items end as items
     from (
         select count(*)::int as count, coalesce(string_agg(data::text, E',\\n'), '') as items
         from (${PAGE_ROWS}) as page
@@ -96,6 +100,10 @@ export function positionOf(table: TableName, row: AnyRow): string {
     return `${timeOfRow(table, row) ?? NO_TIME}_${row.id}`;
 }
 
+function sizeOf({ all, rows = LIMITS.pageRows }: RowFilter): number {
+    return all ? MOST_AT_ONCE.rows : rows;
+}
+
 export function pageStatement(
     { userId, ownerId, now }: Omit<Reading, 'db'>,
     table: TableName,
@@ -106,7 +114,7 @@ export function pageStatement(
     const first = `${from}_${FIRST_ID}`;
     const start =
         filter.cursor && filter.cursor > first ? filter.cursor : first;
-    const limit = filter.all ? null : (filter.rows ?? LIMITS.pageRows) + 1;
+    const limit = sizeOf(filter) + 1;
     const values = [ownerId, table, ...start.split('_'), to, limit];
     if (ownerId === userId) return { text: PAGE, values };
 
@@ -137,6 +145,13 @@ export async function readPages<const Wanted extends [TableName, RowFilter][]>(
         const page = results[index]?.[0];
         if (!page) throw notShared();
         const { count, items } = page;
+        const isLast = count <= sizeOf(filter);
+        if (filter.all && (items === null || !isLast))
+            throw new HttpError(
+                422,
+                'too_many_rows',
+                `This takes in at most ${MOST_AT_ONCE.rows} recent rows.`,
+            );
         if (items === null)
             pages.push(
                 ...(await readPages(reading, [
@@ -144,8 +159,7 @@ export async function readPages<const Wanted extends [TableName, RowFilter][]>(
                     { ...filter, rows: fewerThan(page) },
                 ])),
             );
-        else if (filter.all || count <= (filter.rows ?? LIMITS.pageRows))
-            pages.push({ items, nextCursor: null });
+        else if (isLast) pages.push({ items, nextCursor: null });
         else pages.push(withoutLast(table, items));
     }
     return pages as { [Index in keyof Wanted]: StoredPage };

@@ -89,7 +89,11 @@ function parseCursor(
     return [epoch, Number(seq)];
 }
 
-function pullStatement(ownerId: string, cursor: string | null, rows: number): PlainStatement {
+function pullStatement(
+    ownerId: string,
+    cursor: string | null,
+    rows: number,
+): PlainStatement {
     return { text: PULL, values: [ownerId, ...parseCursor(cursor), rows] };
 }
 
@@ -128,7 +132,10 @@ function reloadFor(
     { epoch, head, bytes }: Pulled,
     refusals: number,
 ): SyncAnswer['reload'] {
-    if (!cursor) return head > LIMITS.pageRows || bytes > LIMITS.pageBytes ? 'long_history' : null;
+    if (!cursor)
+        return head > LIMITS.pageRows || bytes > LIMITS.pageBytes
+            ? 'long_history'
+            : null;
     const [knownEpoch, knownSeq] = parseCursor(cursor);
     // A cursor past the head shows a restore that did not start a new epoch.
     const headBefore = head - changes.length + refusals;

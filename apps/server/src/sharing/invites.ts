@@ -1,4 +1,5 @@
 import {
+    DAY,
     INVITE_LIFETIME,
     makeInviteCode,
     MAX_OPEN_INVITES,
@@ -20,6 +21,9 @@ const SHOWN = { id, scopes, label, createdAt, expiresAt };
 const barredFor = sql<string[]>`array(
     select distinct viewer_name from share_grants
     where patient_id = share_invites.patient_id and share_invites.id = any (barred_invites))`;
+
+/** Cancelled ones are kept, so the limit on open ones bounds no table. */
+export const MAKING_INVITES = { name: 'invites', limit: 200, window: DAY };
 
 export const alreadyUsed = (): HttpError =>
     new HttpError(409, 'already_used', 'This code is already used.');

@@ -26,7 +26,12 @@ import {
     readGrant,
 } from './grants';
 import { historyCursorSchema, notePrint, readAccessHistory } from './history';
-import { cancelInvite, createInvite, listOpenInvites } from './invites';
+import {
+    cancelInvite,
+    createInvite,
+    listOpenInvites,
+    MAKING_INVITES,
+} from './invites';
 import { redeemWithinLimit } from './redeem';
 
 const params = z.object({ id: idSchema });
@@ -44,7 +49,11 @@ const inviteRoutes: Routes = async (app) => {
         },
         async ({ db, user, body }, reply) => {
             const offer = { ...body, patientId: user.id };
-            return reply.code(201).send(await createInvite(app, db, offer));
+            const invite = await app.throttles.spend(
+                [[MAKING_INVITES, user.id]],
+                () => createInvite(app, db, offer),
+            );
+            return reply.code(201).send(invite);
         },
     );
 
