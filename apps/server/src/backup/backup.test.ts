@@ -22,7 +22,7 @@ import {
 } from '../testing';
 import { contentsOf, recordOneOfEach } from '../testing/contents';
 import {
-    bearer,
+    asApp,
     refusal,
     serverForFile,
     serverForTest,
@@ -115,7 +115,7 @@ async function signInOn(on: TestServer, { identifier, password }: Person) {
     const tokens = await succeeded(
         on.post('/auth/login', { identifier, password }),
     );
-    return httpClient(on.url, bearer(tokens));
+    return httpClient(on.url, asApp(tokens));
 }
 
 async function expectRestored(on: TestServer) {

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { readMigrations } from '../db/migrate';
 import { httpClient, POSTGRES_URL, succeeded, TEST_PASSWORD } from '../testing';
 import { contentsOf } from '../testing/contents';
-import { bearer, refusal, serverForTest } from '../testing/suite';
+import { asApp, refusal, serverForTest } from '../testing/suite';
 import { loadDump } from './dump';
 import { readLines } from './files';
 import { diskFormatOf, SAVED } from './testing/savedDatabases';
@@ -42,7 +42,7 @@ test.each(names)('the database saved at %s opens whole', async (name) => {
     const clientAfter = async (path: string, body: object) =>
         httpClient(
             server.url,
-            bearer(await succeeded(server.post(path, body))),
+            asApp(await succeeded(server.post(path, body))),
         );
     const resume = (who: string) =>
         clientAfter('/auth/refresh', {

@@ -22,8 +22,10 @@ const TEXT = {
     category: 'care',
     locale: 'en',
 } as const;
+let written = 0;
+// A duplicate would be refused.
 const write = (fields = {}) =>
-    succeeded(editor.post('/articles', { ...TEXT, ...fields }));
+    succeeded(editor.post('/articles', { ...TEXT, body: `${TEXT.body} ${++written}`, ...fields }));
 const approve = ({ id, revision }) =>
     editor.post(`/articles/${id}/approve`, { revision });
 const listed = async (path: string, reader = patient) =>

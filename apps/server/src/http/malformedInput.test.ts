@@ -75,6 +75,8 @@ const KNOWN = {
     from: '2027-03-01',
     to: NOW,
     times: ['08:00'],
+    time: '08:00',
+    startTime: '08:00',
     timeZone: TAIPEI,
     url: 'https://example.com/',
     code: 'ABCD2345',
@@ -93,6 +95,9 @@ const KNOWN_BY_PATH: Record<string, object> = {
         low2: 60,
         high2: 80,
     },
+    '/stays/{id}': { from: '2027-03-01T00:00:00.000Z' },
+    // Its example is no as-needed plan.
+    '/med-plans/{id}': { asNeededLimit: null, monthly: null },
     '/dose-events/{id}': { id: doseIdFor(ID, NOW) },
     '/share/access-history': { cursor: `${NOW}_${ID}_vitals` },
     '/sync': {

@@ -1,3 +1,4 @@
+import { FORMAT_HEADER, RECORD_FORMAT } from '@medication-reminder/core';
 import { afterAll, onTestFinished } from 'vitest';
 import {
     startTestServer,
@@ -31,4 +32,10 @@ export const refusal = (status: number, reason: string) => ({
 
 export const bearer = ({ accessToken }: { accessToken: string }) => ({
     authorization: `Bearer ${accessToken}`,
+});
+
+/** The headers of an app of this release. */
+export const asApp = (tokens: { accessToken: string }) => ({
+    ...bearer(tokens),
+    [FORMAT_HEADER]: String(RECORD_FORMAT),
 });
