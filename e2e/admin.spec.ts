@@ -257,7 +257,7 @@ test('a double click saves once, and a colleague’s change or deletion loses no
 
     admin.on('dialog', (dialog) => dialog.accept());
     const [{ id, title }] = await listed('/articles');
-    await admin.goto(`/admin/#/articles/${id}`);
+    await admin.goto(`${server.url}/admin/#/articles/${id}`);
     await admin.reload();
     await field(admin, 'Text').fill('An afternoon of work.');
     await succeeded(colleague.delete(`/articles/${id}`));

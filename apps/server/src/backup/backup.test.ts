@@ -21,12 +21,7 @@ import {
     type TestServer,
 } from '../testing';
 import { contentsOf, recordOneOfEach } from '../testing/contents';
-import {
-    asApp,
-    refusal,
-    serverForFile,
-    serverForTest,
-} from '../testing/suite';
+import { asApp, refusal, serverForFile, serverForTest } from '../testing/suite';
 import { backUp, restore } from './commands';
 
 vi.spyOn(console, 'log').mockImplementation(() => {});

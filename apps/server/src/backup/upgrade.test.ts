@@ -40,10 +40,7 @@ test.each(names)('the database saved at %s opens whole', async (name) => {
 
     const { id, identifier, cursor } = saved.patient;
     const clientAfter = async (path: string, body: object) =>
-        httpClient(
-            server.url,
-            asApp(await succeeded(server.post(path, body))),
-        );
+        httpClient(server.url, asApp(await succeeded(server.post(path, body))));
     const resume = (who: string) =>
         clientAfter('/auth/refresh', {
             refreshToken: saved.refreshTokens[who],

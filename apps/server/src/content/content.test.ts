@@ -25,7 +25,13 @@ const TEXT = {
 let written = 0;
 // A duplicate would be refused.
 const write = (fields = {}) =>
-    succeeded(editor.post('/articles', { ...TEXT, body: `${TEXT.body} ${++written}`, ...fields }));
+    succeeded(
+        editor.post('/articles', {
+            ...TEXT,
+            body: `${TEXT.body} ${++written}`,
+            ...fields,
+        }),
+    );
 const approve = ({ id, revision }) =>
     editor.post(`/articles/${id}/approve`, { revision });
 const listed = async (path: string, reader = patient) =>
