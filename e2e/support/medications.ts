@@ -29,7 +29,7 @@ export async function pickMedicine(page: Page, name: string, own = false) {
 
 /** On Medicines, presses a button in the medicine's sheet of details. */
 export async function inPlanSheet(page: Page, name: string, action: string) {
-    await group(page, name).getByRole('button').click();
+    await group(page, name).getByRole('button').first().click();
     await button(page.getByRole('dialog'), action).click();
 }
 
