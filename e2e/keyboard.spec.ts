@@ -68,7 +68,12 @@ test('by keyboard: a dose is marked, and Undo is the next stop and waits there',
     await page.keyboard.press('Enter');
     await expect(page.getByRole('status')).toContainText('Undone');
     await expect.poll(() => recordedDoses(patient)).toEqual([]);
-    await expect(page.getByRole('group', { name: '08:00' })).toBeFocused();
+    // On what holds the dose, and not on a control that a second Enter would press.
+    await expect(
+        page
+            .getByRole('group', { name: 'Today’s medicines' })
+            .locator('div:focus'),
+    ).toContainText('Aspirin');
     await page.keyboard.press('Escape');
     // Counted at once, since the toast would soon go by itself.
     expect(await page.getByRole('status').count()).toBe(0);

@@ -20,7 +20,7 @@ import { seedRows } from './support/records';
 
 test.use({ now: taipei('2027-03-10 07:00') });
 
-test('the history goes by date and medicine, counts adherence, and mends the last week only', async ({
+test('the history goes by date and medicine, counts adherence, and mends it', async ({
     patient,
     openApp,
 }) => {
@@ -60,12 +60,15 @@ test('the history goes by date and medicine, counts adherence, and mends the las
 
     await choice(page, 'Mar 9: 4 missed').click();
     await button(group(page, '20:00'), 'I did take these 2').click();
+    await button(page, 'Another time or amount').click();
+    await field(page.getByRole('dialog'), 'Date').fill('2027-03-09');
     await field(page, 'Time').fill('21:15');
-    await button(page, 'Taken at this time').click();
+    await button(page, 'Save').click();
     await expect(choice(page, 'Mar 9: 2 missed, 2 taken')).toBeChecked();
     await button(group(page, '20:00'), /^Beta.*Taken 21:15/).click();
     await button(page, 'I skipped it').click();
-    await button(group(page, '20:00'), /^Beta.*Skipped/).click();
+    await button(page, 'I felt unwell').click();
+    await button(group(page, '20:00'), /^Beta.*I felt unwell.*Skipped/).click();
     await button(page, 'Remove the mark').click();
     await expect(choice(page, 'Mar 9: 3 missed, 1 taken')).toBeVisible();
     await expect.poll(() => recordedDoses(patient)).toHaveLength(23);
@@ -76,8 +79,7 @@ test('the history goes by date and medicine, counts adherence, and mends the las
     await expect(adherence).toContainText(/75%.*15 taken/);
     await button(page, 'Previous month').click();
     await expect(choice(page, 'Feb 28: 2 missed')).toBeChecked();
-    await expect(text(group(page, '08:00'), 'Alpha')).toBeVisible();
-    await expect(button(group(page, '08:00'), /^Alpha/)).toHaveCount(0);
+    await expect(button(group(page, '08:00'), /^Alpha/)).toBeVisible();
 });
 
 test('history that has not loaded is not missed, and ten idle days are', async ({
@@ -99,12 +101,12 @@ test('history that has not loaded is not missed, and ten idle days are', async (
     await page.goto('/app/medications');
     await tab(page, '服藥紀錄').click();
     await expect(text(page, '無法載入')).toHaveCount(2);
-    await expect(text(page, /漏服|%/)).toHaveCount(0);
+    await expect(text(page, /漏掉了|%/)).toHaveCount(0);
 
     await page.unrouteAll();
     await travelTo(taipei('2027-03-10 07:30'));
     await tab(page, '30 天').click();
-    await expect(group(page, '服藥率')).toContainText(/0%.*10 項漏服/);
+    await expect(group(page, '服藥率')).toContainText(/0%.*10 項漏掉了/);
 });
 
 test('a viewer far away sees the patient’s times, no control, and no word of what has not synced', async ({

@@ -78,7 +78,7 @@ test.describe('six medicines, four times a day', () => {
         await swipe(page, text(morning, 'Gamma'), -160);
         await expect(button(morning, /^Gamma/)).toContainText('Skipped');
 
-        await button(morning, 'Mark all 4 as taken').click();
+        await button(page, 'Mark all 4 as taken').click();
         await expect(morning).toContainText('1 skipped, 5 taken');
         await expect(morning).not.toContainText('Alpha');
         await expect(text(page, 'Next at 13:00')).toBeVisible();
@@ -139,10 +139,12 @@ test.describe('six medicines, four times a day', () => {
         await button(page, 'Save').click();
         await tab(page, 'Home').click();
         await expect(night).toContainText(
-            /Alpha1 tabletJust changed to Half a tablet/,
+            /Alpha(Half a|½) tabletJust changed; it was 1 tablet/,
         );
-        await expect(night).toContainText(/Beta1 tabletJust paused or removed/);
-        await expect(text(night, /^Just /)).toHaveCount(2);
+        await expect(night).toContainText(
+            /Beta1 tabletPaused or removed while/,
+        );
+        await expect(text(night, /follow your doctor/)).toHaveCount(2);
 
         await tab(page, 'Health log').click();
         await button(page, 'Report').click();
@@ -173,15 +175,16 @@ test('an untouched dose turns overdue, then missed, and can be given the time it
 
     await travelTo(taipei('2027-03-10 11:00'));
     await button(morning, /^Alpha/).click();
+    await button(page, 'Another time or amount').click();
     await field(page, 'Time').fill('11:30');
-    await button(page, 'Taken at this time').click();
+    await button(page, 'Save').click();
     await expect(text(page, 'This time is in the future.')).toBeVisible();
     await field(page, 'Time').fill('08:10');
     const mend = await breakStorage(page);
-    await button(page, 'Taken at this time').click();
+    await button(page, 'Save').click();
     await expect(text(page.getByRole('dialog'), /^Not saved/)).toBeVisible();
     await mend();
-    await button(page, 'Taken at this time').click();
+    await button(page, 'Save').click();
     await expect(morning).toContainText('Taken');
     await expect
         .poll(() => recordedDoses(patient))
@@ -195,7 +198,9 @@ test('an untouched dose turns overdue, then missed, and can be given the time it
     await travelTo(taipei('2027-03-11 01:20'));
     await expect(group(page, 'Yesterday 23:30')).toContainText('Due now');
     await expect(text(page, '0 of 2 doses taken')).toBeVisible();
-    await travelTo(taipei('2027-03-11 01:30'));
+    await travelTo(taipei('2027-03-11 04:58'));
+    await expect(group(page, 'Yesterday 23:30')).toContainText('Missed');
+    await travelTo(taipei('2027-03-11 05:00'));
     await expect(group(page, 'Yesterday 23:30')).toHaveCount(0);
 });
 
@@ -216,11 +221,11 @@ test('an as-needed dose says when it was last taken, and a low supply is recount
     const page = await openApp(patient, 'home');
 
     const painkiller = group(page, 'Painkiller');
-    await expect(painkiller).toContainText('None recorded in the last 30 days');
-    await button(painkiller, 'Took one now').click();
+    await expect(painkiller).toContainText('None recorded in the last 31 days');
+    await button(painkiller, 'Taken just now').click();
     await expect(painkiller).toContainText(/Last taken: Today 07:5\d/);
     await expect(text(page, '0 of 1 doses taken')).toBeVisible();
-    await button(painkiller, 'Took one now').click();
+    await button(painkiller, 'Taken just now').click();
     await expect(text(page, 'Record another dose?')).toBeVisible();
     await button(page, 'Cancel').click();
 

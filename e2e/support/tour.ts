@@ -53,7 +53,12 @@ async function busyPatient(server: TestServer): Promise<Person> {
         since: '2027-03-08',
         times: ['08:00', '18:00', '23:00'],
     });
-    await seedPlan(patient, 'Painkiller', { asNeeded: true, times: [] });
+    await seedPlan(patient, 'Painkiller', {
+        asNeeded: true,
+        times: [],
+        asNeededLimit: { amount: 2, minutes: 240 },
+    });
+    await seedPlan(patient, 'Calcium', { active: false });
     await seedRows(patient, 'supplies', [
         rowFor('supplies', taipei('2027-03-10 07:00'), { id, count: 4 }),
     ]);

@@ -1,4 +1,5 @@
 import type { Words } from '../support/tour';
+import { atTheDose } from './legs/atTheDose';
 import { dosesAndPlans } from './legs/dosesAndPlans';
 import { lostConnection } from './legs/lostConnection';
 import { newcomer } from './legs/newcomer';
@@ -20,6 +21,7 @@ export function itinerary(words: Words): Record<string, Leg> {
         'a newcomer': newcomer(words),
         'a new patient': newPatient(words),
         'a patient': patient(words),
+        'the moment of a dose': atTheDose(words),
         'doses and plans': dosesAndPlans(words),
         'the shapes of plans': planShapes(words),
         'readings and the account': readingsAndTheAccount(words),

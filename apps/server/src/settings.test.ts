@@ -1,4 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
+import { medicalWording, versionOf } from './medicalWording';
 import { readSettings } from './settings';
 import { PRODUCTION_ENV } from './testing';
 
@@ -40,4 +42,15 @@ test.each([
     [{ MESSAGING_URL: 'javascript:alert(1)' }, 'MESSAGING_URL'],
 ])('%j is refused, naming %s', (env, name) => {
     expect(() => readSettings(env)).toThrow(name);
+});
+
+test('a review of other medical wording does not let production start', () => {
+    const { path, version } = medicalWording();
+    const page = readFileSync(path, 'utf8');
+    const before = versionOf(page.replace('15 g of sugar', '5 g of sugar'));
+    expect(() =>
+        readSettings({ ...production, MEDICAL_WORDING_VERSION: before }),
+    ).toThrow(`reviewed, then set it to ${version}`);
+    const widened = page.replaceAll('- |', '--- |').replaceAll(' |', '   |');
+    expect(versionOf(widened.replaceAll('\n', '\r\n'))).toBe(version);
 });

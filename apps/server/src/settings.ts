@@ -6,6 +6,7 @@ import {
 } from '@medication-reminder/core';
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { medicalWording } from './medicalWording';
 import { StartupError } from './startupError';
 
 const webUrl = z.url({ protocol: /^https?$/ });
@@ -67,6 +68,7 @@ const environmentSchema = z.object({
     PRIVACY_POLICY_URL: z.url({ protocol: /^https$/ }).optional(),
     PRIVACY_POLICY_VERSION: z.string().optional(),
     MEDICAL_WORDING_REVIEWED_BY: z.string().optional(),
+    MEDICAL_WORDING_VERSION: z.string().trim().optional(),
 });
 type Environment = z.infer<typeof environmentSchema>;
 
@@ -121,6 +123,11 @@ function problemsOf(env: Environment): string[] {
             );
         if (env.FAMILY_ALERTS?.length && !env.PUBLIC_URL)
             problems.push('PUBLIC_URL is required with FAMILY_ALERTS');
+        const { path, version } = medicalWording();
+        if (env.MEDICAL_WORDING_VERSION !== version)
+            problems.push(
+                `MEDICAL_WORDING_VERSION does not name this release's medical wording. Have ${path} reviewed, then set it to ${version}`,
+            );
         if (!env.SMTP_URL && !env.SMS_GATEWAY_URL)
             problems.push(
                 'SMTP_URL or SMS_GATEWAY_URL is required in production',

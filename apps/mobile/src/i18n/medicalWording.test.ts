@@ -17,6 +17,16 @@ test('the reviewers’ page has every medical text, word for word', () => {
         );
 });
 
+test('it has the `medical` texts of every other area too', () => {
+    const paths = Object.entries<any>(en).flatMap(([area, { medical = {} }]) =>
+        area === 'vitals'
+            ? []
+            : Object.keys(medical).map((key) => `${area}.medical.${key}`),
+    );
+    expect(paths).toContain('doses.medical.askFirst');
+    for (const path of paths) expect(page).toContain(`| \`${path}\` |`);
+});
+
 test('the other advice on it is what the app says', () => {
     const rows = [
         ...page.matchAll(/^\| `(\w+\.[\w.]+)` \| (.*) \| (.*) \|$/gm),

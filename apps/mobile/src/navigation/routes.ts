@@ -11,6 +11,7 @@ import { HotlineScreen } from '@/screens/hotline/HotlineScreen';
 import { ImportScreen } from '@/screens/imports/ImportScreen';
 import { PaperWeekScreen } from '@/screens/imports/PaperWeekScreen';
 import { PlanEditorScreen } from '@/screens/medications/PlanEditorScreen';
+import { ComingHomeScreen } from '@/screens/medications/stays/ComingHomeScreen';
 import { PartnersScreen } from '@/screens/partners/PartnersScreen';
 import { ReminderCheckScreen } from '@/screens/reminders/ReminderCheckScreen';
 import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
@@ -61,6 +62,7 @@ export const memberRoutes = {
 
 export const patientRoutes = {
     PlanEditor: { screen: PlanEditorScreen, linking: 'medications/plan' },
+    ComingHome: { screen: ComingHomeScreen, linking: 'coming-home' },
     Visits: { screen: VisitsScreen, linking: 'visits' },
     VisitForm: { screen: VisitFormScreen, linking: 'visits/visit' },
     ReminderCheck: { screen: ReminderCheckScreen, linking: 'reminders' },

@@ -1,6 +1,5 @@
 import type { ReminderAction } from '@/device/reminders/service';
 import {
-    CORRECTABLE_DAYS,
     DAY,
     MISSED_AFTER,
     openBetween,
@@ -9,9 +8,12 @@ import {
 import type { DeviceState, WaitingAction } from './deviceState';
 import type { ReminderPorts, ReminderRecords } from './ports';
 
-/** A reminder can be answered for as long as its doses can be corrected. */
-export const ANSWERABLE_FOR = (CORRECTABLE_DAYS + 1) * DAY;
+/** An older reminder marks nothing. Its doses can still be recorded in the history. */
+export const ANSWERABLE_FOR = 8 * DAY;
 const REMEMBERED_ACTIONS = 100;
+
+/** The waiting actions for which the records have been pulled afresh. */
+const caughtUp = new WeakSet<WaitingAction>();
 
 function keyOf({ choice, reminder }: ReminderAction): string {
     return [choice, reminder.id, reminder.at].join(' ');
@@ -85,6 +87,13 @@ export async function applyNextAction(
     );
     if (!action) return false;
     const isOwn = action.reminder.accountId === state.current.accountId;
+    const marks = action.choice === 'taken' || action.choice === 'skipped';
+    if (isOwn && marks && !caughtUp.has(action)) {
+        // Another device may just have marked it. The next turn reads the records again.
+        caughtUp.add(action);
+        await ports.catchUp?.();
+        return true;
+    }
     const done = isOwn && (await apply(ports, state, action, records));
     const { waiting, applied } = state.current;
     await state.update({

@@ -14,12 +14,15 @@ import type {
     Stay,
     Supply,
     Visit,
+    VitalReading,
 } from '@medication-reminder/core';
 
 export interface ReminderRecords {
     plans: readonly MedPlan[];
     recorded: readonly RecordedDose[];
     visits: readonly Visit[];
+    /** The latest, of which a dose's reminder tells the dangerous ones. */
+    readings?: readonly VitalReading[];
     stays?: readonly Stay[];
     /** Only those whose doses since the count are all in `recorded`. */
     supplies: readonly Supply[];
@@ -51,6 +54,8 @@ export interface ReminderPorts {
     session(): ReminderSession;
     /** Null until plans, visits and the doses of `range` are fully loaded. */
     read(range: InstantRange): Promise<ReminderRecords | null>;
+    /** Pulls what other devices have marked, if that can be done in a moment. */
+    catchUp?(): Promise<unknown>;
     labels(): ReminderLabels;
     describe: Wording;
     /** Saves, and shows either what it marked, with undo, or that it failed. */

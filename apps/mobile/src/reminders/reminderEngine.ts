@@ -195,7 +195,21 @@ export class ReminderEngine {
             now.getTime() + DAY,
         );
         const openIds = new Set(open.map(({ id }) => id));
-        await service.withdraw((doseId) => openIds.has(doseId));
+        await service.withdraw(
+            (doseId) => openIds.has(doseId),
+            (shown) => {
+                const doses = open.filter(({ id }) =>
+                    shown.doseIds.includes(id),
+                );
+                const doseIds = doses.map(({ id }) => id);
+                const asOfNow = { ...shown, at: now.toISOString(), doses };
+                return {
+                    ...shown,
+                    doseIds,
+                    ...describe(asOfNow, records, options),
+                };
+            },
+        );
     }
 
     /** Android discards what fell due before the first unlock, or after a force stop. */

@@ -3,7 +3,7 @@ import { storagePrefix } from '@/database/accountStorage';
 import { onOtherTabWrite } from '@/device/tabs';
 import { createStore } from '@/features/records/deviceStore';
 import { syncNow } from '@/features/records/syncing';
-import { NO_RECORDS, useRecordsState } from '@/stores/records';
+import { NO_RECORDS, noteCrossed, useRecordsState } from '@/stores/records';
 import { patientIdOf, useSession, type Session } from '@/stores/session';
 import { SyncEngine } from '@/sync/syncEngine';
 import { createTransport } from '@/sync/transport';
@@ -31,7 +31,17 @@ function followSession(session: Session, before?: Session): void {
     useRecordsState.getState().open?.store.close();
     if (!patientId) return useRecordsState.setState(NO_RECORDS);
     const store = createStore(patientId);
-    const engine = new SyncEngine(store, createTransport(api, patientId));
+    const engine = new SyncEngine(
+        store,
+        createTransport(api, patientId),
+        (marks) => {
+            if (useRecordsState.getState().open?.store === store)
+                noteCrossed(
+                    marks.map(({ stands }) => stands.id),
+                    marks,
+                );
+        },
+    );
     // If these fail, the first screen and the first sync do the same.
     store.readCurrent().catch(() => undefined);
     if (hasJustEnrolled(session, before))

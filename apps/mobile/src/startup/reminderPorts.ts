@@ -2,6 +2,7 @@ import { showToast } from '@/components/ui';
 import { reminderService } from '@/device/reminders';
 import type { ReminderPayload } from '@/device/reminders/service';
 import { markDoses } from '@/features/medications';
+import { syncNow } from '@/features/records';
 import { describeReminder, systemLabels } from '@/features/reminders/wording';
 import { i18n } from '@/i18n';
 import { deviceTimeZone } from '@/lib/timeZone';
@@ -12,7 +13,10 @@ import type {
 } from '@/reminders/ports';
 import { useStage } from '@/stores/reminders';
 import { patientIdOf, useSession } from '@/stores/session';
+import { SECOND } from '@medication-reminder/core';
 import { readReminderRecords } from './reminderRecords';
+
+const LONGEST_CATCH_UP = 1.5 * SECOND;
 
 function session(): ReminderSession {
     const current = useSession.getState();
@@ -36,6 +40,11 @@ export const reminderPorts: ReminderPorts = {
     now: () => new Date(),
     session,
     read: readReminderRecords,
+    catchUp: () =>
+        Promise.race([
+            syncNow(),
+            new Promise((resolve) => setTimeout(resolve, LONGEST_CATCH_UP)),
+        ]),
     labels: systemLabels,
     timeZone: deviceTimeZone,
     describe: describeReminder,

@@ -4,8 +4,10 @@ import type { ReminderRecords } from '@/reminders/ports';
 import { useRecordsState } from '@/stores/records';
 import {
     assemblePlans,
+    DANGER_LASTS,
     type InstantRange,
     type Supply,
+    type VitalReading,
 } from '@medication-reminder/core';
 
 function sinceCount(
@@ -23,6 +25,19 @@ async function isOnDevice(range: InstantRange): Promise<boolean> {
     if (store?.missing('dose-events', range).length)
         await store.readStored('dose-events', range).catch(() => undefined);
     return store?.missing('dose-events', range).length === 0;
+}
+
+/** Only those on the device, since no reminder may wait for them. */
+async function latestReadings(): Promise<VitalReading[]> {
+    const store = useRecordsState.getState().open?.store;
+    const now = Date.now();
+    const range = {
+        from: new Date(now - DANGER_LASTS),
+        to: new Date(now + DANGER_LASTS),
+    };
+    if (store?.missing('vitals', range).length)
+        await store.readStored('vitals', range).catch(() => undefined);
+    return (store?.rows('vitals', range) ?? []) as VitalReading[];
 }
 
 export async function readReminderRecords(
@@ -48,6 +63,7 @@ export async function readReminderRecords(
         recorded: recorded.rows,
         visits: visits.rows,
         supplies,
+        readings: await latestReadings(),
         // Those at hand: a device that was upgraded offline must go on ringing.
         stays: stays.rows,
     };

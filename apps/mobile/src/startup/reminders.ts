@@ -4,7 +4,7 @@ import { onRecordsChanged, syncNow } from '@/features/records';
 import { i18n } from '@/i18n';
 import { engine } from '@/stores/reminders';
 import { useSession } from '@/stores/session';
-import { HOUR, type TableName } from '@medication-reminder/core';
+import { HOUR, TABLES, type TableName } from '@medication-reminder/core';
 import { AppState } from 'react-native';
 import { reminderPorts } from './reminderPorts';
 
@@ -13,6 +13,7 @@ const SOURCES: TableName[] = [
     'dose-events',
     'supplies',
     'stays',
+    'vitals',
     'visits',
 ];
 
@@ -44,8 +45,8 @@ export function startReminders(): void {
     i18n.on('languageChanged', rebuild);
     onRecordsChanged((tables) => {
         const sources = tables.filter((table) => SOURCES.includes(table));
-        // When only marks have changed, they are drawn first.
-        if (sources.some((table) => table !== 'dose-events')) rebuild();
+        // When only marks or readings have changed, they are drawn first.
+        if (sources.some((table) => !TABLES[table].monthly)) rebuild();
         else if (sources.length > 0) afterDrawing(rebuild);
     });
     AppState.addEventListener('change', (state) => {

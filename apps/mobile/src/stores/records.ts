@@ -1,5 +1,6 @@
 import type { QueuedChange } from '@/database/outbox';
 import type { RecordStore } from '@/database/store';
+import type { CrossedMark } from '@/sync/crossedMarks';
 import type { SyncEngine } from '@/sync/syncEngine';
 import type { TableName } from '@medication-reminder/core';
 import { create } from 'zustand';
@@ -27,11 +28,14 @@ export interface RecordsState {
     /** Rises whenever a table's rows may have changed. */
     versions: Partial<Record<TableName, number>>;
     status: SyncStatus;
+    /** Those that the patient has not yet been told of. */
+    crossed: CrossedMark[];
 }
 
 export const NO_RECORDS: RecordsState = {
     open: null,
     versions: {},
+    crossed: [],
     status: {
         waiting: [],
         refused: [],
@@ -42,6 +46,19 @@ export const NO_RECORDS: RecordsState = {
 };
 
 export const useRecordsState = create<RecordsState>(() => NO_RECORDS);
+
+/** Keeps the latest word on each dose. Without `marks`, forgets the dose's. */
+export function noteCrossed(
+    doseIds: string[],
+    marks: CrossedMark[] = [],
+): void {
+    useRecordsState.setState(({ crossed }) => ({
+        crossed: [
+            ...crossed.filter(({ stands }) => !doseIds.includes(stands.id)),
+            ...marks,
+        ],
+    }));
+}
 
 function sameOr<Item>(previous: Item[], next: Item[]): Item[] {
     const isSame =

@@ -12,6 +12,7 @@ import {
     type SyncAnswer,
     type TableName,
 } from '@medication-reminder/core';
+import { crossedMarks, isMark, type CrossedMark } from './crossedMarks';
 import { loadOlder, loadRange, loadRecent } from './history';
 import type { Transport } from './transport';
 
@@ -32,6 +33,7 @@ export class SyncEngine {
     constructor(
         private readonly store: RecordStore,
         private readonly transport: Transport,
+        private readonly onCrossed?: (marks: CrossedMark[]) => void,
     ) {}
 
     /** Resolves once all that was saved before the call has been answered. */
@@ -122,6 +124,9 @@ export class SyncEngine {
         const batch = waiting
             .filter(({ provisional }) => !provisional && this.serverKeepsFields)
             .slice(0, LIMITS.batchRows);
+        // A push would overwrite another device's mark before it was ever seen.
+        if (this.onCrossed && batch.some(isMark))
+            while (await this.absorb(await this.exchange([], true)));
         const holdsMore = waiting.length > batch.length;
         let answer = await this.exchange(batch, holdsMore);
         const { refused } = answer;
@@ -184,6 +189,8 @@ export class SyncEngine {
             return true;
         }
         const update = since ? { cursor } : { cursor, ...WHOLE_HISTORY };
+        const crossed = crossedMarks(store.outbox.waiting, changes);
+        if (crossed.length > 0) this.onCrossed?.(crossed);
         if (cursor !== since)
             await store.atCursor(since, () =>
                 store.replica.apply(changes, update),

@@ -41,6 +41,8 @@ export const listedDoseSchema = z.object({
         'recorded',
     ]),
     actedAt: doseEventSchema.shape.actedAt.nullable(),
+    plannedAmount: z.number().optional(),
+    movedFrom: doseEventSchema.shape.scheduledAt.optional(),
 });
 
 type ListedDose = Dose & { profileId: string; updatedAt: string };

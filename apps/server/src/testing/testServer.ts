@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { normalizeIdentifier } from '../accounts/identifier';
 import type { Database } from '../db/database';
 import { openDatabase } from '../db/open';
+import { medicalWording } from '../medicalWording';
 import { sendersFor, type Message, type Sender } from '../messages/senders';
 import { loadSampleFamily, type SampleFamily } from '../samples/family';
 import { buildServer } from '../server';
@@ -59,6 +60,7 @@ export const PRODUCTION_ENV = {
     PRIVACY_POLICY_URL: 'https://example.com/privacy',
     PRIVACY_POLICY_VERSION: '2027-01',
     MEDICAL_WORDING_REVIEWED_BY: 'nobody: this is a test',
+    MEDICAL_WORDING_VERSION: medicalWording().version,
     // Satisfies the settings. Test servers keep their messages in a list.
     SMS_GATEWAY_URL: 'http://127.0.0.1/unused',
 };

@@ -1,6 +1,7 @@
 export * from './adherence';
 export * from './amounts';
 export * from './asNeeded';
+export * from './atTheDose';
 export * from './editSafety';
 export * from './hourly';
 export { derivedId, doseIdFor, timedId } from './ids';
@@ -8,6 +9,7 @@ export * from './limitEpisodes';
 export * from './listDoses';
 export * from './marking';
 export * from './medicine';
+export { moveChoiceOf, moveTo, type MoveChoice } from './moves';
 export * from './planState';
 export {
     assemblePlans,

@@ -1,19 +1,24 @@
 import { compareText, gatherBy, isUnderstood, LIMITS } from '../common';
 import { DAY, HOUR, type InstantRange } from '../time';
-import { lastCountedDose } from './doseCount';
 import { doseIdFor } from './ids';
 import { DOSE_UNITS, type DoseUnit } from './medicine';
-import { plannedDoses } from './schedule';
-import type { DoseEvent, MedPlan, PlanFields } from './schemas';
+import { dueDoses } from './moves';
+import {
+    SKIP_REASONS,
+    type DoseEvent,
+    type MedPlan,
+    type PlanFields,
+    type SkipReason,
+} from './schemas';
 import { heldForGoodFrom, stayAt, type StaySpan } from './stays';
-import { periodsIn, planAt } from './timeline';
+import { planAt } from './timeline';
 
 export const MISSED_AFTER = 2 * HOUR;
 
 export type DoseMark = DoseEvent['status'];
 /**
  * `recorded` stands for a mark that only a newer app knows, and `held` for an
- * unmarked dose inside a hospital stay.
+ * unmarked dose inside a hospital stay, or of a plan stopped while it was due.
  */
 export type DoseStatus = DoseMark | 'recorded' | 'pending' | 'missed' | 'held';
 
@@ -28,6 +33,11 @@ export interface Dose {
     status: DoseStatus;
     actedAt: string | null;
     asNeeded: boolean;
+    /** Where another amount was recorded. */
+    plannedAmount?: number;
+    skipReason?: SkipReason;
+    /** When it was due before the patient moved it. */
+    movedFrom?: string;
 }
 
 /** A stored row, or a listed dose put back with its status. */
@@ -35,7 +45,9 @@ export type RecordedDose = Pick<
     Dose,
     'id' | 'planId' | 'scheduledAt' | 'status'
 > &
-    Partial<Pick<Dose, 'actedAt' | 'amount' | 'unit' | 'asNeeded'>> & {
+    Partial<
+        Pick<Dose, 'actedAt' | 'amount' | 'unit' | 'asNeeded' | 'skipReason'>
+    > & {
         doseText?: string | null;
     };
 
@@ -55,11 +67,19 @@ export interface Circumstances {
 }
 
 function unmarkedStatus(
+    plan: MedPlan,
     at: number,
     { now, stays = [] }: Circumstances,
 ): DoseStatus {
     if (stayAt(stays, at)) return 'held';
-    return at <= now.getTime() - MISSED_AFTER ? 'missed' : 'pending';
+    if (at > now.getTime()) return 'pending';
+    const deadline = at + MISSED_AFTER;
+    const { active, removed } = planAt(
+        plan,
+        new Date(Math.min(now.getTime(), deadline - 1)),
+    );
+    if (!active || removed) return 'held';
+    return deadline <= now.getTime() ? 'missed' : 'pending';
 }
 
 /** When it was really taken, and otherwise when it was due. */
@@ -71,7 +91,7 @@ export function doseTime({
     return Date.parse((status === 'taken' && actedAt) || scheduledAt);
 }
 
-type Dosing = Pick<Dose, 'doseText' | 'amount' | 'unit'>;
+export type Dosing = Pick<Dose, 'doseText' | 'amount' | 'unit'>;
 
 /** A course has no text, so its doses get a plain one. The app words the amount itself. */
 export function dosingOf(fields: PlanFields, amount = fields.amount): Dosing {
@@ -84,11 +104,14 @@ export function dosingOf(fields: PlanFields, amount = fields.amount): Dosing {
 }
 
 /** A row without an amount means the planned one, if its text is the planned one. */
-function fromRecord(row: RecordedDose, planned: Dosing): Dose {
-    const { id, planId, status, asNeeded = false } = row;
+function fromRecord(
+    row: RecordedDose,
+    planned: Dosing & Pick<Dose, 'movedFrom'>,
+): Dose {
+    const { id, planId, status, skipReason, asNeeded = false } = row;
     const doseText = row.doseText ?? planned.doseText;
     const unit = row.unit ?? planned.unit;
-    return {
+    const dose: Dose = {
         id,
         planId,
         scheduledAt: new Date(row.scheduledAt).toISOString(),
@@ -102,6 +125,12 @@ function fromRecord(row: RecordedDose, planned: Dosing): Dose {
         actedAt: row.actedAt ?? null,
         asNeeded,
     };
+    if (planned.amount && dose.amount && dose.amount !== planned.amount)
+        dose.plannedAmount = planned.amount;
+    if (status === 'skipped' && skipReason && SKIP_REASONS.includes(skipReason))
+        dose.skipReason = skipReason;
+    if (planned.movedFrom) dose.movedFrom = planned.movedFrom;
+    return dose;
 }
 
 /**
@@ -117,22 +146,23 @@ export function listDoses(
     const [from, to] = [range.from.getTime(), range.to.getTime()];
     const doses = new Map<string, Dose>();
     for (const plan of plans.filter(isUnderstood))
-        for (const period of periodsIn(plan, from, to)) {
-            const last = lastCountedDose(plan, period.fields);
-            const counted = { ...period, to: Math.min(period.to, last + 1) };
-            for (const { at: ms, amount } of plannedDoses(counted)) {
-                const at = new Date(ms);
-                const id = doseIdFor(plan.id, at);
-                doses.set(id, {
-                    id,
-                    planId: plan.id,
-                    scheduledAt: at.toISOString(),
-                    status: unmarkedStatus(ms, range),
-                    actedAt: null,
-                    asNeeded: false,
-                    ...dosingOf(period.fields, amount),
-                });
-            }
+        for (const { at, amount, fields, movedFrom } of dueDoses(
+            plan,
+            from,
+            to,
+        )) {
+            const scheduledAt = new Date(at);
+            const dose: Dose = {
+                id: doseIdFor(plan.id, scheduledAt),
+                planId: plan.id,
+                scheduledAt: scheduledAt.toISOString(),
+                status: unmarkedStatus(plan, at, range),
+                actedAt: null,
+                asNeeded: false,
+                ...dosingOf(fields, amount),
+            };
+            if (movedFrom) dose.movedFrom = movedFrom;
+            doses.set(dose.id, dose);
         }
 
     const places = new Map(plans.map(({ id }, place) => [id, place]));

@@ -49,9 +49,9 @@ describe('marking', () => {
         ).toEqual([true, false]);
     });
 
-    it('can be corrected through the seventh day after', () => {
+    it('can be corrected through the 31st day after', () => {
         expect(
-            ['03-17 23:59', '03-18 00:00'].map((now) =>
+            ['04-10 23:59', '04-11 00:00'].map((now) =>
                 canCorrect(dose, taipei(now), 'Asia/Taipei'),
             ),
         ).toEqual([true, false]);
@@ -191,7 +191,7 @@ describe('a recorded dose', () => {
         expect(lastTakenAt(plan.id, [late])).toEqual(taipei('03-10 09:30'));
     });
 
-    it('may have been taken this instant, and up to a day from its time', () => {
+    it('may have been taken this instant', () => {
         const now = taipei('03-11 08:00');
         expect(checkTakenAt(dose, now, now)).toBeNull();
     });
@@ -202,9 +202,9 @@ describe('a recorded dose', () => {
     });
 });
 
-it('lets a dose at the first midnight of the seven days be corrected', () => {
+it('lets a dose at the first midnight of the 31 days be corrected', () => {
     const atMidnight = doseAt(aPlan({ times: ['00:00'] }), '03-03 00:00');
-    expect(canCorrect(atMidnight, taipei('03-10 23:59'), 'Asia/Taipei')).toBe(
+    expect(canCorrect(atMidnight, taipei('04-03 23:59'), 'Asia/Taipei')).toBe(
         true,
     );
 });

@@ -1,4 +1,12 @@
-import { DAY, HOUR, shiftDate, startOfDate, toWallClock } from '../time';
+import {
+    DAY,
+    HOUR,
+    MINUTE,
+    shiftDate,
+    startOfDate,
+    toWallClock,
+} from '../time';
+import { readAmount, type TypedAmount } from './amounts';
 import {
     doseTime,
     dosingOf,
@@ -6,12 +14,15 @@ import {
     type DoseMark,
     type RecordedDose,
 } from './listDoses';
+import type { DoseUnit } from './medicine';
 import type { DoseEvent, MedPlan } from './schemas';
+import { amountSchema } from './shapes';
 import { planAt } from './timeline';
 
-export const CORRECTABLE_DAYS = 7;
+export const CORRECTABLE_DAYS = 31;
 const EARLY_BEFORE = 2 * HOUR;
 const REPEAT_WITHIN = HOUR;
+const DOUBLE_PRESS_WITHIN = MINUTE;
 
 export type DoseRow = Omit<DoseEvent, 'updatedAt'>;
 
@@ -24,7 +35,18 @@ export function recordDose(
     const { id, planId, scheduledAt, doseText, amount, unit, asNeeded } = dose;
     const mark = { status, actedAt: actedAt.toISOString() };
     const measure = amount === null ? {} : { amount, unit };
-    return { id, planId, scheduledAt, doseText, ...measure, asNeeded, ...mark };
+    const { skipReason } = dose;
+    const why = status === 'skipped' && skipReason ? { skipReason } : {};
+    return {
+        id,
+        planId,
+        scheduledAt,
+        doseText,
+        ...measure,
+        asNeeded,
+        ...mark,
+        ...why,
+    };
 }
 
 /** A dose to be taken outside any schedule. `id` is a random one. */
@@ -65,12 +87,20 @@ export function isTooEarly(dose: Dose, now: Date): boolean {
     return Date.parse(dose.scheduledAt) - now.getTime() > EARLY_BEFORE;
 }
 
-/** A second as-needed dose this soon is more likely a slip, so the app asks first. */
-export function isQuickRepeat(last: Date | null, now: Date): boolean {
-    return last !== null && now.getTime() - last.getTime() <= REPEAT_WITHIN;
+/**
+ * A second as-needed dose this soon is more likely a slip, so the app asks first.
+ * A bag that gives a limit expects repeats, and may be for an emergency.
+ */
+export function isQuickRepeat(
+    last: Date | null,
+    now: Date,
+    { asNeededLimit }: Partial<Pick<MedPlan, 'asNeededLimit'>> = {},
+): boolean {
+    const within = asNeededLimit ? DOUBLE_PRESS_WITHIN : REPEAT_WITHIN;
+    return last !== null && now.getTime() - last.getTime() <= within;
 }
 
-/** Doses of today and of the seven dates before it can still be changed. */
+/** Doses of today and of the 31 dates before it can still be changed. */
 export function canCorrect(dose: Dose, now: Date, timeZone: string): boolean {
     const first = shiftDate(toWallClock(now, timeZone).date, -CORRECTABLE_DAYS);
     return new Date(dose.scheduledAt) >= startOfDate(first, timeZone);
@@ -83,6 +113,23 @@ export function checkTakenAt(
     now: Date,
 ): 'in_future' | 'far_from_dose' | null {
     if (takenAt > now) return 'in_future';
-    const distance = Math.abs(takenAt.getTime() - Date.parse(dose.scheduledAt));
-    return distance > DAY ? 'far_from_dose' : null;
+    const early = Date.parse(dose.scheduledAt) - takenAt.getTime();
+    return early > DAY && !dose.asNeeded ? 'far_from_dose' : null;
+}
+
+/** What was really taken of a dose that is counted in `unit`, or why it cannot be. */
+export function readTakenAmount(
+    typed: string,
+    unit: DoseUnit | null,
+): TypedAmount | { reason: string } {
+    const read = readAmount(typed);
+    if (!read) return { reason: 'invalid_amount' };
+    // 顆 counts capsules as well as tablets.
+    const written =
+        read.unit === 'tablet' && unit === 'capsule' ? unit : read.unit;
+    if (written && unit && written !== unit) return { reason: 'other_unit' };
+    const { error } = amountSchema.safeParse(read.amount);
+    return error
+        ? { reason: error.issues[0]!.message }
+        : { amount: read.amount, unit: unit ?? written };
 }

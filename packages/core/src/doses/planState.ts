@@ -1,9 +1,9 @@
 import { bagNameOf, foldText, isUnderstood } from '../common';
-import { DAY, toWallClock } from '../time';
+import { DAY, MINUTE, toWallClock } from '../time';
 import { lastCountedDose } from './doseCount';
 import { lastDateOf } from './schedule';
 import type { MedPlan, PlanFields } from './schemas';
-import { timelineOf } from './timeline';
+import { planAt, timelineOf } from './timeline';
 
 export type PlanState =
     'active' | 'notStarted' | 'paused' | 'ended' | 'removed' | 'needsUpdate';
@@ -18,6 +18,8 @@ export function finalDate(plan: MedPlan): string | null {
 
 /** False where it is plain that no dose is left, which spares searching the years. */
 export function mayHaveDosesFrom(plan: MedPlan, from: number): boolean {
+    if (plan.revisions.some(({ move }) => move && Date.parse(move.to) >= from))
+        return true;
     return timelineOf(plan).some(({ to, fields }) => {
         if (to <= from || !fields.active || fields.removed || fields.asNeeded)
             return false;
@@ -34,12 +36,23 @@ export function plansNeedingUpdate(plans: readonly MedPlan[]): MedPlan[] {
     return plans.filter((plan) => !plan.removed && !isUnderstood(plan));
 }
 
+/** When a pause that has a date to resume ends. Null unless the plan is in one. */
+export function resumesAt(plan: MedPlan, now: Date): Date | null {
+    // A screen's clock is up to a minute old, and the pause may be newer.
+    const at = now.getTime() + MINUTE;
+    if (planAt(plan, new Date(at)).active) return null;
+    const next = timelineOf(plan).find(
+        ({ from, fields }) => from > at && fields.active,
+    );
+    return next ? new Date(next.from) : null;
+}
+
 export function planState(plan: MedPlan, now: Date): PlanState {
     const today = toWallClock(now, plan.timeZone).date;
     if (plan.removed) return 'removed';
     if (!isUnderstood(plan)) return 'needsUpdate';
     if ((finalDate(plan) ?? today) < today) return 'ended';
-    if (!plan.active) return 'paused';
+    if (!plan.active || resumesAt(plan, now)) return 'paused';
     return plan.startDate > today ? 'notStarted' : 'active';
 }
 

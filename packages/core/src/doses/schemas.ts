@@ -78,14 +78,18 @@ export const planRevisionSchema = z.object({
     planId: idSchema,
     effectiveAt: instantSchema,
     changes: planFieldsSchema.partial(),
+    /** The dose planned for `from` is due at `to` instead. */
+    move: z.object({ from: instantSchema, to: instantSchema }).optional(),
     needs: formatSchema.optional(),
 });
 export type PlanRevision = z.infer<typeof planRevisionSchema>;
 
 /** An app of the first format would ring these plans on the wrong days. */
-export function formatOfRevision({ changes }: PlanRevision): number {
+export function formatOfRevision({ changes, move }: PlanRevision): number {
     const { course, monthly, startTime, doseCount } = changes;
-    return course || monthly || startTime || doseCount ? 2 : FIRST_FORMAT;
+    return course || monthly || startTime || doseCount || move
+        ? 2
+        : FIRST_FORMAT;
 }
 
 const { shape } = planFieldsSchema;
@@ -136,6 +140,16 @@ export const medPlanSchema = planFieldsSchema
     });
 export type MedPlan = z.infer<typeof medPlanSchema>;
 
+export const SKIP_REASONS = [
+    'doctor',
+    'unwell',
+    'reading',
+    'fasting',
+    'ranOut',
+    'forgot',
+] as const;
+export type SkipReason = (typeof SKIP_REASONS)[number];
+
 /** A dose that a person recorded. Pending and missed are never stored. */
 export const doseEventSchema = z
     .object({
@@ -148,6 +162,7 @@ export const doseEventSchema = z
         /** What was really taken. Left out, it is what the plan said. */
         amount: shapeFields.amount.optional(),
         unit: medicineFields.unit.optional(),
+        skipReason: z.enum(SKIP_REASONS).optional(),
         asNeeded: z.boolean().default(false),
     })
     .refine(

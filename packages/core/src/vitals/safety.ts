@@ -1,4 +1,5 @@
 import { toHalfWidth } from '../common';
+import { HOUR } from '../time';
 import {
     measuresOf,
     VITALS,
@@ -27,6 +28,25 @@ export function dangerOf(
         if (side) return side;
     }
     return null;
+}
+
+/** How long a dangerous reading is shown beside the doses that fall due. */
+export const DANGER_LASTS = 2 * HOUR;
+
+/** The latest dangerous reading of each type in the two hours up to `at`. */
+export function dangersBefore(
+    readings: readonly VitalReading[],
+    at: Date,
+): VitalReading[] {
+    const latest = new Map<VitalType, VitalReading>();
+    for (const reading of readings) {
+        const age = at.getTime() - Date.parse(reading.takenAt);
+        const isLater =
+            reading.takenAt > (latest.get(reading.type)?.takenAt ?? '');
+        if (age >= 0 && age < DANGER_LASTS && isLater && dangerOf(reading))
+            latest.set(reading.type, reading);
+    }
+    return [...latest.values()];
 }
 
 export interface ReadingMark {

@@ -2,6 +2,7 @@ import { size, space } from '@/styles/tokens';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Dragged } from './Touchable';
 
 // Long enough that an unsteady scroll swipes nothing.
 const START_AFTER = space.xxl;
@@ -57,7 +58,7 @@ export function Swipe({ onSwipe, underlay, children }: Props): ReactNode {
             )}
             <GestureDetector gesture={pan} touchAction="pan-y">
                 <Animated.View style={{ transform: [{ translateX }] }}>
-                    {children}
+                    <Dragged value={!!dragged}>{children}</Dragged>
                 </Animated.View>
             </GestureDetector>
         </View>

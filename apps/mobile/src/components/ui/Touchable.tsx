@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import {
     Platform,
     Pressable,
@@ -22,6 +22,9 @@ const AT_ONCE = Platform.select({ web: { delayPressIn: 0 } });
 // On iOS, React Native gives a tab no trait, so VoiceOver would take it for text.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
+/** True inside what is being swiped: a browser would end the drag with a press. */
+export const Dragged = createContext(false);
+
 /** Everything that can be pressed: it has a role and shows the press. */
 export function Touchable({
     role = 'button',
@@ -29,11 +32,12 @@ export function Touchable({
     onPress,
     ...rest
 }: TouchableProps): ReactNode {
+    const dragged = use(Dragged);
     return (
         <Pressable
             {...AT_ONCE}
             role={role === 'tab' ? TAB_ROLE : role}
-            onPress={() => onPress()}
+            onPress={() => dragged || onPress()}
             style={({ pressed }) => [
                 style,
                 pressed && styles.pressed,

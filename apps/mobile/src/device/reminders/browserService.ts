@@ -10,6 +10,7 @@ import {
     type ReminderEvent,
     type ReminderPermission,
     type ReminderService,
+    type Reword,
 } from './service';
 
 /** Timers stop while a computer sleeps, so the clock is read this often. */
@@ -63,10 +64,23 @@ export class BrowserReminderService implements ReminderService {
         return permission();
     }
 
-    async withdraw(isOpen: (doseId: string) => boolean): Promise<void> {
-        promptStore.setState(({ prompts }) => ({
-            prompts: prompts.filter((prompt) => !isSettled(prompt, isOpen)),
-        }));
+    async withdraw(
+        isOpen: (doseId: string) => boolean,
+        reword: Reword,
+    ): Promise<void> {
+        const prompts = promptStore
+            .getState()
+            .prompts.filter(
+                (prompt) => !isSettled(prompt, isOpen) && !hasLapsed(prompt),
+            )
+            .map((prompt) => {
+                const fresh =
+                    prompt.doseIds.length > 0 ? reword(prompt) : prompt;
+                if (fresh.body === prompt.body) return prompt;
+                if (this.notifications.has(fresh.id)) this.notify(fresh);
+                return fresh;
+            });
+        promptStore.setState({ prompts });
     }
 
     async cancelAll(): Promise<void> {
@@ -114,6 +128,11 @@ export class BrowserReminderService implements ReminderService {
         promptStore.setState(({ prompts }) => ({
             prompts: [event, ...prompts.filter((prompt) => !repeats(prompt))],
         }));
+        this.notify(event);
+    }
+
+    /** One with the tag of another takes its place without a sound. */
+    private notify(event: ReminderEvent): void {
         if (permission() !== 'granted') return;
         try {
             const notification = new Notification(event.title, {

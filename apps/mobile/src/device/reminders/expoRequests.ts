@@ -58,6 +58,25 @@ export function toRequest(
     };
 }
 
+/** Shown at once and without a sound, in the place of the one that has its id. */
+export function toQuietRequest(
+    expo: ExpoNotifications,
+    event: ReminderEvent,
+    doseChannel?: string,
+): Expo.NotificationRequestInput {
+    const { identifier, content } = toRequest(expo, event, doseChannel);
+    return {
+        identifier,
+        content: {
+            ...content,
+            data: { ...content.data, quiet: true },
+            sound: false,
+            interruptionLevel: 'passive',
+        },
+        trigger: doseChannel ? { channelId: doseChannel } : null,
+    };
+}
+
 export function payloadOf({
     content,
 }: Expo.NotificationRequest): ReminderPayload | undefined {

@@ -10,6 +10,7 @@ import {
     payloadOf,
     setButtons,
     setChannels,
+    toQuietRequest,
     toRequest,
     type ExpoNotifications,
 } from './expoRequests';
@@ -22,6 +23,7 @@ import {
     type ReminderLabels,
     type ReminderPermission,
     type ReminderService,
+    type Reword,
 } from './service';
 
 export class ExpoReminderService implements ReminderService {
@@ -51,10 +53,10 @@ export class ExpoReminderService implements ReminderService {
                 : undefined;
         // Without a handler, nothing shows while the app is open.
         expo.setNotificationHandler({
-            handleNotification: async () => ({
-                shouldShowBanner: true,
+            handleNotification: async ({ request: { content } }) => ({
+                shouldShowBanner: !content.data?.quiet,
                 shouldShowList: true,
-                shouldPlaySound: true,
+                shouldPlaySound: !content.data?.quiet,
                 shouldSetBadge: false,
             }),
         });
@@ -105,7 +107,10 @@ export class ExpoReminderService implements ReminderService {
         return permission;
     }
 
-    async withdraw(isOpen: (doseId: string) => boolean): Promise<void> {
+    async withdraw(
+        isOpen: (doseId: string) => boolean,
+        reword: Reword,
+    ): Promise<void> {
         for (const late of await this.expo.getAllScheduledNotificationsAsync())
             if (
                 this.isAboutToRing(late) &&
@@ -123,6 +128,20 @@ export class ExpoReminderService implements ReminderService {
                 (payload.kind === 'lapsed' || isSettled(payload, isOpen))
             )
                 await this.expo.dismissNotificationAsync(request.identifier);
+            else if (payload?.doseIds.length) {
+                const fresh = reword(payload);
+                if (
+                    fresh.body !== request.content.body ||
+                    !payload.doseIds.every(isOpen)
+                )
+                    await this.expo.scheduleNotificationAsync(
+                        toQuietRequest(
+                            this.expo,
+                            fresh,
+                            this.android?.channelId,
+                        ),
+                    );
+            }
         }
         await this.android?.keepNewest();
     }

@@ -15,9 +15,10 @@ export function onPromptAnswered(listener: Listener): () => void {
     return () => listeners.delete(listener);
 }
 
-export function closePrompt(prompt: ReminderEvent): void {
+/** It may have been reworded meanwhile. */
+export function closePrompt({ id, at }: ReminderEvent): void {
     promptStore.setState(({ prompts }) => ({
-        prompts: prompts.filter((other) => other !== prompt),
+        prompts: prompts.filter((other) => other.id !== id || other.at !== at),
     }));
 }
 

@@ -58,6 +58,9 @@ export interface AndroidReminders {
     showNow(event: ReminderEvent): Promise<void>;
 }
 
+/** A reminder that has rung, with only its open doses and as it would read now. */
+export type Reword = (shown: ReminderPayload) => ReminderEvent;
+
 export interface ReminderService {
     readonly android?: AndroidReminders;
     /** How many reminders may be pending at once. */
@@ -69,8 +72,14 @@ export interface ReminderService {
      * due and has not rung yet is left to ring.
      */
     schedule(events: readonly ReminderEvent[]): Promise<ReminderPermission>;
-    /** Takes back reminders that are already due, once their doses are settled. */
-    withdraw(isOpen: (doseId: string) => boolean): Promise<void>;
+    /**
+     * Takes back reminders that are already due, once their doses are settled.
+     * One that is showing and still has open doses is silently brought up to date.
+     */
+    withdraw(
+        isOpen: (doseId: string) => boolean,
+        reword: Reword,
+    ): Promise<void>;
     /** Removes all reminders, those on screen too. */
     cancelAll(): Promise<void>;
     /**

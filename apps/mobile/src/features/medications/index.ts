@@ -1,4 +1,5 @@
 export * from './amountWords';
+export * from './doseText';
 export * from './marking';
 export * from './names';
 export * from './supplies';

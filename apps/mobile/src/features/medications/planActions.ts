@@ -1,9 +1,16 @@
 import { confirm } from '@/components/ui';
 import { currentLanguage, i18n } from '@/i18n';
+import { formatDate } from '@/i18n/dates';
 import {
     duplicatePlan,
+    moveTo,
+    resumesAt,
+    startOfDate,
+    type Dose,
     type MedPlan,
     type PlanChanges,
+    type PlanRevision,
+    type WallClock,
 } from '@medication-reminder/core';
 import { randomUUID } from 'expo-crypto';
 import type { RecordEdit } from '../records';
@@ -17,11 +24,21 @@ const nameOf = (medicine: PlanMedicine): string =>
 export function revisionEdit(
     planId: string,
     changes: PlanChanges,
-    { id = randomUUID(), effectiveAt = new Date() } = {},
+    {
+        id = randomUUID(),
+        effectiveAt = new Date(),
+        move,
+    }: { id?: string; effectiveAt?: Date; move?: PlanRevision['move'] } = {},
 ): RecordEdit {
     return {
         table: 'plan-revisions',
-        row: { id, planId, changes, effectiveAt: effectiveAt.toISOString() },
+        row: {
+            id,
+            planId,
+            changes,
+            effectiveAt: effectiveAt.toISOString(),
+            ...(move && { move }),
+        },
     };
 }
 
@@ -45,33 +62,69 @@ export async function allowsDuplicate(
     );
 }
 
+/** In use, paused, or paused until a date. */
+type Use = boolean | Date;
+
+function currentUse(plan: MedPlan): Use {
+    return resumesAt(plan, new Date()) ?? plan.active;
+}
+
 /** Undo reaches back to the same instant, so no dose is lost in between. */
-function switchPlan(
-    plan: MedPlan,
-    field: 'active' | 'removed',
-    told: 'wasPaused' | 'wasResumed' | 'wasRemoved',
-): Promise<boolean> {
-    const effectiveAt = new Date();
-    const setTo = (value: boolean): RecordEdit[] => [
-        revisionEdit(plan.id, { [field]: value }, { effectiveAt }),
-    ];
-    return saveAndTell(
-        setTo(!plan[field]),
-        i18n.t(`medications.plan.${told}`, { name: nameOf(plan) }),
-        () => setTo(plan[field]),
+function switchPlan(plan: MedPlan, use: Use, told: string): Promise<boolean> {
+    const now = new Date();
+    const setActive = (active: boolean, effectiveAt = now): RecordEdit =>
+        revisionEdit(plan.id, { active }, { effectiveAt });
+    const setTo = (wanted: Use): RecordEdit[] =>
+        typeof wanted === 'boolean'
+            ? [setActive(wanted)]
+            : [setActive(false), setActive(true, wanted)];
+    const before = currentUse(plan);
+    return saveAndTell(setTo(use), told, () => setTo(before));
+}
+
+/** With a date, its doses come back by themselves from that day on. */
+export function pausePlan(plan: MedPlan, resumeOn?: string): Promise<boolean> {
+    const name = nameOf(plan);
+    if (!resumeOn)
+        return switchPlan(
+            plan,
+            false,
+            i18n.t('medications.plan.wasPaused', { name }),
+        );
+    return switchPlan(
+        plan,
+        startOfDate(resumeOn, plan.timeZone),
+        i18n.t('doses.paused.dated', { name, day: formatDate(resumeOn) }),
     );
 }
 
 export async function pauseOrResume(
     plan: MedPlan,
     plans: readonly MedPlan[],
-): Promise<void> {
-    if (plan.active || (await allowsDuplicate(plans, plan)))
-        await switchPlan(
-            plan,
-            'active',
-            plan.active ? 'wasPaused' : 'wasResumed',
-        );
+): Promise<boolean> {
+    if (currentUse(plan) === true) return pausePlan(plan);
+    const told = i18n.t('medications.plan.wasResumed', { name: nameOf(plan) });
+    return (await allowsDuplicate(plans, plan)) && switchPlan(plan, true, told);
+}
+
+/** Moves one missed dose to a day of its `moveChoiceOf`. */
+export function moveDose(
+    plan: MedPlan,
+    dose: Dose,
+    to: WallClock,
+): Promise<boolean> {
+    const edits = (move: PlanRevision['move']): RecordEdit[] => [
+        revisionEdit(plan.id, {}, { move }),
+    ];
+    const move = moveTo(plan, dose, to);
+    return saveAndTell(
+        edits(move),
+        i18n.t('doses.move.done', {
+            name: nameOf(plan),
+            when: `${formatDate(to.date)} ${to.time}`,
+        }),
+        () => edits({ ...move, to: dose.scheduledAt }),
+    );
 }
 
 export async function removePlan(plan: MedPlan): Promise<boolean> {
@@ -81,5 +134,10 @@ export async function removePlan(plan: MedPlan): Promise<boolean> {
         confirmLabel: i18n.t('medications.editor.removeConfirm'),
         destructive: true,
     });
-    return agreed && switchPlan(plan, 'removed', 'wasRemoved');
+    const effectiveAt = new Date();
+    const setTo = (removed: boolean): RecordEdit[] => [
+        revisionEdit(plan.id, { removed }, { effectiveAt }),
+    ];
+    const told = i18n.t('medications.plan.wasRemoved', { name: nameOf(plan) });
+    return agreed && saveAndTell(setTo(true), told, () => setTo(false));
 }

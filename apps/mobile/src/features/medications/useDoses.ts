@@ -1,26 +1,37 @@
 import { i18n } from '@/i18n';
 import { useNow } from '@/lib/useNow';
 import {
+    asNowPlanned,
     doseState,
     listDoses,
+    medicineOf,
     planAt,
+    stayAt,
+    verbOf,
     type Dose,
     type DoseState,
+    type DoseVerb,
     type InstantRange,
+    type MedPlan,
     type PlanFields,
 } from '@medication-reminder/core';
 import { useMemo } from 'react';
 import { useRecordOwner, useRecords } from '../records';
+import { changeText } from './doseText';
 import { useMedicineName } from './names';
-import { planInEffect, usePlans, type Plans } from './usePlans';
+import { freshNow, usePlans, type Plans } from './usePlans';
 import { useStays } from './useStays';
 
 /** A dose with what a screen says of it. */
 export interface ShownDose extends Dose {
     name: string;
     state: DoseState;
-    /** On a due dose whose plan was changed or stopped after it fell due. */
+    medicine: PlanFields;
+    verb: DoseVerb;
+    /** On a dose whose plan was changed or stopped while it was due. */
     caution?: string;
+    /** On an open dose that would follow the last one unusually soon. */
+    lastTakenAt?: string;
 }
 
 export interface Doses extends Plans {
@@ -28,17 +39,17 @@ export interface Doses extends Plans {
     doses: ShownDose[];
 }
 
-/** An edit never rewrites a dose that is already due, so the list must not hide the edit. */
-function cautionFor(
-    dose: ShownDose,
-    { active, removed, doseText }: PlanFields,
-    name: string,
-): string | undefined {
-    if (removed || !active) return i18n.t('medications.caution.stopped');
-    if (name === dose.name && doseText === dose.doseText) return undefined;
-    return i18n.t('medications.caution.changed', {
-        to: name === dose.name ? doseText : `${name} · ${doseText}`,
-    });
+type Described = Pick<ShownDose, 'medicine' | 'caution'> & Dose;
+
+/** A due dose follows an edit at once, and says so. */
+function whileDue(plan: MedPlan, listed: Dose, now: Date): Described {
+    const was = planAt(plan, listed.scheduledAt);
+    const medicine = planAt(plan, now);
+    if (medicine.removed || !medicine.active)
+        return { ...listed, medicine: was, status: 'held' };
+    const dose = asNowPlanned(plan, listed, now);
+    const caution = changeText([was, listed], [medicine, dose]);
+    return { ...dose, medicine, caution };
 }
 
 /** The record owner's doses, of one plan or of all, kept up with the clock. */
@@ -59,19 +70,25 @@ export function useDoses(range: InstantRange, planId?: string): Doses {
         const chosen = plans.filter(({ id }) => !planId || id === planId);
         const byId = new Map(chosen.map((plan) => [plan.id, plan]));
         const span = { from: new Date(from), to: new Date(to), now, stays };
-        return listDoses(chosen, rows, span).map((dose): ShownDose => {
-            const plan = byId.get(dose.planId)!;
-            const name = nameOf(planAt(plan, dose.scheduledAt));
-            const shown = {
-                ...dose,
-                name,
-                state: doseState(dose, now, lastSyncAt, allSyncedAt),
-            };
-            if (shown.state !== 'overdue') return shown;
-            const current = planInEffect(plan, now);
+        const verbs = new Map<PlanFields, DoseVerb>();
+        return listDoses(chosen, rows, span).map((listed): ShownDose => {
+            const plan = byId.get(listed.planId)!;
+            const dose: Described =
+                doseState(listed, now) === 'overdue'
+                    ? whileDue(plan, listed, freshNow(now))
+                    : { ...listed, medicine: medicineOf(plan, listed, now) };
+            if (
+                dose.status === 'held' &&
+                !stayAt(stays, Date.parse(dose.scheduledAt))
+            )
+                dose.caution = i18n.t('doses.medical.stopped');
+            const verb = verbs.get(dose.medicine) ?? verbOf(dose.medicine);
+            verbs.set(dose.medicine, verb);
             return {
-                ...shown,
-                caution: cautionFor(shown, current, nameOf(current)),
+                ...dose,
+                name: nameOf(dose.medicine),
+                verb,
+                state: doseState(dose, now, lastSyncAt, allSyncedAt),
             };
         });
     }, [

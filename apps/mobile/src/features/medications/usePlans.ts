@@ -20,7 +20,12 @@ export function usePlans(): Plans {
     return { plans, status, retry };
 }
 
+/** Late enough to take in what was saved since `useNow` last ticked. */
+export function freshNow(now: Date): Date {
+    return new Date(now.getTime() + MINUTE);
+}
+
 /** Without an edit that waits for tomorrow, but with one saved since `useNow` last ticked. */
 export function planInEffect(plan: MedPlan, now: Date): PlanFields {
-    return planAt(plan, new Date(now.getTime() + MINUTE));
+    return planAt(plan, freshNow(now));
 }

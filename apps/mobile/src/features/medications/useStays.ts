@@ -1,7 +1,8 @@
 import type { Load } from '@/lib/load';
 import { useNow } from '@/lib/useNow';
-import { MINUTE, stayAt, type Stay } from '@medication-reminder/core';
+import { stayAt, type Stay } from '@medication-reminder/core';
 import { useRecordOwner, useRecords } from '../records';
+import { freshNow } from './usePlans';
 
 export interface Stays extends Load {
     stays: Stay[];
@@ -16,8 +17,7 @@ export function useStays(): Stays {
     const { rows: stays, status, retry } = useRecords('stays');
     return {
         stays,
-        // Also one that began or ended since `useNow` last ticked.
-        current: stayAt(stays, now.getTime() + MINUTE - 1),
+        current: stayAt(stays, freshNow(now)),
         // A device that was upgraded offline has not loaded this table, and must still list doses.
         status: readOnly ? status : 'ready',
         retry,

@@ -2,7 +2,7 @@ import { formatDay } from '@/i18n/dates';
 import { useNow } from '@/lib/useNow';
 import {
     groupByInstant,
-    MISSED_AFTER,
+    isCarriedOver,
     toWallClock,
 } from '@medication-reminder/core';
 import { useDaysAround, useToday } from '../clock/ownerClock';
@@ -10,12 +10,13 @@ import { useRecordOwner } from '../records';
 import { useDoses, type Doses, type ShownDose } from './useDoses';
 
 interface TodaysDoses extends Doses {
-    /** Last night's doses, for as long as they can be pending. */
+    /** Last night's doses, while they are due or, until the morning, unmarked. */
     carriedOver: ShownDose[];
 }
 
 export function useTodaysDoses(): TodaysDoses {
     const now = useNow();
+    const { timeZone } = useRecordOwner();
     const midnight = useDaysAround(0).from.getTime();
     const { doses, ...rest } = useDoses(useDaysAround(1));
     const dueAt = (dose: ShownDose): number => Date.parse(dose.scheduledAt);
@@ -24,13 +25,12 @@ export function useTodaysDoses(): TodaysDoses {
         doses: doses.filter((dose) => dueAt(dose) >= midnight),
         carriedOver: doses.filter(
             (dose) =>
-                dueAt(dose) < midnight &&
-                dueAt(dose) > now.getTime() - MISSED_AFTER,
+                dueAt(dose) < midnight && isCarriedOver(dose, now, timeZone),
         ),
     };
 }
 
-interface ShownGroup {
+export interface ShownGroup {
     at: string;
     time: string;
     doses: ShownDose[];

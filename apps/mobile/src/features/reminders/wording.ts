@@ -5,6 +5,7 @@ import { formatDate } from '@/i18n/dates';
 import type { ReminderRecords, Wording } from '@/reminders/ports';
 import { planAt, toWallClock, type Reminder } from '@medication-reminder/core';
 import { visitTimeText } from '../visits/visitClock';
+import { doseLines, doseTitle } from './doseWording';
 
 export function systemLabels(): ReminderLabels {
     return {
@@ -27,10 +28,12 @@ function nameOf(
 }
 
 function bodyOf(
-    { kind, doses, dueAt, subjectId }: Reminder,
+    reminder: Reminder,
     records: ReminderRecords,
-    { showNames, timeZone }: Parameters<Wording>[2],
+    options: Parameters<Wording>[2],
 ): string {
+    const { kind, dueAt, subjectId } = reminder;
+    const { showNames, timeZone } = options;
     // Never "today": the text is written weeks ahead, and may be read days late.
     const due = toWallClock(dueAt, timeZone);
     const date = formatDate(due.date);
@@ -69,20 +72,18 @@ function bodyOf(
                 ? `${at} · ${visit.hospital} ${visit.department}`.trim()
                 : at;
         }
-        default: {
-            const count = i18n.t('reminders.notification.doseCount', {
-                count: doses.length,
-            });
-            const names = (showNames ? doses : []).map(
-                ({ planId, doseText }) =>
-                    `${nameOf(records, planId, dueAt)} · ${doseText}`,
-            );
-            return [`${when} · ${count}`, ...names].join('\n');
-        }
+        default:
+            return [
+                `${when} · ${i18n.t('reminders.notification.doseCount', { count: reminder.doses.length })}`,
+                ...doseLines(reminder, records, options),
+            ].join('\n');
     }
 }
 
 export const describeReminder: Wording = (reminder, records, options) => ({
-    title: i18n.t(`reminders.notification.${reminder.kind}`),
+    title:
+        reminder.kind === 'dose'
+            ? doseTitle(reminder, records, options)
+            : i18n.t(`reminders.notification.${reminder.kind}`),
     body: bodyOf(reminder, records, options),
 });

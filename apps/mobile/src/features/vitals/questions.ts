@@ -1,4 +1,4 @@
-import { ask, confirm, showToast } from '@/components/ui';
+import { ask, confirm } from '@/components/ui';
 import { i18n } from '@/i18n';
 import {
     dangerOf,
@@ -7,10 +7,11 @@ import {
     type VitalType,
     type VitalValues,
 } from '@medication-reminder/core';
-import { openURL } from 'expo-linking';
-import { markText, valueText, vitalName, withUnit } from './words';
+import { callEmergency, findingText, untilAnswered } from './danger';
+import { withUnit } from './words';
 
-const EMERGENCY_CALL = 'tel:119';
+const USUAL_STEPS = ['measureAgain', 'contactDoctor', 'ifUnwell'] as const;
+const LOW_GLUCOSE_STEPS = ['sugarNow', 'sugarAgain', 'cannotSwallow'] as const;
 
 /** The value to save, or undefined when the person wants to correct it. */
 export async function questionSlip(
@@ -58,18 +59,13 @@ export async function questionSlip(
 export async function answerDanger(
     saved: ({ type: VitalType } & VitalValues)[],
 ): Promise<boolean> {
-    const findings = saved.flatMap((reading) => {
-        const side = dangerOf(reading);
-        if (!side) return [];
-        return i18n.t('vitals.medical.finding', {
-            name: vitalName(reading.type),
-            value: valueText(reading.type, reading),
-            mark: markText({ kind: 'danger', side }),
-        });
-    });
+    const findings = saved.filter(dangerOf).map(findingText);
     if (findings.length === 0) return false;
 
-    const steps = (['measureAgain', 'contactDoctor', 'ifUnwell'] as const).map(
+    const needsSugar = saved.some(
+        (reading) => reading.type === 'glucose' && dangerOf(reading) === 'low',
+    );
+    const steps = (needsSugar ? LOW_GLUCOSE_STEPS : USUAL_STEPS).map(
         (step, index) => `${index + 1}. ${i18n.t(`vitals.medical.${step}`)}`,
     );
     const advise = (): Promise<'again' | 'call' | 'close' | undefined> =>
@@ -92,12 +88,7 @@ export async function answerDanger(
                 { label: i18n.t('common.ok'), value: 'close' },
             ],
         });
-    // The second tap of a double tap on Save lands on the scrim, and must not close it.
-    let answer = await advise();
-    while (!answer) answer = await advise();
-    if (answer === 'call')
-        await openURL(EMERGENCY_CALL).catch(() =>
-            showToast(i18n.t('vitals.medical.cannotCall'), { failed: true }),
-        );
+    const answer = await untilAnswered(advise);
+    if (answer === 'call') await callEmergency();
     return answer === 'again';
 }

@@ -1,6 +1,7 @@
 export * from './account';
 export * from './common';
 export * from './diary';
+export * from './doses';
 export * from './dosing';
 export * from './edits';
 export * from './education';
@@ -18,6 +19,7 @@ export * from './planList';
 export * from './reminders';
 export * from './settings';
 export * from './sharing';
+export * from './stays';
 export * from './sync';
 export * from './visits';
 export * from './vitals';

@@ -23,12 +23,6 @@ export const medications = {
         set: 'Set times for {{name}}',
         other: 'Add another medicine',
     },
-    caution: {
-        changed:
-            'Just changed to {{to}}. For this dose, follow your doctor’s advice.',
-        stopped:
-            'Just paused or removed. For this dose, follow your doctor’s advice.',
-    },
     repeat: {
         label: 'How do you take it?',
         daily: 'Every day',
@@ -48,7 +42,7 @@ export const medications = {
         missed: 'Missed',
         taken: 'Taken',
         skipped: 'Skipped',
-        held: 'In hospital',
+        held: 'On hold',
         noWord: 'No word yet',
         recorded: 'Recorded in a newer app',
     },
@@ -58,15 +52,13 @@ export const medications = {
         missed: '{{doses}} missed',
         taken: '{{doses}} taken',
         skipped: '{{doses}} skipped',
-        held: '{{doses}} held in hospital',
+        held: '{{doses}} on hold',
         noWord: '{{doses}} with no word yet',
         recorded: '{{doses}} recorded in a newer app',
     },
-    takenAt: 'Taken {{time}}',
     mark: {
-        taken: 'Taken',
         skipped: 'Skip',
-        all_one: 'Mark the last one as taken',
+        all_one: 'Mark the last one',
         all_other: 'Mark all {{count}} as taken',
         late_one: 'I did take this one',
         late_other: 'I did take these {{count}}',
@@ -97,23 +89,14 @@ export const medications = {
             'Do not take extra to make up for a missed dose. If unsure, ask your doctor or pharmacist.',
     },
     asNeeded: {
-        last: 'Last taken: {{when}}',
         notLately: 'None recorded in the last {{days}} days',
-        record: 'Took one now',
         again: 'Record another dose?',
         againConfirm: 'Record another',
     },
-    correction: {
-        title: 'Correct the record',
-        planned: 'Planned: {{when}}',
-        takenAt: 'When did you really take it?',
-        save: 'Taken at this time',
-        skip: 'I skipped it',
-        clear: 'Remove the mark',
-    },
     plan: {
         paused: 'Paused',
-        pausedHelp: 'No doses and no reminders until you resume it.',
+        pausedHelp:
+            'No doses and no reminders until it resumes. Home shows it, and can set a date.',
         ended: 'Ended {{date}}',
         notStarted: 'Starts {{date}}',
         until: 'Until {{date}}',
@@ -224,6 +207,5 @@ export const medications = {
         too_many_doses:
             'Too many steps and times: together they can hold {{limit}} doses.',
         amount_zero: 'Enter more than 0.',
-        far_from_dose: 'This is more than a day away from the planned time.',
     },
 };

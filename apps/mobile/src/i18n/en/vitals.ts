@@ -209,6 +209,12 @@ export const vitals = {
         finding: '{{name}} {{value}}: {{mark}}',
         measureAgain: 'Measure again to check it.',
         contactDoctor: 'If it is still like this, contact a doctor now.',
+        sugarNow:
+            'If you can swallow safely, take 15 g of sugar now: half a cup of juice, or a tablespoon of sugar or honey.',
+        sugarAgain:
+            'Measure again in 15 minutes. If it is still under 70, take sugar again and contact a doctor.',
+        cannotSwallow:
+            'If you are confused, very drowsy or cannot swallow, take nothing by mouth and call 119 at once.',
         ifUnwell:
             'If you feel unwell, such as chest pain, shortness of breath, weakness or confusion, call 119 at once.',
         nobodyWatches: 'This app does not alert anyone.',

@@ -2,17 +2,17 @@ import type { reminders as english } from '../en/reminders';
 import type { Translation } from '../translation';
 
 export const reminders: Translation<typeof english> = {
-    buttons: { taken: '吃了', skipped: '略過', snooze: '10 分鐘後提醒' },
+    buttons: { taken: '已用藥', skipped: '略過', snooze: '10 分鐘後提醒' },
     channels: {
         doses: '服藥時間',
         alarms: '服藥時間（靜音時也會響）',
         notices: '回診與其他通知',
     },
     notification: {
-        dose: '該吃藥了',
-        snooze: '再次提醒您吃藥',
+        dose: '該用藥了',
+        snooze: '再次提醒您用藥',
         followUp: '這次的藥還沒有記錄',
-        doseCount: '{{count}} 種藥',
+        doseCount: '{{count}} 項藥',
         visit: '回診提醒',
         stay: '您回到家了嗎？',
         stayBody: '用藥提醒目前暫停。如果已經回家，請打開 App 恢復提醒。',

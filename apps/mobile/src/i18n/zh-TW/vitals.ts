@@ -206,6 +206,11 @@ export const vitals: Translation<typeof english> = {
         finding: '{{name}} {{value}}：{{mark}}',
         measureAgain: '請再量一次確認。',
         contactDoctor: '如果還是這樣，請立即聯絡醫師。',
+        sugarNow:
+            '如果能安全吞嚥，請馬上補充 15 公克的糖：半杯果汁，或一湯匙砂糖或蜂蜜。',
+        sugarAgain:
+            '15 分鐘後再量一次。如果仍低於 70，請再補充一次糖，並聯絡醫師。',
+        cannotSwallow: '若意識不清、很嗜睡或無法吞嚥，請勿進食，馬上撥打 119。',
         ifUnwell: '若有胸痛、呼吸困難、無力、意識不清等不適，請馬上撥打 119。',
         nobodyWatches: '本 App 不會通知任何人。',
         again: '再量一次',

@@ -15,6 +15,8 @@ export class Ledger {
     /** By the instant of their doses. */
     readonly snoozes = new Map<number, { at: number; doseIds: string[] }>();
     followUps = false;
+    /** When the app last looked at the plans. */
+    readAt = 0;
 
     isInHospital(time: number): boolean {
         return this.stays.some(({ from, to }) => from <= time && time < to);
@@ -28,7 +30,10 @@ export class Ledger {
     ): Map<number, DueDoses> {
         const open = new Map<number, DueDoses>();
         for (const plan of plans)
-            for (const { at, amount } of plan.doses(after, upTo)) {
+            for (const planned of plan.doses(after, upTo)) {
+                const dose = plan.asOf(planned, this.readAt);
+                if (!dose) continue;
+                const { at, amount } = dose;
                 const id = doseIdFor(plan.id, new Date(at));
                 if (!this.recorded.has(id) && !this.isInHospital(at))
                     open.set(at, (open.get(at) ?? new Map()).set(id, amount));

@@ -123,6 +123,19 @@ export class NaivePlan {
         return this.walked.slice(first).filter(({ at }) => at <= upTo);
     }
 
+    /** What is left of a dose at `now`: an edit in its two hours stops it, or gives it the new amount. */
+    asOf(dose: NaiveDose, now: number): NaiveDose | undefined {
+        const deadline = dose.at + 120 * MINUTE;
+        if (now < dose.at) return dose;
+        const fields = this.fieldsAt(Math.min(now, deadline - 1));
+        if (!fields.active || fields.removed) return undefined;
+        if (now >= deadline) return dose;
+        const [same] = dosesUnder(fields, dose.at, dose.at + 1);
+        return (
+            same ?? (fields.course ? dose : { ...dose, amount: fields.amount })
+        );
+    }
+
     private walkOn(goal: number) {
         const start = this.walkedTo;
         const changesAt = this.edits.map(({ from }) => from);

@@ -48,6 +48,7 @@ export class Referee {
     ) {}
 
     rebuilt(time: number) {
+        this.ledger.readAt = time;
         if (this.promised && this.platform === 'android') {
             const checked = this.promised.rebuiltAt - MINUTE;
             const after = Math.max(checked, time - 12 * HOUR);

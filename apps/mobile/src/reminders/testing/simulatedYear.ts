@@ -132,6 +132,7 @@ class SimulatedYear {
             TAP,
         ]);
         const due = Date.parse(ring.payload.dueAt);
+        ledger.readAt = this.now;
         const amounts = ledger.openAt(due);
         const open = ring.payload.doseIds.filter((id) => amounts.has(id));
         if (button === 'snooze' && open.length > 0 && this.now < due + 2 * HOUR)

@@ -1,25 +1,39 @@
-import { Avatar, Button, Inline, Text } from '@/components/ui';
+import { Avatar, Button, Inline, Stack, Text } from '@/components/ui';
 import { useProfile } from '@/features/account/useProfile';
-import { space } from '@/styles/tokens';
+import { deviceTimeZone } from '@/lib/timeZone';
+import { useNow } from '@/lib/useNow';
+import { useTextScale } from '@/styles/theme';
+import { size, space } from '@/styles/tokens';
+import { periodOf, toWallClock } from '@medication-reminder/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AsNeededButton } from '../medications/doses/AsNeededDoses';
 
 export function HomeHeader(): ReactNode {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const name = useProfile()?.displayName ?? '';
+    const { time } = toWallClock(useNow(), deviceTimeZone());
+    const flexBasis = size.target * 2.5 * useTextScale();
     return (
-        <Inline style={styles.header}>
-            <Avatar name={name} />
-            <Text variant="rowTitle" numberOfLines={1} style={styles.name}>
-                {name}
-            </Text>
+        <Inline wrap gap="sm" style={styles.header}>
+            <Inline gap="sm" style={[styles.person, { flexBasis }]}>
+                <Avatar name={name} />
+                <Stack fill style={styles.words}>
+                    <Text role="heading" variant="detail">
+                        {t(`home.greeting.${periodOf(time)}`)}
+                    </Text>
+                    <Text variant="rowTitle" numberOfLines={1}>
+                        {name}
+                    </Text>
+                </Stack>
+            </Inline>
+            <AsNeededButton />
             <Button
                 compact
                 variant="tinted"
-                icon="people"
                 label={t('home.share')}
                 onPress={() => navigation.navigate('Sharing')}
             />
@@ -28,6 +42,7 @@ export function HomeHeader(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    header: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-    name: { flex: 1 },
+    header: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+    person: { flexGrow: 1, flexShrink: 1 },
+    words: { rowGap: 0 },
 });

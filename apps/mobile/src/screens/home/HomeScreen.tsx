@@ -6,7 +6,7 @@ import { SignInAgainNotice } from '../account/SignInAgainNotice';
 import { RecommendedArticles } from '../education/RecommendedArticles';
 import { HotlineBanner } from '../hotline/HotlineBanner';
 import { TodayDoses } from '../medications/TodayDoses';
-import { TodayProgress } from '../medications/TodayProgress';
+import { CrossedMarks } from '../medications/doses/CrossedMarks';
 import { PartnersLink } from '../partners/PartnersLink';
 import {
     ReminderNotices,
@@ -17,8 +17,8 @@ import { SyncNotices, WaitingNotice } from '../sync/SyncNotices';
 import { NextVisit } from '../visits/NextVisit';
 import { VitalTiles } from '../vitals/VitalTiles';
 import { WeatherCard } from '../weather/WeatherCard';
-import { Greeting } from './Greeting';
 import { HomeHeader } from './HomeHeader';
+import { NowCard } from './NowCard';
 import { useReturnToTop } from './useReturnToTop';
 
 export function HomeScreen(): ReactNode {
@@ -32,9 +32,8 @@ export function HomeScreen(): ReactNode {
             header={<HomeHeader />}
         >
             <SeparateCards>
-                <Greeting>
-                    <TodayProgress />
-                </Greeting>
+                <CrossedMarks />
+                <NowCard />
                 <SignInAgainNotice />
                 <ReminderNotices />
                 <SyncNotices />

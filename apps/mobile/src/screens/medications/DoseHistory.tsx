@@ -1,17 +1,19 @@
 import { EmptyNote, WhenLoaded } from '@/components/state';
 import { Section, Stack } from '@/components/ui';
 import { useToday } from '@/features/clock/ownerClock';
-import { useDoses } from '@/features/medications';
+import { useDoseGroups, useDoses } from '@/features/medications';
 import { useRecordOwner } from '@/features/records';
 import { formatDay } from '@/i18n/dates';
 import { gatherBy, rangeOfDates, toWallClock } from '@medication-reminder/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CrossedMarks } from './doses/CrossedMarks';
 import { DoseGroups } from './doses/DoseGroups';
 import { AdherenceCard } from './history/AdherenceCard';
 import { DoseCalendar } from './history/DoseCalendar';
 import { MedicineFilter } from './history/MedicineFilter';
 import { useCalendarPage } from './history/useCalendarPage';
+import { StaysOfDay } from './stays/StaysOfDay';
 
 /** The record owner's doses by date. It sits inside a scrolling screen. */
 export function DoseHistory(): ReactNode {
@@ -37,8 +39,10 @@ export function DoseHistory(): ReactNode {
         [doses, timeZone],
     );
     const ofDate = days.get(date);
+    const groups = useDoseGroups(ofDate ?? [], date);
     return (
         <Stack>
+            <CrossedMarks />
             {plans.length > 1 && (
                 <MedicineFilter
                     plans={plans}
@@ -55,10 +59,11 @@ export function DoseHistory(): ReactNode {
             />
             <Section title={formatDay(date, today)}>
                 <WhenLoaded {...load}>
+                    <StaysOfDay date={date} />
                     {ofDate ? (
                         <DoseGroups
-                            doses={ofDate}
-                            date={date}
+                            groups={groups}
+                            dosesOfDay={ofDate.length}
                             unfold="exceptions"
                         />
                     ) : (

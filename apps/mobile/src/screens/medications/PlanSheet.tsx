@@ -88,11 +88,11 @@ export function PlanSheet({
                         <Button
                             grow
                             variant="outline"
-                            icon={plan.active ? 'pause' : 'play'}
+                            icon={state === 'paused' ? 'play' : 'pause'}
                             label={t(
-                                plan.active
-                                    ? 'planList.pause'
-                                    : 'planList.resume',
+                                state === 'paused'
+                                    ? 'planList.resume'
+                                    : 'planList.pause',
                             )}
                             onPress={switchPlan}
                         />

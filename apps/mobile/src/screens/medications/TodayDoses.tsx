@@ -1,54 +1,40 @@
-import { EmptyNote, WhenLoaded } from '@/components/state';
-import { Section, Text } from '@/components/ui';
-import { useToday } from '@/features/clock/ownerClock';
-import { planInEffect, useTodaysDoses } from '@/features/medications';
+import { Section, Stack } from '@/components/ui';
+import { useChecklist } from '@/features/medications/useChecklist';
 import { useUnplanned } from '@/features/medications/useUnplanned';
-import { useNow } from '@/lib/useNow';
-import { planState, plansNeedingUpdate } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { UpdateNotice } from '../sync/UpdateNotice';
 import { AsNeededDoses } from './doses/AsNeededDoses';
 import { DoseGroups } from './doses/DoseGroups';
+import { PausedMedicines } from './doses/PausedMedicines';
 import { LowSupplies } from './LowSupplies';
 import { NoPlans } from './NoPlans';
+import { BeginStay } from './stays/BeginStay';
 import { Unplanned } from './Unplanned';
 
-/** Home's checklist. */
+/** The rest of the day's medicines, below what Home's hero leads with. */
 export function TodayDoses(): ReactNode {
     const { t } = useTranslation();
-    const now = useNow();
-    const today = useToday();
-    const { doses, carriedOver, plans, ...load } = useTodaysDoses();
+    const { others, today, plans, status } = useChecklist();
     const unplanned = useUnplanned(plans);
-    const planned = [...carriedOver, ...doses].filter(
-        ({ asNeeded }) => !asNeeded,
-    );
-    const onDemand = plans
-        .map((plan) => ({ ...plan, ...planInEffect(plan, now) }))
-        .filter((plan) => plan.asNeeded && planState(plan, now) === 'active');
+    if (status !== 'ready') return null;
+    const hasPlans = plans.some(({ removed }) => !removed);
     return (
-        <Section title={t('medications.today.title')}>
-            <WhenLoaded {...load} advice={t('medications.today.notLoaded')}>
-                <UpdateNotice plans={plans} />
-                {planned.length > 0 ? (
-                    <DoseGroups doses={planned} date={today} unfold="toDo" />
-                ) : plans.every(({ removed }) => removed) ? (
-                    unplanned.length === 0 && <NoPlans />
-                ) : (
-                    plansNeedingUpdate(plans).length === 0 && (
-                        <EmptyNote message={t('medications.today.nothing')} />
-                    )
-                )}
-                {planned.some(({ state }) => state === 'missed') && (
-                    <Text variant="detail">
-                        {t('medications.today.noCatchingUp')}
-                    </Text>
-                )}
-                {onDemand.length > 0 && <AsNeededDoses plans={onDemand} />}
-                <Unplanned medicines={unplanned} />
-                <LowSupplies plans={plans} />
-            </WhenLoaded>
-        </Section>
+        <Stack>
+            {others.length > 0 && (
+                <Section title={t('medications.today.otherTimes')}>
+                    <DoseGroups
+                        groups={others}
+                        dosesOfDay={today.length}
+                        unfold="toDo"
+                    />
+                </Section>
+            )}
+            {!hasPlans && unplanned.length === 0 && <NoPlans />}
+            <AsNeededDoses />
+            <PausedMedicines plans={plans} />
+            <Unplanned medicines={unplanned} />
+            <LowSupplies plans={plans} />
+            {hasPlans && <BeginStay />}
+        </Stack>
     );
 }

@@ -19,6 +19,7 @@ interface Request {
         title: string;
         body: string;
         data: { reminder: string };
+        sound: string | false;
         categoryIdentifier?: string;
         interruptionLevel?: string;
     };
@@ -102,7 +103,9 @@ export class NotificationCentre {
     private wokeAt = 0;
     private app: {
         handler?: {
-            handleNotification(): Promise<{ shouldShowBanner: boolean }>;
+            handleNotification(notification: {
+                request: Request;
+            }): Promise<{ shouldShowBanner: boolean }>;
         };
         listeners: Set<(response: Response) => void>;
     } | null = null;
@@ -128,7 +131,9 @@ export class NotificationCentre {
             this.now = this.wokeAt = at;
             const request = this.listed.get(id)!;
             this.arm(id, request.trigger);
-            const behaviour = await this.app?.handler?.handleNotification();
+            const behaviour = await this.app?.handler?.handleNotification({
+                request,
+            });
             if (!this.app || behaviour?.shouldShowBanner)
                 this.present(request, at);
         }
@@ -272,7 +277,11 @@ export class NotificationCentre {
 
     private add(request: Request) {
         const { identifier, trigger } = request;
-        if (!trigger.type) return this.present(request, this.now);
+        if (!trigger?.type)
+            return this.present(
+                { ...request, trigger: trigger ?? {} },
+                this.now,
+            );
         const at = this.nextTime(trigger, this.now);
         const isFull =
             !this.alarms.has(identifier) &&
@@ -361,7 +370,7 @@ export class NotificationCentre {
             payload,
             audible: this.isAudible(request),
         };
-        this.rings.push(ring);
+        if (request.content.sound) this.rings.push(ring);
         this.shown.set(id, ring);
     }
 }

@@ -1,76 +1,153 @@
-import { Button, Card, confirm, Row, Text } from '@/components/ui';
+import { Button, Card, Notice, Row, Sheet, Text } from '@/components/ui';
 import { useDaysAround, useMomentText } from '@/features/clock/ownerClock';
-import { takeAsNeeded, useMedicineName } from '@/features/medications';
-import { useRecords } from '@/features/records';
 import {
-    isQuickRepeat,
-    lastTakenAt,
+    bagText,
+    doneText,
+    doseWords,
+    joinParts,
+    useDoses,
+    useMedicineName,
+} from '@/features/medications';
+import {
+    countText,
+    takeAsNeeded,
+    useAsNeededPlans,
+} from '@/features/medications/asNeeded';
+import { callEmergency } from '@/features/vitals/danger';
+import { useNow } from '@/lib/useNow';
+import {
+    asNeededUse,
+    CORRECTABLE_DAYS,
+    doseTime,
+    verbOf,
     type MedPlan,
 } from '@medication-reminder/core';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MedicineTile } from '../MedicineTile';
+import { DoseSheet } from './DoseSheet';
 
-const DAYS_SEARCHED = 30;
-
-export function AsNeededDoses({ plans }: { plans: MedPlan[] }): ReactNode {
-    const { rows, status } = useRecords(
-        'dose-events',
-        useDaysAround(DAYS_SEARCHED),
-    );
-    return plans.map((plan) => (
-        <AsNeededCard
-            key={plan.id}
-            plan={plan}
-            last={lastTakenAt(plan.id, rows)}
-            loaded={status === 'ready'}
-        />
+/** A card for each medicine that is taken as needed. */
+export function AsNeededDoses({
+    onRecord,
+}: Pick<Props, 'onRecord'>): ReactNode {
+    return useAsNeededPlans().map((plan) => (
+        <AsNeededCard key={plan.id} plan={plan} onRecord={onRecord} />
     ));
+}
+
+/** Stays at the top of Home, however long the day's list is. */
+export function AsNeededButton(): ReactNode {
+    const { t } = useTranslation();
+    const [open, setOpen] = useState(false);
+    const close = (): void => setOpen(false);
+    if (useAsNeededPlans().length === 0) return null;
+    return (
+        <>
+            <Button
+                compact
+                variant="tinted"
+                label={t('doses.asNeeded.open')}
+                onPress={() => setOpen(true)}
+            />
+            {open && (
+                <Sheet title={t('medications.repeat.asNeeded')} onClose={close}>
+                    <AsNeededDoses onRecord={close} />
+                </Sheet>
+            )}
+        </>
+    );
 }
 
 interface Props {
     plan: MedPlan;
-    last: Date | null;
-    loaded: boolean;
+    /** As the button is pressed. */
+    onRecord?: () => void;
 }
 
-function AsNeededCard({ plan, last, loaded }: Props): ReactNode {
+function AsNeededCard({ plan, onRecord }: Props): ReactNode {
     const { t } = useTranslation();
+    const now = useNow();
     const name = useMedicineName()(plan);
     const momentText = useMomentText();
-    const lastText = last
-        ? t('medications.asNeeded.last', { when: momentText(last) })
-        : t('medications.asNeeded.notLately', { days: DAYS_SEARCHED });
+    const { doses, status } = useDoses(
+        useDaysAround(CORRECTABLE_DAYS),
+        plan.id,
+    );
+    const last = doses.filter((dose) => dose.status === 'taken').at(-1);
+    // The last dose may be newer than the screen's clock.
+    const use = asNeededUse(
+        plan,
+        doses,
+        new Date(Math.max(now.getTime(), last ? doseTime(last) : 0)),
+    );
+    const [correcting, setCorrecting] = useState(false);
     const record = useMutation({
-        mutationFn: async () => {
-            const agreed =
-                !isQuickRepeat(last, new Date()) ||
-                (await confirm({
-                    title: t('medications.asNeeded.again'),
-                    message: lastText,
-                    confirmLabel: t('medications.asNeeded.againConfirm'),
-                }));
-            if (agreed) await takeAsNeeded(plan);
+        mutationFn: () => {
+            onRecord?.();
+            return takeAsNeeded(plan, doses);
         },
     });
     return (
         <Card aria-label={name}>
             <Row
                 flush
-                icon="bandage"
-                tone="info"
+                leading={<MedicineTile medicine={plan} />}
                 title={name}
-                detail={`${plan.doseText} · ${t('medications.repeat.asNeeded')}`}
+                detail={joinParts([
+                    doseWords(plan),
+                    t('medications.repeat.asNeeded'),
+                    bagText(plan),
+                ])}
             />
-            {(last || loaded) && <Text>{lastText}</Text>}
             <Button
                 compact
                 variant="tinted"
                 icon="add"
-                label={t('medications.asNeeded.record')}
+                label={t('doses.asNeeded.record', {
+                    verb: doneText(verbOf(plan)),
+                })}
                 busy={record.isPending}
                 onPress={record.mutate}
             />
+            {use && status === 'ready' && (
+                <Text variant="rowTitle">{countText(use, plan)}</Text>
+            )}
+            {use?.reached && (
+                <Notice
+                    tone="danger"
+                    title={t('doses.medical.limitTitle')}
+                    message={t('doses.medical.limit')}
+                    action={{
+                        label: t('vitals.medical.call'),
+                        onPress: callEmergency,
+                    }}
+                />
+            )}
+            {last ? (
+                <Row
+                    flush
+                    title={t('doses.lastTaken', {
+                        when: momentText(new Date(doseTime(last))),
+                    })}
+                    onPress={() => setCorrecting(true)}
+                />
+            ) : (
+                status === 'ready' && (
+                    <Text variant="detail">
+                        {t('medications.asNeeded.notLately', {
+                            days: CORRECTABLE_DAYS,
+                        })}
+                    </Text>
+                )
+            )}
+            {last && correcting && (
+                <DoseSheet
+                    doses={[last]}
+                    onClose={() => setCorrecting(false)}
+                />
+            )}
         </Card>
     );
 }

@@ -4,12 +4,12 @@ import { leadingState, type ShownDose } from '@/features/medications';
 import { memoByValue } from '@/lib/memoByValue';
 import { createStyles } from '@/styles/theme';
 import { radius, shadow, size, space } from '@/styles/tokens';
-import { isRecorded } from '@medication-reminder/core';
+import { isOpen } from '@medication-reminder/core';
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CorrectionSheet } from './CorrectionSheet';
 import { DoseRow } from './DoseRow';
+import { DoseSheet } from './DoseSheet';
 import { GroupLine } from './GroupLine';
 import { MarkButton } from './MarkButton';
 
@@ -18,6 +18,8 @@ interface Props {
     doses: ShownDose[];
     editable: boolean;
     startsOpen: boolean;
+    /** The list is short. */
+    roomy?: boolean;
 }
 
 export const DoseGroupCard = memoByValue(function DoseGroupCard({
@@ -25,6 +27,7 @@ export const DoseGroupCard = memoByValue(function DoseGroupCard({
     doses,
     editable,
     startsOpen,
+    roomy,
 }: Props): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
@@ -33,10 +36,10 @@ export const DoseGroupCard = memoByValue(function DoseGroupCard({
     const [choice, setChoice] = useState<{ state: string; open: boolean }>();
     const open = choice?.state === state ? choice.open : startsOpen;
     const [correcting, setCorrecting] = useState<ShownDose[]>();
-    const unmarked = doses.filter((dose) => !isRecorded(dose));
+    const unmarked = doses.filter(isOpen);
     const late = state === 'missed';
     const forAll = {
-        variant: state === 'overdue' ? 'primary' : 'tinted',
+        variant: 'tinted',
         label: t(`medications.mark.${late ? 'late' : 'all'}`, {
             count: unmarked.length,
         }),
@@ -76,13 +79,19 @@ export const DoseGroupCard = memoByValue(function DoseGroupCard({
                         <Divider />
                         <DoseRow
                             dose={dose}
-                            editable={editable}
-                            onCorrect={setCorrecting}
+                            roomy={
+                                roomy &&
+                                editable &&
+                                state !== 'missed' &&
+                                state !== 'held'
+                            }
+                            markable={dose.status === 'pending'}
+                            onOpen={editable ? setCorrecting : undefined}
                         />
                     </Fragment>
                 ))}
             {correcting && (
-                <CorrectionSheet
+                <DoseSheet
                     doses={correcting}
                     onClose={() => setCorrecting(undefined)}
                 />

@@ -1,6 +1,7 @@
 import '@/i18n';
 import { expect, jest, test } from '@jest/globals';
 import { render, screen } from '@testing-library/react-native';
+import { aPlan } from '../../../../../../packages/core/src/doses/testing/builders';
 import { DoseGroups } from './DoseGroups';
 
 const mockDrawn: string[] = [];
@@ -16,37 +17,36 @@ jest.mock('@/components/ui/Text', () => {
     };
 });
 jest.mock('@react-native-community/datetimepicker', () => () => null);
+jest.mock('../MedicineTile', () => ({ MedicineTile: () => null }));
 jest.mock('@/lib/timeZone', () => ({ deviceTimeZone: () => 'UTC' }));
 
 jest.useFakeTimers({ now: new Date('2027-03-10T08:05:00Z') });
 
+const medicine = aPlan();
+
 /** Listed afresh each time, as they are after every mark. */
 const day = (taken?: string) => (
     <DoseGroups
-        date="2027-03-10"
-        unfold="toDo"
-        doses={['08:00', '20:00'].flatMap((time) =>
-            ['Alpha', 'Beta', 'Gamma'].map((name) => {
-                const id = `${name} ${time}`;
-                const open = time === '08:00' ? 'overdue' : 'upcoming';
-                const scheduledAt = `2027-03-10T${time}:00.000Z`;
-                return {
-                    id,
-                    name,
-                    scheduledAt,
-                    planId: name,
-                    doseText: '1 tablet',
-                    asNeeded: false,
-                    ...(id === taken
-                        ? {
-                              status: 'taken',
-                              state: 'taken',
-                              actedAt: scheduledAt,
-                          }
-                        : { status: 'pending', state: open, actedAt: null }),
-                };
-            }),
-        )}
+        unfold="exceptions"
+        dosesOfDay={4}
+        groups={['08:00', '20:00'].map((time) => {
+            const at = `2027-03-10T${time}:00.000Z`;
+            const open = time === '08:00' ? 'overdue' : 'upcoming';
+            const doses = ['Alpha', 'Beta', 'Gamma'].map((name) => ({
+                id: `${name} ${time}`,
+                name,
+                medicine,
+                verb: 'swallow',
+                scheduledAt: at,
+                planId: name,
+                doseText: '1 tablet',
+                asNeeded: false,
+                ...(`${name} ${time}` === taken
+                    ? { status: 'taken', state: 'taken', actedAt: at }
+                    : { status: 'pending', state: open, actedAt: null }),
+            }));
+            return { at, time, doses };
+        })}
     />
 );
 

@@ -1,82 +1,92 @@
-import { Icon, Inline, Pill, Stack, Text, Touchable } from '@/components/ui';
-import { markDosesNow, type ShownDose } from '@/features/medications';
+import { Icon, Inline, Stack, Text, Touchable } from '@/components/ui';
+import {
+    doneText,
+    markDosesNow,
+    takenText,
+    type ShownDose,
+} from '@/features/medications';
 import { useRecordOwner } from '@/features/records';
-import { formatDate } from '@/i18n/dates';
 import { memoByValue } from '@/lib/memoByValue';
 import { createStyles, useTextScale } from '@/styles/theme';
 import { size, space } from '@/styles/tokens';
-import { toWallClock, type DoseMark } from '@medication-reminder/core';
+import type { DoseMark } from '@medication-reminder/core';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { DoseFace } from './DoseFace';
 import { MarkButton } from './MarkButton';
 import { STATE_LOOKS } from './stateLooks';
 import { SwipeToMark } from './SwipeToMark';
 
 interface Props {
     dose: ShownDose;
-    editable: boolean;
-    onCorrect: (doses: ShownDose[]) => void;
+    /** Opens the dose's sheet. Left out, the row only shows. */
+    onOpen?: (doses: ShownDose[]) => void;
+    /** It has buttons, until it is recorded. */
+    markable?: boolean;
+    /** In a short list Skip has a button too. Otherwise it is a swipe, or in the sheet. */
+    roomy?: boolean;
+    /** Its button is the screen's main one. */
+    main?: boolean;
+    large?: boolean;
 }
 
 export const DoseRow = memoByValue(function DoseRow({
     dose,
-    editable,
-    onCorrect,
+    onOpen,
+    markable,
+    roomy,
+    main,
+    large,
 }: Props): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
-    const { name, doseText, state, caution } = dose;
     const scale = useTextScale();
-    // Buttons and pill get the same room, so that marking moves no other row under the finger.
-    const end = editable
-        ? [styles.end, { flexBasis: size.target * 3.4 * scale }]
-        : styles.readOnlyEnd;
-    const medicine = (
-        <Stack
-            gap="xxs"
-            style={[styles.medicine, { flexBasis: size.target * 2.3 * scale }]}
-        >
-            <Text variant="rowTitle">{name}</Text>
-            <Text>{doseText}</Text>
-            {!!caution && (
-                <Text variant="label" color="warning">
-                    {caution}
-                </Text>
-            )}
-        </Stack>
-    );
+    const room = (targets: number): object => ({
+        flexBasis: size.target * targets * scale,
+    });
+    // Buttons and state get the same room, so that marking moves no other row under the finger.
+    const face = [styles.face, room(3.4)];
+    const end = [styles.end, room(roomy ? 3.4 : 1.6)];
 
-    if (editable && (state === 'upcoming' || state === 'overdue')) {
+    if (onOpen && markable) {
         const propsFor = (
             status: DoseMark,
-        ): ComponentProps<typeof MarkButton> => {
-            const action = t(`medications.mark.${status}`);
-            return {
-                label: action,
-                'aria-label': t('medications.mark.named', {
-                    action,
-                    subject: name,
-                }),
-                doses: [dose],
-                status,
-            };
-        };
+            action: string,
+        ): ComponentProps<typeof MarkButton> => ({
+            compact: true,
+            label: action,
+            'aria-label': t('medications.mark.named', {
+                action,
+                subject: dose.name,
+            }),
+            doses: [dose],
+            status,
+        });
         return (
-            <SwipeToMark onMark={(status) => markDosesNow([dose], status)}>
+            <SwipeToMark
+                verb={dose.verb}
+                onMark={(status) => markDosesNow([dose], status)}
+            >
                 <Inline wrap gap="sm" style={styles.row}>
-                    {medicine}
+                    <Touchable style={face} onPress={() => onOpen([dose])}>
+                        <DoseFace dose={dose} large={large} />
+                    </Touchable>
                     <Inline wrap gap="sm" style={end}>
+                        {roomy && (
+                            <MarkButton
+                                variant="outline"
+                                style={styles.skip}
+                                {...propsFor(
+                                    'skipped',
+                                    t('medications.mark.skipped'),
+                                )}
+                            />
+                        )}
                         <MarkButton
-                            compact
-                            variant="outline"
-                            style={styles.skip}
-                            {...propsFor('skipped')}
-                        />
-                        <MarkButton
-                            compact
-                            variant={state === 'overdue' ? 'primary' : 'tinted'}
+                            variant={main ? 'primary' : 'tinted'}
                             style={styles.taken}
-                            {...propsFor('taken')}
+                            {...propsFor('taken', doneText(dose.verb))}
                         />
                     </Inline>
                 </Inline>
@@ -86,57 +96,69 @@ export const DoseRow = memoByValue(function DoseRow({
 
     const row = (
         <Inline wrap gap="sm" style={styles.row}>
-            {medicine}
-            <Inline gap="xs" style={end}>
-                <StatePill dose={dose} />
-                {editable && (
-                    <Icon
-                        name="chevron-forward"
-                        color="hint"
-                        size={size.smallIcon}
-                    />
-                )}
+            <View style={face}>
+                <DoseFace dose={dose} large={large} />
+            </View>
+            <Inline style={end}>
+                <State dose={dose} stacked={!roomy} />
             </Inline>
         </Inline>
     );
-    return editable ? (
-        <Touchable onPress={() => onCorrect([dose])}>{row}</Touchable>
+    return onOpen ? (
+        <Touchable onPress={() => onOpen([dose])}>{row}</Touchable>
     ) : (
         row
     );
 });
 
-function StatePill({
-    dose: { state, actedAt, scheduledAt },
-}: Pick<Props, 'dose'>): ReactNode {
+function State({
+    dose,
+    stacked,
+}: {
+    dose: ShownDose;
+    stacked: boolean;
+}): ReactNode {
     const { t } = useTranslation();
+    const styles = useStyles();
     const { timeZone } = useRecordOwner();
-    let label: string = t(`medications.state.${state}`);
-    if (state === 'taken' && actedAt) {
-        const { date, time } = toWallClock(actedAt, timeZone);
-        const sameDay = date === toWallClock(scheduledAt, timeZone).date;
-        label = t('medications.takenAt', {
-            time: sameDay ? time : `${formatDate(date, 'numeric')} ${time}`,
-        });
-    }
-    return <Pill {...STATE_LOOKS[state]} label={label} />;
+    const { tone, icon } = STATE_LOOKS[dose.state];
+    const Layout = stacked ? Stack : Inline;
+    return (
+        <Layout gap="xs" style={[styles.state, stacked && styles.stacked]}>
+            <Icon
+                name={icon}
+                color={tone}
+                size={stacked ? size.smallIcon : size.icon}
+            />
+            <Text
+                center
+                variant={stacked ? 'caption' : 'rowTitle'}
+                color={tone}
+            >
+                {dose.state === 'taken'
+                    ? takenText(dose, dose.verb, timeZone)
+                    : t(`medications.state.${dose.state}`)}
+            </Text>
+        </Layout>
+    );
 }
 
 const useStyles = createStyles((colors) => ({
     row: {
         paddingHorizontal: space.md,
-        paddingVertical: space.sm,
+        paddingVertical: space.xs,
         backgroundColor: colors.card,
     },
-    skip: { flexGrow: 1 },
-    taken: { flexGrow: 1, minWidth: size.largeTile + space.md },
     // On one line the name takes the spare room; on two the buttons do.
-    medicine: { flexGrow: 100, flexShrink: 1 },
-    end: {
-        flexGrow: 1,
+    face: {
+        flexGrow: 1000,
         flexShrink: 1,
-        justifyContent: 'flex-end',
         minHeight: size.target,
+        justifyContent: 'center',
     },
-    readOnlyEnd: { flexShrink: 1, marginLeft: 'auto' },
+    end: { flexGrow: 1, flexShrink: 1, minHeight: size.control },
+    skip: { flexGrow: 1 },
+    taken: { flexGrow: 2, paddingHorizontal: 0 },
+    state: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+    stacked: { rowGap: 0 },
 }));

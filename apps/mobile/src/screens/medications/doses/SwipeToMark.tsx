@@ -5,9 +5,10 @@ import {
     Text,
     type SwipeDirection,
 } from '@/components/ui';
+import { doneText } from '@/features/medications';
 import { useColors } from '@/styles/theme';
 import { space } from '@/styles/tokens';
-import type { DoseMark } from '@medication-reminder/core';
+import type { DoseMark, DoseVerb } from '@medication-reminder/core';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -16,21 +17,30 @@ import { STATE_LOOKS } from './stateLooks';
 const MARKS = { right: 'taken', left: 'skipped' } as const;
 
 interface Props extends PropsWithChildren {
+    verb: DoseVerb;
     onMark: (status: DoseMark) => void;
 }
 
-export function SwipeToMark({ onMark, children }: Props): ReactNode {
+export function SwipeToMark({ verb, onMark, children }: Props): ReactNode {
     return (
         <Swipe
             onSwipe={(direction) => onMark(MARKS[direction])}
-            underlay={(direction) => <Underlay direction={direction} />}
+            underlay={(direction) => (
+                <Underlay direction={direction} verb={verb} />
+            )}
         >
             {children}
         </Swipe>
     );
 }
 
-function Underlay({ direction }: { direction: SwipeDirection }): ReactNode {
+function Underlay({
+    direction,
+    verb,
+}: {
+    direction: SwipeDirection;
+    verb: DoseVerb;
+}): ReactNode {
     const { t } = useTranslation();
     const status = MARKS[direction];
     const { tone, icon } = STATE_LOOKS[status];
@@ -39,7 +49,9 @@ function Underlay({ direction }: { direction: SwipeDirection }): ReactNode {
         <Inline fill gap="xs" style={[styles[direction], { backgroundColor }]}>
             <Icon name={icon} color="onSolid" />
             <Text variant="rowTitle" color="onSolid">
-                {t(`medications.mark.${status}`)}
+                {status === 'taken'
+                    ? doneText(verb)
+                    : t('medications.mark.skipped')}
             </Text>
         </Inline>
     );

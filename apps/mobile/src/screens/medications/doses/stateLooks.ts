@@ -9,6 +9,6 @@ export const STATE_LOOKS: Record<DoseState, { tone: Tone; icon: IconName }> = {
     taken: { tone: 'success', icon: 'checkmark-circle' },
     skipped: { tone: 'neutral', icon: 'remove-circle' },
     recorded: { tone: 'info', icon: 'information-circle' },
-    held: { tone: 'info', icon: 'bed' },
+    held: { tone: 'info', icon: 'pause-circle' },
     noWord: { tone: 'info', icon: 'help-circle' },
 };

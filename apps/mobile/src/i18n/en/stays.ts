@@ -1,0 +1,35 @@
+export const stays = {
+    begin: 'In hospital? Hold all reminders',
+    title: 'Hospital stay',
+    from: 'Since when?',
+    to: 'When did you come home?',
+    hold: 'Hold reminders',
+    current: 'In hospital',
+    since: 'Since {{when}}',
+    span: '{{from}} to {{to}}',
+    delete: 'I was not in hospital',
+    held: 'Reminders are held until you are home',
+    home: {
+        open: 'I am home',
+        title: 'Coming home',
+        question: 'After hospital',
+        choices: { continue: 'Continue', change: 'Change', stop: 'Stop' },
+        rest: 'Continue all the others',
+        all: 'Nothing has changed',
+        add: 'Add a new medicine',
+        save: 'Turn reminders back on',
+        done: 'Welcome home. Reminders are on again',
+        over: 'You are not recorded as in hospital',
+    },
+    errors: {
+        end_before_start: 'This is not after the stay began.',
+        unanswered: 'Choose one for this medicine.',
+        unchanged: 'It is not changed yet. Press Change again, or Continue.',
+        check: 'Not saved yet. Please check the part in red.',
+    },
+    // Every text here awaits medical review: see docs/medical-wording.md.
+    medical: {
+        held: 'In hospital, follow the ward’s instructions. Your doses here do not ring, and do not count as missed.',
+        review: 'Medicines often change in hospital. Check each against your discharge papers and new bags. If unsure, ask your doctor or pharmacist.',
+    },
+};

@@ -1,0 +1,105 @@
+import { DAY, fromWallClock, shiftDate, toWallClock } from '../time';
+import { lastCountedDose } from './doseCount';
+import type { Dose } from './listDoses';
+import { revisionsOf } from './revisions';
+import { plannedDoses } from './schedule';
+import type { MedPlan, PlanFields, PlanRevision } from './schemas';
+import { periodsIn, planAt } from './timeline';
+
+/** A dose with no other this near is a rare one, such as a weekly tablet. */
+const RARE_GAP = 6 * DAY;
+const FURTHEST_MOVE = 31 * DAY;
+
+interface DueDose {
+    at: number;
+    amount: number | null;
+    fields: PlanFields;
+    movedFrom?: string;
+}
+
+/** As the schedule gives them in [from, to), whatever was moved. */
+function scheduledDoses(plan: MedPlan, from: number, to: number): DueDose[] {
+    return periodsIn(plan, from, to).flatMap((period) => {
+        const { fields } = period;
+        const end = Math.min(period.to, lastCountedDose(plan, fields) + 1);
+        return plannedDoses({ ...period, to: end }).map(({ at, amount }) => ({
+            at,
+            amount,
+            fields,
+        }));
+    });
+}
+
+/** The last move of each dose wins, and one to its own time takes it back. */
+function movesOf(plan: MedPlan): Map<number, number> {
+    const moves = new Map<number, number>();
+    if (plan.revisions.some(({ move }) => move))
+        for (const { move } of revisionsOf(plan))
+            if (move) moves.set(Date.parse(move.from), Date.parse(move.to));
+    for (const [from, to] of moves) if (from === to) moves.delete(from);
+    return moves;
+}
+
+/** The plan's doses in [from, to), the moved ones last. */
+export function dueDoses(plan: MedPlan, from: number, to: number): DueDose[] {
+    const moves = movesOf(plan);
+    const moved = [...moves].flatMap(([was, at]) => {
+        const { active, removed } = planAt(plan, new Date(at));
+        if (at < from || at >= to || !active || removed) return [];
+        const movedFrom = new Date(was).toISOString();
+        return scheduledDoses(plan, was, was + 1).map((dose) => ({
+            ...dose,
+            at,
+            movedFrom,
+        }));
+    });
+    return scheduledDoses(plan, from, to)
+        .filter(({ at }) => !moves.has(at))
+        .concat(moved);
+}
+
+export interface MoveChoice {
+    first: string;
+    last: string;
+    /** It keeps its time of day, on the plan's clock. */
+    time: string;
+    /** The dose after it, if one comes within a month. */
+    nextAt: string | null;
+}
+
+/** The dates to which a missed rare dose can go: from now until before the next. */
+export function moveChoiceOf(
+    plan: MedPlan,
+    dose: Dose,
+    now: Date,
+): MoveChoice | null {
+    const { active, removed, timeZone } = planAt(plan, now);
+    if (dose.status !== 'missed' || !active || removed) return null;
+    const planned = Date.parse(dose.movedFrom ?? dose.scheduledAt);
+    const horizon = now.getTime() + FURTHEST_MOVE;
+    const others = scheduledDoses(plan, planned - RARE_GAP, horizon)
+        .map(({ at }) => at)
+        .filter((at) => at !== planned);
+    if (others.some((at) => Math.abs(at - planned) < RARE_GAP)) return null;
+
+    const [next] = others.filter((at) => at > planned);
+    const { time } = toWallClock(new Date(planned), timeZone);
+    const today = toWallClock(now, timeZone);
+    const first = shiftDate(today.date, today.time < time ? 0 : 1);
+    const { date: end } = toWallClock(new Date(next ?? horizon), timeZone);
+    const last = shiftDate(end, -1);
+    const nextAt = next ? new Date(next).toISOString() : null;
+    return first <= last ? { first, last, time, nextAt } : null;
+}
+
+/** What a revision holds to move the dose to one of its choice's dates. */
+export function moveTo(
+    plan: MedPlan,
+    dose: Dose,
+    { date, time }: { date: string; time: string },
+): NonNullable<PlanRevision['move']> {
+    return {
+        from: dose.movedFrom ?? dose.scheduledAt,
+        to: fromWallClock({ date, time }, plan.timeZone).toISOString(),
+    };
+}
