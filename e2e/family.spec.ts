@@ -104,7 +104,7 @@ test('a patient abroad looks after both parents, in their time, and can leave', 
         'Father',
         'Mother',
     ]);
-    await expect(card(page, 'Father')).toContainText('Has not synced yet');
+    await expect(card(page, 'Father')).toContainText('Nothing heard yet');
     await expect(card(page, 'Father')).not.toContainText(/147|doses/);
 
     // While the new rows are slow to come, the old ones must not read as missed.
@@ -120,8 +120,10 @@ test('a patient abroad looks after both parents, in their time, and can leave', 
     release();
     await expect(hers).not.toContainText(/no word yet|missed/i);
 
-    await button(card(page, 'Father'), 'Leave this share').click();
+    await button(card(page, 'Father'), 'Options').click();
+    await button(page, 'Leave this share').click();
     await button(page, 'Leave').click();
+    await expect(hers).toBeVisible();
     await expect(card(page, 'Father')).toBeHidden();
     expect((await father.get('/share/grants')).body.items).toEqual([]);
     await tab(page, 'Me').click();
@@ -147,6 +149,7 @@ test('every shared page names the patient, offers no editing and stores nothing'
     );
     const pages = [
         ['Doses', SHOWN.meds],
+        ['Medicines', SHOWN.meds],
         ['Visits', SHOWN.visits],
         ['Diary', SHOWN.dietExercise],
         ['Exercise', 'Walking'],

@@ -1,17 +1,5 @@
-import type { Page } from '@playwright/test';
+import { watchDialer } from './support/dialer';
 import { button, expect, taipei, test, text } from './support/fixtures';
-
-/** Collects the numbers handed to the dialer, and places no call. */
-async function watchDialer(page: Page) {
-    const dialled: string[] = [];
-    await page.exposeFunction('onDial', (url: string) => dialled.push(url));
-    await page.evaluate(`navigation.addEventListener('navigate', (event) => {
-        if (!event.destination.url.startsWith('tel:')) return;
-        event.preventDefault();
-        onDial(event.destination.url);
-    })`);
-    return dialled;
-}
 
 test.use({ now: taipei('2027-03-11 12:30') });
 

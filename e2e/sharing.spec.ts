@@ -142,6 +142,7 @@ test('an invite can be copied, sent and scanned, shows its time left, and can be
     await expect(text(page, 'Tick at least one')).toBeVisible();
     await page.getByRole('checkbox', { name: /^Visits/ }).click();
     await page.getByRole('checkbox', { name: /^Medicines/ }).click();
+    await field(page, 'Who is it for? (optional)').fill('Mei');
     await button(page, 'Create invite code').click();
     const code = await text(page, CODE).innerText();
     const link = `${server.url}/app/join?openExternalBrowser=1#${code.replace('-', '')}`;
@@ -172,10 +173,12 @@ test('an invite can be copied, sent and scanned, shows its time left, and can be
     await expect(text(page, '48 hours left')).toBeVisible();
     await travelTo(taipei('2027-03-12 07:30'));
     await expect(text(page, /2[4-7] minutes left/)).toBeVisible();
-    await button(page, 'Cancel the invite for Medicines, Visits').click();
+    await button(page, 'Cancel the invite for Mei').click();
     await expect(text(page, 'Open invites')).toBeHidden();
     const viewer = await server.signUpViewer();
-    expect((await viewer.post('/share/redeem', { code })).status).toBe(410);
+    const theirs = await openApp(viewer, 'join');
+    await join(theirs, `邀請碼 ${code}`);
+    await expect(text(theirs, 'has cancelled it')).toBeVisible();
 });
 
 test('the patient is told who joined, sees what they see, and finds their reads in the history', async ({
@@ -187,7 +190,14 @@ test('the patient is told who joined, sees what they see, and finds their reads 
     const viewer = await server.signUpViewer({ identifier: '0912345678' });
     await share(patient, viewer, ['vitals', 'visits']);
     await viewer.get(`/visits?patientId=${patient.id}`);
+    const passer = await server.signUpViewer({ displayName: 'Passer-by' });
+    await passer.delete(
+        `/share/grants/${(await share(patient, passer, ['meds'])).id}`,
+    );
     const page = await openApp(patient, 'home');
+    await expect(text(page, 'Passer-by could see your records')).toBeVisible();
+    await button(page, 'OK').click();
+    await expect(text(page, 'Passer-by')).toBeHidden();
     const notice = text(page, 'Test Viewer can now see your records');
     await expect(notice).toBeVisible();
     await expect(text(page, '0912•••678 Shared: Vitals, Visits')).toBeVisible();
@@ -199,7 +209,8 @@ test('the patient is told who joined, sees what they see, and finds their reads 
     await expect(text(page, 'This is what Test Viewer sees')).toBeVisible();
     await expect(text(page, SHOWN.vitals)).toBeVisible();
     await expect(text(page, SHOWN.meds)).toBeHidden();
-    await button(page, 'Next visit').click();
+    await button(page, 'See the records').click();
+    await tab(page, 'Visits').click();
     await expect(text(page, SHOWN.visits)).toBeVisible();
     await expect(page.getByRole('tab')).toHaveText(['Vitals', 'Visits']);
 
@@ -227,19 +238,35 @@ test("a switch empties the viewer's screen of that scope, and offline nothing is
     await share(patient, viewer, ['vitals', 'meds']);
     const mine = await openApp(patient, 'sharing');
     const theirs = await openApp(viewer, 'family');
-    await expect(text(theirs, SHOWN.meds).first()).toBeVisible();
+    await expect(text(theirs, '1 taken')).toBeVisible();
 
     await toggle(mine, 'Medicines').click();
     await expect(toggle(mine, 'Medicines')).not.toBeChecked();
-    await expect(theirs.locator('body')).not.toContainText(
-        SHOWN.meds,
-        PROMISED,
-    );
+    await expect(theirs.locator('body')).not.toContainText('1 taken', PROMISED);
     await expect(text(theirs, SHOWN.vitals)).toBeVisible();
     await toggle(mine, 'Visits').click();
     await expect(toggle(mine, 'Visits')).toBeChecked();
     await theirs.clock.fastForward(5000);
     await expect(text(theirs, SHOWN.visits)).toBeVisible();
+
+    // The first reply is lost, and a second switch is pressed while it is awaited.
+    let loseReply = () => {};
+    const lost = new Promise<void>((resolve) => (loseReply = resolve));
+    await mine.route(
+        '**/share/grants/*',
+        async (route) => {
+            await route.fetch();
+            await lost;
+            await route.abort();
+        },
+        { times: 1 },
+    );
+    await toggle(mine, 'Visits').click();
+    await toggle(mine, 'Diet and exercise').click();
+    loseReply();
+    await expect(toggle(mine, 'Diet and exercise')).toBeChecked();
+    await expect(toggle(mine, 'Visits')).not.toBeChecked();
+    await expect(text(mine, 'Not changed yet')).toBeHidden();
 
     await mine.context().setOffline(true);
     await toggle(mine, 'Vitals').click();

@@ -3,20 +3,21 @@ import { choose, network, press, type } from '../steps';
 import { at, unansweredIn, type Leg } from '../stops';
 
 export function relative(words: Words): Leg {
-    const { diary, family, medications, visits } = words;
+    const { diary, family, medications, pillChart, visits } = words;
     const unanswered = unansweredIn(words);
     return {
         visitor: 'relative',
         meetsRefusals: true,
         stops: [
             ...at('settings'),
+            ...at('family'),
             {
-                route: 'family',
+                route: 'family/share/:grant',
                 views: {
                     '': {},
                     leave: {
                         by: [press(family.leave.action)],
-                        opens: 'PatientCard',
+                        opens: 'LeaveShare',
                     },
                 },
             },
@@ -28,6 +29,10 @@ export function relative(words: Words): Leg {
                         by: [choose(family.pages.meds)],
                         shows: medications.history.adherence,
                     },
+                    medicines: {
+                        by: [choose(family.pages.medicines)],
+                        shows: pillChart.open,
+                    },
                     visits: {
                         by: [choose(family.pages.visits)],
                         shows: visits.upcoming,
@@ -35,6 +40,18 @@ export function relative(words: Words): Leg {
                     diary: {
                         by: [choose(family.pages.dietExercise)],
                         shows: diary.segments.meals,
+                    },
+                },
+            },
+            {
+                route: 'family/:patient',
+                views: {
+                    chart: {
+                        by: [
+                            choose(family.pages.medicines),
+                            press(pillChart.open),
+                        ],
+                        opens: 'PillChartSheet',
                     },
                 },
             },

@@ -15,6 +15,7 @@ import {
     type InternalAxiosRequestConfig,
 } from 'axios';
 import { ApiError } from './errors';
+import { NOT_MODIFIED } from './pages';
 
 declare module 'axios' {
     interface AxiosRequestConfig {
@@ -55,9 +56,12 @@ function toApiError(error: unknown): unknown {
         : new ApiError(0, 'unreachable');
 }
 
-/** A hotel's sign-in page answers 200 to anything. Ours is JSON, or else 204. */
+/** A hotel's sign-in page answers 200 to anything. Ours is JSON, or else has no body. */
 function ownAnswer(response: AxiosResponse): AxiosResponse {
-    if (typeof response.data === 'string' && response.status !== 204)
+    if (
+        typeof response.data === 'string' &&
+        ![204, NOT_MODIFIED].includes(response.status)
+    )
         throw new ApiError(0, 'unreachable');
     return response;
 }

@@ -64,6 +64,7 @@ const RECORDS: Record<string, [params: object | undefined, text: string]> = {
     Family: [undefined, '61.5'],
     SharedPatient: [{ patientId: seeded.received.patientId }, '190/125'],
     SharePreview: [{ grantId: seeded.given.id }, '61.5'],
+    ShareSettings: [{ grantId: seeded.received.id }, 'Test Relative'],
     PlanEditor: [{ planId: seeded.plan.id }, 'Sample'],
     VisitForm: [{ visitId: seeded.visit.id }, '14:30'],
     EditMeal: [{ id: seeded.meal.id, date }, '07:00'],

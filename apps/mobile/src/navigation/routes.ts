@@ -26,6 +26,7 @@ import { SharePreviewScreen } from '@/screens/sharedByMe/SharePreviewScreen';
 import { SharingScreen } from '@/screens/sharedByMe/SharingScreen';
 import { JoinScreen } from '@/screens/sharedWithMe/JoinScreen';
 import { SharedPatientScreen } from '@/screens/sharedWithMe/SharedPatientScreen';
+import { ShareSettingsScreen } from '@/screens/sharedWithMe/ShareSettingsScreen';
 import { SyncStatusScreen } from '@/screens/sync/SyncStatusScreen';
 import { VisitFormScreen } from '@/screens/visits/VisitFormScreen';
 import { VisitsScreen } from '@/screens/visits/VisitsScreen';
@@ -56,6 +57,10 @@ export const memberRoutes = {
     SharedPatient: {
         screen: SharedPatientScreen,
         linking: 'family/:patientId',
+    },
+    ShareSettings: {
+        screen: ShareSettingsScreen,
+        linking: 'family/share/:grantId',
     },
     DeleteAccount: { screen: DeleteAccountScreen, linking: 'delete-account' },
 };

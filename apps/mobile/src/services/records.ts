@@ -1,5 +1,5 @@
 import { ApiError } from '@/api/errors';
-import { readAllPages } from '@/api/pages';
+import { readAllPages, type ListConfig } from '@/api/pages';
 import {
     syncAnswerSchema,
     type AnyRow,
@@ -19,7 +19,7 @@ export async function listRecords(
     client: AxiosInstance,
     table: TableName,
     filter: Partial<InstantRange> & { patientId?: string },
-    config: AxiosRequestConfig,
+    config: ListConfig,
 ): Promise<AnyRow[]> {
     const params = { ...filter, recordedOnly: true };
     const rows = await readAllPages<AnyRow>(client, `/${table}`, {

@@ -1,23 +1,26 @@
 import { api } from '@/api/client';
-import { readAllPages } from '@/api/pages';
+import { ApiError } from '@/api/errors';
+import { readAllPages, type ListConfig } from '@/api/pages';
 import type {
     AccessLine,
+    AlertChoice,
+    Departure,
     GivenGrant,
     Grant,
     GrantChange,
+    InviteInput,
     NewInvite,
     OpenInvite,
     Page,
+    Printout,
     ReceivedGrant,
-    Scope,
 } from '@medication-reminder/core';
-import type { AxiosRequestConfig } from 'axios';
 
 export const fetchInvites = (): Promise<OpenInvite[]> =>
     readAllPages(api, '/share/invites');
 
-export async function postInvite(scopes: Scope[]): Promise<NewInvite> {
-    return (await api.post<NewInvite>('/share/invites', { scopes })).data;
+export async function postInvite(input: InviteInput): Promise<NewInvite> {
+    return (await api.post<NewInvite>('/share/invites', input)).data;
 }
 
 export async function deleteInvite(id: string): Promise<void> {
@@ -28,8 +31,28 @@ export async function redeemInvite(code: string): Promise<ReceivedGrant> {
     return (await api.post<ReceivedGrant>('/share/redeem', { code })).data;
 }
 
-export const fetchGrants = (config?: AxiosRequestConfig): Promise<Grant[]> =>
+export const fetchGrants = (config?: ListConfig): Promise<Grant[]> =>
     readAllPages(api, '/share/grants', config);
+
+export async function fetchGrant(id: string): Promise<Grant> {
+    const grant = (await fetchGrants()).find((each) => each.id === id);
+    if (!grant) throw new ApiError(404, 'not_found');
+    return grant;
+}
+
+export const fetchDepartures = (): Promise<Departure[]> =>
+    readAllPages(api, '/share/departures');
+
+export async function putAlerts(
+    id: string,
+    choice: AlertChoice,
+): Promise<void> {
+    await api.put(`/share/grants/${id}/alerts`, choice);
+}
+
+export async function postPrint(id: string, printout: Printout): Promise<void> {
+    await api.post(`/share/grants/${id}/prints`, { printout });
+}
 
 export async function patchGrant(
     id: string,

@@ -8,7 +8,7 @@ import {
     makeInviteCode,
     readInviteCode,
 } from './codes';
-import { maskContact } from './contact';
+import { maskContact, readPhoneNumber } from './contact';
 
 describe('invite codes', () => {
     it('hold no two characters that look alike', () => {
@@ -84,4 +84,15 @@ describe('a masked contact', () => {
 
 it('reads each look-alike as the character that codes hold', () => {
     expect(readInviteCode('BGSUZ')).toBe('865V2');
+});
+
+it.each([
+    ['０９１２－３４５－６７８', '0912-345-678'],
+    ['\u202a+886 912‑345‑678\u202c', '+886 912-345-678'],
+    ['(02) 2345 6789', '(02) 2345 6789'],
+    ['2345-6789#12', null],
+    ['0912', null],
+    ['媽媽', null],
+])('reads the phone number %j as %j', (typed, read) => {
+    expect(readPhoneNumber(typed)).toBe(read);
 });

@@ -1,3 +1,5 @@
+import { toHalfWidth } from '../common/typing';
+
 const HIDDEN = '•••';
 
 /**
@@ -12,4 +14,16 @@ export function maskContact(identifier: string): string {
     }
     const number = identifier.replace(/^\+886/, '0');
     return number.slice(0, 4) + HIDDEN + number.slice(-3);
+}
+
+/** A phone number as people write it, tidied. Null if a dialler could not ring it. */
+export function readPhoneNumber(typed: string): string | null {
+    // A number copied from a phone's contacts comes with invisible direction marks.
+    const text = toHalfWidth(typed.replace(/\p{Cf}/gu, '')).replace(
+        /[\p{Pd}−ー]/gu,
+        '-',
+    );
+    const digits = text.replace(/\D/g, '').length;
+    const isWritten = /^\(?\+?[\d\s().-]+$/.test(text);
+    return isWritten && digits >= 7 && digits <= 15 ? text : null;
 }

@@ -4,6 +4,7 @@ import { clearSharedFiles } from '@/device/shareFile';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { wipeRecords } from '../records';
 import { wipeDeviceLinks } from '../settings/deviceLinks';
+import { wipeCallNumbers } from '../sharedWithMe/callNumbers';
 
 // A wipe is noted before it starts, so that the next launch can finish it.
 const NOTE = 'wiping/';
@@ -38,6 +39,7 @@ export async function wipeAccountData(accountId: string): Promise<void> {
         wipeRecords,
         photoStore.wipe,
         wipeDeviceLinks,
+        wipeCallNumbers,
         clearSharedFiles,
     ];
     const results = await Promise.allSettled(

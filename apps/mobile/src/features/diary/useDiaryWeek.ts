@@ -1,3 +1,4 @@
+import { useKeptState } from '@/lib/keptState';
 import type { Load } from '@/lib/load';
 import {
     groupByDay,
@@ -7,7 +8,6 @@ import {
     type DiaryDay,
     type Row,
 } from '@medication-reminder/core';
-import { useState } from 'react';
 import { useToday } from '../clock/ownerClock';
 import { useRecordOwner, useRecords } from '../records';
 import type { DiaryTable } from './entries';
@@ -29,7 +29,7 @@ export function useDiaryWeek<Table extends DiaryTable>(
 ): DiaryWeek<Row<Table>> {
     const { timeZone } = useRecordOwner();
     const today = useToday();
-    const [offset, setOffset] = useState(0);
+    const [offset, setOffset] = useKeptState(`week of ${table}`, 0);
     const { first, last } = spanEnding(shiftDate(today, offset * WEEK), WEEK);
     const { rows, status, retry } = useRecords(
         table,

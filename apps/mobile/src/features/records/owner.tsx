@@ -1,5 +1,6 @@
 import { deviceTimeZone } from '@/lib/timeZone';
 import { useSession } from '@/stores/session';
+import type { Scope } from '@medication-reminder/core';
 import {
     createContext,
     useContext,
@@ -17,10 +18,13 @@ export interface RecordOwner {
     lastSyncAt?: string | null;
     /** The same of their device that is furthest behind. Nothing after it counts as missed. */
     allSyncedAt?: string | null;
+    /** What a sharing patient shares. */
+    scopes?: readonly Scope[];
 }
 
 interface SharedRecordsProps {
-    patient: Required<Omit<RecordOwner, 'readOnly'>>;
+    patient: Required<Omit<RecordOwner, 'readOnly' | 'scopes'>>;
+    scopes: readonly Scope[];
     children: ReactNode;
 }
 
@@ -29,11 +33,20 @@ const SharedOwner = createContext<RecordOwner | null>(null);
 /** Everything inside shows this patient's records, read-only, from the server. */
 export function SharedRecords({
     patient: { id, name, timeZone, lastSyncAt, allSyncedAt },
+    scopes,
     children,
 }: SharedRecordsProps): ReactElement {
     const owner = useMemo(
-        () => ({ id, name, timeZone, lastSyncAt, allSyncedAt, readOnly: true }),
-        [id, name, timeZone, lastSyncAt, allSyncedAt],
+        () => ({
+            id,
+            name,
+            timeZone,
+            lastSyncAt,
+            allSyncedAt,
+            scopes,
+            readOnly: true,
+        }),
+        [id, name, timeZone, lastSyncAt, allSyncedAt, scopes],
     );
     return <SharedOwner value={owner}>{children}</SharedOwner>;
 }

@@ -30,9 +30,10 @@ export function useRecords<Table extends TableName>(
     table: Table,
     range?: InstantRange,
 ): RecordsResult<Row<Table>> {
-    const { id, readOnly } = useRecordOwner();
+    const owner = useRecordOwner();
+    const { readOnly } = owner;
     const stable = useStableRange(range);
     const own = useOwnRecords(table, stable, !readOnly);
-    const shared = useSharedRecords(table, stable, readOnly ? id : undefined);
+    const shared = useSharedRecords(table, stable, owner);
     return (readOnly ? shared : own) as RecordsResult<Row<Table>>;
 }

@@ -1,50 +1,95 @@
 import { api } from '@/api/client';
+import type { PageMemory } from '@/api/pages';
 import { selectRows } from '@/database/selection';
 import { listRecords } from '@/services/records';
 import {
     DAY,
+    MINUTE,
     SECOND,
+    TABLES,
     type AnyRow,
     type InstantRange,
     type TableName,
 } from '@medication-reminder/core';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import type { RecordOwner } from './owner';
 import type { RecordsResult } from './useRecords';
 
-const REFRESH_EVERY = 30 * SECOND;
+// The patient's sync is what makes rows be read again: see `useCaughtUp`. This
+// only keeps an open screen in their access history.
+const REFRESH_EVERY = 30 * MINUTE;
+const RETRY_EVERY = 10 * SECOND;
 const NO_ROWS: AnyRow[] = [];
+
+interface Held {
+    rows: AnyRow[];
+    memory: PageMemory;
+}
+
+const dayOf = (at: Date | number, round = Math.floor): Date =>
+    new Date(round(+at / DAY) * DAY);
 
 /** So that a range that ends now is not a new query every minute. */
 function wholeDays({ from, to }: InstantRange): InstantRange {
-    return {
-        from: new Date(Math.floor(from.getTime() / DAY) * DAY),
-        to: new Date(Math.ceil(to.getTime() / DAY) * DAY),
-    };
+    return { from: dayOf(from), to: dayOf(to, Math.ceil) };
 }
 
-/** Held in memory while on screen, and dropped when refused or offline. */
+/** The last days apart from the rest, so that one new row fetches no months again. */
+function partsOf(days?: InstantRange): Partial<InstantRange>[] {
+    const cut = dayOf(Date.now() - DAY);
+    if (!days || cut <= days.from || cut >= days.to) return [days ?? {}];
+    return [
+        { from: days.from, to: cut },
+        { from: cut, to: days.to },
+    ];
+}
+
+/**
+ * Held in memory while on screen, and dropped when refused or offline. A table
+ * outside the owner's scopes is empty, and is not asked for.
+ */
 export function useSharedRecords(
     table: TableName,
     range: InstantRange | undefined,
-    patientId: string | undefined,
+    { id, scopes }: RecordOwner,
 ): RecordsResult<AnyRow> {
+    const isShared = scopes?.some((scope) => scope === TABLES[table].scope);
+    const patientId = isShared ? id : undefined;
     const days = range && wholeDays(range);
     const { data, isError, refetch } = useQuery({
         queryKey: ['shared', patientId, table, days],
         queryFn: patientId
-            ? ({ signal }) =>
-                  listRecords(api, table, { ...days, patientId }, { signal })
+            ? async ({ client, queryKey, signal }): Promise<Held> => {
+                  const memory =
+                      client.getQueryData<Held>(queryKey)?.memory ?? new Map();
+                  const parts = await Promise.all(
+                      partsOf(days).map((part) =>
+                          listRecords(
+                              api,
+                              table,
+                              { ...part, patientId },
+                              { signal, memory },
+                          ),
+                      ),
+                  );
+                  return { rows: parts.flat(), memory };
+              }
             : skipToken,
         select: useCallback(
-            (rows: AnyRow[]) => selectRows(table, rows, range),
+            ({ rows }: Held) => selectRows(table, rows, range),
             [table, range],
         ),
         gcTime: 0,
-        staleTime: 0,
-        refetchInterval: REFRESH_EVERY,
+        staleTime: Infinity,
+        refetchInterval: ({ state }) =>
+            state.error ? RETRY_EVERY : REFRESH_EVERY,
     });
-    const retry = useCallback(() => void refetch(), [refetch]);
+    const retry = useCallback(
+        () => void (isShared && refetch()),
+        [isShared, refetch],
+    );
     if (isError) return { rows: NO_ROWS, status: 'unavailable', retry };
-    return { rows: data ?? NO_ROWS, status: data ? 'ready' : 'loading', retry };
+    const status = data || !isShared ? 'ready' : 'loading';
+    return { rows: data ?? NO_ROWS, status, retry };
 }

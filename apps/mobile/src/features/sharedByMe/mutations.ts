@@ -3,16 +3,14 @@ import {
     acknowledgeGrant,
     deleteGrant,
     deleteInvite,
-    patchGrant,
     postInvite,
     redeemInvite,
 } from '@/services/sharing';
 import type {
-    GivenGrant,
     Grant,
+    InviteInput,
     NewInvite,
     ReceivedGrant,
-    Scope,
 } from '@medication-reminder/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { sharingKeys } from './queryKeys';
@@ -41,15 +39,13 @@ function useChange<Input, Result>(
     });
 }
 
-function replaceGrant(id: string, replacement: Grant[]): void {
-    queryClient.setQueriesData<Grant[]>(
-        { queryKey: sharingKeys.grants },
-        (grants) =>
-            grants?.flatMap((grant) => (grant.id === id ? replacement : grant)),
+function dropGrant(id: string): void {
+    queryClient.setQueryData<Grant[]>(sharingKeys.grants, (grants) =>
+        grants?.filter((grant) => grant.id !== id),
     );
 }
 
-export const useCreateInvite = (): Change<Scope[], NewInvite> =>
+export const useCreateInvite = (): Change<InviteInput, NewInvite> =>
     useChange(postInvite);
 
 export const useCancelInvite = (): Change<string> => useChange(deleteInvite);
@@ -57,29 +53,15 @@ export const useCancelInvite = (): Change<string> => useChange(deleteInvite);
 export const useRedeemInvite = (): Change<string, ReceivedGrant> =>
     useChange(redeemInvite);
 
-export function useChangeScopes(
-    grant: GivenGrant,
-): Change<Scope[], GivenGrant> {
-    return useChange(
-        (scopes) =>
-            patchGrant(grant.id, { scopes, previousScopes: grant.scopes }),
-        (changed) => replaceGrant(grant.id, [changed]),
-    );
-}
-
-export function useAcknowledgeGrant(grant: GivenGrant): Change {
-    return useChange(
-        () => acknowledgeGrant(grant.id),
-        () => replaceGrant(grant.id, [{ ...grant, acknowledged: true }]),
-    );
-}
+export const useAcknowledgeGrant = (id: string): Change =>
+    useChange(() => acknowledgeGrant(id));
 
 /** A patient's revoke, or a viewer's leaving. */
 export function useEndGrant(id: string, onEnded: () => void): Change {
     return useChange(
         () => deleteGrant(id),
         () => {
-            replaceGrant(id, []);
+            dropGrant(id);
             onEnded();
         },
     );

@@ -1,11 +1,13 @@
 import {
     fetchAccessHistory,
+    fetchDepartures,
     fetchGrants,
     fetchInvites,
 } from '@/services/sharing';
 import {
     SECOND,
     type AccessLine,
+    type Departure,
     type GivenGrant,
     type Grant,
     type OpenInvite,
@@ -50,6 +52,15 @@ export function useGivenGrants(): UseQueryResult<GivenGrant[]> {
 
 export function useViewsAnybody(): boolean {
     return !!useWhileInView({ ...grantsQuery, select: anyReceived }).data;
+}
+
+/** Rare, and past: it is asked for as the screen comes into view, and not again. */
+export function useDepartures(): UseQueryResult<Departure[]> {
+    return useQuery({
+        queryKey: sharingKeys.departures,
+        queryFn: fetchDepartures,
+        subscribed: useIsFocused(),
+    });
 }
 
 export function useOpenInvites(): UseQueryResult<OpenInvite[]> {

@@ -1,7 +1,7 @@
 export const sharingKeys = {
     all: ['sharing'],
     grants: ['sharing', 'grants'],
-    grantCheck: ['sharing', 'grants', 'check'],
+    departures: ['sharing', 'departures'],
     invites: ['sharing', 'invites'],
     history: ['sharing', 'history'],
 } as const;

@@ -1,15 +1,11 @@
+import type { PageMemory } from '@/api/pages';
 import { fetchGrants } from '@/services/sharing';
-import { SECOND, type Grant } from '@medication-reminder/core';
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { addNetworkStateListener } from 'expo-network';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { sharingKeys } from '../sharedByMe/queryKeys';
-
-// Together under ten seconds: a network that hangs empties the screen too.
-const CHECK_EVERY = 5 * SECOND;
-const GIVE_UP_AFTER = 4 * SECOND;
+import { watchGrants, type GrantCheck, type GrantWatch } from './grantWatch';
 
 function onAppState(onChange: () => void): () => void {
     const subscription = AppState.addEventListener('change', onChange);
@@ -26,18 +22,23 @@ export function useIsInView(): boolean {
 }
 
 /** The grants as of the last few seconds. Forgotten once nothing shows them. */
-export function useGrantCheck(): UseQueryResult<Grant[]> {
-    const check = useQuery({
-        queryKey: sharingKeys.grantCheck,
-        queryFn: ({ signal }) =>
-            fetchGrants({ signal, timeout: GIVE_UP_AFTER }),
-        refetchInterval: CHECK_EVERY,
-        gcTime: 0,
-    });
-    const { refetch } = check;
+export function useGrantCheck(): GrantCheck & { recheck: () => Promise<void> } {
+    const [check, setCheck] = useState<GrantCheck>({});
+    const current = useRef<GrantWatch>(undefined);
     useEffect(() => {
-        const subscription = addNetworkStateListener(() => void refetch());
-        return () => subscription.remove();
-    }, [refetch]);
-    return check;
+        const memory: PageMemory = new Map();
+        const watch = watchGrants(
+            (signal) => fetchGrants({ signal, memory }),
+            // An answer that changes nothing draws nothing.
+            (next) => setCheck((last) => replaceEqualDeep(last, next)),
+        );
+        current.current = watch;
+        const subscription = addNetworkStateListener(() => void watch.check());
+        return () => {
+            subscription.remove();
+            current.current = undefined;
+            watch.stop();
+        };
+    }, []);
+    return { ...check, recheck: async () => current.current?.check() };
 }

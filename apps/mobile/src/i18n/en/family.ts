@@ -21,18 +21,96 @@ export const family = {
     nameAndTime: '{{name}} · {{time}} there',
     lastSync: 'Last synced: {{when}}',
     neverSynced: 'Has not synced yet',
-    readOnly: "Read-only. All times are {{name}}'s local time.",
     paused: '{{name}} is sharing nothing at the moment.',
-    card: {
-        meds: "Today's doses",
-        vitals: 'Latest readings',
-        visits: 'Next visit',
-        dietExercise: 'Meals and exercise',
+    concerns: {
+        used: '{{name}}: {{amount}}',
+        times_one: 'once',
+        times_other: '{{count}} times',
+        asNeeded: 'As needed',
+        limitReached: "The bag's limit was reached",
+        earlier_one: '{{count}} earlier one too',
+        earlier_other: '{{count}} earlier ones too',
+        missed_one: '{{count}} dose missed',
+        missed_other: '{{count}} doses missed',
+        overdue_one: '{{count}} dose due now',
+        overdue_other: '{{count}} doses due now',
+        noWord_one: 'No word yet of {{count}} dose',
+        noWord_other: 'No word yet of {{count}} doses',
+        medicines_other: '{{count}} medicines',
+        stay: 'In hospital',
+        since: 'Since {{when}}',
+        paused: 'Medicine paused',
+        lowSupply: 'Running low',
+        silence: 'Nothing heard for {{span}}',
+        neverHeard: 'Nothing heard yet',
+        silenceHelp: 'The phone may be off, or the app not opened',
+        pickUp: 'A refill to collect',
+        visit: 'Visit: {{when}}',
+        more_other: 'Show {{count}} more',
     },
+    known: {
+        asOf: 'As of {{when}} · {{facts}}',
+        separator: ' · ',
+        doses: 'Doses today: {{tally}}',
+        reading: '{{reading}} ({{when}})',
+        visit: 'Next visit {{when}}, {{place}}',
+        nothing: 'Nothing recent in what is shared with you',
+    },
+    call: {
+        action: 'Call',
+        label: 'Call {{name}}',
+        number: 'Number to call',
+        hint: 'For the Call button. It is kept on this device only.',
+        save: 'Save the number',
+        invalid:
+            'Enter a whole phone number, such as 0912 345 678, without an extension.',
+    },
+    settings: {
+        open: 'Options',
+        alertsOn: 'Alerts on',
+        title: 'Calls and alerts',
+    },
+    alerts: {
+        title: 'Alerts',
+        by: {
+            mail: 'An e-mail to the address you sign in with. It holds only a link, with no name and no health data.',
+            sms: 'A text to the number you sign in with. It holds only a link, with no name and no health data.',
+        },
+        kinds: {
+            unrecordedDose: 'A dose not recorded',
+            dangerousReading: 'A dangerous reading',
+            asNeededLimit: 'An as-needed limit reached',
+        },
+        help: {
+            unrecordedDose:
+                'Two hours after its time. At most three a day, and none from {{from}} to {{to}} your time.',
+            dangerousReading: 'When one is typed in, day or night.',
+            asNeededLimit:
+                'When the limit on the bag is reached, day or night.',
+        },
+        noEmergency:
+            'This is not an emergency service. An alert can come late or not at all. If you are worried, call them, or 119.',
+        notAllowed:
+            '{{name}} has not allowed alerts. They can, under Sharing, below your name.',
+        needsScope:
+            'Alerts need medicines or vitals, which {{name}} does not share with you.',
+        noChannel:
+            'This service cannot send alerts to the number or address you sign in with.',
+    },
+    calendar: {
+        save: 'Save to my calendar',
+        summary: "{{name}}'s visit: {{place}}",
+    },
+    unheard_one: '{{count}} dose was due with no word yet, and is not counted.',
+    unheard_other:
+        '{{count}} doses were due with no word yet, and are not counted.',
+    printReport: 'Print the report',
+    noMedicines: 'No medicines at the moment.',
     recordsTitle: 'Shared records',
     pages: {
         vitals: 'Vitals',
         meds: 'Doses',
+        medicines: 'Medicines',
         visits: 'Visits',
         dietExercise: 'Diary',
     },
@@ -67,6 +145,8 @@ export const family = {
         open: 'See the records',
     },
     errors: {
+        alerts_not_allowed: 'Alerts are no longer allowed.',
+        not_shared: 'This is no longer shared with you.',
         code_too_short: 'An invite code has {{limit}} characters.',
         unknown_code: 'There is no such code. Check each character.',
         already_used:

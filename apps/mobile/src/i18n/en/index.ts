@@ -14,6 +14,7 @@ export * from './lock';
 export * from './medications';
 export * from './partners';
 export * from './pickUps';
+export * from './pillChart';
 export * from './planEditor';
 export * from './planList';
 export * from './reminders';

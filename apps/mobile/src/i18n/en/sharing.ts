@@ -24,6 +24,8 @@ export const sharing = {
         question: 'What may they see?',
         pastToo: 'What you tick includes past records as well as new ones.',
         never: 'They also see your name, local time and last sync. They never see your contact details, conditions, photos, saved articles or other viewers.',
+        label: 'Who is it for? (optional)',
+        labelHint: 'Only you see this, in your list of open invites.',
         create: 'Create invite code',
     },
     code: {
@@ -48,6 +50,8 @@ export const sharing = {
         hoursLeft_other: '{{count}} hours left',
         minutesLeft_one: '{{count}} minute left',
         minutesLeft_other: '{{count}} minutes left',
+        made: 'Made: {{when}}',
+        barred: 'Does not work for {{names}}, whose share has ended since',
         cancel: 'Cancel the invite for {{scopes}}',
         cancelled: 'Invite cancelled',
         notCancelled: 'Not cancelled. {{cause}}',
@@ -56,7 +60,15 @@ export const sharing = {
         title: 'Who can see your records',
         none: 'Nobody. Your records are shared with no one.',
         joined: 'Joined: {{when}}',
+        joinedAs: 'Joined as {{name}}: {{when}}',
+        saving: 'Saving…',
         notChanged: 'Not changed yet',
+    },
+    alerts: {
+        allow: 'Allow alerts',
+        help: 'They can then ask for a message when a dose is not recorded, a reading is dangerous or an as-needed limit is reached. This is not an emergency service: if you feel unwell, call 119.',
+        chosen: 'They are told of: {{kinds}}',
+        noneChosen: 'They have no alert turned on, so nothing is sent.',
     },
     revoke: {
         action: 'Stop sharing',
@@ -73,6 +85,7 @@ export const sharing = {
     notice: {
         title: '{{name}} can now see your records',
         message: '{{contact}}\nShared: {{scopes}}',
+        leftTitle: '{{name}} could see your records until {{when}}',
         review: 'Review',
         known: 'I know them',
     },
@@ -80,6 +93,10 @@ export const sharing = {
         title: 'Access history',
         summary: 'Who looked at what, and when',
         help: 'The server notes the first time in each hour that someone reads a kind of record.',
+        printed: {
+            report: 'Printed or exported the report',
+            pillChart: 'Printed the pill chart',
+        },
         empty: 'Nobody has looked yet',
     },
     errors: {

@@ -217,7 +217,8 @@ export const vitals = {
             'If you are confused, very drowsy or cannot swallow, take nothing by mouth and call 119 at once.',
         ifUnwell:
             'If you feel unwell, such as chest pain, shortness of breath, weakness or confusion, call 119 at once.',
-        nobodyWatches: 'This app does not alert anyone.',
+        nobodyWatches:
+            'This app is no emergency service. Do not wait for anyone to call you.',
         again: 'Measure again',
         call: 'Call 119',
         cannotCall: 'This device cannot make calls. Dial 119 on a phone.',

@@ -27,6 +27,8 @@ export const sharing: Translation<typeof english> = {
         question: '要讓對方看哪些紀錄？',
         pastToo: '勾選的項目包含過去與之後的紀錄。',
         never: '對方也會看到您的名字、當地時間與上次同步時間，但看不到您的聯絡方式、疾病、照片、收藏的文章，以及您還分享給誰。',
+        label: '這是給誰的？（可不填）',
+        labelHint: '只有您看得到，方便分辨尚未使用的邀請。',
         create: '產生邀請碼',
     },
     code: {
@@ -49,6 +51,8 @@ export const sharing: Translation<typeof english> = {
         title: '尚未使用的邀請',
         hoursLeft_other: '剩 {{count}} 小時',
         minutesLeft_other: '剩 {{count}} 分鐘',
+        made: '{{when}} 產生',
+        barred: '{{names}}之後已停止分享，不能使用這個邀請',
         cancel: '取消「{{scopes}}」的邀請',
         cancelled: '已取消邀請',
         notCancelled: '尚未取消。{{cause}}',
@@ -57,7 +61,15 @@ export const sharing: Translation<typeof english> = {
         title: '誰能看您的紀錄',
         none: '目前沒有分享給任何人。',
         joined: '加入時間：{{when}}',
+        joinedAs: '{{when}} 以「{{name}}」的名字加入',
+        saving: '儲存中…',
         notChanged: '尚未變更',
+    },
+    alerts: {
+        allow: '允許通知對方',
+        help: '開啟後，對方可以選擇在您有藥沒記錄、量到危險數值，或需要時用藥達到上限時收到通知。這不是緊急服務，身體不舒服請撥 119。',
+        chosen: '對方會收到：{{kinds}}',
+        noneChosen: '對方還沒有開啟任何通知，目前不會傳送。',
     },
     revoke: {
         action: '停止分享',
@@ -73,6 +85,7 @@ export const sharing: Translation<typeof english> = {
     notice: {
         title: '{{name}}現在看得到您的紀錄',
         message: '{{contact}}\n分享項目：{{scopes}}',
+        leftTitle: '{{name}}曾經看得到您的紀錄，到 {{when}} 為止',
         review: '查看設定',
         known: '是我邀請的',
     },
@@ -80,6 +93,7 @@ export const sharing: Translation<typeof english> = {
         title: '誰看過您的紀錄',
         summary: '查看的時間與項目',
         help: '有人查看時，系統會記下來；同一人看同一項目，每小時只記第一次。',
+        printed: { report: '列印或匯出報告', pillChart: '列印用藥表' },
         empty: '還沒有人查看過',
     },
     errors: {

@@ -212,7 +212,7 @@ export const vitals: Translation<typeof english> = {
             '15 分鐘後再量一次。如果仍低於 70，請再補充一次糖，並聯絡醫師。',
         cannotSwallow: '若意識不清、很嗜睡或無法吞嚥，請勿進食，馬上撥打 119。',
         ifUnwell: '若有胸痛、呼吸困難、無力、意識不清等不適，請馬上撥打 119。',
-        nobodyWatches: '本 App 不會通知任何人。',
+        nobodyWatches: '本 App 不是緊急服務，請不要等別人來聯絡您。',
         again: '再量一次',
         call: '撥打 119',
         cannotCall: '這台裝置無法撥號，請用電話撥打 119。',

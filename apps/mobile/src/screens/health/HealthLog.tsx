@@ -1,7 +1,8 @@
 import { Segments, Stack } from '@/components/ui';
 import { useRecordOwner } from '@/features/records';
+import { useKeptState } from '@/lib/keptState';
 import { space } from '@/styles/tokens';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ExercisePanel } from '../diary/ExercisePanel';
@@ -20,7 +21,10 @@ interface Props {
 export function HealthLog({ segments = SEGMENTS }: Props): ReactNode {
     const { t } = useTranslation();
     const { readOnly } = useRecordOwner();
-    const [chosen, setChosen] = useState<HealthSegment>();
+    const [chosen, setChosen] = useKeptState<HealthSegment | undefined>(
+        'segment',
+        undefined,
+    );
     const shown = segments.find((segment) => segment === chosen) ?? segments[0];
     return (
         <Stack gap="xs" fill>

@@ -4,8 +4,9 @@ import { useToday } from '@/features/clock/ownerClock';
 import { useDoseGroups, useDoses } from '@/features/medications';
 import { useRecordOwner } from '@/features/records';
 import { formatDay } from '@/i18n/dates';
+import { useKeptState } from '@/lib/keptState';
 import { gatherBy, rangeOfDates, toWallClock } from '@medication-reminder/core';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CrossedMarks } from './doses/CrossedMarks';
 import { DoseGroups } from './doses/DoseGroups';
@@ -20,9 +21,15 @@ export function DoseHistory(): ReactNode {
     const { t } = useTranslation();
     const { timeZone } = useRecordOwner();
     const today = useToday();
-    const [planId, setPlanId] = useState<string>();
+    const [planId, setPlanId] = useKeptState<string | undefined>(
+        'medicine',
+        undefined,
+    );
     // Unset, it follows today across midnight.
-    const [chosen, setChosen] = useState<string>();
+    const [chosen, setChosen] = useKeptState<string | undefined>(
+        'date',
+        undefined,
+    );
     const date = chosen ?? today;
     const page = useCalendarPage(date, today);
     const past = page.dates.filter((day) => day <= today);

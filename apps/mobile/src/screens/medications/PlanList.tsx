@@ -10,6 +10,7 @@ import {
 } from '@medication-reminder/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PillChartButton } from '../pillChart/PillChartButton';
 import { UpdateNotice } from '../sync/UpdateNotice';
 import { NoPlans } from './NoPlans';
 import { PlanCard } from './PlanCard';
@@ -49,6 +50,7 @@ export function PlanList(): ReactNode {
             {kept
                 .filter((plan) => isUnderstood(plan) && !ended.includes(plan))
                 .map(card)}
+            <PillChartButton />
             {ended.length > 0 && (
                 <Section title={t('medications.plan.finished')}>
                     {[...ended].reverse().map(card)}

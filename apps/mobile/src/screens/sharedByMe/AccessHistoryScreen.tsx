@@ -18,7 +18,9 @@ export function AccessHistoryScreen(): ReactNode {
             <FlatList
                 tabIndex={0}
                 data={history.data}
-                keyExtractor={(line) => line.at + line.viewerId + line.scope}
+                keyExtractor={(line) =>
+                    line.at + line.viewerId + (line.printed ?? line.scope)
+                }
                 renderItem={({ item }) => <Line line={item} />}
                 onEndReached={() =>
                     history.hasNextPage &&
@@ -37,14 +39,21 @@ export function AccessHistoryScreen(): ReactNode {
 }
 
 function Line({ line }: { line: AccessLine }): ReactNode {
+    const { t } = useTranslation();
+    const { scope, printed, viewerName, maskedContact } = line;
     const when = useMomentText()(line.at);
+    const what = printed
+        ? t(`sharing.history.printed.${printed}`)
+        : scopeName(scope);
     return (
         <Card>
             <Row
                 flush
-                {...scopeTile(line.scope)}
-                title={line.viewerName}
-                detail={`${scopeName(line.scope)} · ${when}`}
+                {...(printed
+                    ? { icon: 'print', tone: 'info' }
+                    : scopeTile(scope))}
+                title={viewerName}
+                detail={`${what} · ${when}\n${maskedContact}`}
             />
         </Card>
     );

@@ -1,3 +1,4 @@
+import { TextField } from '@/components/form';
 import {
     Button,
     CheckRow,
@@ -11,7 +12,13 @@ import { useCreateInvite, type Change } from '@/features/sharedByMe/mutations';
 import { scopeName, scopeTile } from '@/features/sharedByMe/scopes';
 import { errorText, reasonText } from '@/i18n/reasons';
 import { toggled } from '@/lib/toggled';
-import { SCOPES, type NewInvite, type Scope } from '@medication-reminder/core';
+import {
+    LIMITS,
+    SCOPES,
+    type InviteInput,
+    type NewInvite,
+    type Scope,
+} from '@medication-reminder/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InviteCode } from './InviteCode';
@@ -28,10 +35,11 @@ export function InviteScreen(): ReactNode {
 function ScopeChoice({
     create,
 }: {
-    create: Change<Scope[], NewInvite>;
+    create: Change<InviteInput, NewInvite>;
 }): ReactNode {
     const { t } = useTranslation();
     const [scopes, setScopes] = useState<Scope[]>([]);
+    const [label, setLabel] = useState('');
     const [error, setError] = useState<string>();
     const choose = (scope: Scope): void => {
         setError(undefined);
@@ -40,9 +48,12 @@ function ScopeChoice({
     const submit = (): void => {
         if (scopes.length === 0)
             return setError(reasonText('no_scope', 'sharing'));
-        create.mutate(scopes, {
-            onError: (failure) => setError(errorText(failure, 'sharing')),
-        });
+        create.mutate(
+            { scopes, label },
+            {
+                onError: (failure) => setError(errorText(failure, 'sharing')),
+            },
+        );
     };
     return (
         <Screen
@@ -75,6 +86,13 @@ function ScopeChoice({
                     />
                 ))}
             </RowGroup>
+            <TextField
+                label={t('sharing.invite.label')}
+                hint={t('sharing.invite.labelHint')}
+                maxLength={LIMITS.nameLength}
+                value={label}
+                onChangeText={setLabel}
+            />
             <Notice
                 tone="primary"
                 icon="shield-checkmark"

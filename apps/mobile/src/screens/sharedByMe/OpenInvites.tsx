@@ -1,11 +1,12 @@
 import { Button, Row, RowGroup, Section, showToast } from '@/components/ui';
+import { useMomentText } from '@/features/clock/ownerClock';
 import { serverNow } from '@/features/records';
 import { useCancelInvite } from '@/features/sharedByMe/mutations';
 import { useOpenInvites } from '@/features/sharedByMe/queries';
 import { scopeList } from '@/features/sharedByMe/scopes';
 import { i18n } from '@/i18n';
+import { listText } from '@/i18n/lists';
 import { errorText } from '@/i18n/reasons';
-import { useNow } from '@/lib/useNow';
 import { HOUR, MINUTE, type OpenInvite } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,8 +39,14 @@ function InviteRow({ invite }: { invite: OpenInvite }): ReactNode {
     const { t } = useTranslation();
     const cancel = useCancelInvite();
     const scopes = scopeList(invite.scopes);
-    // Draws the time left anew each minute.
-    useNow();
+    const { label, createdAt, barredFor } = invite;
+    const made = t('sharing.open.made', { when: useMomentText()(createdAt) });
+    const lines = [
+        label && scopes,
+        `${made} · ${timeLeft(invite)}`,
+        barredFor.length > 0 &&
+            t('sharing.open.barred', { names: listText(barredFor) }),
+    ];
     const cancelInvite = (): Promise<void> =>
         cancel.mutateAsync(invite.id).then(
             () => showToast(t('sharing.open.cancelled')),
@@ -52,14 +59,16 @@ function InviteRow({ invite }: { invite: OpenInvite }): ReactNode {
         );
     return (
         <Row
-            title={scopes}
-            detail={timeLeft(invite)}
+            title={label || scopes}
+            detail={lines.filter(Boolean).join('\n')}
             trailing={
                 <Button
                     compact
                     variant="outline"
                     label={t('common.cancel')}
-                    aria-label={t('sharing.open.cancel', { scopes })}
+                    aria-label={t('sharing.open.cancel', {
+                        scopes: label || scopes,
+                    })}
                     busy={cancel.isPending}
                     onPress={cancelInvite}
                 />

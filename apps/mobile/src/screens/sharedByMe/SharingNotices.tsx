@@ -1,46 +1,87 @@
 import { Button, Inline, Notice, showError } from '@/components/ui';
+import { useMomentText } from '@/features/clock/ownerClock';
 import { useAcknowledgeGrant } from '@/features/sharedByMe/mutations';
-import { useGivenGrants } from '@/features/sharedByMe/queries';
+import { useDepartures, useGivenGrants } from '@/features/sharedByMe/queries';
 import { scopeList } from '@/features/sharedByMe/scopes';
-import type { GivenGrant } from '@medication-reminder/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-/** A code works for whoever holds it, so the patient is told who that was. */
+/** A code works for whoever holds it, so the patient is told who that was, even if they have left. */
 export function SharingNotices(): ReactNode {
+    const { t } = useTranslation();
+    const momentText = useMomentText();
     const { data: grants = [] } = useGivenGrants();
-    return grants
-        .filter((grant) => !grant.acknowledged)
-        .map((grant) => <NewViewer key={grant.id} grant={grant} />);
+    const { data: departures = [] } = useDepartures();
+    return (
+        <>
+            {grants
+                .filter((grant) => !grant.acknowledged)
+                .map(({ id, viewer, scopes }) => (
+                    <ViewerNotice
+                        key={id}
+                        grantId={id}
+                        title={t('sharing.notice.title', {
+                            name: viewer.joinedAs || viewer.name,
+                        })}
+                        message={t('sharing.notice.message', {
+                            contact: viewer.maskedContact,
+                            scopes: scopeList(scopes),
+                        })}
+                    />
+                ))}
+            {departures.map(({ id, name, maskedContact, scopes, endedAt }) => (
+                <ViewerNotice
+                    key={id}
+                    ended
+                    grantId={id}
+                    title={t('sharing.notice.leftTitle', {
+                        name,
+                        when: momentText(endedAt),
+                    })}
+                    message={t('sharing.notice.message', {
+                        contact: maskedContact,
+                        scopes: scopeList(scopes),
+                    })}
+                />
+            ))}
+        </>
+    );
 }
 
-function NewViewer({ grant }: { grant: GivenGrant }): ReactNode {
+interface Props {
+    grantId: string;
+    title: string;
+    message: string;
+    ended?: boolean;
+}
+
+function ViewerNotice({ grantId, ended, ...words }: Props): ReactNode {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const acknowledge = useAcknowledgeGrant(grant);
+    const acknowledge = useAcknowledgeGrant(grantId);
     const onError = (error: Error): void => showError(error, 'sharing');
+    if (acknowledge.isSuccess) return null;
     return (
-        <Notice
-            icon="person-add"
-            title={t('sharing.notice.title', { name: grant.viewer.name })}
-            message={t('sharing.notice.message', {
-                contact: grant.viewer.maskedContact,
-                scopes: scopeList(grant.scopes),
-            })}
-        >
+        <Notice icon={ended ? 'person-remove' : 'person-add'} {...words}>
             <Inline wrap gap="sm">
                 <Button
                     compact
                     grow
                     variant="outline"
-                    label={t('sharing.notice.review')}
-                    onPress={() => navigation.navigate('Sharing')}
+                    label={t(
+                        ended
+                            ? 'sharing.history.title'
+                            : 'sharing.notice.review',
+                    )}
+                    onPress={() =>
+                        navigation.navigate(ended ? 'AccessHistory' : 'Sharing')
+                    }
                 />
                 <Button
                     compact
                     grow
-                    label={t('sharing.notice.known')}
+                    label={t(ended ? 'common.ok' : 'sharing.notice.known')}
                     busy={acknowledge.isPending}
                     onPress={() => acknowledge.mutate(undefined, { onError })}
                 />

@@ -5,6 +5,7 @@ import { loadOf } from '@/lib/load';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SignInAgainNotice } from '../account/SignInAgainNotice';
 import { JoinRow } from '../sharedWithMe/JoinRow';
 import { InviteBanner } from './InviteBanner';
 import { OpenInvites } from './OpenInvites';
@@ -15,6 +16,7 @@ export function SharingScreen(): ReactNode {
     const navigation = useNavigation();
     return (
         <Screen title={t('sharing.title')}>
+            <SignInAgainNotice />
             <InviteBanner />
             <Section title={t('sharing.viewers.title')}>
                 <Viewers />

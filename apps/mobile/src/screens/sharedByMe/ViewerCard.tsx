@@ -8,17 +8,15 @@ import {
     Notice,
     Row,
     showToast,
-    SwitchRow,
 } from '@/components/ui';
 import { useMomentText } from '@/features/clock/ownerClock';
-import { useChangeScopes, useEndGrant } from '@/features/sharedByMe/mutations';
-import { scopeName, scopeTile } from '@/features/sharedByMe/scopes';
+import { useEndGrant } from '@/features/sharedByMe/mutations';
 import { errorText } from '@/i18n/reasons';
-import { toggled } from '@/lib/toggled';
-import { SCOPES, type GivenGrant } from '@medication-reminder/core';
+import { type GivenGrant } from '@medication-reminder/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GrantSwitches } from './GrantSwitches';
 
 interface Props {
     grant: GivenGrant;
@@ -26,48 +24,26 @@ interface Props {
 
 export function ViewerCard({ grant }: Props): ReactNode {
     const { t } = useTranslation();
-    const { name, maskedContact } = grant.viewer;
+    const { name, joinedAs, maskedContact } = grant.viewer;
     const when = useMomentText()(grant.createdAt);
+    const isRenamed = joinedAs && joinedAs !== name;
+    const joined = t(
+        isRenamed ? 'sharing.viewers.joinedAs' : 'sharing.viewers.joined',
+        { when, name: joinedAs },
+    );
     return (
         <Card aria-label={name}>
             <Row
                 flush
                 leading={<Avatar name={name} />}
                 title={name}
-                detail={`${maskedContact}\n${t('sharing.viewers.joined', { when })}`}
+                detail={`${maskedContact}\n${joined}`}
             />
             <Divider />
-            <ScopeSwitches grant={grant} />
+            <GrantSwitches grant={grant} />
             <Divider />
             <Actions grant={grant} />
         </Card>
-    );
-}
-
-function ScopeSwitches({ grant }: Props): ReactNode {
-    const { t } = useTranslation();
-    const change = useChangeScopes(grant);
-    return (
-        <>
-            {SCOPES.map((scope) => (
-                <SwitchRow
-                    key={scope}
-                    flush
-                    {...scopeTile(scope)}
-                    title={scopeName(scope)}
-                    value={grant.scopes.includes(scope)}
-                    disabled={change.isPending}
-                    onChange={() => change.mutate(toggled(grant.scopes, scope))}
-                />
-            ))}
-            {change.isError && (
-                <Notice
-                    tone="danger"
-                    title={t('sharing.viewers.notChanged')}
-                    message={errorText(change.error, 'sharing')}
-                />
-            )}
-        </>
     );
 }
 

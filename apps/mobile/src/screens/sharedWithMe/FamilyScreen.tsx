@@ -2,6 +2,7 @@ import { MessageCard } from '@/components/state';
 import { RowGroup, Screen } from '@/components/ui';
 import { useProfile } from '@/features/account/useProfile';
 import { receivedShares, type Share } from '@/features/sharedWithMe/shares';
+import { useReportOwnZone } from '@/features/sharedWithMe/useOwnZone';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,11 +10,12 @@ import { InviteBanner } from '../sharedByMe/InviteBanner';
 import { AudienceTabs } from './AudienceSwitch';
 import { CheckedGrants } from './CheckedGrants';
 import { JoinRow } from './JoinRow';
-import { PatientCard } from './PatientCard';
+import { PatientCards } from './PatientCards';
 
 export function FamilyScreen(): ReactNode {
     const { t } = useTranslation();
     const isPatient = useProfile()?.role === 'patient';
+    useReportOwnZone();
     return (
         <Screen title={t('common.tabs.Family')}>
             {isPatient && <AudienceTabs current="Family" />}
@@ -55,9 +57,7 @@ function Patients({
         );
     return (
         <>
-            {shares.map((share) => (
-                <PatientCard key={share.grantId} share={share} />
-            ))}
+            <PatientCards shares={shares} />
             <RowGroup>
                 <JoinRow />
             </RowGroup>

@@ -1,124 +1,90 @@
 import { CrashBoundary } from '@/components/CrashBoundary';
-import {
-    Button,
-    confirm,
-    Divider,
-    HeroCard,
-    Notice,
-    Row,
-    showToast,
-    Stack,
-    Text,
-} from '@/components/ui';
-import { useEndGrant } from '@/features/sharedByMe/mutations';
+import { Button, Divider, HeroCard, Stack, Text } from '@/components/ui';
+import type { SharedPage } from '@/features/sharedWithMe/pages';
 import type { Share } from '@/features/sharedWithMe/shares';
-import { errorText } from '@/i18n/reasons';
 import { space } from '@/styles/tokens';
-import type { Scope } from '@medication-reminder/core';
+import type { Concern } from '@medication-reminder/core';
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TodayDosesSummary } from '../medications/TodayDosesSummary';
-import { NextVisitSummary } from '../visits/NextVisitSummary';
-import { LatestReadings } from '../vitals/LatestReadings';
+import { CallButton } from './CallButton';
+import { Overview, type OverviewProps } from './Overview';
 import { PatientHeader, PatientRecords } from './PatientRecords';
 
-/** In the order in which a relative wants to know. */
-const PARTS: { scope: Scope; summary?: ReactNode }[] = [
-    { scope: 'meds', summary: <TodayDosesSummary /> },
-    { scope: 'vitals', summary: <LatestReadings /> },
-    { scope: 'visits', summary: <NextVisitSummary /> },
-    { scope: 'dietExercise' },
-];
+interface Props extends Omit<OverviewProps, 'onOpen'> {
+    share: Share;
+}
 
-export function PatientCard({ share }: { share: Share }): ReactNode {
+export function PatientCard({ share, ...overview }: Props): ReactNode {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { patient, scopes, grantId, previewFor } = share;
-    const parts = PARTS.filter(({ scope }) => scopes.includes(scope));
-    const open = (scope: Scope): void =>
+    const { name } = patient;
+    const open = (page?: SharedPage, concern?: Concern): void =>
         navigation.navigate('SharedPatient', {
             patientId: patient.id,
-            scope,
+            ...(page && { scope: page }),
+            ...(concern?.kind === 'reading' && { vital: concern.reading.type }),
             ...(previewFor && { preview: grantId }),
         });
+    const call = !previewFor && <CallButton share={share} />;
     return (
         <HeroCard
-            aria-label={patient.name}
-            head={<PatientHeader patient={patient} />}
+            aria-label={name}
+            head={<PatientHeader patient={patient} action={call} />}
         >
-            <PatientRecords patient={patient}>
-                <View>
-                    {parts.map(({ scope, summary }) => (
-                        <Fragment key={scope}>
-                            <Row
-                                flush
-                                style={styles.part}
-                                title={t(`family.card.${scope}`)}
-                                onPress={() => open(scope)}
-                            />
-                            {summary && (
-                                <View style={styles.summary}>
-                                    <CrashBoundary card>
-                                        {summary}
-                                    </CrashBoundary>
-                                </View>
-                            )}
-                            <Divider />
-                        </Fragment>
-                    ))}
-                </View>
-            </PatientRecords>
-            <Stack gap="xs" style={styles.foot}>
-                <Text variant="detail">
-                    {t(parts.length > 0 ? 'family.readOnly' : 'family.paused', {
-                        name: patient.name,
-                    })}
-                </Text>
-                {!previewFor && <Leave share={share} />}
+            <Stack style={styles.body}>
+                {scopes.length > 0 ? (
+                    <PatientRecords share={share}>
+                        <CrashBoundary card>
+                            <Overview {...overview} onOpen={open} />
+                        </CrashBoundary>
+                    </PatientRecords>
+                ) : (
+                    <Text>{t('family.paused', { name })}</Text>
+                )}
             </Stack>
+            <Divider />
+            <View style={styles.foot}>
+                {scopes.length > 0 && (
+                    <Button
+                        compact
+                        variant="plain"
+                        label={t('family.joined.open')}
+                        onPress={() => open()}
+                    />
+                )}
+                {!previewFor && (
+                    <Button
+                        compact
+                        variant="quiet"
+                        icon={
+                            share.alerts.length > 0
+                                ? 'notifications'
+                                : 'settings-outline'
+                        }
+                        label={t(
+                            share.alerts.length > 0
+                                ? 'family.settings.alertsOn'
+                                : 'family.settings.open',
+                        )}
+                        onPress={() =>
+                            navigation.navigate('ShareSettings', { grantId })
+                        }
+                    />
+                )}
+            </View>
         </HeroCard>
     );
 }
 
-function Leave({ share }: { share: Share }): ReactNode {
-    const { t } = useTranslation();
-    const { name } = share.patient;
-    const leave = useEndGrant(share.grantId, () =>
-        showToast(t('family.leave.done', { name })),
-    );
-    const askToLeave = async (): Promise<void> => {
-        const sure = await confirm({
-            title: t('family.leave.title', { name }),
-            message: t('family.leave.message'),
-            confirmLabel: t('family.leave.confirm'),
-            destructive: true,
-        });
-        if (sure) leave.mutate();
-    };
-    return (
-        <>
-            {leave.isError && (
-                <Notice
-                    tone="danger"
-                    title={t('family.leave.failed')}
-                    message={errorText(leave.error, 'sharing')}
-                />
-            )}
-            <Button
-                compact
-                variant="quiet"
-                label={t('family.leave.action')}
-                busy={leave.isPending}
-                onPress={askToLeave}
-            />
-        </>
-    );
-}
-
 const styles = StyleSheet.create({
-    part: { paddingVertical: space.sm },
-    foot: { paddingVertical: space.md },
-    summary: { paddingBottom: space.md },
+    body: { paddingVertical: space.sm },
+    foot: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        marginHorizontal: -space.md,
+    },
 });

@@ -1,91 +1,88 @@
-import { Avatar, Icon, Inline, Stack, Text } from '@/components/ui';
+import { Avatar, Inline, Stack, Text } from '@/components/ui';
 import { SharedRecords } from '@/features/records';
 import {
     useCaughtUp,
+    type Share,
     type SharedPatient,
 } from '@/features/sharedWithMe/shares';
 import { formatDate, formatMoment } from '@/i18n/dates';
+import { deviceTimeZone } from '@/lib/timeZone';
 import { useNow } from '@/lib/useNow';
-import { useTextScale } from '@/styles/theme';
-import { LARGE_TEXT_SCALE, size } from '@/styles/tokens';
-import { DAY, toWallClock } from '@medication-reminder/core';
+import { useIsCramped, useTextScale } from '@/styles/theme';
+import { LARGE_TEXT_SCALE } from '@/styles/tokens';
+import { toWallClock, zoneOffset } from '@medication-reminder/core';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-interface Props {
-    patient: SharedPatient;
-}
-
-interface HeaderProps extends Props {
-    /** Above the records, where very large text makes it say less. Else in a teal head. */
-    pinned?: boolean;
-}
-
 export function PatientRecords({
-    patient,
+    share: { patient, scopes },
     children,
-}: PropsWithChildren<Props>): ReactNode {
+}: PropsWithChildren<{ share: Share }>): ReactNode {
     return (
-        <SharedRecords patient={useCaughtUp(patient)}>{children}</SharedRecords>
+        <SharedRecords patient={useCaughtUp(patient)} scopes={scopes}>
+            {children}
+        </SharedRecords>
     );
 }
 
-/** Whose records these are, what time it is there, and how fresh they are. */
-export function PatientHeader({ patient, pinned }: HeaderProps): ReactNode {
+interface HeaderProps {
+    patient: SharedPatient;
+    /** Above the records, where very large text makes it say less. Else in a teal head. */
+    pinned?: boolean;
+    /** A button at the right. */
+    action?: ReactNode;
+}
+
+/** Whose records these are, how fresh they are, and their time if it is not the reader's. */
+export function PatientHeader({
+    patient,
+    pinned,
+    action,
+}: HeaderProps): ReactNode {
     const { t } = useTranslation();
     const now = useNow();
+    const cramped = useIsCramped();
+    const isBrief = useTextScale() > LARGE_TEXT_SCALE && pinned;
     const { name, timeZone, lastSyncAt } = patient;
     const { date, time } = toWallClock(now, timeZone);
-    const isStale = !lastSyncAt || +now - Date.parse(lastSyncAt) > DAY;
+    const isElsewhere =
+        zoneOffset(+now, timeZone) !== zoneOffset(+now, deviceTimeZone());
     const ink = pinned ? undefined : 'onBrand';
-    const alert = ink ?? 'warning';
-    if (useTextScale() > LARGE_TEXT_SCALE && pinned)
-        return (
-            <Text
-                role="heading"
-                aria-level={2}
-                variant="label"
-                numberOfLines={2}
-            >
-                {t('family.nameAndTime', { name, time })}
-            </Text>
-        );
+    const stacked = cramped && !pinned;
     return (
-        <Inline>
-            <Avatar name={name} onBrand={!pinned} />
-            <Stack gap="xxs" fill>
+        <Inline wrap={stacked}>
+            {!isBrief && <Avatar name={name} onBrand={!pinned} />}
+            <Stack gap="xxs" fill={!stacked} style={{ maxWidth: '100%' }}>
                 <Text
                     role="heading"
                     aria-level={2}
-                    variant="panelTitle"
+                    variant={isBrief ? 'label' : 'panelTitle'}
                     color={ink}
                     numberOfLines={2}
                 >
-                    {name}
+                    {isBrief && isElsewhere
+                        ? t('family.nameAndTime', { name, time })
+                        : name}
                 </Text>
-                <Text variant="detail" color={ink}>
-                    {t('family.localTime', { date: formatDate(date), time })}
-                </Text>
-                <Inline gap="xs">
-                    {isStale && (
-                        <Icon
-                            name="alert-circle"
-                            color={alert}
-                            size={size.smallIcon}
-                        />
-                    )}
-                    <Text
-                        variant={isStale ? 'label' : 'detail'}
-                        color={isStale ? alert : ink}
-                    >
+                {!isBrief && (
+                    <Text variant="detail" color={ink}>
                         {lastSyncAt
                             ? t('family.lastSync', {
                                   when: formatMoment(lastSyncAt, now, timeZone),
                               })
                             : t('family.neverSynced')}
                     </Text>
-                </Inline>
+                )}
+                {!isBrief && isElsewhere && (
+                    <Text variant="detail" color={ink}>
+                        {t('family.localTime', {
+                            date: formatDate(date),
+                            time,
+                        })}
+                    </Text>
+                )}
             </Stack>
+            {action}
         </Inline>
     );
 }

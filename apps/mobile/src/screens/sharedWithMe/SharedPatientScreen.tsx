@@ -1,66 +1,53 @@
-import { Screen, Segments, Stack, Text } from '@/components/ui';
-import { previewShare, receivedShares } from '@/features/sharedWithMe/shares';
+import { IconButton, Screen, Segments, Stack, Text } from '@/components/ui';
+import { pagesOf, type SharedPage } from '@/features/sharedWithMe/pages';
+import { announcePrint } from '@/features/sharedWithMe/printing';
+import {
+    previewShare,
+    receivedShares,
+    type Share,
+} from '@/features/sharedWithMe/shares';
+import { useKeptState } from '@/lib/keptState';
 import { space } from '@/styles/tokens';
-import type { Grant, Scope } from '@medication-reminder/core';
+import {
+    VITAL_TYPES,
+    type Grant,
+    type VitalType,
+} from '@medication-reminder/core';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { HealthLog } from '../health/HealthLog';
 import { DoseHistory } from '../medications/DoseHistory';
 import { VisitList } from '../visits/VisitList';
+import { ReportSheet } from '../vitals/ReportSheet';
+import { BreakNotes } from './BreakNotes';
 import { CheckedGrants } from './CheckedGrants';
 import { PatientHeader, PatientRecords } from './PatientRecords';
+import { SharedMedicines } from './SharedMedicines';
 import { ShareEnded } from './ShareEnded';
 
 type Params = {
     patientId: string;
-    scope?: Scope;
+    /** The page, and the vital, that show first. */
+    scope?: SharedPage;
+    vital?: VitalType;
     /** A grant of one's own, to look through its viewer's eyes. */
     preview?: string;
-};
-
-/** The patient's own screens, which hide their editing for a viewer. */
-const PAGES: Record<Scope, ReactNode> = {
-    vitals: <HealthLog key="vitals" segments={['vitals']} />,
-    meds: (
-        <Scrolling key="meds">
-            <DoseHistory />
-        </Scrolling>
-    ),
-    visits: (
-        <Scrolling key="visits">
-            <VisitList />
-        </Scrolling>
-    ),
-    dietExercise: <HealthLog key="diary" segments={['meals', 'exercise']} />,
 };
 
 export function SharedPatientScreen({
     route: { params },
 }: StaticScreenProps<Params>): ReactNode {
     const { t } = useTranslation();
-    // Kept out here, so that it outlasts a spell offline or in the background.
-    const [scope, setScope] = useState(params.scope);
+    const vital = VITAL_TYPES.find((type) => type === params.vital);
     return (
         <Screen scroll={false} title={t('family.recordsTitle')}>
-            <CheckedGrants inset>
-                {(grants) => (
-                    <Records
-                        {...params}
-                        grants={grants}
-                        scope={scope}
-                        onScope={setScope}
-                    />
-                )}
+            <CheckedGrants inset view={{ vital }}>
+                {(grants) => <Records {...params} grants={grants} />}
             </CheckedGrants>
         </Screen>
     );
-}
-
-interface RecordsProps extends Params {
-    grants: Grant[];
-    onScope: (scope: Scope) => void;
 }
 
 function Records({
@@ -68,14 +55,14 @@ function Records({
     patientId,
     preview,
     scope,
-    onScope,
-}: RecordsProps): ReactNode {
+}: Params & { grants: Grant[] }): ReactNode {
     const { t } = useTranslation();
+    const [chosen, setChosen] = useKeptState('page', scope);
     const share =
         previewShare(grants, preview) ??
         receivedShares(grants).find(({ patient }) => patient.id === patientId);
-    const shown =
-        share?.scopes.find((granted) => granted === scope) ?? share?.scopes[0];
+    const pages = pagesOf(share?.scopes ?? []);
+    const shown = pages.find((page) => page === chosen) ?? pages[0];
     if (!share || !shown)
         return (
             <Stack style={styles.head}>
@@ -83,7 +70,7 @@ function Records({
             </Stack>
         );
     return (
-        <PatientRecords key={share.grantId} patient={share.patient}>
+        <PatientRecords key={share.grantId} share={share}>
             <Stack gap="sm" style={styles.head}>
                 {!!share.previewFor && (
                     <Text variant="label" color="info">
@@ -92,29 +79,65 @@ function Records({
                         })}
                     </Text>
                 )}
-                <PatientHeader pinned patient={share.patient} />
-                {share.scopes.length > 1 && (
+                <PatientHeader
+                    pinned
+                    patient={share.patient}
+                    action={<Report share={share} />}
+                />
+                <BreakNotes />
+                {pages.length > 1 && (
                     <Segments
                         label={t('family.recordsTitle')}
-                        options={share.scopes.map((value) => ({
+                        options={pages.map((value) => ({
                             value,
                             label: t(`family.pages.${value}`),
                         }))}
                         value={shown}
-                        onChange={onScope}
+                        onChange={setChosen}
                     />
                 )}
             </Stack>
-            {PAGES[shown]}
+            <Page key={shown} page={shown} share={share} />
         </PatientRecords>
     );
 }
 
-function Scrolling({ children }: PropsWithChildren): ReactNode {
+/** Mostly the patient's own screens, which hide their editing for a viewer. */
+function Page({ page, share }: { page: SharedPage; share: Share }): ReactNode {
+    if (page === 'vitals') return <HealthLog segments={['vitals']} />;
+    if (page === 'dietExercise')
+        return <HealthLog segments={['meals', 'exercise']} />;
     return (
         <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
-            {children}
+            {page === 'meds' && <DoseHistory />}
+            {page === 'medicines' && <SharedMedicines share={share} />}
+            {page === 'visits' && <VisitList />}
         </ScrollView>
+    );
+}
+
+function Report({ share }: { share: Share }): ReactNode {
+    const { t } = useTranslation();
+    const [open, setOpen] = useState(false);
+    const { scopes } = share;
+    if (!scopes.includes('vitals') && !scopes.includes('meds')) return null;
+    return (
+        <>
+            <IconButton
+                icon="print"
+                label={t('family.printReport')}
+                onPress={() => setOpen(true)}
+            />
+            {open && (
+                <ReportSheet
+                    access={{
+                        scopes,
+                        beforeExport: () => announcePrint(share, 'report'),
+                    }}
+                    onClose={() => setOpen(false)}
+                />
+            )}
+        </>
     );
 }
 

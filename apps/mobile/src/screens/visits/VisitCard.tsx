@@ -24,6 +24,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SaveToCalendar } from './SaveToCalendar';
 
 const LOOKS: Record<VisitState, { tone: Tone; icon: IconName }> = {
     upcoming: { tone: 'secondary', icon: 'calendar' },
@@ -78,6 +79,9 @@ export function VisitCard({ visit, onPress }: Props): ReactNode {
                         />
                     )}
                 </Inline>
+            )}
+            {readOnly && state === 'upcoming' && (
+                <SaveToCalendar visit={visit} />
             )}
         </Card>
     );

@@ -2,7 +2,8 @@ import { EmptyNote, MessageCard, WhenLoaded } from '@/components/state';
 import { Button, Section, Stack } from '@/components/ui';
 import { useRecordOwner } from '@/features/records';
 import { useVisits } from '@/features/visits/useVisits';
-import { useState, type ReactNode } from 'react';
+import { useKeptState } from '@/lib/keptState';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { VisitCard } from './VisitCard';
 
@@ -13,7 +14,7 @@ export function VisitList(): ReactNode {
     const { t } = useTranslation();
     const { readOnly } = useRecordOwner();
     const { rows, upcoming, past, ...load } = useVisits();
-    const [shown, setShown] = useState(PAGE);
+    const [shown, setShown] = useKeptState('past visits', PAGE);
     return (
         <WhenLoaded {...load}>
             {rows.length === 0 ? (

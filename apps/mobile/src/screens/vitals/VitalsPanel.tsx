@@ -1,11 +1,12 @@
 import { MessageCard, WhenLoaded } from '@/components/state';
 import { Notice, Stack } from '@/components/ui';
 import { useRecordOwner } from '@/features/records';
-import { showType, useShownType } from '@/features/vitals/shownType';
+import { useOwnersType } from '@/features/vitals/shownType';
 import {
     useVitalsTable,
     type VitalsTable,
 } from '@/features/vitals/useReadings';
+import { useKeptState } from '@/lib/keptState';
 import { space } from '@/styles/tokens';
 import {
     HOME_WEEK,
@@ -30,8 +31,11 @@ import { TypeTabs } from './TypeTabs';
 
 /** The vitals of the record owner. It fills its space and scrolls by itself. */
 export function VitalsPanel(): ReactNode {
-    const { type } = useShownType();
-    const [range, setRange] = useState<Range>({ days: 7, stepsBack: 0 });
+    const [type, showType] = useOwnersType();
+    const [range, setRange] = useKeptState<Range>('range', {
+        days: 7,
+        stepsBack: 0,
+    });
     const [reporting, setReporting] = useState(false);
     const table = useVitalsTable({ type, ...range });
     const hasReadings = readingsIn(table.rows).length > 0;

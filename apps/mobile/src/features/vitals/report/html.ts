@@ -21,3 +21,6 @@ export function html(parts: TemplateStringsArray, ...values: Content[]): Html {
         parts.map((part, index) => part + render(values[index])).join(''),
     );
 }
+
+/** A printed page loads nothing and runs nothing, whatever a note may hold. */
+export const PAGE_POLICY = "default-src 'none'; style-src 'unsafe-inline'";

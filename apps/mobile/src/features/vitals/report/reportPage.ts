@@ -11,16 +11,13 @@ import { repeatText } from '../../medications';
 import { valueText } from '../words';
 import { dailyTable } from './dailyTable';
 import type { ReportMedicine, ReportRecords, ReportVital } from './gather';
-import { html, type Html } from './html';
+import { html, PAGE_POLICY, type Html } from './html';
 import { REPORT_STYLES } from './styles';
 import type { ReportSubject } from './subject';
 import { cutNote, shortMoment, vitalSection } from './vitalSection';
 
 const MOST_NOTES = 5;
 const NOTE_LENGTH = 50;
-
-/** The page loads nothing and runs nothing, whatever a note may hold. */
-const POLICY = "default-src 'none'; style-src 'unsafe-inline'";
 
 function heading(
     { owner, profile }: ReportSubject,
@@ -130,7 +127,7 @@ export function reportPage(
                 <meta charset="utf-8" />
                 <meta
                     http-equiv="Content-Security-Policy"
-                    content="${POLICY}"
+                    content="${PAGE_POLICY}"
                 />
                 <title>${i18n.t('vitals.report.title')}</title>
                 <style>

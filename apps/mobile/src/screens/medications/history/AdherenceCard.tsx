@@ -11,8 +11,9 @@ import {
 import { useDaysAround } from '@/features/clock/ownerClock';
 import { useDoses } from '@/features/medications';
 import { useRecordOwner } from '@/features/records';
+import { useKeptState } from '@/lib/keptState';
 import { adherenceOf } from '@medication-reminder/core';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STATE_LOOKS } from '../doses/stateLooks';
 
@@ -25,9 +26,9 @@ export function AdherenceCard({
     planId: string | undefined;
 }): ReactNode {
     const { t } = useTranslation();
-    const [days, setDays] = useState(7);
+    const [days, setDays] = useKeptState('adherence days', 7);
     const { doses, status, retry } = useDoses(useDaysAround(days - 1), planId);
-    const { percent, ...counts } = adherenceOf(
+    const { percent, unheard, ...counts } = adherenceOf(
         doses,
         useRecordOwner().allSyncedAt,
     );
@@ -50,9 +51,11 @@ export function AdherenceCard({
                         {percent === null ? '–' : `${percent}%`}
                     </Text>
                     {percent === null ? (
-                        <Text color="textSecondary">
-                            {t('medications.history.nothingDue')}
-                        </Text>
+                        unheard === 0 && (
+                            <Text color="textSecondary">
+                                {t('medications.history.nothingDue')}
+                            </Text>
+                        )
                     ) : (
                         <>
                             <ProgressBar label={title} share={percent / 100} />
@@ -71,6 +74,11 @@ export function AdherenceCard({
                                 ))}
                             </Inline>
                         </>
+                    )}
+                    {unheard > 0 && (
+                        <Text color="textSecondary">
+                            {t('family.unheard', { count: unheard })}
+                        </Text>
                     )}
                 </Card>
             </WhenLoaded>

@@ -1,0 +1,36 @@
+import { Icon, Row } from '@/components/ui';
+import type { ConcernWords } from '@/features/sharedWithMe/concernWords';
+import { useIsCramped, useTint } from '@/styles/theme';
+import { radius, size, space } from '@/styles/tokens';
+import type { Concern } from '@medication-reminder/core';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+interface Props extends Omit<ConcernWords, 'page'> {
+    level: Concern['level'];
+    onPress?: () => void;
+}
+
+/** Only what is dangerous is tinted, so that it is seen first. */
+export function ConcernRow({ level, icon, ...row }: Props): ReactNode {
+    const tint = useTint(level);
+    return (
+        <Row
+            flush
+            leading={!useIsCramped() && <Icon name={icon} color={level} />}
+            style={[styles.row, level === 'danger' && tint]}
+            {...row}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        marginHorizontal: -space.sm,
+        paddingHorizontal: space.sm,
+        paddingVertical: space.xs,
+        borderRadius: radius.tile,
+        borderWidth: size.hairline,
+        borderColor: 'transparent',
+    },
+});
