@@ -164,7 +164,7 @@ test('a dangerous reading is saved, then answered', async ({
     await save(page);
     const advice = page.getByRole('dialog');
     await expect(advice).toContainText(
-        /Measure again.*contact a doctor.*call 119.*does not alert anyone/s,
+        /Measure again.*contact a doctor.*call 119.*no emergency service/s,
     );
     // Where the second tap of a double tap on Save would land.
     await page.mouse.click(200, 820);
