@@ -374,8 +374,9 @@ test('ten medicines are ten plans in at most 80 presses, and right for 28 days',
     );
     await tab(page, 'History').click();
     const hers = await openApp(daughter, `family/${patient.id}`);
-    for (const screen of [page, hers])
-        await expect(group(screen, '19:00')).toContainText(
-            /Warfarin.*½ tablet/,
-        );
+    for (const screen of [page, hers]) {
+        const evening = group(screen, '19:00');
+        await button(evening, /^19:00/).click();
+        await expect(evening).toContainText(/Warfarin.*(½|0\.5) tablet/);
+    }
 });

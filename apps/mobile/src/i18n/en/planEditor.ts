@@ -26,6 +26,7 @@ export const planEditor = {
     unit: 'Counted in',
     inTurn: '{{day}}, then every other day',
     step: 'Step {{place}}',
+    stepFrom: 'From {{day}}',
     stepDays: 'For how many days',
     addStep: 'Add a step',
     removeStep: 'Remove step {{place}}',

@@ -29,6 +29,7 @@ export const planEditor: Translation<typeof english> = {
     unit: '用量的單位',
     inTurn: '{{day}}起，每隔一天',
     step: '第 {{place}} 階段',
+    stepFrom: '{{day}}起',
     stepDays: '用幾天',
     addStep: '新增下一個階段',
     removeStep: '移除第 {{place}} 階段',

@@ -432,6 +432,23 @@ describe('a stored plan', () => {
         ).toMatchObject({ startDate });
     });
 
+    test('keeps a dose that was typed before a look at another pattern', () => {
+        const now = { date: '2027-03-10', time: '12:00' };
+        const changes = edit(aPlan(), (stored) => {
+            const typed = { ...stored, ...setAmount(stored, 0, null, '2 顆') };
+            const tried = {
+                ...typed,
+                ...choosePattern(typed, 'monthly', stored, now),
+            };
+            return { ...tried, ...choosePattern(tried, 'daily', stored, now) };
+        });
+        expect(changes).toEqual({
+            doseText: '2 顆',
+            amount: 2,
+            unit: 'tablet',
+        });
+    });
+
     test('is not restarted by a look at another pattern', () => {
         const now = { date: '2027-03-10', time: '12:00' };
         const changes = edit(sampleCase().plans.warfarin, (stored) => {

@@ -1,5 +1,8 @@
 import {
+    dateSchema,
+    LIMITS,
     readAmount,
+    shiftDate,
     toHalfWidth,
     type DoseUnit,
     type TypedAmount,
@@ -79,4 +82,21 @@ export function typedAmounts(values: PlanValues): TypedAmount[] {
 /** The first unit that was typed, or else the one that was chosen. */
 export function unitOf(values: PlanValues): DoseUnit | null {
     return typedAmounts(values).find(({ unit }) => unit)?.unit ?? values.unit;
+}
+
+/** The first day of a taper's step, once the start and the earlier steps can be read. */
+export function firstDateOf(
+    { startDate, steps }: PlanValues,
+    step: number,
+): string | null {
+    const days = steps
+        .slice(0, step)
+        .reduce(
+            (sum, earlier) =>
+                sum + (readWhole(earlier.days, 'days', LIMITS.stepDays) ?? NaN),
+            0,
+        );
+    return dateSchema.safeParse(startDate).success && !Number.isNaN(days)
+        ? shiftDate(startDate, days)
+        : null;
 }

@@ -48,37 +48,36 @@ export function choosePattern(
     now: WallClock,
 ): Update {
     if (pattern === values.pattern) return {};
+    const first = {
+        ...values.steps[0]!,
+        amount: amountFieldsOf(values, 0)[0]!.text,
+    };
     if (pattern === stored?.pattern) {
         const {
             weekdays,
             everyDays,
             monthDay,
+            startDate,
+            doseCount,
             times,
             byTime,
             steps,
-            startDate,
-            doseCount,
         } = stored;
+        const isOneDose = steps.length === 1 && values.steps.length === 1;
         return {
             pattern,
             weekdays,
             everyDays,
             monthDay,
-            times,
-            byTime,
-            steps,
             startDate,
             doseCount,
+            ...(isOneDose ? { steps: [first] } : { times, byTime, steps }),
         };
     }
-    const first = {
-        ...values.steps[0]!,
-        days: '',
-        amount: amountFieldsOf(values, 0)[0]!.text,
-    };
     const begun = stored?.times.some((time) => time <= now.time);
     const restart = shiftDate(now.date, begun ? 1 : 0);
-    const startDate = stored?.startDate ?? values.startDate;
+    const { startDate } =
+        stored && COUNTED_FROM_START.includes(values.pattern) ? stored : values;
     return {
         pattern,
         weekdays: pattern === 'weekdays' ? [] : null,

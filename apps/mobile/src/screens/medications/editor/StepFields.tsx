@@ -9,12 +9,13 @@ import {
 } from '@/components/ui';
 import { groupNamed } from '@/components/ui/groupNamed';
 import { useToday } from '@/features/clock/ownerClock';
+import { firstDateOf } from '@/features/medications/form/typed';
 import { blankStep, setStepDays } from '@/features/medications/form/updates';
 import {
     AFTER_LAST_STEP,
     hasAmountsByTime,
 } from '@/features/medications/form/values';
-import { formatDay, formatWeekday } from '@/i18n/dates';
+import { formatDate, formatDay, formatWeekday } from '@/i18n/dates';
 import { useTextScale } from '@/styles/theme';
 import { size } from '@/styles/tokens';
 import {
@@ -182,12 +183,18 @@ function TaperStep({
     const { steps, afterLastStep } = values;
     const place = step + 1;
     const name = t('planEditor.step', { place });
+    const first = afterLastStep !== 'repeat' && firstDateOf(values, step);
     const goesOn = afterLastStep === 'continue' && place === steps.length;
     return (
         <Stack gap="xs" {...groupNamed(name)}>
             <Divider />
             <Inline style={styles.head}>
-                <Text variant="rowTitle">{name}</Text>
+                <Text variant="rowTitle">
+                    {name}
+                    {first && (
+                        <Text variant="detail">{` · ${t('planEditor.stepFrom', { day: formatDate(first, 'short') })}`}</Text>
+                    )}
+                </Text>
                 {steps.length > 1 && (
                     <IconButton
                         bare
