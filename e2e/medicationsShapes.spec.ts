@@ -96,4 +96,8 @@ test('a course under way keeps its place, and a photo stays on the device', asyn
     );
     await tab(page, 'Pill box').click();
     await expect(warfarin.getByRole('img')).toContainText(['1½', '½']);
+    await tab(page, 'Home').click();
+    const evening = group(page, '19:00');
+    await button(evening, /^19:00/).click();
+    await expect(evening.locator('img')).toHaveCount(1);
 });

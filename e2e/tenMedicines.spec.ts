@@ -71,6 +71,7 @@ async function enterHerBags(page: Page): Promise<number> {
     await tick('After breakfast', 'After dinner');
     await tap('1 tablet');
     await next('56');
+    await expect(text(page, /^Saved: Metformin/)).toBeVisible();
 
     await name('脈優錠5毫克', /^Amlodipine/);
     await tick('After breakfast');
@@ -377,6 +378,6 @@ test('ten medicines are ten plans in at most 80 presses, and right for 28 days',
     for (const screen of [page, hers]) {
         const evening = group(screen, '19:00');
         await button(evening, /^19:00/).click();
-        await expect(evening).toContainText(/Warfarin.*(½|0\.5) tablet/);
+        await expect(evening).toContainText(/Warfarin.*½ tablet/);
     }
 });

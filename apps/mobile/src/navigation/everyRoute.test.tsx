@@ -25,7 +25,11 @@ import { Tabs } from './Tabs';
 jest.mock('@/device/reminders/background');
 jest.mock('@/device/crashReports');
 jest.mock('@/device/photos/store', () => ({
-    photoStore: { find: async () => 'file:///meal.jpg' },
+    photoStore: {
+        find: async () => 'file:///meal.jpg',
+        list: async () => [],
+        clearCopies: async () => {},
+    },
 }));
 jest.mock('@/device/tokens', () => ({
     tokenStore: { read: async () => null, clear: async () => {} },

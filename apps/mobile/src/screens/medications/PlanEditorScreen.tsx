@@ -1,7 +1,7 @@
 import { MessageCard, WhenLoaded } from '@/components/state';
 import { Button, Screen } from '@/components/ui';
 import { medicinesQuery } from '@/features/catalog/queries';
-import { usePlans } from '@/features/medications';
+import { useMedicineName, usePlans } from '@/features/medications';
 import {
     usePlanEditor,
     type EditorSubject,
@@ -37,7 +37,7 @@ export function PlanEditorScreen({ route: { params } }: Props): ReactNode {
         ({ id }) => id === params?.medicineId,
     );
     const photo = usePhoto(plan?.id);
-    const [added, setAdded] = useState(0);
+    const [added, setAdded] = useState<string[]>([]);
     if (plan && !isUnderstood(plan))
         return (
             <Screen title={t('medications.editor.editTitle')}>
@@ -49,11 +49,12 @@ export function PlanEditorScreen({ route: { params } }: Props): ReactNode {
     if (plan || !params?.planId)
         return (
             <PlanEditor
-                key={added || (plan?.id ?? medicine?.id)}
+                key={`${plan?.id ?? medicine?.id} ${added.length}`}
                 plan={plan}
-                medicine={added ? undefined : medicine}
+                medicine={added.length > 0 ? undefined : medicine}
                 photo={photo.uri}
-                onAdded={() => setAdded(added + 1)}
+                lastAdded={added.at(-1)}
+                onAdded={(name) => setAdded([...added, name])}
             />
         );
     return (
@@ -70,11 +71,17 @@ export function PlanEditorScreen({ route: { params } }: Props): ReactNode {
 
 interface EditorProps extends EditorSubject {
     /** Opens a blank editor for the next bag. */
-    onAdded: () => void;
+    onAdded: (name: string) => void;
+    lastAdded: string | undefined;
 }
 
-function PlanEditor({ onAdded, ...subject }: EditorProps): ReactNode {
+function PlanEditor({
+    onAdded,
+    lastAdded,
+    ...subject
+}: EditorProps): ReactNode {
     const { t } = useTranslation();
+    const nameOf = useMedicineName();
     const { plan } = subject;
     const { draft, preview, question, save, remove } = usePlanEditor(subject);
     return (
@@ -91,7 +98,7 @@ function PlanEditor({ onAdded, ...subject }: EditorProps): ReactNode {
                     icon="capsule"
                     title={t('medications.editor.medicine')}
                 >
-                    <MedicineFields planId={plan?.id} />
+                    <MedicineFields planId={plan?.id} lastAdded={lastAdded} />
                     <AboutFields />
                 </EditorCard>
                 <EditorCard
@@ -121,7 +128,9 @@ function PlanEditor({ onAdded, ...subject }: EditorProps): ReactNode {
                         variant="outline"
                         icon="add"
                         label={t('planEditor.saveAndAdd')}
-                        onPress={() => save(onAdded)}
+                        onPress={() =>
+                            save(() => onAdded(nameOf(draft.values.medicine)))
+                        }
                     />
                 )}
                 {question && <StartSheet {...question} />}

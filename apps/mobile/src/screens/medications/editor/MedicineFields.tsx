@@ -12,11 +12,13 @@ import { useTranslation } from 'react-i18next';
 import { useDraft, usePlanField } from './draft';
 import { MedicinePicker } from './MedicinePicker';
 
-export function MedicineFields({
-    planId,
-}: {
+interface Props {
     planId: string | undefined;
-}): ReactNode {
+    /** The medicine that was saved just before, whose toast the picker would cover. */
+    lastAdded: string | undefined;
+}
+
+export function MedicineFields({ planId, lastAdded }: Props): ReactNode {
     const { t } = useTranslation();
     const box = useBoxStyles();
     const nameOf = useMedicineName();
@@ -72,10 +74,15 @@ export function MedicineFields({
                 />
             )}
             {picking && (
-                <MedicinePicker
-                    onClose={() => setPicking(false)}
-                    onPick={pick}
-                />
+                <MedicinePicker onClose={() => setPicking(false)} onPick={pick}>
+                    {lastAdded && !name && (
+                        <Notice
+                            tone="success"
+                            icon="checkmark-circle"
+                            message={t('planEditor.added', { name: lastAdded })}
+                        />
+                    )}
+                </MedicinePicker>
             )}
         </>
     );

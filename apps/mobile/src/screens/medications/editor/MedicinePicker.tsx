@@ -8,18 +8,22 @@ import { planMedicineOf, type PickedMedicine } from '@/features/medications';
 import { useLanguage } from '@/i18n';
 import { nameIn, type Medicine } from '@medication-reminder/core';
 import { useQuery } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 /** Typing narrows a longer list. */
 const MOST_LISTED = 50;
 
-interface Props {
+interface Props extends PropsWithChildren {
     onPick: (medicine: PickedMedicine) => void;
     onClose: () => void;
 }
 
-export function MedicinePicker({ onPick, onClose }: Props): ReactNode {
+export function MedicinePicker({
+    onPick,
+    onClose,
+    children,
+}: Props): ReactNode {
     const { t } = useTranslation();
     const [typed, setTyped] = useState('');
     const { data: catalog, isFetching } = useQuery(medicinesQuery);
@@ -30,6 +34,7 @@ export function MedicinePicker({ onPick, onClose }: Props): ReactNode {
         onPick({ ...medicine, strength });
     return (
         <Sheet tall title={t('medications.editor.choose')} onClose={onClose}>
+            {children}
             <TextField
                 icon="search"
                 label={t('medications.editor.search')}
