@@ -60,12 +60,14 @@ async function write<Row>(
     method: string,
     resource: string,
     id?: Identifier,
-    body?: unknown,
+    body?: Partial<RaRecord>,
 ): Promise<{ data: Row }> {
-    const path = method === 'POST' ? resource : `${resource}/${id}`;
-    const data = await callApi<Row>(method, path, body);
+    const path = id ? `${resource}/${id}` : resource;
+    const query = body?.deleted ? '?addIfDeleted=true' : '';
+    const data = await callApi<Row>(method, path + query, body);
     unsavedChanges.clear(resource, id);
-    return { data };
+    // react-admin lays the answer over the row that it holds.
+    return { data: { ...data, deleted: false } };
 }
 
 const notOffered = (): Promise<never> =>
@@ -95,8 +97,7 @@ export const dataProvider: DataProvider = {
         };
     },
     create: (resource, { data }) => write('POST', resource, undefined, data),
-    update: (resource, { id, data }) =>
-        write(data.deleted ? 'POST' : 'PUT', resource, id, data),
+    update: (resource, { id, data }) => write('PUT', resource, id, data),
     async delete(resource, { id, previousData }) {
         await write('DELETE', resource, id);
         return { data: previousData! };

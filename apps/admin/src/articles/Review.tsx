@@ -26,13 +26,13 @@ import { StatusNotice } from './Status';
 const NEXT_STEP = { draft: 'approve', approved: 'withdraw' };
 
 function ReviewButton(): ReactNode {
-    const article = useRecordContext<ManagedArticle>();
+    const article = useRecordContext<ManagedArticle & { deleted?: boolean }>();
     // The revision on show at the press, whatever is fetched afterwards.
     const [pending, setPending] = useState<ManagedArticle>();
     const translate = useTranslate();
     const notify = useNotify();
     const refresh = useRefresh();
-    if (!article || 'deleted' in article) return null;
+    if (!article || article.deleted) return null;
     const { id, title, revision, reviewStatus } = pending ?? article;
     const step = NEXT_STEP[reviewStatus];
 

@@ -50,12 +50,18 @@ function routesOf(name: ContentResource): Routes {
                 schema: {
                     summary: `Edit one of ${name}`,
                     params,
+                    querystring: z.object({
+                        addIfDeleted: z.stringbool().optional(),
+                    }),
                     body: edit,
                     response: { 200: row },
                 },
             },
-            async ({ db, params: { id }, body }) => {
-                const edited = await saveContent(db, name, body, id);
+            async ({ db, params: { id }, query, body }) => {
+                const edited = await saveContent(db, name, body, {
+                    id,
+                    ...query,
+                });
                 noteContent(app, edited);
                 return edited;
             },

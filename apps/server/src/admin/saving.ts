@@ -22,7 +22,7 @@ export function saveContent(
     db: Access,
     name: ContentResource,
     { revision, ...fields }: Fields,
-    id?: string,
+    { id, addIfDeleted }: { id?: string; addIfDeleted?: boolean } = {},
 ): Promise<ContentRow> {
     const table = CONTENT_TABLES[name];
     const identityOf = (row: Fields): string =>
@@ -34,8 +34,8 @@ export function saveContent(
         await tx.run(sql`select pg_advisory_xact_lock(hashtext(${name}))`);
         const rows = (await tx.orm.select().from(table)) as ContentRow[];
         const before = rows.find((row) => row.id === id);
-        if (id && !before) throw notFound();
-        if (revision !== undefined && revision !== before?.revision)
+        if (id && !before && !addIfDeleted) throw notFound();
+        if (before && revision !== undefined && revision !== before.revision)
             throw changedMeanwhile();
         const identity = identityOf(fields);
         const isNew = !before || identityOf(before) !== identity;
@@ -46,13 +46,16 @@ export function saveContent(
                 'The same one is there already.',
             );
 
-        const [saved] = await (id
+        const [saved] = await (before
             ? tx.orm
                   .update(table)
                   .set(fields)
-                  .where(eq(table.id, id))
+                  .where(eq(table.id, before.id))
                   .returning()
-            : tx.orm.insert(table).values(fields).returning());
+            : tx.orm
+                  .insert(table)
+                  .values({ ...fields, id })
+                  .returning());
         if (!saved) throw notFound();
         return saved as ContentRow;
     });

@@ -84,6 +84,7 @@ const KNOWN = {
     lat: 25,
     lon: 121.5,
     recordedOnly: false,
+    addIfDeleted: false,
 };
 const VITALS = { type: 'bp', v1: 120, v2: 80, glucoseContext: null };
 const KNOWN_BY_PATH: Record<string, object> = {

@@ -15,8 +15,9 @@ const MOST_OWED = 300;
 const HARMLESS = 1;
 /** The wait for the database counts a fiftieth, up to this much of it. */
 const LONGEST_COUNTED = 500;
-/** A body is paid for before it is read, or four large ones would come at once. */
-const PER_BODY_BYTE = 1 / 200_000;
+/** A body beyond an ordinary batch is paid for unread, or four would come at once. */
+const ORDINARY_BODY_BYTES = 300_000;
+const PER_BODY_BYTE = 1 / 20_000;
 const OTHERS_PRESENT_FOR = 2 * SECOND;
 
 interface Pool {
@@ -65,7 +66,9 @@ export class Share {
         if (this.mustWait()) await this.repay(isAbandoned);
         const started = performance.now();
         if (this.balance() > ALLOWANCE / 2) this.notePresence(started);
-        this.charge(bodyBytes * PER_BODY_BYTE);
+        this.charge(
+            Math.max(0, bodyBytes - ORDINARY_BODY_BYTES) * PER_BODY_BYTE,
+        );
         return () => {
             const took = performance.now() - started;
             this.charge(Math.min(took, LONGEST_COUNTED) / 50);

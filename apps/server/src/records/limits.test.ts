@@ -304,6 +304,9 @@ test('a list and a pull of long rows come whole, in pages that keep within their
         page = await sync(page.cursor);
         pulled!.push(page.changes.map(({ row }) => row));
     }
+    expect(
+        (await patient.get('/account/export')).body.records.vitals,
+    ).toHaveLength(500);
     for (const pages of [listed!, pulled!]) {
         expect(new Set(pages.flat().map(({ id }) => id)).size).toBe(500);
         for (const page of pages)

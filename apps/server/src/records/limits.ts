@@ -19,18 +19,16 @@ export function isAlwaysCounted(table: TableName): boolean {
     return maxRowsOf(table) < UNCOUNTED;
 }
 
-function check(tables: TableName[]): string {
-    const limits = Object.fromEntries(
-        tables.map((table) => [table, maxRowsOf(table)]),
-    );
-    return `rows_past_limits($1, $4, '${JSON.stringify(limits)}',
-        ${LIMITS.plans}, ${LIMITS.revisionsPerPlan}, ${LIMITS.rowBytes})`;
+function limitsOf(tables: TableName[]): string {
+    const limits = tables.map((table) => [table, maxRowsOf(table)]);
+    return `'${JSON.stringify(Object.fromEntries(limits))}'::jsonb`;
 }
 
 /** SQL for `Written['refused']`, from the write's parameters and its owner's state. */
-export const REFUSED = `case
-    when $2 > 0 and seq + kilobytes > ${UNCOUNTED} then ${check(TABLE_NAMES)}
-    when $5 then ${check(TABLE_NAMES.filter(isAlwaysCounted))} end`;
+export const REFUSED = `rows_past_limits($1, $4, case
+    when $2 > 0 and seq + kilobytes > ${UNCOUNTED} then ${limitsOf(TABLE_NAMES)}
+    when $5 then ${limitsOf(TABLE_NAMES.filter(isAlwaysCounted))} end,
+    ${LIMITS.plans}, ${LIMITS.revisionsPerPlan}, ${LIMITS.rowBytes})`;
 
 /** What the write statement answers. */
 export interface Written {

@@ -179,7 +179,12 @@ export async function* partsOf(
     while (part.nextCursor) {
         await reading.pause?.();
         const cursor = part.nextCursor;
-        [part] = await readPages(reading, [table, { ...PART, cursor }]);
+        // After long rows, a full part would be gathered only to be found too long.
+        const rows = Math.min(
+            PART.rows,
+            2 * part.items.split(SEPARATOR).length,
+        );
+        [part] = await readPages(reading, [table, { rows, cursor }]);
         yield part;
     }
 }

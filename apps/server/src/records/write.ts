@@ -47,15 +47,13 @@ const { text: WRITE } = prepare(sql`
             seq = old.seq + excluded.seq,
             kilobytes = old.kilobytes + excluded.kilobytes,
             last_sync_at = coalesce(excluded.last_sync_at, old.last_sync_at)
-        returning seq, kilobytes
-    ), checked as materialized (
-        select seq, ${sql.raw(REFUSED)} as refused from state
+        returning seq, ${sql.raw(REFUSED)} as refused
     ), written as (
         insert into records as stored
             (owner_id, table_name, id, updated_at, seq, at, data)
         select distinct on (table_name, id)
-            $1, table_name, id, updated_at, checked.seq - from_end, at, data
-        from checked, json_to_recordset($4) as sent (
+            $1, table_name, id, updated_at, state.seq - from_end, at, data
+        from state, json_to_recordset($4) as sent (
             table_name text, id uuid, updated_at timestamptz,
             from_end int, at timestamptz, data json)
         where refused is null or not refused ? (table_name || ' ' || id)
@@ -69,7 +67,7 @@ const { text: WRITE } = prepare(sql`
         where stored.table_name not in ${tablesWhere((table) => !!table.immutable)}
             and ${sql.raw(rank('excluded'))} > ${sql.raw(rank('stored'))}
     )
-    select refused from checked`);
+    select refused from state`);
 
 /** Why a row that fits its schema is refused all the same, if it is. */
 export function refusalOf(

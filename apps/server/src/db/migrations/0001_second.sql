@@ -267,10 +267,11 @@ alter table records set (autovacuum_vacuum_insert_scale_factor = 0.01);
 -- Of a batch, the rows that would take a table past its entry in `limits`, each
 -- with its reason. A marker for a row that is not there gets none: it is only
 -- left out. The caller holds the owner's lock, and writes all the other rows.
+-- Being strict, it is not even called without limits.
 create or replace function rows_past_limits(
     account uuid, batch json, limits jsonb,
     max_plans int, max_revisions int, row_bytes int
-) returns jsonb language plpgsql as $$
+) returns jsonb language plpgsql strict as $$
 declare
     size_of jsonb := (select sizes from sync_states where owner_id = account);
     revisions_of jsonb;
