@@ -52,6 +52,45 @@ test('a dialog puts away the keyboard that would cover its buttons, and Back ans
     expect(await answer).toBeUndefined();
 });
 
+test('a double tap counts once, and no deliberate press is lost', () => {
+    const pressed: string[] = [];
+    render(
+        ['Save', 'Undo', 'Next'].map((label) => (
+            <Button
+                key={label}
+                label={label}
+                repeats={label === 'Next'}
+                onPress={() => pressed.push(label)}
+            />
+        )),
+    );
+    const tap = (label: string, timestamp: number, pageX?: number) =>
+        fireEvent.press(screen.getByText(label), {
+            nativeEvent: { timestamp, pageX, pageY: pageX && 700 },
+        });
+
+    tap('Save', 1000, 100);
+    tap('Save', 1000, 100);
+    tap('Undo', 1300, 110);
+    tap('Next', 1300, 100);
+    expect(pressed.splice(0)).toEqual(['Save']);
+
+    tap('Undo', 1600, 100);
+    tap('Save', 1700, 148);
+    // A screen reader's press.
+    tap('Undo', 1750);
+    tap('Next', 3000, 100);
+    tap('Next', 3100, 100);
+    expect(pressed).toEqual(['Undo', 'Save', 'Undo', 'Next', 'Next']);
+});
+
+test('a line cannot break inside a date', () => {
+    render(<Text>Mar 10 · 3月9日</Text>);
+    expect(screen.root.children.join('')).toBe(
+        'Mar\u00a010 · 3\u2060月\u20609\u2060日',
+    );
+});
+
 test('a refused form scrolls to a choice that was left out, and says so', async () => {
     function Choice({ control }) {
         const { field, fieldState } = useController({

@@ -9,6 +9,7 @@ import { useMemo, type ReactNode } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { useIsPatient } from './guards';
 import { RootStack } from './RootStack';
+import { useUndoInPlace } from './useUndoInPlace';
 
 // Off by default in a browser, where hidden tabs would stay reachable by keyboard.
 enableScreens();
@@ -25,6 +26,7 @@ export function Navigation(): ReactNode {
     useKeyboardControl();
     const { page, primary } = useColors();
     const isPatient = useIsPatient();
+    const onStateChange = useUndoInPlace();
     const theme = useMemo(
         () => ({
             ...DefaultTheme,
@@ -38,6 +40,7 @@ export function Navigation(): ReactNode {
                 ref={navigationRef}
                 linking={linking}
                 theme={theme}
+                onStateChange={onStateChange}
                 // Each screen names the page.
                 documentTitle={{ enabled: false }}
             />

@@ -1,10 +1,11 @@
 import { Icon, Text, Touchable, type IconName } from '@/components/ui';
+import { useLanguage } from '@/i18n';
 import { createStyles } from '@/styles/theme';
 import { radius, shadow, size, space } from '@/styles/tokens';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useIsPatient } from './guards';
 
 const ICONS = {
@@ -17,6 +18,9 @@ const ICONS = {
 } satisfies Record<string, IconName>;
 type TabName = keyof typeof ICONS;
 
+/** The width that five labels need at the usual text size. */
+const LABELS_WIDTH = { en: 320, 'zh-TW': 180 };
+
 export function TabBar({
     state,
     navigation,
@@ -25,6 +29,8 @@ export function TabBar({
     const { t } = useTranslation();
     const styles = useStyles();
     const isPatient = useIsPatient();
+    const width = Math.min(useWindowDimensions().width, size.column);
+    const maxScale = Math.max(1, width / LABELS_WIDTH[useLanguage()]);
     // A patient reaches the family's records by the switch on Home.
     const tabFor = (name?: string): TabName =>
         isPatient && name === 'Family' ? 'Home' : (name as TabName);
@@ -53,8 +59,16 @@ export function TabBar({
                         onPress={() => open(name)}
                     >
                         {name === 'Health' ? (
-                            <View style={styles.lifted}>
-                                <Icon name={ICONS[name]} color="onSolid" />
+                            <View
+                                style={[
+                                    styles.lifted,
+                                    selected && styles.liftedOn,
+                                ]}
+                            >
+                                <Icon
+                                    name={ICONS[name]}
+                                    color={selected ? 'onSolid' : color}
+                                />
                             </View>
                         ) : (
                             <Icon name={ICONS[name]} color={color} />
@@ -63,8 +77,7 @@ export function TabBar({
                             variant="caption"
                             color={color}
                             center
-                            // As in the system's tab bars, so that five fit.
-                            maxScale={1}
+                            maxScale={maxScale}
                             style={styles.label}
                         >
                             {t(`common.tabs.${name}`)}
@@ -105,9 +118,10 @@ const useStyles = createStyles((colors) => ({
         borderRadius: radius.group,
         borderWidth: space.xs,
         borderColor: colors.card,
-        backgroundColor: colors.primary,
+        backgroundColor: colors.track,
         boxShadow: shadow.card,
     },
+    liftedOn: { backgroundColor: colors.primary },
     label: { letterSpacing: -0.3 },
     marker: { width: space.xl, height: space.xxs, borderRadius: radius.pill },
     markerOn: { backgroundColor: colors.primary },

@@ -42,11 +42,11 @@ export function Chip({
             {...rest}
         >
             {selected && (
-                <Icon name="checkmark" color="onSolid" size={size.smallIcon} />
+                <Icon name="checkmark" color="primary" size={size.smallIcon} />
             )}
             <Text
                 variant="rowTitle"
-                color={selected ? 'onSolid' : 'textSecondary'}
+                color={selected ? 'primary' : 'textSecondary'}
                 center
             >
                 {label}
@@ -78,7 +78,6 @@ export function Chips<Value>({
 
 const useStyles = createStyles((colors) => ({
     chip: {
-        flexGrow: 1,
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
@@ -95,7 +94,8 @@ const useStyles = createStyles((colors) => ({
     selected: {
         // Makes room for the tick, so that choosing moves no other chip.
         paddingHorizontal: space.lg - (size.smallIcon + space.xs) / 2,
-        backgroundColor: colors.primary,
+        // Solid teal is the main button's.
+        backgroundColor: colors.primaryTint,
         borderColor: colors.primary,
     },
 }));

@@ -19,6 +19,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { AboveKeyboard } from './keyboard';
+import { oncePerTap } from './oncePerTap';
 
 interface Props extends PropsWithChildren {
     label: string;
@@ -86,7 +87,7 @@ export function Overlay({ label, align, onClose, children }: Props): ReactNode {
                             accessible={false}
                             tabIndex={NO_FOCUS}
                             style={StyleSheet.absoluteFill}
-                            onPress={onClose}
+                            onPress={oncePerTap(onClose)}
                         />
                         <Around value={id}>{children}</Around>
                     </View>

@@ -32,6 +32,7 @@ export function Pager({
     return (
         <Inline gap="xs">
             <IconButton
+                repeats
                 icon="chevron-back"
                 label={earlierLabel}
                 onPress={() => turn(-1)}
@@ -45,6 +46,7 @@ export function Pager({
                 {title}
             </Text>
             <IconButton
+                repeats
                 icon="chevron-forward"
                 label={laterLabel}
                 disabled={atLatest}

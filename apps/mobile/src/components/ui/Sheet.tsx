@@ -4,7 +4,7 @@ import { radius, size, space } from '@/styles/tokens';
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DialogHost } from './Dialog';
 import { IconButton } from './IconButton';
@@ -12,6 +12,7 @@ import { FormScroll } from './keyboard';
 import { Overlay } from './Overlay';
 import { Inline } from './Stack';
 import { Text } from './Text';
+import { withdrawUndo } from './Toast';
 
 interface Props extends PropsWithChildren {
     title: string;
@@ -39,6 +40,10 @@ export function Sheet({
         () => navigation?.addListener('blur', () => onClose()),
         [navigation, onClose],
     );
+    useEffect(() => {
+        // Only there does a toast lie over a sheet.
+        if (Platform.OS === 'ios') withdrawUndo();
+    }, []);
     return (
         <Overlay label={title} align="flex-end" onClose={onClose}>
             <View

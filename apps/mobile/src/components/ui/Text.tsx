@@ -3,6 +3,7 @@ import { type ColorName, type TextVariant } from '@/styles/tokens';
 import { maxScaleOf, useTextStyle } from '@/styles/typography';
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { withWholeDates } from './wholeDates';
 
 interface Props extends TextProps {
     variant?: TextVariant;
@@ -18,6 +19,7 @@ export function Text({
     center,
     maxScale = maxScaleOf(variant),
     style,
+    children,
     ...rest
 }: Props): ReactNode {
     const face = useTextStyle(variant, maxScale);
@@ -27,7 +29,9 @@ export function Text({
             maxFontSizeMultiplier={maxScale}
             style={[face, inks[color], center && styles.center, style]}
             {...rest}
-        />
+        >
+            {withWholeDates(children)}
+        </NativeText>
     );
 }
 

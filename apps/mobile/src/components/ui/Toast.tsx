@@ -1,5 +1,6 @@
 import { i18n, type Area } from '@/i18n';
 import { errorText } from '@/i18n/reasons';
+import { navigationRef } from '@/lib/navigationRef';
 import { createStyles, useTextScale } from '@/styles/theme';
 import { radius, shadow, size, space } from '@/styles/tokens';
 import { SECOND } from '@medication-reminder/core';
@@ -23,14 +24,20 @@ interface Options {
     atTop?: boolean;
 }
 
-const useAtTop = create(() => false);
+const useLatest = create<Options>(() => ({}));
+
+/** Undo belongs where the save was made. Elsewhere it would seem to undo something else. */
+export function withdrawUndo(): void {
+    const { onUndo, atTop } = useLatest.getState();
+    if (onUndo || atTop) toast.dismiss();
+}
 
 /** Shows one toast at a time, long enough for a slow reader to undo. */
 export function showToast(message: string, options: Options = {}): void {
     // A phone's keyboard would cover it.
     if (Keyboard.isVisible()) Keyboard.dismiss();
     toast.dismiss();
-    useAtTop.setState(!!options.atTop);
+    useLatest.setState(options, true);
     toast.custom(<Toast message={message} {...options} />, {
         duration: options.onUndo || options.failed ? timeToAct() : 4 * SECOND,
     });
@@ -84,12 +91,18 @@ function OverEverything({ children }: PropsWithChildren): ReactNode {
     );
 }
 
+const hasBackButton = (): boolean =>
+    navigationRef.isReady() && !!navigationRef.getRootState()?.index;
+
 export function ToastHost(): ReactNode {
-    const atTop = useAtTop();
+    const atTop = useLatest((options) => options.atTop);
     useEffect(() => followTimeToAct(), []);
     const { top, bottom } = useSafeAreaInsets();
     // At the bottom it is clear of the tab bar and of a form's Save button.
-    const offset = atTop ? top + space.xs : bottom + size.largeTile + space.lg;
+    // At the top it is clear of Back.
+    const offset = atTop
+        ? top + (hasBackButton() ? size.target + space.lg : space.xs)
+        : bottom + size.largeTile + space.lg;
     return (
         <Toaster
             position={atTop ? 'top-center' : 'bottom-center'}

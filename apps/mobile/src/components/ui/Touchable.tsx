@@ -7,6 +7,7 @@ import {
     type StyleProp,
     type ViewStyle,
 } from 'react-native';
+import { oncePerTap } from './oncePerTap';
 
 export interface TouchableProps extends Omit<
     PressableProps,
@@ -14,6 +15,8 @@ export interface TouchableProps extends Omit<
 > {
     onPress: () => void;
     style?: StyleProp<ViewStyle>;
+    /** Meant to be pressed several times in a row, so every tap counts. */
+    repeats?: boolean;
 }
 
 /** A phone shows the press at once, and react-native-web would wait 50 ms. */
@@ -30,6 +33,7 @@ export function Touchable({
     role = 'button',
     style,
     onPress,
+    repeats,
     ...rest
 }: TouchableProps): ReactNode {
     const dragged = use(Dragged);
@@ -37,7 +41,7 @@ export function Touchable({
         <Pressable
             {...AT_ONCE}
             role={role === 'tab' ? TAB_ROLE : role}
-            onPress={() => dragged || onPress()}
+            onPress={(press) => dragged || oncePerTap(onPress, repeats)(press)}
             style={({ pressed }) => [
                 style,
                 pressed && styles.pressed,

@@ -38,7 +38,7 @@ export function timedFindingText(
     });
 }
 
-/** The second tap of a double tap lands on the scrim, and must not close urgent advice. */
+/** A stray touch on the scrim must not close urgent advice. */
 export async function untilAnswered<Answer>(
     advise: () => Promise<Answer | undefined>,
 ): Promise<Answer> {
