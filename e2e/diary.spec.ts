@@ -188,3 +188,29 @@ test("a viewer pages through meals on the patient's clock, and can change nothin
     await expect(day(page, 'Wed, Mar 3')).toContainText('水餃');
     await expect(text(page, '宵夜')).toHaveCount(0);
 });
+
+test('a meal turns the list to its week, and keeps its local time abroad', async ({
+    patient,
+    openApp,
+}) => {
+    const page = await openApp(patient, 'health');
+    await openSegment(page, 'Meals');
+    await page.getByRole('button', { name: /^Earlier/ }).click();
+    await button(page, 'Add a meal').click();
+    await choice(page, 'Lunch').click();
+    await field(page, 'What you ate').fill('便當');
+    await field(page, 'Date').fill('2027-03-09');
+    await field(page, 'Time').fill('12:10');
+    await button(page, 'Save').click();
+    await expect(day(page, 'Yesterday')).toContainText('Lunch · 12:10');
+    await expect.poll(() => stored(patient, 'meal-logs')).toHaveLength(1);
+
+    // It is still 9 March there.
+    const abroad = await openApp(patient, 'health', {
+        timezoneId: 'America/Los_Angeles',
+    });
+    await openSegment(abroad, 'Meals');
+    await button(day(abroad, 'Today'), /^Lunch · 12:10/).click();
+    await expect(field(abroad, 'Time')).toHaveValue('12:10');
+    await expect(text(abroad, 'Time in Taiwan')).toBeVisible();
+});

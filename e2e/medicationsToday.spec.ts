@@ -152,9 +152,11 @@ test.describe('six medicines, four times a day', () => {
         await expect(
             page
                 .frameLocator('iframe')
-                .getByRole('listitem')
+                .getByRole('row')
                 .filter({ hasText: 'Alpha' }),
-        ).toContainText(/Alpha Half a tablet.*\(1 tablet until 3\/10\)/);
+        ).toContainText(
+            /½ tablet at.*Changed 3\/10 \(before: 1 tablet/s,
+        );
     });
 });
 

@@ -218,3 +218,88 @@ test('a failed save keeps the values, and two presses store one reading, stamped
     );
     await expect.poll(() => storedReadings(patient)).toEqual(['hr 72']);
 });
+
+test('a swap, pounds and a stray digit are each noticed', async ({
+    openApp,
+    patient,
+}) => {
+    await seedRows(patient, 'vitals', [
+        reading('weight', '65.5', '2027-03-09 07:00'),
+    ]);
+    const page = await openApp(patient, 'home');
+    await button(page, /^Record weight, Last time/).click();
+    await field(page, 'Weight').fill('150');
+    await save(page);
+    await button(page, 'lb: save as 68.04 kg').click();
+
+    await button(page, /^Record blood pressure/).click();
+    await field(page, 'Systolic').fill('55/110');
+    await save(page);
+    await expect(text(page, 'the wrong way round')).toBeVisible();
+    await expect(text(page, 'seek care now')).toBeHidden();
+    await button(page, 'Change to 110/55').click();
+    await save(page);
+
+    await button(page, /^Record blood pressure/).click();
+    await expect(field(page, 'Systolic')).toBeFocused();
+    await page.keyboard.type('13588172');
+    await save(page);
+    await button(page, '72 bpm').click();
+    await expect
+        .poll(() => storedReadings(patient))
+        .toEqual([
+            'bp 110/55',
+            'bp 135/88',
+            'hr 72',
+            'weight 65.5',
+            'weight 68.04',
+        ]);
+});
+
+test('back-dating keeps its date and order, and a pulse follows its pressure', async ({
+    openApp,
+    patient,
+}) => {
+    const page = await openApp(patient, 'health');
+    await button(page, 'Record blood pressure').click();
+    await tab(page, 'Weight').click();
+    await field(page, 'Date').fill('2027-03-06');
+    await field(page, 'Time').fill('07:00');
+    await tab(page, 'BP').click();
+    await field(page, 'Systolic').fill('190/100');
+    await field(page, 'Pulse (optional)').fill('80');
+    await save(page);
+    const advice = page.getByRole('dialog');
+    await expect(advice).toContainText(
+        /reading of Sat, Mar 6 07:00.*Tell your doctor/s,
+    );
+    await expect(advice).not.toContainText('If it is still like this');
+    await button(advice, 'Add another for that time').click();
+    await expect(field(page, 'Date')).toHaveValue('2027-03-06');
+    await field(page, 'Systolic').fill('150/90');
+    await save(page);
+
+    const cell = button(
+        page,
+        /Mar 6, Morning, 150\/90 mmHg, 07:00, 2 readings/,
+    );
+    const editFirst = async (label: string, typed: string) => {
+        await cell.click();
+        await button(page, 'Edit 190/100 mmHg').click();
+        await expect(field(page, 'Pulse (optional)')).toHaveValue('80');
+        await field(page, label).fill(typed);
+        await save(page);
+    };
+    await editFirst('Note (optional)', '剛爬完樓梯');
+    await editFirst('Date', '2027-03-07');
+    await tab(page, 'Pulse').click();
+    await expect(button(page, /Mar 7, Morning, 80 bpm/)).toBeVisible();
+    await tab(page, 'BP').click();
+    await button(page, /Mar 7, Morning, 190/).click();
+    await button(page, 'Delete 190/100 mmHg').click();
+    await expect.poll(() => storedReadings(patient)).toEqual(['bp 150/90']);
+    await button(page, 'Undo').last().click();
+    await expect
+        .poll(() => storedReadings(patient))
+        .toEqual(['bp 150/90', 'bp 190/100', 'hr 80']);
+});

@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { rowFor } from '../apps/server/src/records/testing/rows';
 import { share } from '../apps/server/src/sharing/testing/share';
 import {
     button,
@@ -217,6 +218,49 @@ test('90 days are drawn a few at a time, under a head that stays in view', async
     }).toPass();
     await expect(text(page, 'Afternoon').last()).toBeInViewport();
     await expect(group(page, 'Sun, Feb 14')).toHaveCount(0);
+});
+
+test('the table begins on the first screen, and a year has its means, without a watch’s', async ({
+    openApp,
+    patient,
+}) => {
+    const watch = { source: 'healthPlatform', sensor: true };
+    await seedRows(patient, 'vitals', [
+        reading('bp', '105/88', '2027-03-10 07:00'),
+        reading('bp', '140/80', '2026-04-06 07:00'),
+        reading('bp', '150/90', '2026-04-13 07:00'),
+        reading('hr', '70', '2027-03-10 07:00'),
+        reading('hr', '52', '2027-03-10 09:00', watch),
+        reading('hr', '128', '2027-03-10 09:30', watch),
+    ]);
+    await seedRows(patient, 'vital-targets', [
+        rowFor('vital-targets', taipei('2027-03-01 07:00'), {
+            low: 110,
+            high: 130,
+            low2: 60,
+            high2: 80,
+        }),
+    ]);
+    const page = await openApp(patient, 'health');
+    await expect(
+        button(
+            page,
+            /^Today, Morning, 105\/88 mmHg, Systolic below, diastolic above/,
+        ),
+    ).toBeInViewport({ ratio: 1 });
+
+    await tab(page, '1 year').click();
+    await expect(group(page, 'April 2026')).toContainText(
+        'Morning145/852 readings',
+    );
+    await tab(page, 'By week').click();
+    await expect(group(page, 'Apr 6, 2026 – Apr 12, 2026')).toContainText(
+        '140/80',
+    );
+    await tab(page, 'Pulse').click();
+    await expect(group(page, 'Summary')).toContainText(
+        /Morning70.*watch or sensor: 2 readings, 52–128. They are left out/,
+    );
 });
 
 test('a viewer abroad sees the same cells, and nothing to edit', async ({

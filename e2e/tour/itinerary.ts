@@ -2,6 +2,7 @@ import type { Words } from '../support/tour';
 import { atTheDose } from './legs/atTheDose';
 import { dosesAndPlans } from './legs/dosesAndPlans';
 import { lostConnection } from './legs/lostConnection';
+import { measuring } from './legs/measuring';
 import { newcomer } from './legs/newcomer';
 import { newPatient } from './legs/newPatient';
 import { oldReadings } from './legs/oldReadings';
@@ -25,6 +26,7 @@ export function itinerary(words: Words): Record<string, Leg> {
         'doses and plans': dosesAndPlans(words),
         'the shapes of plans': planShapes(words),
         'readings and the account': readingsAndTheAccount(words),
+        measuring: measuring(words),
         'reminders abroad': remindersAbroad(words),
         'old readings': oldReadings(words),
         'a relative': relative(words),

@@ -10,6 +10,8 @@ import { ArticleScreen } from '@/screens/education/ArticleScreen';
 import { HotlineScreen } from '@/screens/hotline/HotlineScreen';
 import { ImportScreen } from '@/screens/imports/ImportScreen';
 import { PaperWeekScreen } from '@/screens/imports/PaperWeekScreen';
+import { MeasuringPlanScreen } from '@/screens/measuring/MeasuringPlanScreen';
+import { MeasuringScreen } from '@/screens/measuring/MeasuringScreen';
 import { PlanEditorScreen } from '@/screens/medications/PlanEditorScreen';
 import { ComingHomeScreen } from '@/screens/medications/stays/ComingHomeScreen';
 import { PartnersScreen } from '@/screens/partners/PartnersScreen';
@@ -31,6 +33,7 @@ import { SyncStatusScreen } from '@/screens/sync/SyncStatusScreen';
 import { VisitFormScreen } from '@/screens/visits/VisitFormScreen';
 import { VisitsScreen } from '@/screens/visits/VisitsScreen';
 import { VitalEntryScreen } from '@/screens/vitals/entry/VitalEntryScreen';
+import { VisitSummaryScreen } from '@/screens/vitals/report/VisitSummaryScreen';
 import { VitalTargetScreen } from '@/screens/vitals/VitalTargetScreen';
 
 // Parameters show in a browser's address, so they hold ids and never values.
@@ -75,6 +78,9 @@ export const patientRoutes = {
     VitalTarget: { screen: VitalTargetScreen, linking: 'vitals/target' },
     ImportReadings: { screen: ImportScreen, linking: 'vitals/import' },
     PaperWeek: { screen: PaperWeekScreen, linking: 'vitals/paper' },
+    Measuring: { screen: MeasuringScreen, linking: 'measuring' },
+    MeasuringPlan: { screen: MeasuringPlanScreen, linking: 'measuring/plan' },
+    VisitSummary: { screen: VisitSummaryScreen, linking: 'visits/summary' },
     AddMeal: { screen: AddMealScreen, linking: 'meals/new' },
     EditMeal: { screen: EditMealScreen, linking: 'meals/:date/:id' },
     AddExercise: { screen: AddExerciseScreen, linking: 'exercise/new' },

@@ -8,6 +8,7 @@ import type {
     Dose,
     DoseMark,
     InstantRange,
+    MeasuringSource,
     MedPlan,
     RecordedDose,
     Reminder,
@@ -24,6 +25,7 @@ export interface ReminderRecords {
     /** The latest, of which a dose's reminder tells the dangerous ones. */
     readings?: readonly VitalReading[];
     stays?: readonly Stay[];
+    measuring?: MeasuringSource;
     /** Only those whose doses since the count are all in `recorded`. */
     supplies: readonly Supply[];
 }

@@ -1,3 +1,4 @@
+import { readMeasuring } from '@/features/measuring/reminders';
 import { readRecords } from '@/features/records';
 import { ANSWERABLE_FOR } from '@/reminders/actions';
 import type { ReminderRecords } from '@/reminders/ports';
@@ -66,5 +67,6 @@ export async function readReminderRecords(
         readings: await latestReadings(),
         // Those at hand: a device that was upgraded offline must go on ringing.
         stays: stays.rows,
+        measuring: await readMeasuring(),
     };
 }

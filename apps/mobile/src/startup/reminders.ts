@@ -13,6 +13,7 @@ const SOURCES: TableName[] = [
     'dose-events',
     'supplies',
     'stays',
+    'measuring-plans',
     'vitals',
     'visits',
 ];

@@ -78,6 +78,7 @@ const tables = {
     'vital-targets': [
         target('bp', { id: core.targetIdFor('bp', null), high: 130 }),
     ],
+    'measuring-plans': [],
     'meal-logs': [meal],
     'exercise-logs': [exercise],
     bookmarks: [],

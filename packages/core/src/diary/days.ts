@@ -1,5 +1,5 @@
 import { compareText, gatherBy } from '../common';
-import { toWallClock } from '../time';
+import { toWallClock, type WallClock } from '../time';
 import type { MealLog } from './schemas';
 
 export interface DiaryDay<Entry> {
@@ -7,14 +7,26 @@ export interface DiaryDay<Entry> {
     entries: Entry[];
 }
 
+export interface TimedEntry {
+    at: string;
+    timeZone?: string;
+}
+
+/** What the clock showed where it happened, as for a reading. */
+export function happenedAt(entry: TimedEntry, ownerZone: string): WallClock {
+    return toWallClock(entry.at, entry.timeZone ?? ownerZone);
+}
+
 /** The days that have entries, latest first, each in the order it was lived. */
-export function groupByDay<Entry extends { at: string }>(
+export function groupByDay<Entry extends TimedEntry>(
     entries: readonly Entry[],
     timeZone: string,
 ): DiaryDay<Entry>[] {
     const inOrder = [...entries].sort((a, b) => compareText(a.at, b.at));
-    const days = gatherBy(inOrder, ({ at }) => toWallClock(at, timeZone).date);
-    return [...days].map(([date, own]) => ({ date, entries: own })).reverse();
+    const days = gatherBy(inOrder, (entry) => happenedAt(entry, timeZone).date);
+    return [...days]
+        .map(([date, own]) => ({ date, entries: own }))
+        .sort((a, b) => compareText(b.date, a.date));
 }
 
 /** What a new entry offers at this `HH:mm`. */

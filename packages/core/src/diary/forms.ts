@@ -32,7 +32,7 @@ export interface ExerciseForm extends Pick<
     minutes: string;
     at: ChosenMoment;
 }
-export type ExerciseEntry = Omit<ExerciseLog, 'id' | 'updatedAt'>;
+export type ExerciseEntry = Omit<ExerciseLog, 'id' | 'updatedAt' | 'timeZone'>;
 
 function momentSchema({
     timeZone,

@@ -1,8 +1,17 @@
 import { z } from 'zod';
-import { instantSchema, nameSchema, noteSchema, rowFields } from '../common';
+import {
+    instantSchema,
+    nameSchema,
+    noteSchema,
+    rowFields,
+    timeZoneSchema,
+} from '../common';
 
 export const MEAL_TYPES = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 export const INTENSITIES = ['light', 'moderate', 'vigorous'] as const;
+
+/** Where it happened. An entry without one follows its owner's clock. */
+const timeZone = timeZoneSchema.optional();
 
 /** Has no photo field: a photo is a file on the device, named by the id. */
 export const mealLogSchema = z.object({
@@ -10,6 +19,7 @@ export const mealLogSchema = z.object({
     mealType: z.enum(MEAL_TYPES),
     description: noteSchema,
     at: instantSchema,
+    timeZone,
 });
 export type MealLog = z.infer<typeof mealLogSchema>;
 
@@ -22,5 +32,6 @@ export const exerciseLogSchema = z.object({
         .max(1440, 'invalid_minutes'),
     intensity: z.enum(INTENSITIES),
     at: instantSchema,
+    timeZone,
 });
 export type ExerciseLog = z.infer<typeof exerciseLogSchema>;

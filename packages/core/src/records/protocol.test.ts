@@ -15,7 +15,7 @@ test('each table is shared under its own scope, and bookmarks under none', () =>
     expect(
         ['vitals', 'meds', 'visits', 'dietExercise', null].map(under),
     ).toEqual([
-        ['vitals', 'vital-targets'],
+        ['vitals', 'vital-targets', 'measuring-plans'],
         ['plan-revisions', 'dose-events', 'supplies', 'stays', 'prescriptions'],
         ['visits'],
         ['meal-logs', 'exercise-logs'],

@@ -13,6 +13,7 @@ import {
     supplySchema,
 } from '../doses/schemas';
 import { formatOfStay, staySchema } from '../doses/stays';
+import { MEASURING_KINDS, measuringPlanSchema } from '../measuring/schemas';
 import { prescriptionSchema } from '../prescriptions/schemas';
 import type { Scope } from '../sharing/scopes';
 import { visitSchema } from '../visits/schemas';
@@ -94,6 +95,13 @@ export const TABLES = {
     'vital-targets': {
         schema: vitalTargetSchema,
         choices: { type: VITAL_TYPES },
+        scope: 'vitals',
+        timeField: null,
+        monthly: false,
+    },
+    'measuring-plans': {
+        schema: measuringPlanSchema,
+        choices: { kind: MEASURING_KINDS, type: VITAL_TYPES },
         scope: 'vitals',
         timeField: null,
         monthly: false,

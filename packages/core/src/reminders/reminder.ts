@@ -17,6 +17,7 @@ export const REMINDER_KINDS = [
     'lapsed',
     'update',
     'stay',
+    'measure',
     'test',
 ] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];

@@ -1,4 +1,5 @@
 import type { Supply } from '../doses';
+import type { MeasuringSource } from '../measuring';
 import type { Visit } from '../visits';
 import {
     refillReminders,
@@ -7,6 +8,7 @@ import {
     visitReminders,
     type DoseSource,
 } from './candidates';
+import { measuringReminders } from './measuringReminders';
 import type { Reminder, Snooze } from './reminder';
 import { stayReminders } from './stayReminders';
 
@@ -17,6 +19,8 @@ export interface ReminderInput extends DoseSource {
     /** `recorded` must then reach back as `supplyStatus` asks. */
     supplies?: readonly Supply[];
     followUps?: boolean;
+    /** Its readings must reach back two days. */
+    measuring?: MeasuringSource;
     /** The device's. With it, later mornings go on asking for the app to be opened. */
     deviceZone?: string;
 }
@@ -37,4 +41,5 @@ export const ASSURED: { source: ReminderSource; most?: number }[] = [
 export const NOTICES: ReminderSource[] = [
     (input) => refillReminders(input, input.supplies ?? []),
     stayReminders,
+    measuringReminders,
 ];

@@ -128,14 +128,14 @@ test('means stand in for readings only beyond 14 days, midway between them', () 
         reading('hr', '80', '03-10 18:00'),
     ];
     expect(chartOf('hr', day, { days: 14 })).toMatchObject({
-        showsMeans: false,
+        meansBy: null,
         stops: [{ time: '06:00' }, { time: '18:00' }],
     });
     const long = chartOf('hr', [reading('hr', '90', '03-09 12:00'), ...day], {
         days: 15,
     });
     expect(long).toMatchObject({
-        showsMeans: true,
+        meansBy: 'day',
         stops: [
             { values: { v1: 90 } },
             { values: { v1: 70 }, x: expect.closeTo(14.5 / 15) },

@@ -17,6 +17,8 @@ import {
 } from './definitions';
 import { dangerSide } from './safety';
 import type { VitalReading, VitalTarget } from './schemas';
+import { withoutSensors } from './sensors';
+import { gatherRows, type YearStep } from './stretches';
 import { statsOf } from './summary';
 import { measuredAt, readingsIn, type VitalsRow } from './table';
 import { findTarget, LIMITS_OF_FIELD } from './targets';
@@ -24,11 +26,13 @@ import { findTarget, LIMITS_OF_FIELD } from './targets';
 /** Beyond this many days, the line follows each day's mean. */
 const MOST_DAYS_IN_DETAIL = 14;
 
-/** A reading, or a day's mean: what a touch on the chart shows. */
+/** A reading, or a mean: what a touch on the chart shows. */
 export interface ChartStop {
     /** Its place in time, from 0 to 1 across the chart. */
     x: number;
     date: string;
+    /** Of a week's or a month's mean, which begins on `date`. */
+    lastDate?: string;
     /** Null for a mean. */
     time: string | null;
     count: number;
@@ -46,16 +50,18 @@ export interface ChartSeries {
     context: GlucoseContext | null;
     /** Stretches of line. Days without readings lie between them. */
     runs: ChartPoint[][];
-    /** Every reading, so that no extreme hides behind a mean. */
+    /** Every reading, so that no extreme hides behind a mean. None for a year. */
     scatter: ChartPoint[];
-    /** Those of them that are dangerous. */
     dangers: ChartPoint[];
     /** The target, cut to the axis. `edges` are its limits that are in view. */
     band: { low: number; high: number; edges: number[] } | null;
 }
 
 export interface VitalsChart {
-    showsMeans: boolean;
+    /** What the line follows, if not the readings themselves. */
+    meansBy: 'day' | YearStep | null;
+    /** Some pale dots are not on the line. */
+    hasLooseDots: boolean;
     series: ChartSeries[];
     stops: ChartStop[];
     axis: ValueAxis;
@@ -76,13 +82,16 @@ function readingStop(reading: VitalReading, dates: string[]): ChartStop {
     };
 }
 
-function dayStops(
+function meanStops(
     type: VitalType,
-    row: VitalsRow,
+    days: VitalsRow[],
     dates: string[],
 ): ChartStop[] {
+    const byHand = withoutSensors(readingsIn(days));
+    const date = days.at(-1)!.date;
+    const lastDate = days.length > 1 ? days[0]!.date : undefined;
     return contextsOf(type).flatMap((context) => {
-        const readings = readingsIn([row]).filter(
+        const readings = byHand.filter(
             (reading) => contextOf(reading) === context,
         );
         const stops = readings.map((reading) => readingStop(reading, dates));
@@ -90,7 +99,7 @@ function dayStops(
         if (!stats || stats.count === 1) return stops;
         const { count, mean: values } = stats;
         const x = stops.reduce((sum, stop) => sum + stop.x, 0) / count;
-        return [{ x, date: row.date, time: null, count, context, values }];
+        return [{ x, date, lastDate, time: null, count, context, values }];
     });
 }
 
@@ -122,26 +131,35 @@ function bandWithin(
     return band.low < band.high ? band : null;
 }
 
-/** What the screen and the report both draw. Null for a table with no reading. */
+/** Means of neighbouring weeks or months are joined, wherever they fall in them. */
+const JOIN_DAYS: Record<YearStep, number> = { week: 13, month: 58 };
+
+/**
+ * What the screen and the report both draw. Null for a table with no reading.
+ * A sensor's series is drawn as dots, and moves no line.
+ */
 export function buildVitalsChart(
     type: VitalType,
     rows: readonly VitalsRow[],
     targets: readonly VitalTarget[],
+    step?: YearStep,
 ): VitalsChart | null {
     const dates = rows.map((row) => row.date).reverse();
-    const inTimeOrder = (a: ChartStop, b: ChartStop): number => a.x - b.x;
-    const every = readingsIn(rows)
-        .reverse()
-        .map((reading) => readingStop(reading, dates))
-        .sort(inTimeOrder);
-    if (every.length === 0) return null;
-    const stops =
-        dates.length > MOST_DAYS_IN_DETAIL
-            ? rows
-                  .flatMap((row) => dayStops(type, row, dates))
-                  .sort(inTimeOrder)
-            : every;
-    const showsMeans = stops.length < every.length;
+    const inTimeOrder = (stops: ChartStop[]): ChartStop[] =>
+        stops.sort((a, b) => a.x - b.x);
+    const stopsOf = (some: VitalReading[]): ChartStop[] =>
+        inTimeOrder(some.map((reading) => readingStop(reading, dates)));
+    const readings = readingsIn(rows).reverse();
+    if (readings.length === 0) return null;
+    const every = stopsOf(readings);
+    const inDetail = dates.length <= MOST_DAYS_IN_DETAIL;
+    const stretches = step ? gatherRows(rows, step) : rows.map((row) => [row]);
+    const onLine = inDetail
+        ? stopsOf(withoutSensors(readings))
+        : inTimeOrder(
+              stretches.flatMap((days) => meanStops(type, days, dates)),
+          );
+    const joinDays = step ? JOIN_DAYS[step] : VITALS[type].chart.joinDays;
 
     const lines = contextsOf(type)
         .filter((context) => every.some((stop) => stop.context === context))
@@ -170,16 +188,22 @@ export function buildVitalsChart(
         return {
             field,
             context,
-            runs: splitAtGaps(
-                stops.filter(own),
-                VITALS[type].chart.joinDays,
-            ).map((run) => run.map(point)),
-            scatter,
+            runs: splitAtGaps(onLine.filter(own), joinDays).map((run) =>
+                run.map(point),
+            ),
+            scatter: step ? [] : scatter,
             dangers: scatter.filter(({ value }) => dangerSide(measure, value)),
             band: bandWithin(axis, low, high),
         };
     });
-    return { showsMeans, series, stops, axis, dateTicks: pickDateTicks(dates) };
+    return {
+        meansBy: onLine.some(({ count }) => count > 1) ? (step ?? 'day') : null,
+        hasLooseDots: !step && onLine.length < every.length,
+        series,
+        stops: inDetail ? every : onLine,
+        axis,
+        dateTicks: pickDateTicks(dates),
+    };
 }
 
 /** The index of the stop nearest to a place across the chart. */

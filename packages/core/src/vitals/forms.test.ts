@@ -1,11 +1,13 @@
 import { expect, test } from 'vitest';
 import { TAIPEI } from '../time';
+import { companionOf } from './companions';
 import type { VitalType } from './definitions';
 import {
     formFor,
     readingsFrom,
     targetFormSchema,
     vitalFormSchema,
+    type EditedReading,
     type VitalForm,
 } from './forms';
 import type { VitalReading } from './schemas';
@@ -17,6 +19,7 @@ const submit = (type: VitalType, form: Partial<VitalForm>) =>
         v2: '',
         companion: '',
         glucoseContext: null,
+        meal: null,
         when: null,
         note: '',
         ...form,
@@ -86,26 +89,37 @@ test('the form starts empty, or from the reading that is edited', () => {
         v2: '',
         companion: '',
         glucoseContext: null,
+        meal: null,
         when: null,
         note: '',
     };
     expect(formFor(undefined)).toEqual(empty);
     expect(
-        formFor(reading('bp', '120/80', '03-10 07:00', { note: '頭暈' })),
-    ).toEqual({ ...empty, v1: '120', v2: '80', note: '頭暈' });
-    expect(formFor(reading('glucose', '99', '03-10 07:00'))).toEqual({
+        formFor({
+            reading: reading('bp', '120/80', '03-10 07:00', { note: '頭暈' }),
+            companion: reading('hr', '72', '03-10 07:00'),
+        }),
+    ).toEqual({ ...empty, v1: '120', v2: '80', companion: '72', note: '頭暈' });
+    expect(
+        formFor({ reading: reading('glucose', '99', '03-10 07:00') }),
+    ).toEqual({
         ...empty,
         v1: '99',
         glucoseContext: 'random',
     });
 });
 
-function rowsOf(form: Partial<VitalForm>, editing?: VitalReading) {
+function rowsOf(
+    form: Partial<VitalForm>,
+    editing?: EditedReading,
+    neighbours: VitalReading[] = [],
+) {
     const ids = ['first', 'second'];
     return readingsFrom(submit('bp', { v1: '120/80', ...form }).data!, {
         type: 'bp',
         timeZone: TAIPEI,
         editing,
+        neighbours,
         now: NOW,
         newId: () => ids.shift()!,
     });
@@ -129,8 +143,56 @@ test('an edit keeps the id and the source, and the time unless one is chosen', (
         source: 'healthPlatform',
     });
     const { id, takenAt, source } = saved;
-    expect(rowsOf({}, saved)).toMatchObject([{ id, takenAt, source, v1: 120 }]);
+    expect(rowsOf({}, { reading: saved })).toMatchObject([
+        { id, takenAt, source, v1: 120 },
+    ]);
     expect(
-        rowsOf({ when: { date: '2027-03-08', time: '08:00' } }, saved),
+        rowsOf(
+            { when: { date: '2027-03-08', time: '08:00' } },
+            { reading: saved },
+        ),
     ).toMatchObject([{ id, takenAt: '2027-03-08T00:00:00.000Z' }]);
+});
+
+test('re-dating a pressure moves its pulse, which keeps its own id and note', () => {
+    const pressure = reading('bp', '150/90', '03-09 07:00');
+    const pulse = reading('hr', '72', '03-09 07:00', { note: '心悸' });
+    const when = { date: '2027-03-08', time: '08:00' };
+    const takenAt = '2027-03-08T00:00:00.000Z';
+    expect(
+        rowsOf(
+            { when, companion: '70' },
+            { reading: pressure, companion: pulse },
+        ),
+    ).toMatchObject([
+        { id: pressure.id, takenAt },
+        { id: pulse.id, takenAt, v1: 70, note: '心悸' },
+    ]);
+});
+
+test('a second reading for one time falls after the first', () => {
+    const first = reading('bp', '150/90', '03-09 07:00');
+    const when = { date: '2027-03-09', time: '07:00' };
+    expect(rowsOf({ when }, undefined, [first])).toMatchObject([
+        { takenAt: '2027-03-08T23:00:00.001Z' },
+    ]);
+    expect(rowsOf({ when }, { reading: first }, [first])).toMatchObject([
+        { takenAt: first.takenAt },
+    ]);
+});
+
+test('of two stored pressures with one instant, only the one saved with the pulse has it', () => {
+    const later = { updatedAt: NOW.toISOString() };
+    const rows = [
+        reading('bp', '150/90', '03-09 07:00'),
+        reading('bp', '140/85', '03-09 07:00', later),
+        reading('hr', '72', '03-09 07:00', later),
+        reading('hr', '80', '03-09 07:01'),
+    ];
+    expect(rows.map((row) => companionOf(row, rows)?.v1)).toEqual([
+        undefined,
+        72,
+        undefined,
+        undefined,
+    ]);
 });

@@ -1,14 +1,17 @@
 import { z } from 'zod';
 import { noteSchema, wallClockSchema } from '../common';
-import { fromWallClock, type WallClock } from '../time';
+import { fromWallClock, MINUTE, type WallClock } from '../time';
 import {
     contextOf,
     GLUCOSE_CONTEXTS,
+    MAIN_MEALS,
     VITALS,
     type GlucoseContext,
+    type MainMeal,
     type TargetLimits,
     type VitalType,
 } from './definitions';
+import { needsMeal } from './meals';
 import { parseVital, readNumber, readTypedVital } from './parse';
 import { addProblems, type VitalReading } from './schemas';
 import { checkTarget, NO_LIMITS, type TargetLimit } from './targets';
@@ -19,6 +22,8 @@ export interface VitalForm {
     /** The pulse beside a blood pressure. It may stay empty. */
     companion: string;
     glucoseContext: GlucoseContext | null;
+    /** Null leaves it to the clock. */
+    meal: MainMeal | null;
     /** Null until the person chooses a time. */
     when: WallClock | null;
     note: string;
@@ -29,6 +34,7 @@ export interface VitalEntry {
     v2: number | null;
     companion: number | null;
     glucoseContext: GlucoseContext | null;
+    meal?: MainMeal;
     /** Null when no time was chosen. */
     takenAt: string | null;
     note: string;
@@ -39,6 +45,7 @@ const vitalFormFields = z.object({
     v2: z.string(),
     companion: z.string(),
     glucoseContext: z.enum(GLUCOSE_CONTEXTS).nullable(),
+    meal: z.enum(MAIN_MEALS).nullable(),
     when: wallClockSchema.nullable(),
     note: noteSchema.unwrap(),
 });
@@ -72,52 +79,99 @@ export function vitalFormSchema(
             v2,
             companion: companion?.ok ? companion.v1 : null,
             glucoseContext: contexts ? form.glucoseContext : null,
+            meal: (needsMeal(form.glucoseContext) && form.meal) || undefined,
             takenAt: chosen?.toISOString() ?? null,
             note: form.note,
         };
     });
 }
 
-/** Empty, or filled from the reading that is being edited. */
+/** A stored reading, with the pulse that was recorded beside it. */
+export interface EditedReading {
+    reading: VitalReading;
+    companion?: VitalReading;
+}
+
+/** What a new reading's form may be opened with. */
+export type FormPreset = Partial<
+    Pick<VitalForm, 'when' | 'glucoseContext' | 'meal'>
+>;
+
+/** Empty but for the preset, or filled from the reading that is being edited. */
 export function formFor(
-    editing: VitalReading | undefined,
-    when: WallClock | null = null,
+    editing: EditedReading | undefined,
+    preset: FormPreset = {},
 ): VitalForm {
+    const { reading, companion } = editing ?? {};
     return {
-        v1: String(editing?.v1 ?? ''),
-        v2: String(editing?.v2 ?? ''),
-        companion: '',
-        glucoseContext: editing ? contextOf(editing) : null,
-        when,
-        note: editing?.note ?? '',
+        v1: String(reading?.v1 ?? ''),
+        v2: String(reading?.v2 ?? ''),
+        companion: String(companion?.v1 ?? ''),
+        glucoseContext: reading
+            ? contextOf(reading)
+            : (preset.glucoseContext ?? null),
+        meal:
+            MAIN_MEALS.find((meal) => meal === (reading ?? preset).meal) ??
+            null,
+        when: preset.when ?? null,
+        note: reading?.note ?? '',
     };
 }
 
 interface EntryCircumstances {
     type: VitalType;
     timeZone: string;
-    editing?: VitalReading;
+    editing?: EditedReading;
+    /** The stored readings of the chosen minute, at least. */
+    neighbours: readonly VitalReading[];
     now: Date;
     newId: () => string;
 }
 
-/** The rows to store: the reading, then its companion if one was typed. */
+/** Of readings that are given one time, each falls just after the one before. */
+function instantFor(
+    chosen: string | null,
+    { type, editing, neighbours, now }: EntryCircumstances,
+): string {
+    const kept = editing?.reading.takenAt;
+    if (!chosen) return kept ?? now.toISOString();
+    const start = Date.parse(chosen);
+    const inMinute = (at: number): boolean =>
+        at >= start && at < start + MINUTE;
+    if (kept && inMinute(Date.parse(kept))) return kept;
+    const taken = neighbours
+        .filter((other) => [type, VITALS[type].companion].includes(other.type))
+        .map(({ takenAt }) => Date.parse(takenAt) + 1)
+        .filter(inMinute);
+    return new Date(Math.max(start, ...taken)).toISOString();
+}
+
+/** The rows to store: the reading, then its companion if it has one. */
 export function readingsFrom(
     { companion, takenAt, ...values }: VitalEntry,
-    { type, timeZone, editing, now, newId }: EntryCircumstances,
+    circumstances: EntryCircumstances,
 ): Omit<VitalReading, 'updatedAt'>[] {
+    const { type, timeZone, editing, newId } = circumstances;
+    const moment = { takenAt: instantFor(takenAt, circumstances), timeZone };
     const reading = {
+        id: editing?.reading.id ?? newId(),
+        source: 'manual' as const,
+        ...editing?.reading,
         ...values,
-        id: editing?.id ?? newId(),
+        ...moment,
         type,
-        takenAt: takenAt ?? editing?.takenAt ?? now.toISOString(),
-        timeZone,
-        source: editing?.source ?? 'manual',
     };
     const beside = VITALS[type].companion;
     if (!beside || companion === null) return [reading];
-    const own = { id: newId(), type: beside, v1: companion };
-    return [reading, { ...reading, ...own, v2: null, note: '' }];
+    const pulse = editing?.companion ?? {
+        id: newId(),
+        type: beside,
+        source: 'manual' as const,
+        v2: null,
+        glucoseContext: null,
+        note: '',
+    };
+    return [reading, { ...pulse, ...moment, v1: companion }];
 }
 
 export type TargetForm = Record<TargetLimit, string>;

@@ -1,5 +1,12 @@
 import { expect, test } from 'vitest';
-import { adviseOnRefusal, dangerOf, findSlip, markOf } from './safety';
+import {
+    adviseOnRefusal,
+    dangerOf,
+    findSlip,
+    markOf,
+    swappedPair,
+    withoutStrayDigit,
+} from './safety';
 import { reading, target } from './testing/readings';
 
 test.each([
@@ -27,6 +34,32 @@ test('a weight 10 % off the last one is questioned', () => {
     expect(findSlip('weight', 63.01, 70)).toBeNull();
     expect(findSlip('weight', 150, undefined)).toBeNull();
     expect(findSlip('hr', 120, 60)).toBeNull();
+});
+
+test('150 after 65.5 kg is offered as pounds, and 190 is only questioned', () => {
+    expect(findSlip('weight', 150, 65.5)).toEqual({
+        kind: 'unit',
+        typed: 150,
+        unit: 'lb',
+        value: 68.04,
+    });
+    expect(findSlip('weight', 190, 65.5)?.kind).toBe('jump');
+});
+
+test.each([
+    ['55', '110', { v1: 110, v2: 55 }],
+    ['80/120', '', { v1: 120, v2: 80 }],
+    ['120', '120', null],
+    ['120', '80', null],
+    ['20', '110', null],
+])('%s and %s swapped are %j', (v1, v2, swapped) => {
+    expect(swappedPair('bp', { v1, v2 })).toEqual(swapped);
+});
+
+test('a pulse may begin with a stray digit only if the rest is a pulse', () => {
+    expect(
+        [172, 130, 129, 105, 72].map((typed) => withoutStrayDigit('hr', typed)),
+    ).toEqual([72, 30, null, null, null]);
 });
 
 test('glucose 22 asks which unit, and 34 cannot be mmol/L', () => {

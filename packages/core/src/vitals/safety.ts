@@ -9,10 +9,10 @@ import {
     type VitalType,
     type VitalValues,
 } from './definitions';
-import { readNumber } from './parse';
+import { readNumber, readTypedVital, type TypedVital } from './parse';
 import type { VitalReading, VitalTarget } from './schemas';
-import { standingOf } from './targets';
-import { checkNumber, convertVital } from './values';
+import { standingOf, type Outside } from './targets';
+import { checkNumber, checkValues, convertVital } from './values';
 
 export function dangerSide({ danger }: Measure, value: number): Side | null {
     if (value <= (danger?.low ?? -Infinity)) return 'low';
@@ -49,10 +49,18 @@ export function dangersBefore(
     return [...latest.values()];
 }
 
-export interface ReadingMark {
-    kind: 'danger' | 'outside';
-    side: Side;
+/** Older than this, a reading no longer says how the patient is. */
+const CURRENT_FOR = HOUR;
+
+export function isCurrent(
+    { takenAt }: Pick<VitalReading, 'takenAt'>,
+    now: Date,
+): boolean {
+    return now.getTime() - Date.parse(takenAt) <= CURRENT_FOR;
 }
+
+export type ReadingMark =
+    { kind: 'danger'; side: Side } | { kind: 'outside'; side: Outside };
 
 /** Null is no verdict: a single reading is never called normal. */
 export function markOf(
@@ -119,6 +127,29 @@ export function adviseOnRefusal(
     return { offer, urgent };
 }
 
+/** A refused pair the other way round, if that is a reading. Offered, never applied. */
+export function swappedPair(
+    type: VitalType,
+    typed: TypedVital,
+): Record<VitalField, number> | null {
+    const { v1, v2 } = readTypedVital(type, typed);
+    if (v1 === null || v2 === null) return null;
+    const swapped = { v1: v2, v2: v1 };
+    return checkValues(type, swapped).length === 0 ? swapped : null;
+}
+
+/**
+ * Focus moves on by itself, so a digit too many lands in front of the next
+ * number: 135, 881, 72 gives a pulse of 172. This is the number without it.
+ */
+export function withoutStrayDigit(
+    type: VitalType,
+    typed: number,
+): number | null {
+    const rest = typed % 100;
+    return rest < typed && !checkNumber(type, 'v1', rest) ? rest : null;
+}
+
 export type Slip =
     | ({ kind: 'unit' } & Conversion)
     | { kind: 'jump'; typed: number; last: number };
@@ -132,8 +163,15 @@ export function findSlip(
     const converted = conversion(type, typed, mistakableUnit(type, typed));
     if (converted) return { kind: 'unit', ...converted };
 
-    const { slipRatio } = VITALS[type];
+    const { slipRatio, otherUnits = [] } = VITALS[type];
     if (!slipRatio || last === undefined) return null;
-    const jump = Number((Math.abs(typed - last) / last).toFixed(9));
-    return jump >= slipRatio ? { kind: 'jump', typed, last } : null;
+    const isNear = (value: number): boolean =>
+        Number((Math.abs(value - last) / last).toFixed(9)) < slipRatio;
+    if (isNear(typed)) return null;
+    const fitting = otherUnits
+        .map(({ unit }) => conversion(type, typed, unit))
+        .find((other) => other && isNear(other.value));
+    return fitting
+        ? { kind: 'unit', ...fitting }
+        : { kind: 'jump', typed, last };
 }

@@ -1,4 +1,4 @@
-import { percentOf } from '../common';
+import { gatherBy, percentOf } from '../common';
 import {
     contextOf,
     VITALS,
@@ -7,8 +7,11 @@ import {
     type VitalValues,
 } from './definitions';
 import type { VitalReading, VitalTarget } from './schemas';
+import { withoutSensors } from './sensors';
 import {
     DAY_PERIODS,
+    measuredAt,
+    periodOf,
     readingsIn,
     type DayPeriod,
     type VitalsRow,
@@ -49,6 +52,23 @@ export interface SummaryGroup extends VitalStats {
     name: SummaryGroupName;
 }
 
+/** All that is said of a sensor's series: it has no mean. */
+export type SensorSpread = Omit<VitalStats, 'mean'>;
+
+/** The readings that count towards means, and the spread of the others. */
+export function splitSensors(readings: readonly VitalReading[]): {
+    byHand: VitalReading[];
+    sensors: SensorSpread | null;
+} {
+    const byHand = withoutSensors(readings);
+    if (byHand.length === readings.length) return { byHand, sensors: null };
+    const counted = new Set(byHand);
+    const { count, lowest, highest } = statsOf(
+        readings.filter((reading) => !counted.has(reading)),
+    )!;
+    return { byHand, sensors: { count, lowest, highest } };
+}
+
 export interface VitalsSummary {
     count: number;
     /** By context where the type has contexts, else in all and by period. */
@@ -57,30 +77,30 @@ export interface VitalsSummary {
     inTarget: { count: number; of: number; percent: number } | null;
     /** From the first reading to the last, for a type that is read so. */
     change: { from: number; to: number; by: number } | null;
+    sensors: SensorSpread | null;
 }
 
-function groupsOf(type: VitalType, rows: readonly VitalsRow[]): SummaryGroup[] {
-    const all = readingsIn(rows);
-    const members: [SummaryGroupName, VitalReading[]][] = VITALS[
-        type
-    ].contexts?.map((context) => [
-        context,
-        all.filter((reading) => contextOf(reading) === context),
-    ]) ?? [
-        ['all', all],
-        ...DAY_PERIODS.map((period): [DayPeriod, VitalReading[]] => [
-            period,
-            readingsIn(rows, [period]),
-        ]),
-    ];
-    const groups = members.flatMap(([name, readings]) => {
-        const stats = statsOf(readings);
+/** By context where the type has contexts, and otherwise by time of day. */
+export function groupReadings(
+    type: VitalType,
+    readings: readonly VitalReading[],
+): SummaryGroup[] {
+    const members = gatherBy(
+        readings,
+        (reading) => contextOf(reading) ?? periodOf(measuredAt(reading).time),
+    );
+    return (VITALS[type].contexts ?? DAY_PERIODS).flatMap((name) => {
+        const stats = statsOf(members.get(name) ?? []);
         return stats ? [{ name, ...stats }] : [];
     });
+}
+
+function groupsOf(type: VitalType, readings: VitalReading[]): SummaryGroup[] {
+    const groups = groupReadings(type, readings);
     // With a single period, "all" would only repeat it.
-    return groups.length > 2
+    return VITALS[type].contexts || groups.length < 2
         ? groups
-        : groups.filter(({ name }) => name !== 'all');
+        : [{ name: 'all', ...statsOf(readings)! }, ...groups];
 }
 
 function shareInTarget(
@@ -106,58 +126,19 @@ function changeOver(
     return { from: first.v1, to: latest.v1, by };
 }
 
-/** Uses every reading in the table, also those behind a cell's latest. */
+/** Uses every reading but a sensor's, also those behind a cell's latest. */
 export function summariseVitals(
     type: VitalType,
     rows: readonly VitalsRow[],
     targets: readonly VitalTarget[],
 ): VitalsSummary {
     const readings = readingsIn(rows);
+    const { byHand, sensors } = splitSensors(readings);
     return {
         count: readings.length,
-        groups: groupsOf(type, rows),
-        inTarget: shareInTarget(readings, targets),
+        groups: groupsOf(type, byHand),
+        inTarget: shareInTarget(byHand, targets),
         change: changeOver(type, readings),
-    };
-}
-
-/** Taiwan's home protocol: 7 days, 2 sittings a day, 2 readings a sitting. */
-export const HOME_WEEK = {
-    days: 7,
-    sittings: ['morning', 'evening'],
-    readingsPerSitting: 2,
-} as const;
-
-type Sitting = (typeof HOME_WEEK.sittings)[number];
-
-export interface HomeWeek {
-    /** Oldest first, with the readings that count towards each sitting. */
-    days: ({ date: string } & Record<Sitting, number>)[];
-    done: number;
-    needed: number;
-    /** Over every morning and evening reading, a third in a sitting too. */
-    means: Record<Sitting | 'all', VitalValues | null>;
-}
-
-/** The 722 week that ends on the table's last date. */
-export function homeWeekOf(rows: readonly VitalsRow[]): HomeWeek {
-    const { days: length, sittings, readingsPerSitting } = HOME_WEEK;
-    const week = rows.slice(0, length).reverse();
-    const days = week.map(({ date, morning, evening }) => ({
-        date,
-        morning: Math.min(morning.length, readingsPerSitting),
-        evening: Math.min(evening.length, readingsPerSitting),
-    }));
-    const meanOf = (periods: readonly Sitting[]): VitalValues | null =>
-        statsOf(readingsIn(week, periods))?.mean ?? null;
-    return {
-        days,
-        done: days.reduce((sum, day) => sum + day.morning + day.evening, 0),
-        needed: length * sittings.length * readingsPerSitting,
-        means: {
-            all: meanOf(sittings),
-            morning: meanOf(['morning']),
-            evening: meanOf(['evening']),
-        },
+        sensors,
     };
 }

@@ -161,12 +161,12 @@ test('every reading in range lands in exactly one cell, in any pair of zones', (
     );
 });
 
-test('readings of one instant are ordered by writing, then by id, on every device', () => {
+test('readings of one instant keep their order on every device, whichever is edited', () => {
     const made = reading('hr', '72', '03-10 07:00');
     const ordered = [
-        { ...made, id: 'a', updatedAt: NOW.toISOString() },
         { ...made, id: 'c' },
         { ...made, id: 'b' },
+        { ...made, id: 'a', note: '頭暈', updatedAt: NOW.toISOString() },
     ];
     for (const given of [ordered, ordered.toReversed()]) {
         expect(tableOf('hr', given)[0]?.morning).toEqual(ordered);

@@ -14,7 +14,8 @@ import type { VitalReading } from './schemas';
 export const DAY_PERIODS = ['morning', 'afternoon', 'evening'] as const;
 export type DayPeriod = (typeof DAY_PERIODS)[number];
 
-export const TABLE_DAYS = [7, 30, 90] as const;
+export const YEAR_DAYS = 365;
+export const TABLE_DAYS = [7, 30, 90, YEAR_DAYS] as const;
 
 /** A cell is its readings, latest first. */
 export type VitalsRow = { date: string } & Record<DayPeriod, VitalReading[]>;
@@ -25,7 +26,10 @@ export interface DateSpan {
     last: string;
 }
 
-const PERIOD_TIMES: Record<DayPeriod, { starts: string; usual: string }> = {
+export const PERIOD_TIMES: Record<
+    DayPeriod,
+    { starts: string; usual: string }
+> = {
     morning: { starts: '05:00', usual: '07:00' },
     afternoon: { starts: '12:00', usual: '14:00' },
     evening: { starts: '18:00', usual: '21:00' },
@@ -57,11 +61,10 @@ export function measuredAt(reading: VitalReading): WallClock {
     return toWallClock(reading.takenAt, reading.timeZone);
 }
 
+/** Never by `updatedAt`, or adding a note would change what a cell shows. */
 export function latestFirst(a: VitalReading, b: VitalReading): number {
     return (
-        Date.parse(b.takenAt) - Date.parse(a.takenAt) ||
-        Date.parse(b.updatedAt) - Date.parse(a.updatedAt) ||
-        (a.id < b.id ? 1 : -1)
+        Date.parse(b.takenAt) - Date.parse(a.takenAt) || (a.id < b.id ? 1 : -1)
     );
 }
 

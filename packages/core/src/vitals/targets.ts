@@ -100,20 +100,27 @@ export function findTarget(
     return (low ?? high ?? low2 ?? high2) === null ? null : newest;
 }
 
+/** `lowHigh` is a first number below its target with a second above its own. */
+export type Outside = Side | 'lowHigh' | 'highLow';
+
 /** Where a reading lies against the patient's target; null without one. */
 export function standingOf(
     reading: VitalReading,
     targets: readonly VitalTarget[],
-): Side | 'within' | null {
+): Outside | 'within' | null {
     const target = findTarget(targets, reading.type, contextOf(reading));
     if (!target) return null;
     const { targetExcludesHigh } = VITALS[reading.type];
-    for (const [field] of measuresOf(reading.type)) {
-        const value = reading[field] ?? NaN;
-        const high = target[LIMITS_OF_FIELD[field].high] ?? Infinity;
-        if (value < (target[LIMITS_OF_FIELD[field].low] ?? -Infinity))
-            return 'low';
-        if (targetExcludesHigh ? value >= high : value > high) return 'high';
-    }
-    return 'within';
+    const [first, second] = measuresOf(reading.type).flatMap(
+        ([field]): Side | [] => {
+            const value = reading[field] ?? NaN;
+            const high = target[LIMITS_OF_FIELD[field].high] ?? Infinity;
+            if (value < (target[LIMITS_OF_FIELD[field].low] ?? -Infinity))
+                return 'low';
+            const isHigh = targetExcludesHigh ? value >= high : value > high;
+            return isHigh ? 'high' : [];
+        },
+    );
+    if (!second || second === first) return first ?? 'within';
+    return first === 'low' ? 'lowHigh' : 'highLow';
 }

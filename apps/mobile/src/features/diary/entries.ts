@@ -1,11 +1,13 @@
 import { type Load } from '@/lib/load';
 import { useHeld } from '@/lib/useHeld';
 import {
-    rangeOfDates,
+    instantsAround,
+    spanEnding,
     type ExerciseLog,
     type MealEntry,
     type MealLog,
     type Row,
+    type TimedEntry,
 } from '@medication-reminder/core';
 import { keepPhoto, removePhoto } from '../photos/photos';
 import {
@@ -18,6 +20,17 @@ import {
 export type DiaryTable = 'meal-logs' | 'exercise-logs';
 export type Undo = () => Promise<void>;
 
+/** The clock that an entry's form shows, and the zone that is stored with it. */
+export function useEntryZone(saved: TimedEntry | undefined): {
+    timeZone: string;
+    stored: string | undefined;
+} {
+    const here = useRecordOwner().timeZone;
+    // An older entry has no zone, and an edit abroad must not give it that one.
+    const stored = saved ? saved.timeZone : here;
+    return { timeZone: stored ?? here, stored };
+}
+
 /** The date says which month holds the entry. */
 export type EntryAddress = { id: string; date: string };
 
@@ -26,10 +39,9 @@ export function useSavedEntry<Table extends DiaryTable>(
     table: Table,
     { id, date }: EntryAddress,
 ): Load & { entry: Row<Table> | undefined } {
-    const { timeZone } = useRecordOwner();
     const { rows, ...load } = useRecords(
         table,
-        rangeOfDates(date, date, timeZone),
+        instantsAround(spanEnding(date, 1)),
     );
     return { ...load, entry: useHeld(rows.find((row) => row.id === id)) };
 }
@@ -41,7 +53,7 @@ class PhotoError extends Error {
 /** The words go first, so that a photo which cannot be stored costs no meal. */
 export async function saveMeal(
     accountId: string,
-    { photo, ...meal }: MealEntry & { id: string },
+    { photo, ...meal }: MealEntry & Pick<MealLog, 'id' | 'timeZone'>,
     savedPhoto: string | null,
 ): Promise<void> {
     await saveRecord('meal-logs', meal);

@@ -1,18 +1,28 @@
 import { useKeptState } from '@/lib/keptState';
 import type { Load } from '@/lib/load';
 import {
+    daysBetween,
     groupByDay,
-    rangeOfDates,
+    instantsAround,
     shiftDate,
     spanEnding,
     type DiaryDay,
     type Row,
 } from '@medication-reminder/core';
+import { useEffect } from 'react';
+import { create } from 'zustand';
 import { useToday } from '../clock/ownerClock';
 import { useRecordOwner, useRecords } from '../records';
 import type { DiaryTable } from './entries';
 
 const WEEK = 7;
+
+const savedDay = create<{ date?: string }>(() => ({}));
+
+/** Turns the list to a saved entry's week, or it would seem unsaved. */
+export function showDiaryDay(date: string): void {
+    savedDay.setState({ date });
+}
 
 export interface DiaryWeek<Entry> extends Load {
     today: string;
@@ -33,13 +43,25 @@ export function useDiaryWeek<Table extends DiaryTable>(
     const { first, last } = spanEnding(shiftDate(today, offset * WEEK), WEEK);
     const { rows, status, retry } = useRecords(
         table,
-        rangeOfDates(first, last, timeZone),
+        instantsAround({ first, last }),
     );
+    useEffect(
+        () =>
+            savedDay.subscribe(({ date = today }) =>
+                setOffset(
+                    Math.min(0, Math.ceil(daysBetween(today, date) / WEEK)),
+                ),
+            ),
+        [today, setOffset],
+    );
+    // Further east it may already be tomorrow.
+    const isShown = ({ date }: { date: string }): boolean =>
+        date >= first && (offset === 0 || date <= last);
     return {
         today,
         first,
         last,
-        days: groupByDay(rows, timeZone),
+        days: groupByDay(rows, timeZone).filter(isShown),
         status,
         retry,
         turn: (weeks) => setOffset(offset + weeks),

@@ -1,4 +1,5 @@
 import type { ReminderLabels } from '@/device/reminders/service';
+import { measuredThen } from '@/features/measuring/words';
 import { medicineNameOf } from '@/features/medications';
 import { currentLanguage, i18n } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
@@ -47,6 +48,10 @@ function bodyOf(
             return i18n.t('reminders.notification.updateBody');
         case 'stay':
             return i18n.t('reminders.notification.stayBody');
+        case 'measure':
+            return showNames
+                ? `${when} · ${measuredThen(records.measuring, dueAt)}`
+                : when;
         case 'renew':
         case 'lapsed':
             return i18n.t('reminders.notification.renewBody', { when });

@@ -2,6 +2,7 @@ import { size, space, type ColorName, type Colors } from '@/styles/tokens';
 import type {
     ChartPoint,
     ChartSeries,
+    GlucoseContext,
     VitalsChart,
 } from '@medication-reminder/core';
 
@@ -35,12 +36,17 @@ export const RING = space.md + space.xxs;
 const DASH = [space.xs, space.xs];
 export const TARGET_DOTS = [size.border, space.xs];
 
+const CONTEXT_LOOKS: Record<GlucoseContext, SeriesLook> = {
+    fasting: { color: 'secondary' },
+    beforeMeal: { color: 'success', dash: [space.sm, space.xxs] },
+    postMeal: { color: 'warning', square: true },
+    bedtime: { color: 'text', square: true, dash: DASH },
+    random: { color: 'neutral', dash: [space.xxs, space.xxs] },
+};
+
 /** Lines differ in shape too, for colour-blind eyes and a printer without ink. */
 export function lookOfSeries({ field, context }: ChartSeries): SeriesLook {
-    if (context === 'random') return { color: 'neutral', dash: DASH };
-    return field === 'v2' || context === 'postMeal'
-        ? { color: 'warning', square: true }
-        : { color: 'secondary' };
+    return CONTEXT_LOOKS[context ?? (field === 'v2' ? 'postMeal' : 'fasting')];
 }
 
 /** Markers shrink as they crowd. */
@@ -61,7 +67,7 @@ export function placeOf(
     };
 }
 
-function pathOf(
+export function pathOf(
     chart: VitalsChart,
     box: PlotBox,
     runs: ChartPoint[][],
@@ -82,7 +88,7 @@ function across(value: number): ChartPoint[] {
     ];
 }
 
-function stroked(d: string, stroke: string, strokeWidth: number): Layer {
+export function stroked(d: string, stroke: string, strokeWidth: number): Layer {
     return { d, fill: 'none', stroke, strokeWidth };
 }
 

@@ -1,5 +1,6 @@
 import { useKeptState } from '@/lib/keptState';
 import type { VitalType } from '@medication-reminder/core';
+import { useEffect } from 'react';
 import { create } from 'zustand';
 import { useRecordOwner } from '../records';
 
@@ -15,4 +16,14 @@ export function useOwnersType(): [VitalType, (type: VitalType) => void] {
     const own = useShownType().type;
     const shared = useKeptState<VitalType>('vital', 'bp');
     return useRecordOwner().readOnly ? shared : [own, showType];
+}
+
+/** The days of the table that is on screen, if one is. A report opens on them. */
+export const useShownDays = create<{ days?: number }>(() => ({}));
+
+export function useShowingDays(days: number): void {
+    useEffect(() => {
+        useShownDays.setState({ days });
+        return () => useShownDays.setState({ days: undefined });
+    }, [days]);
 }

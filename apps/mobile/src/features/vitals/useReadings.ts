@@ -18,7 +18,7 @@ import { useToday } from '../clock/ownerClock';
 import { useRecordOwner, useRecords, type RecordsResult } from '../records';
 
 /** How far back the latest reading of a type is looked for. */
-const RECENT_DAYS = 90;
+export const RECENT_DAYS = 90;
 
 export function useRecentReadings(
     days = RECENT_DAYS,

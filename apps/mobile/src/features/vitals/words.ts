@@ -2,17 +2,23 @@ import { i18n } from '@/i18n';
 import { listText } from '@/i18n/lists';
 import { reasonText } from '@/i18n/reasons';
 import {
+    contextOf,
     contextsOf,
     formatVital,
     LIMITS_OF_FIELD,
+    mealColumnOf,
+    mealOf,
     measuresOf,
     VITALS,
     type GlucoseContext,
+    type MealColumn,
     type ReadingMark,
+    type SensorSpread,
     type SummaryGroup,
     type SummaryGroupName,
     type TargetLimits,
     type VitalField,
+    type VitalReading,
     type VitalsSummary,
     type VitalType,
     type VitalValues,
@@ -28,6 +34,39 @@ export function fieldName(type: VitalType, field: VitalField): string {
 
 export function groupName(group: SummaryGroupName): string {
     return i18n.t(`vitals.groups.${group}`);
+}
+
+export function columnName(column: MealColumn): string {
+    return i18n.t(`vitals.grid.columns.${column}`);
+}
+
+/** "Fasting" or "After lunch". Null for a vital without contexts. */
+export function contextText(reading: VitalReading): string | null {
+    const context = contextOf(reading);
+    return mealOf(reading)
+        ? columnName(mealColumnOf(reading))
+        : context && groupName(context);
+}
+
+/** `62–240` */
+export function spreadText(
+    type: VitalType,
+    { lowest, highest }: SensorSpread,
+): string {
+    return [
+        ...new Set([lowest, highest].map((end) => formatVital(type, end))),
+    ].join('–');
+}
+
+export function sensorsText(
+    type: VitalType,
+    sensors: SensorSpread,
+    wording: 'brief' | 'leftOut',
+): string {
+    return i18n.t(`vitals.sensors.${wording}`, {
+        readings: readingsText(sensors.count),
+        spread: spreadText(type, sensors),
+    });
 }
 
 /** Names one line of a chart, or one row of limits. */
@@ -54,7 +93,9 @@ export function valueText(type: VitalType, values: VitalValues): string {
 }
 
 export function markText({ kind, side }: ReadingMark): string {
-    return i18n.t(`vitals.marks.${kind}.${side}`);
+    return kind === 'danger'
+        ? i18n.t(`vitals.marks.danger.${side}`)
+        : i18n.t(`vitals.marks.outside.${side}`);
 }
 
 /** The cause of a refusal, with the range that the field allows. */

@@ -2,6 +2,7 @@ export const diary = {
     segments: { vitals: 'Vitals', meals: 'Meals', exercise: 'Exercise' },
     earlier: 'Earlier 7 days',
     later: 'Later 7 days',
+    zone: 'Time in {{zone}}, where it was recorded.',
     gone: 'This entry was moved or deleted',
     meal: {
         add: 'Add a meal',

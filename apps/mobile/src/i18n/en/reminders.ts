@@ -12,6 +12,7 @@ export const reminders = {
         doseCount_one: '{{count}} medicine',
         doseCount: '{{count}} medicines',
         visit: 'Clinic visit coming up',
+        measure: 'Time to take a measurement',
         stay: 'Are you home yet?',
         stayBody:
             'Your medicine reminders are off. If you are home, open the app to turn them back on.',

@@ -47,6 +47,7 @@ export const sync = {
         prescriptions: 'Prescription',
         visits: 'Clinic visit',
         vitals: 'Reading',
+        'measuring-plans': 'Measuring plan',
         'vital-targets': 'Target',
         'meal-logs': 'Meal',
         'exercise-logs': 'Exercise',

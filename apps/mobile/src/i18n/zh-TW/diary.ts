@@ -5,6 +5,7 @@ export const diary: Translation<typeof english> = {
     segments: { vitals: '生理數值', meals: '飲食', exercise: '運動' },
     earlier: '前 7 天',
     later: '後 7 天',
+    zone: '這是記錄地（{{zone}}）的時間。',
     gone: '這筆紀錄已改期或刪除',
     meal: {
         add: '新增飲食',

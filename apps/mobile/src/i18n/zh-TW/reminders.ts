@@ -14,6 +14,7 @@ export const reminders: Translation<typeof english> = {
         followUp: '這次的藥還沒有記錄',
         doseCount: '{{count}} 項藥',
         visit: '回診提醒',
+        measure: '量測時間到了',
         stay: '您回到家了嗎？',
         stayBody: '用藥提醒目前暫停。如果已經回家，請打開 App 恢復提醒。',
         refill: '該準備領藥了',

@@ -44,6 +44,7 @@ export const sync: Translation<typeof english> = {
         prescriptions: '處方箋',
         visits: '回診',
         vitals: '生理數值',
+        'measuring-plans': '量測計畫',
         'vital-targets': '目標值',
         'meal-logs': '飲食',
         'exercise-logs': '運動',

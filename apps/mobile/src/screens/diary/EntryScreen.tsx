@@ -1,7 +1,16 @@
 import { MomentField, useLeaveGuard } from '@/components/form';
-import { Button, Notice, Screen, showError, showToast } from '@/components/ui';
+import {
+    Button,
+    Notice,
+    Screen,
+    showError,
+    showToast,
+    Text,
+} from '@/components/ui';
 import type { Undo } from '@/features/diary/entries';
+import { showDiaryDay } from '@/features/diary/useDiaryWeek';
 import { useRecordOwner } from '@/features/records';
+import { zoneName } from '@/i18n/dates';
 import { errorText, reasonText } from '@/i18n/reasons';
 import { useNow } from '@/lib/useNow';
 import { toWallClock, type WallClock } from '@medication-reminder/core';
@@ -19,6 +28,8 @@ type TimedForm = { at: WallClock | null };
 
 interface Props<Form extends TimedForm, Entry> extends PropsWithChildren {
     title: string;
+    /** Where the entry happened. */
+    timeZone: string;
     form: UseFormReturn<Form, unknown, Entry>;
     onSave: (entry: Entry) => Promise<void>;
     /** Follows the time, which it would otherwise push out of sight. */
@@ -28,8 +39,12 @@ interface Props<Form extends TimedForm, Entry> extends PropsWithChildren {
 }
 
 /** What the meal and exercise forms share: the time, saving and deleting. */
-export function EntryScreen<Form extends TimedForm, Entry>({
+export function EntryScreen<
+    Form extends TimedForm,
+    Entry extends { at: string },
+>({
     title,
+    timeZone,
     form: { control, handleSubmit },
     onSave,
     attachment,
@@ -37,7 +52,7 @@ export function EntryScreen<Form extends TimedForm, Entry>({
     children,
 }: Props<Form, Entry>): ReactNode {
     const { t } = useTranslation();
-    const { timeZone } = useRecordOwner();
+    const here = useRecordOwner().timeZone;
     const now = useNow();
     const {
         field: { ref, ...field },
@@ -76,7 +91,12 @@ export function EntryScreen<Form extends TimedForm, Entry>({
                         label={t('common.save')}
                         busy={busy}
                         onPress={handleSubmit((entry) =>
-                            write.mutate(() => onSave(entry)),
+                            write.mutate(async () => {
+                                await onSave(entry);
+                                showDiaryDay(
+                                    toWallClock(entry.at, timeZone).date,
+                                );
+                            }),
                         )}
                     />
                 </>
@@ -96,6 +116,11 @@ export function EntryScreen<Form extends TimedForm, Entry>({
                     reasonText(fieldState.error.message ?? '')
                 }
             />
+            {timeZone !== here && (
+                <Text variant="detail">
+                    {t('diary.zone', { zone: zoneName(timeZone) })}
+                </Text>
+            )}
             {attachment}
             {saved && (
                 <Button

@@ -1,7 +1,7 @@
 import { Row } from '@/components/ui';
 import { useDiaryWeek } from '@/features/diary/useDiaryWeek';
 import { useRecordOwner } from '@/features/records';
-import { toWallClock, type ExerciseLog } from '@medication-reminder/core';
+import { happenedAt, type ExerciseLog } from '@medication-reminder/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,8 +31,8 @@ function ExerciseRow({ exercise }: { exercise: ExerciseLog }): ReactNode {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { timeZone, readOnly } = useRecordOwner();
-    const { id, activity, minutes, intensity, at } = exercise;
-    const { date, time } = toWallClock(at, timeZone);
+    const { id, activity, minutes, intensity } = exercise;
+    const { date, time } = happenedAt(exercise, timeZone);
     const edit = (): void => navigation.navigate('EditExercise', { id, date });
     return (
         <Row

@@ -1,6 +1,10 @@
 import { ChipsField, FormTextField } from '@/components/form';
-import { deleteExercise, type EntryAddress } from '@/features/diary/entries';
-import { saveRecord, serverNow, useRecordOwner } from '@/features/records';
+import {
+    deleteExercise,
+    useEntryZone,
+    type EntryAddress,
+} from '@/features/diary/entries';
+import { saveRecord, serverNow } from '@/features/records';
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
     exerciseFormSchema,
@@ -37,7 +41,7 @@ interface Props {
 
 function ExerciseEditor({ title, saved }: Props): ReactNode {
     const { t } = useTranslation();
-    const { timeZone } = useRecordOwner();
+    const { timeZone, stored } = useEntryZone(saved);
     const [id] = useState(() => saved?.id ?? randomUUID());
     const form = useForm({
         resolver: zodResolver(
@@ -57,8 +61,11 @@ function ExerciseEditor({ title, saved }: Props): ReactNode {
     return (
         <EntryScreen
             title={title}
+            timeZone={timeZone}
             form={form}
-            onSave={(entry) => saveRecord('exercise-logs', { id, ...entry })}
+            onSave={(entry) =>
+                saveRecord('exercise-logs', { id, ...entry, timeZone: stored })
+            }
             saved={
                 saved && { at: saved.at, onDelete: () => deleteExercise(saved) }
             }

@@ -2,6 +2,7 @@ import { ChipsField, FormTextField } from '@/components/form';
 import {
     deleteMeal,
     saveMeal,
+    useEntryZone,
     type EntryAddress,
 } from '@/features/diary/entries';
 import { usePhoto } from '@/features/photos/photos';
@@ -61,7 +62,8 @@ interface Props {
 
 function MealEditor({ title, saved, savedPhoto }: Props): ReactNode {
     const { t } = useTranslation();
-    const { id: accountId, timeZone } = useRecordOwner();
+    const { id: accountId } = useRecordOwner();
+    const { timeZone, stored } = useEntryZone(saved);
     const [id] = useState(() => saved?.id ?? randomUUID());
     const { time } = toWallClock(useNow(), timeZone);
     const form = useForm({
@@ -78,6 +80,7 @@ function MealEditor({ title, saved, savedPhoto }: Props): ReactNode {
     return (
         <EntryScreen
             title={title}
+            timeZone={timeZone}
             form={form}
             attachment={
                 <Controller
@@ -89,7 +92,11 @@ function MealEditor({ title, saved, savedPhoto }: Props): ReactNode {
                 />
             }
             onSave={(entry) =>
-                saveMeal(accountId, { id, ...entry }, savedPhoto)
+                saveMeal(
+                    accountId,
+                    { id, ...entry, timeZone: stored },
+                    savedPhoto,
+                )
             }
             saved={
                 saved && {

@@ -3,7 +3,7 @@ import { useDiaryWeek } from '@/features/diary/useDiaryWeek';
 import { usePhoto } from '@/features/photos/photos';
 import { useRecordOwner } from '@/features/records';
 import { radius, size, type Tone } from '@/styles/tokens';
-import { toWallClock, type MealLog } from '@medication-reminder/core';
+import { happenedAt, type MealLog } from '@medication-reminder/core';
 import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
@@ -43,7 +43,7 @@ function MealRow({ meal }: { meal: MealLog }): ReactNode {
     const navigation = useNavigation();
     const { timeZone, readOnly } = useRecordOwner();
     const { uri, version } = usePhoto(meal.id);
-    const { date, time } = toWallClock(meal.at, timeZone);
+    const { date, time } = happenedAt(meal, timeZone);
     const edit = (): void =>
         navigation.navigate('EditMeal', { id: meal.id, date });
     return (

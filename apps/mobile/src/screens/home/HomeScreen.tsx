@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { SignInAgainNotice } from '../account/SignInAgainNotice';
 import { RecommendedArticles } from '../education/RecommendedArticles';
 import { HotlineBanner } from '../hotline/HotlineBanner';
+import { MeasuringLink } from '../measuring/MeasuringLink';
+import { TodayMeasurements } from '../measuring/TodayMeasurements';
 import { TodayDoses } from '../medications/TodayDoses';
 import { CrossedMarks } from '../medications/doses/CrossedMarks';
 import { PartnersLink } from '../partners/PartnersLink';
@@ -38,6 +40,7 @@ export function HomeScreen(): ReactNode {
                 <ReminderNotices />
                 <SyncNotices />
                 <TodayDoses />
+                <TodayMeasurements />
                 {/* What can wait stays below, so that the due dose is in view. */}
                 <SharingNotices />
                 <ReminderQuestion />
@@ -46,6 +49,7 @@ export function HomeScreen(): ReactNode {
             <Later>
                 <SeparateCards>
                     <VitalTiles />
+                    <MeasuringLink />
                     <NextVisit />
                     <WeatherCard />
                     <HotlineBanner />

@@ -32,6 +32,7 @@ const LOOKS: { [Table in TableName]: Look<Row<Table>> } = {
         summary: (row) => valueText(row.type, row),
     },
     'vital-targets': { icon: 'flag' },
+    'measuring-plans': { icon: 'alarm' },
     'meal-logs': { icon: 'restaurant', summary: (row) => row.description },
     'exercise-logs': { icon: 'walk', summary: (row) => row.activity },
     bookmarks: { icon: 'bookmark' },

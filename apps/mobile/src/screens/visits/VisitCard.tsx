@@ -25,6 +25,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SaveToCalendar } from './SaveToCalendar';
+import { VisitSummaryButton } from '../vitals/report/SummaryButton';
 
 const LOOKS: Record<VisitState, { tone: Tone; icon: IconName }> = {
     upcoming: { tone: 'secondary', icon: 'calendar' },
@@ -83,6 +84,7 @@ export function VisitCard({ visit, onPress }: Props): ReactNode {
             {readOnly && state === 'upcoming' && (
                 <SaveToCalendar visit={visit} />
             )}
+            <VisitSummaryButton visit={visit} />
         </Card>
     );
 }

@@ -1,48 +1,38 @@
-import { Pager, Segments, Stack } from '@/components/ui';
+import { Pager, Segments, Stack, type Option } from '@/components/ui';
 import type { VitalsTable, VitalsView } from '@/features/vitals/useReadings';
+import { i18n } from '@/i18n';
 import { formatSpan } from '@/i18n/dates';
-import { TABLE_DAYS } from '@medication-reminder/core';
-import type { Dispatch, ReactNode, SetStateAction } from 'react';
+import { TABLE_DAYS, YEAR_DAYS } from '@medication-reminder/core';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 export type Range = Omit<VitalsView, 'type'>;
 
-interface DaysProps {
-    value: number;
-    onChange: (days: number) => void;
-    deferred?: boolean;
-}
-
-export function DaysPicker(props: DaysProps): ReactNode {
-    const { t } = useTranslation();
-    return (
-        <Segments<number>
-            label={t('vitals.range.label')}
-            options={TABLE_DAYS.map((days) => ({
-                value: days,
-                label: t('vitals.range.days', { days }),
-            }))}
-            {...props}
-        />
-    );
+export function daysOptions(): Option<number>[] {
+    return TABLE_DAYS.map((days) => ({
+        value: days,
+        label:
+            days === YEAR_DAYS
+                ? i18n.t('vitals.range.year')
+                : i18n.t('vitals.range.days', { days }),
+    }));
 }
 
 interface Props {
     table: VitalsTable;
     range: Range;
-    onChange: Dispatch<SetStateAction<Range>>;
+    onChange: (range: Range) => void;
 }
 
 export function RangePicker({ table, range, onChange }: Props): ReactNode {
     const { t } = useTranslation();
     const turn = (by: number): void =>
-        onChange(({ days, stepsBack }) => ({
-            days,
-            stepsBack: stepsBack - by,
-        }));
+        onChange({ ...range, stepsBack: range.stepsBack - by });
     return (
-        <Stack>
-            <DaysPicker
+        <Stack gap="sm">
+            <Segments
+                label={t('vitals.range.label')}
+                options={daysOptions()}
                 deferred
                 value={range.days}
                 onChange={(days) => onChange({ days, stepsBack: 0 })}

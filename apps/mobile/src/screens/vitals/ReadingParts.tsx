@@ -1,11 +1,10 @@
 import { Inline, Pill, Stack, Text } from '@/components/ui';
 import { useToday } from '@/features/clock/ownerClock';
 import { useTargets } from '@/features/vitals/useReadings';
-import { groupName, markText } from '@/features/vitals/words';
+import { contextText, markText } from '@/features/vitals/words';
 import { formatDay } from '@/i18n/dates';
 import type { TextVariant } from '@/styles/tokens';
 import {
-    contextOf,
     formatVital,
     markOf,
     measuredAt,
@@ -39,11 +38,11 @@ export function ReadingValue({
 export function ReadingMoment({ reading }: Props): ReactNode {
     const today = useToday();
     const { date, time } = measuredAt(reading);
-    const context = contextOf(reading);
+    const context = contextText(reading);
     return (
         <Text variant="detail">
             {`${formatDay(date, today)} ${time}`}
-            {context && ` · ${groupName(context)}`}
+            {context && ` · ${context}`}
         </Text>
     );
 }

@@ -1,6 +1,10 @@
 import type { IconName } from '@/components/ui';
 import type { Tone } from '@/styles/tokens';
-import type { ReadingMark, VitalType } from '@medication-reminder/core';
+import type {
+    Outside,
+    ReadingMark,
+    VitalType,
+} from '@medication-reminder/core';
 
 interface Look {
     icon: IconName;
@@ -15,10 +19,14 @@ export const VITAL_LOOKS: Record<VitalType, Look> = {
     spo2: { icon: 'pulse', tone: 'info' },
 };
 
+const OUTSIDE_ICONS: Record<Outside, IconName> = {
+    high: 'caret-up',
+    low: 'caret-down',
+    lowHigh: 'swap-vertical',
+    highLow: 'swap-vertical',
+};
+
 export function lookOfMark({ kind, side }: ReadingMark): Look {
     if (kind === 'danger') return { icon: 'warning', tone: 'danger' };
-    return {
-        icon: side === 'high' ? 'caret-up' : 'caret-down',
-        tone: 'warning',
-    };
+    return { icon: OUTSIDE_ICONS[side], tone: 'warning' };
 }

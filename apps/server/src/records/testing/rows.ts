@@ -55,6 +55,12 @@ const FIELDS: Record<TableName, (at: string, id: string) => Fields> = {
         timeZone: TAIPEI,
     }),
     'vital-targets': () => ({ type: 'bp', high: 130, high2: 80 }),
+    'measuring-plans': (at) => ({
+        kind: 'times',
+        type: 'weight',
+        slots: [{ time: '07:00' }],
+        startDate: at.slice(0, 10),
+    }),
     'meal-logs': (at) => ({ mealType: 'lunch', description: '糙米飯', at }),
     'exercise-logs': (at) => ({
         activity: 'Walking',

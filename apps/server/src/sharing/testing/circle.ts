@@ -22,6 +22,7 @@ import { invite, share, shareWithAlerts } from './share';
 export const SCOPE_OF: Record<TableName | 'med-plans', Scope | null> = {
     vitals: 'vitals',
     'vital-targets': 'vitals',
+    'measuring-plans': 'vitals',
     'med-plans': 'meds',
     'plan-revisions': 'meds',
     'dose-events': 'meds',

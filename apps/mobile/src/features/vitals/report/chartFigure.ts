@@ -1,20 +1,27 @@
 import { i18n } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
-import type { VitalsChart, VitalType } from '@medication-reminder/core';
+import { size, space } from '@/styles/tokens';
+import type {
+    ChartPoint,
+    VitalsChart,
+    VitalType,
+} from '@medication-reminder/core';
 import {
     backdropLayers,
     lineLayers,
-    lookOfSeries,
+    pathOf,
     placeOf,
+    stroked,
     type Layer,
     type PlotBox,
 } from '../chartLayers';
-import { seriesName } from '../words';
+import { legendOf, SAMPLE, SAMPLE_FILL } from '../chartLegend';
+import type { ChartEvents } from './chartEvents';
 import { html, type Html } from './html';
 import { PAPER } from './styles';
 
-const WIDTH = 320;
-const LABELS = { left: 20, right: 6, below: 8 };
+const WIDTH = 350;
+const LABELS = { left: 20, right: 8, below: 10 };
 
 function path(layer: Layer): Html {
     return html`<path
@@ -37,7 +44,7 @@ function axisLabels(chart: VitalsChart, box: PlotBox): Html[] {
         const place = placeOf(chart, box, { x, value: chart.axis.min });
         return html`<text
             x="${place.x}"
-            y="${place.y + 13}"
+            y="${place.y + 14}"
             text-anchor="middle"
             >${formatDate(date, 'numeric')}</text
         >`;
@@ -45,42 +52,102 @@ function axisLabels(chart: VitalsChart, box: PlotBox): Html[] {
     return [...values, ...dates];
 }
 
-function legend(type: VitalType, { series, showsMeans }: VitalsChart): Html {
-    const lines = series.map((line) => {
-        const { color, square, dash } = lookOfSeries(line);
-        const symbol = dash ? '╍' : square ? '■' : '●';
-        const name = seriesName(type, line.field, line.context);
-        return html`<span style="color: ${PAPER[color]}"
-            >${symbol} ${name}</span
-        >`;
-    });
-    const notes = [
-        series.some((line) => line.dangers.length > 0) &&
-            `○ ${i18n.t('vitals.marks.legend')}`,
-        showsMeans && i18n.t('vitals.report.means'),
-        series.some((line) => line.band) && i18n.t('vitals.report.band'),
+const CHANGE_LINE = {
+    ...stroked('', PAPER.text, size.hairline / 2),
+    strokeDasharray: [space.xs, space.xxs],
+};
+const STAY_SHADE = { fill: PAPER.neutral, opacity: 0.14 };
+
+/** A downward triangle whose tip is at this point. */
+function pointer(x: number, y: number): Layer {
+    return { d: `M${x} ${y}l-3 -6h6z`, fill: PAPER.text };
+}
+
+function eventLayers(
+    chart: VitalsChart,
+    box: PlotBox,
+    { changes, stays }: ChartEvents,
+): Layer[] {
+    const { min, max } = chart.axis;
+    const upright = (x: number): ChartPoint[] => [
+        { x, value: max },
+        { x, value: min },
     ];
-    return html`<div class="legend quiet">
-        ${series.length > 1 && lines}
-        ${notes.map((note) => note && html`<span>${note}</span>`)}
+    return [
+        ...stays.map(({ from, to }) => ({
+            ...STAY_SHADE,
+            d: pathOf(chart, box, [
+                [...upright(from), ...upright(to).reverse()],
+            ]),
+        })),
+        ...changes.flatMap(({ x }) => {
+            const top = placeOf(chart, box, { x, value: max });
+            const line = {
+                ...CHANGE_LINE,
+                d: pathOf(chart, box, [upright(x)]),
+            };
+            return [line, pointer(top.x, top.y)];
+        }),
+    ];
+}
+
+function legend(
+    type: VitalType,
+    chart: VitalsChart,
+    events: ChartEvents,
+): Html {
+    const middle = SAMPLE.width / 2;
+    const entries = legendOf(type, chart, PAPER);
+    if (events.changes.length > 0)
+        entries.push({
+            name: i18n.t('report.chart.change'),
+            layers: [
+                {
+                    ...CHANGE_LINE,
+                    d: `M${middle} ${space.sm}V${SAMPLE.height}`,
+                },
+                pointer(middle, space.sm),
+            ],
+        });
+    if (events.stays.length > 0)
+        entries.push({
+            name: i18n.t('report.stays.title'),
+            layers: [{ ...STAY_SHADE, d: SAMPLE_FILL }],
+        });
+    const samples = entries.map(
+        ({ name, layers }) =>
+            html`<span
+                ><svg viewBox="0 0 ${SAMPLE.width} ${SAMPLE.height}">
+                    ${layers.map(path)}</svg
+                >${name}</span
+            >`,
+    );
+    const { meansBy } = chart;
+    return html`<div class="legend small quiet">
+        ${samples}
+        ${meansBy && html`<span>${i18n.t(`vitals.chart.means.${meansBy}`)}</span>`}
     </div>`;
 }
 
 export function chartFigure(
     type: VitalType,
     chart: VitalsChart,
+    events: ChartEvents,
     height: number,
 ): Html {
     const box = { width: WIDTH, height };
     const { left, right, below } = LABELS;
     const layers = [
+        ...eventLayers(chart, box, events),
         ...backdropLayers(chart, box, PAPER),
         ...lineLayers(chart, box, PAPER),
     ];
-    return html`<figure>
-        <svg viewBox="${-left} 0 ${left + WIDTH + right} ${height + below}">
+    // Drawn at a fixed size, so that its labels are as large as the style says.
+    const width = left + WIDTH + right;
+    return html`<figure style="width: ${width}px">
+        <svg viewBox="${-left} 0 ${width} ${height + below}">
             ${layers.map(path)} ${axisLabels(chart, box)}
         </svg>
-        ${legend(type, chart)}
+        ${legend(type, chart, events)}
     </figure>`;
 }

@@ -1,179 +1,173 @@
 import { i18n } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import {
-    contextOf,
     DAY_PERIODS,
     formatVital,
-    GLUCOSE_CONTEXTS,
-    hiddenDangers,
+    gatherBy,
     markOf,
+    MEAL_COLUMNS,
+    mealColumnOf,
+    measuredAt,
+    periodOf,
     readingsIn,
+    splitSensors,
     VITALS,
     type DayPeriod,
+    type MealColumn,
+    type Outside,
+    type SensorSpread,
     type VitalReading,
     type VitalTarget,
+    type VitalType,
 } from '@medication-reminder/core';
-import { groupName, markText } from '../words';
-import type { ReportVital } from './gather';
+import { columnName, groupName, markText, spreadText } from '../words';
+import type { ReportRecords, ReportVital } from './gather';
 import { html, type Html } from './html';
 
-/** More days than this are set as two halves, side by side. */
-const MOST_DAYS_IN_ONE = 32;
-/** More columns than this need smaller type in a half. */
-const MOST_ROOMY_COLUMNS = 7;
+const OUTSIDE: Record<Outside, string> = {
+    high: '↑',
+    low: '↓',
+    lowHigh: '↓↑',
+    highLow: '↑↓',
+};
+const DANGER = '!';
 
-const SYMBOLS = { high: '↑', low: '↓', danger: '!', hidden: '*' };
+type ColumnKey = DayPeriod | MealColumn | 'day';
 
-interface ColumnGroup extends ReportVital {
-    /** A column for each period that was used, or null for the whole day. */
-    columns: (DayPeriod | null)[];
+interface Day {
+    cells: Map<ColumnKey, VitalReading[]>;
+    sensors: SensorSpread | null;
 }
 
-function columnGroups(vitals: ReportVital[]): ColumnGroup[] {
-    return vitals.flatMap((vital) => {
-        const used = DAY_PERIODS.filter((period) =>
-            vital.rows.some((row) => row[period].length > 0),
-        );
-        const byPeriod = VITALS[vital.type].readBy === 'period';
-        return used.length > 0
-            ? { ...vital, columns: byPeriod ? used : [null] }
-            : [];
+/** One vital's columns, of which only those with a reading are printed. */
+interface Block {
+    type: VitalType;
+    days: Day[];
+    columns: { name: string; cellOf: (day: Day) => Html[] | string | null }[];
+}
+
+function keyOf(reading: VitalReading): ColumnKey {
+    const { contexts, readBy } = VITALS[reading.type];
+    if (contexts) return mealColumnOf(reading);
+    return readBy === 'period' ? periodOf(measuredAt(reading).time) : 'day';
+}
+
+function value(reading: VitalReading, targets: VitalTarget[]): Html {
+    const mark = markOf(reading, targets);
+    const symbol =
+        mark && (mark.kind === 'danger' ? DANGER : OUTSIDE[mark.side]);
+    const text = formatVital(reading.type, reading) + (symbol ?? '');
+    return html`<span class="whole ${mark?.kind}">${text}</span>${' '}`;
+}
+
+function blockOf({ type, rows }: ReportVital, targets: VitalTarget[]): Block {
+    const days = rows.map((row) => {
+        const { byHand, sensors } = splitSensors(readingsIn([row]).reverse());
+        return { cells: gatherBy(byHand, keyOf), sensors };
     });
-}
-
-function cellsOf(
-    { rows, columns }: ColumnGroup,
-    date: string,
-): VitalReading[][] {
-    const day = rows.filter((row) => row.date === date);
-    return columns.map((period) =>
-        readingsIn(day, period ? [period] : DAY_PERIODS),
-    );
-}
-
-function cell(
-    readings: VitalReading[],
-    index: number,
-    targets: VitalTarget[],
-): Html {
-    const edge = index === 0 && 'starts';
-    const [latest] = readings;
-    if (!latest) return html`<td class="${edge}"></td>`;
-    const mark = markOf(latest, targets);
-    const hides = hiddenDangers(readings).length > 0;
-    const context = contextOf(latest);
-    const parts = [
-        formatVital(latest.type, latest),
-        mark && SYMBOLS[mark.kind === 'danger' ? 'danger' : mark.side],
-        html`<wbr />`,
-        context &&
-            html`<small>${i18n.t(`vitals.report.contexts.${context}`)}</small>`,
-        readings.length > 1 && html`<sup>${readings.length}</sup>`,
-        hides && SYMBOLS.hidden,
+    const named: [ColumnKey, string][] = [
+        ...DAY_PERIODS.map((key): [ColumnKey, string] => [key, groupName(key)]),
+        ...MEAL_COLUMNS.map((key): [ColumnKey, string] => [
+            key,
+            columnName(key),
+        ]),
+        ['day', VITALS[type].unit],
     ];
-    return html`<td class="${edge} ${hides ? 'danger' : mark?.kind}">
-        ${parts}
-    </td>`;
+    const columns: Block['columns'] = named
+        .filter(([key]) => days.some(({ cells }) => cells.has(key)))
+        .map(([key, name]) => ({
+            name,
+            cellOf: ({ cells }) =>
+                cells.get(key)?.map((reading) => value(reading, targets)) ??
+                null,
+        }));
+    if (days.some(({ sensors }) => sensors))
+        columns.push({
+            name: i18n.t('report.daily.sensor'),
+            cellOf: ({ sensors }) => sensors && spreadText(type, sensors),
+        });
+    return { type, days, columns };
 }
 
-function head(groups: ColumnGroup[]): Html {
-    const names = groups.map(
+function head(blocks: Block[], caption: Html): Html {
+    const names = blocks.map(
         ({ type, columns }) =>
             html`<th class="starts" colspan="${columns.length}">
                 ${i18n.t(`vitals.types.${type}.short`)}
             </th>`,
     );
-    const periods = groups.map(({ type, columns }) =>
-        columns.map((period, index) => {
-            const word = period
-                ? i18n.t(`vitals.shortPeriods.${period}`)
-                : VITALS[type].unit;
-            return html`<th class="${index === 0 && 'starts'}">${word}</th>`;
-        }),
+    const columns = blocks.flatMap((block) =>
+        block.columns.map(
+            ({ name }, index) =>
+                html`<th class="${index === 0 && 'starts'}">${name}</th>`,
+        ),
     );
     return html`<thead>
+        <tr>
+            <td class="caption" colspan="${columns.length + 1}">${caption}</td>
+        </tr>
         <tr>
             <th rowspan="2">${i18n.t('common.date')}</th>
             ${names}
         </tr>
         <tr>
-            ${periods}
+            ${columns}
         </tr>
     </thead>`;
 }
 
-function table(
-    groups: ColumnGroup[],
-    dates: string[],
-    targets: VitalTarget[],
-): Html {
-    const lines = dates.map((date) => {
-        const cells = groups.map((group) =>
-            cellsOf(group, date).map((readings, index) =>
-                cell(readings, index, targets),
-            ),
-        );
-        return html`<tr>
-            <th>${formatDate(date, 'numeric')}</th>
-            ${cells}
-        </tr>`;
-    });
-    return html`<table>
-        ${head(groups)}
-        <tbody>
-            ${lines}
-        </tbody>
-    </table>`;
-}
-
-function legend(groups: ColumnGroup[]): string {
-    const withContexts = groups.some(({ type }) => VITALS[type].contexts);
+function legend(): Html[] {
     return [
-        i18n.t('vitals.report.legend'),
-        ...(['high', 'low'] as const).map(
-            (side) => `${SYMBOLS[side]} ${markText({ kind: 'outside', side })}`,
+        i18n.t('report.daily.legend'),
+        ...(Object.keys(OUTSIDE) as Outside[]).map(
+            (side) => `${OUTSIDE[side]} ${markText({ kind: 'outside', side })}`,
         ),
-        `${SYMBOLS.danger} ${i18n.t('vitals.marks.legend')}`,
-        `${SYMBOLS.hidden} ${i18n.t('vitals.report.hidden')}`,
-        ...(withContexts ? GLUCOSE_CONTEXTS : []).map(
-            (context) =>
-                `${i18n.t(`vitals.report.contexts.${context}`)} = ${groupName(context)}`,
-        ),
-    ].join('\u2003');
+        `${DANGER} ${i18n.t('vitals.marks.legend')}`,
+    ].map((entry) => html`<span>${entry}</span>`);
 }
 
 /**
- * All vitals in one table, with a row for each day that has a reading. It
- * names the patient, since it may be a page of its own.
+ * Every reading made by hand, in a row for each day that has one. The head,
+ * which each page repeats, names the patient and holds the legend.
  */
-export function dailyTable(
-    patientName: string,
-    vitals: ReportVital[],
-    targets: VitalTarget[],
-): Html | null {
-    const groups = columnGroups(vitals);
-    const dates = groups[0]?.rows
-        .map((row) => row.date)
-        .filter((date) =>
-            groups.some((group) => cellsOf(group, date).flat().length > 0),
+export function dailyTable({
+    subject,
+    vitals,
+    targets,
+}: ReportRecords): Html | null {
+    const blocks = vitals
+        .map((vital) => blockOf(vital, targets))
+        .filter(({ columns }) => columns.length > 0);
+    if (blocks.length === 0) return null;
+    const lines = vitals[0]!.rows.map(({ date }, day) => {
+        const cells = blocks.flatMap(({ days, columns }) =>
+            columns.map(({ cellOf }, index) => ({
+                content: cellOf(days[day]!),
+                starts: index === 0,
+            })),
         );
-    if (!dates) return null;
-
-    const middle = Math.ceil(dates.length / 2);
-    const halved = dates.length > MOST_DAYS_IN_ONE;
-    const parts = halved
-        ? [dates.slice(0, middle), dates.slice(middle)]
-        : [dates];
-    const crowded =
-        groups.flatMap((group) => group.columns).length > MOST_ROOMY_COLUMNS;
-    return html`<section class="daily">
-        <h2>
+        return (
+            cells.some(({ content }) => content) &&
+            html`<tr>
+                <th>${formatDate(date, 'numeric')}</th>
+                ${cells.map(
+                    ({ content, starts }) =>
+                        html`<td class="${starts && 'starts'}">${content}</td>`,
+                )}
+            </tr>`
+        );
+    });
+    const caption = html`<h2>
             ${i18n.t('vitals.table.title')}
-            <small class="quiet">${patientName}</small>
+            <small class="quiet">${subject.owner.name}</small>
         </h2>
-        <div class="days ${halved && 'halves'} ${crowded && 'crowded'}">
-            ${parts.map((part) => table(groups, part, targets))}
-        </div>
-        <p class="small quiet">${legend(groups)}</p>
+        <div class="legend quiet">${legend()}</div>`;
+    return html`<section>
+        <table class="grid days">
+            ${head(blocks, caption)}
+            <tbody>
+                ${lines}
+            </tbody>
+        </table>
     </section>`;
 }

@@ -4,8 +4,8 @@ import { readRecords } from '../../records';
 import { gatherReport, readEveryReading } from './gather';
 
 vi.mock('@/api/client', () => ({}));
-vi.mock('@/i18n', () => ({}));
-vi.mock('../../medications', () => ({}));
+vi.mock('@/lib/queryClient', () => ({}));
+vi.mock('../../catalog/queries', () => ({}));
 vi.mock('../../records', () => ({ readRecords: vi.fn() }));
 
 const subject = {
@@ -26,15 +26,18 @@ function withUnloaded(unloaded: string) {
     }));
 }
 
-test.each(['vitals', 'vital-targets', 'plan-revisions', 'dose-events'])(
-    'no report is made while %s have not loaded',
-    async (table) => {
-        withUnloaded(table);
-        await expect(gatherReport(subject, recent)).rejects.toMatchObject({
-            reason: 'not_loaded',
-        });
-    },
-);
+test.each([
+    'vitals',
+    'vital-targets',
+    'plan-revisions',
+    'dose-events',
+    'stays',
+])('no report is made while %s have not loaded', async (table) => {
+    withUnloaded(table);
+    await expect(gatherReport(subject, recent)).rejects.toMatchObject({
+        reason: 'not_loaded',
+    });
+});
 
 test('"all readings" is never a part of them', async () => {
     withUnloaded('vitals');
@@ -52,4 +55,16 @@ test('a patient with no records gets an empty report', async () => {
         medicines: [],
         adherence: { percent: null },
     });
+});
+
+test('a table outside the scopes is never asked for', async () => {
+    vi.mocked(readRecords).mockClear();
+    withUnloaded('none');
+    await gatherReport({ ...subject, scopes: ['vitals'] }, recent);
+    expect(
+        vi
+            .mocked(readRecords)
+            .mock.calls.map(([table]) => table)
+            .sort(),
+    ).toEqual(['measuring-plans', 'vital-targets', 'vitals']);
 });

@@ -1,28 +1,35 @@
-import { currentLanguage } from '@/i18n';
+import { queryClient } from '@/lib/queryClient';
 import {
     adherenceOf,
     assemblePlans,
+    compareText,
+    HOME_WEEK,
+    homeWeeksIn,
+    homeWeekStarts,
     instantsAround,
     LIMITS,
     listDoses,
-    planState,
+    medicineStories,
     rangeOfDates,
     recentSpan,
+    sittingsOf,
     spanEnding,
     tabulateVitals,
     toWallClock,
     VITAL_TYPES,
     type Adherence,
+    type Bilingual,
     type DateSpan,
-    type Dose,
-    type MedPlan,
+    type HomeWeek,
+    type MedicineStory,
     type RecentDays,
+    type Stay,
     type VitalReading,
     type VitalsRow,
     type VitalTarget,
     type VitalType,
 } from '@medication-reminder/core';
-import { medicineNameOf } from '../../medications';
+import { conditionsQuery } from '../../catalog/queries';
 import { readWhole, type ReportSubject } from './subject';
 
 export interface ReportVital {
@@ -30,30 +37,29 @@ export interface ReportVital {
     rows: VitalsRow[];
 }
 
-interface EarlierDose {
-    doseText: string;
-    /** The date of the last dose of that size. */
-    until: string;
-}
-
-export interface ReportMedicine {
-    name: string;
-    plan: MedPlan;
-    /** The dose before its latest change, if that fell within the report. */
-    earlierDose: EarlierDose | undefined;
-    adherence: Adherence;
-}
-
 interface RecentVitals {
     span: DateSpan;
     /** Every type has the same dates. */
     vitals: ReportVital[];
+    /** With a week before the span, into which a 722 week may reach. */
+    readings: VitalReading[];
 }
 
-export interface ReportRecords extends RecentVitals {
-    targets: VitalTarget[];
-    medicines: ReportMedicine[];
+interface MedicineRecords {
+    medicines: MedicineStory[];
     adherence: Adherence;
+    /** Those that reach into the span, earliest first. */
+    stays: Stay[];
+}
+
+export interface ReportRecords extends RecentVitals, MedicineRecords {
+    subject: ReportSubject;
+    now: Date;
+    /** Null if their names are not on this device, and for a relative. */
+    conditions: Bilingual[] | null;
+    targets: VitalTarget[];
+    /** Those with a reading, latest first. */
+    homeWeeks: HomeWeek[];
 }
 
 export function readEveryReading(
@@ -69,25 +75,52 @@ export async function readRecentVitals(
     recent: RecentDays,
 ): Promise<RecentVitals> {
     const today = toWallClock(recent.now, recent.timeZone).date;
-    const range = instantsAround(spanEnding(today, recent.days));
-    const readings = await readWhole(subject, 'vitals', range);
+    const days = spanEnding(today, recent.days + HOME_WEEK.days);
+    const readings = await readWhole(subject, 'vitals', instantsAround(days));
     const span = recentSpan(readings, recent);
     const vitals = VITAL_TYPES.map((type) => ({
         type,
         rows: tabulateVitals(readings, type, span),
     }));
-    return { span, vitals };
+    return { span, vitals, readings };
 }
 
-function earlierDoseOf(plan: MedPlan, doses: Dose[]): EarlierDose | undefined {
-    const last = doses
-        .filter(({ doseText }) => doseText !== plan.doseText)
-        .at(-1);
-    return (
-        last && {
-            doseText: last.doseText,
-            until: toWallClock(last.scheduledAt, plan.timeZone).date,
-        }
+async function readMedicines(
+    subject: ReportSubject,
+    span: DateSpan,
+    now: Date,
+): Promise<MedicineRecords> {
+    const { timeZone, allSyncedAt: lastSyncAt } = subject.owner;
+    const range = rangeOfDates(span.first, span.last, timeZone);
+    const [revisions, stays, recorded] = await Promise.all([
+        readWhole(subject, 'plan-revisions'),
+        readWhole(subject, 'stays'),
+        readWhole(subject, 'dose-events', range),
+    ]);
+    const plans = assemblePlans(revisions);
+    const doses = listDoses(plans, recorded, { ...range, now, stays });
+    return {
+        medicines: medicineStories(plans, doses, {
+            span,
+            now,
+            timeZone,
+            lastSyncAt,
+        }),
+        adherence: adherenceOf(doses, lastSyncAt),
+        stays: stays
+            .filter(({ to }) => !to || new Date(to) > range.from)
+            .sort((a, b) => compareText(a.from, b.from)),
+    };
+}
+
+async function readConditions({
+    profile,
+}: ReportSubject): Promise<Bilingual[] | null> {
+    if (!profile) return null;
+    if (profile.conditionIds.length === 0) return [];
+    return queryClient.ensureQueryData(conditionsQuery).then(
+        (all) => all.filter(({ id }) => profile.conditionIds.includes(id)),
+        () => null,
     );
 }
 
@@ -95,33 +128,26 @@ export async function gatherReport(
     subject: ReportSubject,
     recent: RecentDays,
 ): Promise<ReportRecords> {
-    const { now, timeZone } = recent;
-    const { span, vitals } = await readRecentVitals(subject, recent);
-    const range = rangeOfDates(span.first, span.last, timeZone);
-    const [targets, revisions, stays, recorded] = await Promise.all([
+    const { now } = recent;
+    const vitals = await readRecentVitals(subject, recent);
+    const [medicines, conditions, targets, plans] = await Promise.all([
+        readMedicines(subject, vitals.span, now),
+        readConditions(subject),
         readWhole(subject, 'vital-targets'),
-        readWhole(subject, 'plan-revisions'),
-        readWhole(subject, 'stays'),
-        readWhole(subject, 'dose-events', range),
+        readWhole(subject, 'measuring-plans'),
     ]);
-    const plans = assemblePlans(revisions);
-    const doses = listDoses(plans, recorded, { ...range, now, stays });
-    const medicines = plans
-        .filter((plan) => planState(plan, now) === 'active')
-        .map((plan) => {
-            const own = doses.filter((dose) => dose.planId === plan.id);
-            return {
-                name: medicineNameOf(plan, currentLanguage()),
-                plan,
-                earlierDose: earlierDoseOf(plan, own),
-                adherence: adherenceOf(own, subject.owner.allSyncedAt),
-            };
-        });
+    const homeWeeks = homeWeeksIn(
+        sittingsOf(vitals.readings),
+        homeWeekStarts(plans),
+        vitals.span,
+    ).filter(({ done }) => done > 0);
     return {
-        span,
-        vitals,
+        ...vitals,
+        ...medicines,
+        subject,
+        now,
+        conditions,
         targets,
-        medicines,
-        adherence: adherenceOf(doses, subject.owner.allSyncedAt),
+        homeWeeks,
     };
 }

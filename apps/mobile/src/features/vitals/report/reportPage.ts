@@ -3,89 +3,56 @@ import { formatDate, formatSpan } from '@/i18n/dates';
 import { listText } from '@/i18n/lists';
 import {
     latestFirst,
+    measuredAt,
     readingsIn,
-    type Adherence,
-    type WallClock,
+    toWallClock,
 } from '@medication-reminder/core';
-import { repeatText } from '../../medications';
 import { valueText } from '../words';
+import { changesKey, chartEventsOf } from './chartEvents';
 import { dailyTable } from './dailyTable';
-import type { ReportMedicine, ReportRecords, ReportVital } from './gather';
+import type { ReportRecords } from './gather';
 import { html, PAGE_POLICY, type Html } from './html';
+import {
+    homeWeekSection,
+    medicinesSection,
+    summarySection,
+} from './openingSections';
 import { REPORT_STYLES } from './styles';
-import type { ReportSubject } from './subject';
-import { cutNote, shortMoment, vitalSection } from './vitalSection';
+import { aboutText, shortMoment } from './summaryWords';
+import { vitalSection } from './vitalSection';
 
-const MOST_NOTES = 5;
-const NOTE_LENGTH = 50;
+const MOST_NOTES = 10;
+const NOTE_LENGTH = 100;
 
-function heading(
-    { owner, profile }: ReportSubject,
-    { span }: ReportRecords,
-    made: WallClock,
-): Html {
-    const { sex, birthYear } = profile ?? {};
-    const about = listText([
-        sex && i18n.t(`account.profile.sexes.${sex}`),
-        !!birthYear && i18n.t('vitals.report.born', { year: birthYear }),
+/** Or a doctor would take what is not shared for what did not happen. */
+function limitsText({ subject: { owner, scopes } }: ReportRecords): string {
+    if (!owner.readOnly) return '';
+    const lacks = listText([
+        i18n.t('report.conditions'),
+        !scopes.includes('meds') && i18n.t('report.medicines.title'),
+        !scopes.includes('vitals') && i18n.t('vitals.title'),
     ]);
+    return i18n.t('report.byRelative', { lacks });
+}
+
+function heading(records: ReportRecords): Html {
+    const { subject, span, now } = records;
+    const made = toWallClock(now, subject.owner.timeZone);
     const moment = `${formatDate(made.date, 'full')} ${made.time}`;
     return html`<header>
         <div>
-            <h1>${owner.name}</h1>
-            <p>${about}</p>
+            <h1>${subject.owner.name}</h1>
+            <p>${aboutText(records)}</p>
         </div>
         <div>
-            <h2>${i18n.t('vitals.report.title')} · ${formatSpan(span)}</h2>
-            <p class="small quiet">
-                ${i18n.t('vitals.report.made', { moment })}
-            </p>
+            <h2>${i18n.t('report.title')} · ${formatSpan(span)}</h2>
+            <p class="small quiet">${i18n.t('report.made', { moment })}</p>
+            <p class="small">${limitsText(records)}</p>
         </div>
     </header>`;
 }
 
-function medicineLine({
-    name,
-    plan,
-    earlierDose,
-    adherence,
-}: ReportMedicine): Html {
-    const times = plan.asNeeded ? '' : plan.times.join(' ');
-    const dosing = `${plan.doseText} · ${repeatText(plan)} ${times}`;
-    const before =
-        earlierDose &&
-        i18n.t('vitals.report.earlierDose', {
-            dose: earlierDose.doseText,
-            date: formatDate(earlierDose.until, 'numeric'),
-        });
-    const taken = adherence.percent === null ? '–' : `${adherence.percent}%`;
-    return html`<li>
-        <span><b>${name}</b> ${dosing} ${before ?? ''}</span
-        ><span>${taken}</span>
-    </li>`;
-}
-
-function medicinesSection(
-    medicines: ReportMedicine[],
-    adherence: Adherence,
-): Html {
-    const taken =
-        adherence.percent === null
-            ? i18n.t('vitals.report.noDoses')
-            : i18n.t('vitals.report.adherence', { ...adherence });
-    const list =
-        medicines.length > 0
-            ? html`<ul class="columns">
-                  ${medicines.map(medicineLine)}
-              </ul>`
-            : html`<p>${i18n.t('vitals.report.noMedicines')}</p>`;
-    return html`<section>
-        <h2>${i18n.t('vitals.report.medicines')} <small>${taken}</small></h2>
-        ${list}
-    </section>`;
-}
-
-function notesSection(vitals: ReportVital[]): Html | null {
+function notesSection({ vitals }: ReportRecords): Html | null {
     const noted = vitals
         .flatMap(({ rows }) => readingsIn(rows))
         .filter((reading) => reading.note)
@@ -94,33 +61,41 @@ function notesSection(vitals: ReportVital[]): Html | null {
     const lines = noted.slice(0, MOST_NOTES).map((reading) => {
         const letters = [...reading.note];
         const note = letters.slice(0, NOTE_LENGTH).join('');
-        return html`<li>
+        return html`<p>
             <span class="quiet"
-                >${shortMoment(reading)} ·
+                >${shortMoment(measuredAt(reading))} ·
                 ${valueText(reading.type, reading)}</span
             >
             ${note}${letters.length > NOTE_LENGTH && '…'}
-        </li>`;
+        </p>`;
     });
-    return html`<section>
+    const cut =
+        noted.length > MOST_NOTES &&
+        i18n.t('report.latestOnly', { shown: MOST_NOTES });
+    return html`<section class="together">
         <h2>
-            ${i18n.t('vitals.csv.note')}
-            <small class="quiet">${cutNote(noted.length, MOST_NOTES)}</small>
+            ${i18n.t('vitals.csv.note')} <small class="quiet">${cut}</small>
         </h2>
-        <ul class="small">
-            ${lines}
-        </ul>
+        ${lines}
     </section>`;
 }
 
-/** What a doctor needs first comes first; the day-by-day table backs it up. */
-export function reportPage(
-    subject: ReportSubject,
-    records: ReportRecords,
-    made: WallClock,
-): string {
-    const { vitals, targets, medicines, adherence } = records;
-    const table = dailyTable(subject.owner.name, vitals, targets);
+function vitalsSections(records: ReportRecords): Html {
+    const { vitals, targets } = records;
+    const table = dailyTable(records);
+    if (!table) return html`<section>${i18n.t('vitals.range.empty')}</section>`;
+    const events = chartEventsOf(records);
+    const [first, ...others] = vitals
+        .map((vital) => vitalSection(vital, targets, events))
+        .filter(Boolean);
+    return html`${homeWeekSection(records)} ${notesSection(records)}
+        <div class="together">${changesKey(events)} ${first}</div>
+        ${others} ${table}`;
+}
+
+/** What a doctor needs first comes first; charts and every reading back it up. */
+export function reportPage(records: ReportRecords): string {
+    const { scopes } = records.subject;
     return html`<!doctype html>
         <html lang="${i18n.language}">
             <head>
@@ -129,17 +104,15 @@ export function reportPage(
                     http-equiv="Content-Security-Policy"
                     content="${PAGE_POLICY}"
                 />
-                <title>${i18n.t('vitals.report.title')}</title>
+                <title>${i18n.t('report.title')}</title>
                 <style>
                     ${REPORT_STYLES}
                 </style>
             </head>
             <body>
-                ${heading(subject, records, made)}
-                ${subject.scopes.includes('meds') && medicinesSection(medicines, adherence)}
-                ${vitals.map((vital) => vitalSection(vital, targets))}
-                ${table ?? html`<section>${i18n.t('vitals.range.empty')}</section>`}
-                ${notesSection(vitals)}
+                ${heading(records)} ${summarySection(records)}
+                ${scopes.includes('meds') && medicinesSection(records)}
+                ${scopes.includes('vitals') && vitalsSections(records)}
             </body>
         </html>`.source;
 }

@@ -4,7 +4,6 @@ import { i18n } from '@/i18n';
 import { errorText } from '@/i18n/reasons';
 import {
     readingsIn,
-    SCOPES,
     toWallClock,
     vitalsToCsv,
     type RecentDays,
@@ -12,11 +11,10 @@ import {
     type VitalReading,
 } from '@medication-reminder/core';
 import { useMutation } from '@tanstack/react-query';
-import { useProfile } from '../../account/useProfile';
-import { useRecordOwner } from '../../records';
 import { groupName, vitalName } from '../words';
 import { gatherReport, readEveryReading, readRecentVitals } from './gather';
 import type { ReportSubject } from './subject';
+import type { ReportScope } from './useReportScope';
 
 export type ExportKind = 'print' | 'pdf' | 'csv' | 'wholeCsv';
 
@@ -26,11 +24,7 @@ async function makeReport(
     name: string,
 ): Promise<Printable> {
     const { reportPage } = await import('./reportPage');
-    const made = toWallClock(recent.now, recent.timeZone);
-    return {
-        name,
-        html: reportPage(subject, await gatherReport(subject, recent), made),
-    };
+    return { name, html: reportPage(await gatherReport(subject, recent)) };
 }
 
 function shareCsv(readings: VitalReading[], name: string): Promise<void> {
@@ -81,20 +75,16 @@ export interface ReportAccess {
     beforeExport: () => Promise<unknown>;
 }
 
-/** Of the record owner. A relative gives `access`. */
-export function useExports(days: number, access?: ReportAccess): Exports {
-    const profile = useProfile();
-    const owner = useRecordOwner();
+export function useExports(
+    { subject, days }: ReportScope,
+    access?: ReportAccess,
+): Exports {
     const { mutate, isPending, variables, error } = useMutation({
         mutationFn: async (kind: ExportKind) => {
+            if (!days) return;
             await access?.beforeExport();
-            const subject = {
-                owner,
-                scopes: access?.scopes ?? SCOPES,
-                profile: owner.readOnly ? null : profile,
-            };
-            const recent = { days, now: new Date(), timeZone: owner.timeZone };
-            await runExport(kind, subject, recent);
+            const { timeZone } = subject.owner;
+            await runExport(kind, subject, { days, now: new Date(), timeZone });
         },
     });
     return {

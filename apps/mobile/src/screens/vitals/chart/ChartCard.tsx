@@ -1,48 +1,53 @@
-import { Card, Inline, Stack, Text } from '@/components/ui';
-import { lookOfSeries, RING, TARGET_DOTS } from '@/features/vitals/chartLayers';
+import { Card, Inline, Text } from '@/components/ui';
+import { useToday } from '@/features/clock/ownerClock';
+import { legendOf, SAMPLE } from '@/features/vitals/chartLegend';
 import { useTargets, type VitalsTable } from '@/features/vitals/useReadings';
 import {
     groupName,
     groupText,
     readingsText,
-    seriesName,
     valueText,
     vitalName,
 } from '@/features/vitals/words';
 import { formatDate, formatSpan } from '@/i18n/dates';
-import { createStyles, useColors } from '@/styles/theme';
-import { radius, size, space } from '@/styles/tokens';
+import { useColors } from '@/styles/theme';
+import { space } from '@/styles/tokens';
 import {
     buildVitalsChart,
     summariseVitals,
-    VITALS,
     type ChartStop,
     type VitalsChart,
     type VitalType,
+    type YearStep,
 } from '@medication-reminder/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Plot } from './Plot';
 
 interface Props {
     type: VitalType;
     table: VitalsTable;
+    /** Given for a year. */
+    step?: YearStep;
 }
 
-export function ChartCard({ type, table: { rows, span } }: Props): ReactNode {
+export function ChartCard({
+    type,
+    table: { rows, span },
+    step,
+}: Props): ReactNode {
     const { t } = useTranslation();
-    const styles = useStyles();
     const targets = useTargets();
     const { chart, groups } = useMemo(
         () => ({
-            chart: buildVitalsChart(type, rows, targets),
-            groups: summariseVitals(type, rows, targets).groups,
+            chart: buildVitalsChart(type, rows, targets, step),
+            groups: summariseVitals(type, rows, []).groups,
         }),
-        [type, rows, targets],
+        [type, rows, targets, step],
     );
-    const view = `${type} ${span.first} ${span.last}`;
+    const view = `${type} ${span.first} ${span.last} ${step}`;
     const [touch, setTouch] = useState<{ view: string; index: number }>();
     if (!chart) return null;
 
@@ -55,24 +60,24 @@ export function ChartCard({ type, table: { rows, span } }: Props): ReactNode {
         ...groups.map((group) => groupText(type, group)),
     ].join(' ');
     return (
-        <Card aria-label={t('vitals.chart.title')}>
-            <Stack gap="xxs" aria-live="polite">
-                <Inline style={styles.head}>
-                    <Text role="heading" aria-level={2} variant="section">
-                        {t('vitals.chart.title')}
-                    </Text>
-                    <Text variant={touched ? 'section' : 'detail'}>
-                        {touched
-                            ? valueText(type, touched.values)
-                            : VITALS[type].unit}
-                    </Text>
-                </Inline>
+        <Card aria-label={t('vitals.chart.title')} style={styles.card}>
+            <Inline wrap gap="sm" aria-live="polite" style={styles.head}>
                 {touched ? (
-                    <StopMoment stop={touched} />
+                    <>
+                        <Text variant="rowTitle">
+                            {valueText(type, touched.values)}
+                        </Text>
+                        <StopMoment stop={touched} />
+                    </>
                 ) : (
-                    <Text variant="detail">{t('vitals.chart.touch')}</Text>
+                    <>
+                        <Text role="heading" aria-level={2} variant="rowTitle">
+                            {t('vitals.chart.title')}
+                        </Text>
+                        <Text variant="detail">{t('vitals.chart.touch')}</Text>
+                    </>
                 )}
-            </Stack>
+            </Inline>
             <Plot
                 chart={chart}
                 label={spoken}
@@ -80,8 +85,10 @@ export function ChartCard({ type, table: { rows, span } }: Props): ReactNode {
                 onTouch={(index) => setTouch({ view, index })}
             />
             <Legend type={type} chart={chart} />
-            {chart.showsMeans && (
-                <Text variant="detail">{t('vitals.chart.means')}</Text>
+            {chart.meansBy && (
+                <Text variant="detail">
+                    {t(`vitals.chart.means.${chart.meansBy}`)}
+                </Text>
             )}
         </Card>
     );
@@ -89,8 +96,11 @@ export function ChartCard({ type, table: { rows, span } }: Props): ReactNode {
 
 function StopMoment({ stop }: { stop: ChartStop }): ReactNode {
     const { t } = useTranslation();
+    const today = useToday();
     const parts = [
-        formatDate(stop.date),
+        stop.lastDate
+            ? formatSpan({ first: stop.date, last: stop.lastDate }, today)
+            : formatDate(stop.date),
         stop.time ??
             t('vitals.chart.meanOf', { readings: readingsText(stop.count) }),
         stop.context && groupName(stop.context),
@@ -105,79 +115,25 @@ function Legend({
     type: VitalType;
     chart: VitalsChart;
 }): ReactNode {
-    const { t } = useTranslation();
-    const styles = useStyles();
-    const colors = useColors();
+    const entries = legendOf(type, chart, useColors());
     return (
-        <Inline wrap style={styles.legend}>
-            {chart.series.map((series) => {
-                const { color, square, dash } = lookOfSeries(series);
-                const name = seriesName(type, series.field, series.context);
-                return (
-                    <Inline key={name} gap="xs">
-                        {dash ? (
-                            <LineSample color={colors[color]} dash={dash} />
-                        ) : (
-                            <View
-                                style={[
-                                    styles.marker,
-                                    !square && styles.round,
-                                    { borderColor: colors[color] },
-                                ]}
-                            />
-                        )}
-                        <Text variant="detail">{name}</Text>
-                    </Inline>
-                );
-            })}
-            {chart.series.some((series) => series.band) && (
-                <Inline gap="xs">
-                    <LineSample
-                        color={colors.textSecondary}
-                        dash={TARGET_DOTS}
-                    />
-                    <Text variant="detail">{t('vitals.chart.target')}</Text>
+        <Inline wrap gap="sm" style={styles.legend}>
+            {entries.map(({ name, layers }) => (
+                <Inline key={name} gap="xs">
+                    <Svg aria-hidden {...SAMPLE}>
+                        {layers.map((layer, index) => (
+                            <Path key={index} {...layer} />
+                        ))}
+                    </Svg>
+                    <Text variant="detail">{name}</Text>
                 </Inline>
-            )}
-            {chart.series.some((series) => series.dangers.length > 0) && (
-                <Inline gap="xs" style={styles.longEntry}>
-                    <View style={[styles.ring, styles.round]} />
-                    <Text variant="detail">{t('vitals.marks.legend')}</Text>
-                </Inline>
-            )}
+            ))}
         </Inline>
     );
 }
 
-function LineSample({
-    color,
-    dash,
-}: {
-    color: string;
-    dash: number[];
-}): ReactNode {
-    return (
-        <Svg aria-hidden width={size.icon} height={size.line}>
-            <Path
-                d={`M0 ${size.line / 2}h${size.icon}`}
-                stroke={color}
-                strokeWidth={size.line}
-                strokeDasharray={dash}
-            />
-        </Svg>
-    );
-}
-
-const useStyles = createStyles((colors) => ({
-    head: { justifyContent: 'space-between' },
-    legend: { rowGap: space.xs },
-    longEntry: { maxWidth: '100%' },
-    marker: { borderWidth: space.md / 2 },
-    round: { borderRadius: radius.pill },
-    ring: {
-        width: RING,
-        height: RING,
-        borderWidth: size.border,
-        borderColor: colors.danger,
-    },
-}));
+const styles = StyleSheet.create({
+    card: { gap: space.xs, padding: space.md },
+    head: { justifyContent: 'space-between', rowGap: 0 },
+    legend: { rowGap: 0 },
+});

@@ -18,7 +18,8 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-const HEIGHT = size.target * 4.5;
+/** Low enough for the table to begin on the first screen. */
+const HEIGHT = size.target * 3;
 
 interface Props {
     chart: VitalsChart;
@@ -34,7 +35,8 @@ export function Plot({ chart, label, touched, onTouch }: Props): ReactNode {
     // A browser that is offline may lack the library. The dots still show.
     const { data: library } = useOnDemand('chart', () => import('./Lines'));
     const [width, setWidth] = useState(0);
-    const box = useMemo(() => ({ width, height: HEIGHT }), [width]);
+    const height = HEIGHT * scale;
+    const box = useMemo(() => ({ width, height }), [width, height]);
     const layers = backdropLayers(chart, box, colors);
     if (touched) layers.push(cursorLayer(chart, box, colors, touched.x));
 
@@ -76,7 +78,7 @@ export function Plot({ chart, label, touched, onTouch }: Props): ReactNode {
                 ))}
             </View>
             <View
-                style={styles.plot}
+                style={[styles.plot, { height }]}
                 onLayout={({ nativeEvent }) =>
                     setWidth(nativeEvent.layout.width)
                 }
@@ -88,7 +90,10 @@ export function Plot({ chart, label, touched, onTouch }: Props): ReactNode {
                                 <Path key={index} {...layer} />
                             ))}
                         </Svg>
-                        {library && <library.Lines chart={chart} box={box} />}
+                        {library &&
+                            chart.series.some(
+                                ({ runs }) => runs.length > 0,
+                            ) && <library.Lines chart={chart} box={box} />}
                     </>
                 )}
                 {chart.dateTicks
@@ -102,6 +107,7 @@ export function Plot({ chart, label, touched, onTouch }: Props): ReactNode {
                             style={[
                                 styles.date,
                                 {
+                                    top: height,
                                     width: dateWidth,
                                     left:
                                         placeOf(chart, box, { x, value: 0 }).x -
@@ -125,8 +131,8 @@ export function Plot({ chart, label, touched, onTouch }: Props): ReactNode {
 
 const styles = StyleSheet.create({
     frame: { alignItems: 'stretch' },
-    plot: { flex: 1, height: HEIGHT },
+    plot: { flex: 1 },
     value: { position: 'absolute', right: 0 },
-    date: { position: 'absolute', top: HEIGHT },
+    date: { position: 'absolute' },
     touch: { ...StyleSheet.absoluteFill, zIndex: 1 },
 });

@@ -7,17 +7,25 @@ import { zoneName } from '@/i18n/dates';
 import { reasonText } from '@/i18n/reasons';
 import { useNow } from '@/lib/useNow';
 import {
+    likelyMeal,
+    MAIN_MEALS,
+    needsMeal,
     toWallClock,
     VITALS,
     type VitalReading,
     type VitalType,
 } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 interface Props {
     form: VitalFormState;
+}
+
+interface TimedProps extends Props {
+    timeZone: string;
+    editing?: VitalReading;
 }
 
 /** Nothing is chosen at first: a wrong context would spoil its mean. */
@@ -51,12 +59,40 @@ export function ContextField({
     );
 }
 
+/** Asked only before or after a meal. Follows the time until it is touched. */
+export function MealField({
+    form: { control },
+    timeZone,
+    editing,
+}: TimedProps): ReactNode {
+    const { t } = useTranslation();
+    const now = useNow();
+    const [context, when] = useWatch({
+        control,
+        name: ['glucoseContext', 'when'],
+    });
+    const { field } = useController({ control, name: 'meal' });
+    if (!needsMeal(context)) return null;
+    const { time } = when ?? toWallClock(editing?.takenAt ?? now, timeZone);
+    return (
+        <ChipsField
+            label={t('vitals.form.meal')}
+            options={MAIN_MEALS.map((meal) => ({
+                value: meal,
+                label: t(`vitals.meals.${meal}`),
+            }))}
+            value={field.value ?? likelyMeal(context, time)}
+            onChange={field.onChange}
+        />
+    );
+}
+
 /** Follows the clock until it is touched. */
 export function WhenField({
     form: { control },
     timeZone,
     editing,
-}: Props & { timeZone: string; editing?: VitalReading }): ReactNode {
+}: TimedProps): ReactNode {
     const { t } = useTranslation();
     const now = useNow();
     const here = useRecordOwner().timeZone;

@@ -24,6 +24,8 @@ interface Props {
     slot: NumberSlot;
     control: VitalFormState['control'];
     autoFocus: boolean;
+    /** No meter shows such a pair, so its being out of range is no emergency. */
+    isSwapped: boolean;
     last: number | null | undefined;
     onInput: (input: TextInput | null) => void;
     onChangeText: (text: string) => void;
@@ -36,6 +38,7 @@ export function NumberField({
     slot: { name, type, field, label },
     control,
     autoFocus,
+    isSwapped,
     last,
     onInput,
     onChangeText,
@@ -87,7 +90,7 @@ export function NumberField({
                     onPress={() => onChangeText(String(offer.value))}
                 />
             )}
-            {urgent && (
+            {urgent && !isSwapped && (
                 <Notice
                     tone="danger"
                     icon="warning"

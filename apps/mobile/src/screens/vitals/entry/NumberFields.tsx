@@ -1,14 +1,18 @@
+import { Notice } from '@/components/ui';
 import type { VitalFormState } from '@/features/vitals/useVitalForm';
 import { fieldName } from '@/features/vitals/words';
 import {
+    formatVital,
     isCompleteNumber,
     measuresOf,
     splitPair,
+    swappedPair,
     VITALS,
     type VitalReading,
     type VitalType,
 } from '@medication-reminder/core';
 import { useRef, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { NumberField, type NumberSlot } from './NumberField';
@@ -42,7 +46,7 @@ export function NumberFields({
         field,
         label: fieldName(type, field),
     }));
-    if (companion && isNew)
+    if (companion)
         slots.push({
             name: 'companion',
             type: companion,
@@ -50,7 +54,10 @@ export function NumberFields({
             label: t('vitals.form.companion'),
         });
 
-    function setText({ name }: NumberSlot, text: string): void {
+    const [v1, v2] = useWatch({ control: form.control, name: ['v1', 'v2'] });
+    const swapped = form.formState.isSubmitted && swappedPair(type, { v1, v2 });
+
+    function setText({ name }: Pick<NumberSlot, 'name'>, text: string): void {
         form.setValue(name, text, { shouldDirty: true });
         // Either pressure can mend or cause the other's error.
         if (form.formState.isSubmitted)
@@ -78,12 +85,13 @@ export function NumberFields({
         else onSubmit();
     }
 
-    return slots.map((slot, index) => (
+    const fields = slots.map((slot, index) => (
         <NumberField
             key={slot.name}
             slot={slot}
             control={form.control}
             autoFocus={index === 0}
+            isSwapped={!!swapped && slot.name !== 'companion'}
             last={isNew ? lastOf(slot.type)?.[slot.field] : undefined}
             onInput={(input) => {
                 inputs.current[index] = input;
@@ -93,4 +101,25 @@ export function NumberFields({
             onSubmit={() => submitFrom(index)}
         />
     ));
+    return (
+        <>
+            {fields.slice(0, 2)}
+            {swapped && (
+                <Notice
+                    tone="warning"
+                    message={t('vitals.slips.swapped')}
+                    action={{
+                        label: t('vitals.slips.swap', {
+                            value: formatVital(type, swapped),
+                        }),
+                        onPress() {
+                            for (const name of ['v1', 'v2'] as const)
+                                setText({ name }, String(swapped[name]));
+                        },
+                    }}
+                />
+            )}
+            {fields.slice(2)}
+        </>
+    );
 }

@@ -2,28 +2,43 @@ import { confirmLeaving, FormTextField, SaveButton } from '@/components/form';
 import { Button, Notice, Screen } from '@/components/ui';
 import { useVitalForm, type EntryStart } from '@/features/vitals/useVitalForm';
 import { vitalName } from '@/features/vitals/words';
-import { listText } from '@/i18n/lists';
-import { VITALS, type VitalType } from '@medication-reminder/core';
+import {
+    VITALS,
+    type VitalType,
+    type WallClock,
+} from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TypeTabs } from '../TypeTabs';
-import { ContextField, WhenField } from './CircumstanceFields';
+import { ContextField, MealField, WhenField } from './CircumstanceFields';
 import { NumberFields } from './NumberFields';
+import { SavedNotice } from './SavedNotice';
 
 interface Props extends EntryStart {
-    onChangeType?: (type: VitalType) => void;
+    /** Save then stays for the sitting's second reading. */
+    inSitting?: boolean;
+    /** A chosen time goes along to the other type. */
+    onChangeType?: (type: VitalType, when: WallClock | null) => void;
 }
 
-export function VitalEntryForm({ onChangeType, ...start }: Props): ReactNode {
+export function VitalEntryForm({
+    inSitting,
+    onChangeType,
+    ...start
+}: Props): ReactNode {
     const { t } = useTranslation();
     const { type, editing } = start;
     const { form, timeZone, lastOf, saved, failure, save } =
         useVitalForm(start);
-    const { isDirty } = form.formState;
+    const { when: _kept, ...typed } = form.formState.dirtyFields;
+    const takesSecond = VITALS[type].homeWeek && !editing && saved.length === 0;
+    const submit = (): Promise<void> =>
+        save(inSitting && takesSecond ? 'another' : 'leave');
 
     async function changeType(next: VitalType): Promise<void> {
+        const isDirty = Object.keys(typed).length > 0;
         if (next !== type && (!isDirty || (await confirmLeaving())))
-            onChangeType?.(next);
+            onChangeType?.(next, form.getValues('when'));
     }
 
     return (
@@ -32,24 +47,21 @@ export function VitalEntryForm({ onChangeType, ...start }: Props): ReactNode {
             footer={
                 <>
                     {failure && <Notice tone="danger" message={failure} />}
-                    <SaveButton
-                        control={form.control}
-                        onPress={() => save('leave')}
-                    />
+                    <SaveButton control={form.control} onPress={submit} />
                 </>
             }
         >
-            {onChangeType && <TypeTabs value={type} onChange={changeType} />}
+            {onChangeType && !inSitting && (
+                <TypeTabs value={type} onChange={changeType} />
+            )}
+            {inSitting && takesSecond && (
+                <Notice message={t('vitals.form.firstOfTwo')} />
+            )}
             {saved.length > 0 && (
-                <Notice
-                    tone="success"
-                    icon="checkmark-circle"
-                    title={t('vitals.form.saved', { value: listText(saved) })}
-                    message={
-                        VITALS[type].homeWeek
-                            ? t('vitals.medical.secondReading')
-                            : undefined
-                    }
+                <SavedNotice
+                    key={`saved ${saved.length}`}
+                    type={type}
+                    saved={saved}
                 />
             )}
             <NumberFields
@@ -58,10 +70,15 @@ export function VitalEntryForm({ onChangeType, ...start }: Props): ReactNode {
                 form={form}
                 isNew={!editing}
                 lastOf={lastOf}
-                onSubmit={() => save('leave')}
+                onSubmit={submit}
             />
             <ContextField type={type} form={form} />
-            {VITALS[type].homeWeek && !editing && saved.length === 0 && (
+            <MealField
+                form={form}
+                timeZone={timeZone}
+                editing={editing?.reading}
+            />
+            {takesSecond && !inSitting && (
                 <Button
                     variant="tinted"
                     icon="add"
@@ -69,7 +86,11 @@ export function VitalEntryForm({ onChangeType, ...start }: Props): ReactNode {
                     onPress={() => save('another')}
                 />
             )}
-            <WhenField form={form} timeZone={timeZone} editing={editing} />
+            <WhenField
+                form={form}
+                timeZone={timeZone}
+                editing={editing?.reading}
+            />
             <FormTextField
                 multiline
                 control={form.control}

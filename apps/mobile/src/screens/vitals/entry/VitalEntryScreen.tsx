@@ -3,11 +3,17 @@ import { Screen } from '@/components/ui';
 import { useRecords } from '@/features/records';
 import { useHeld } from '@/lib/useHeld';
 import {
+    companionOf,
     dateSchema,
+    GLUCOSE_CONTEXTS,
     instantsAround,
+    MAIN_MEALS,
     spanEnding,
     timeOfDaySchema,
     VITAL_TYPES,
+    type GlucoseContext,
+    type MainMeal,
+    type SittingName,
     type VitalType,
 } from '@medication-reminder/core';
 import type { StaticScreenProps } from '@react-navigation/native';
@@ -22,23 +28,41 @@ const paramsSchema = z.object({
     date: dateSchema.optional().catch(undefined),
     time: timeOfDaySchema.optional().catch(undefined),
     id: z.string().optional(),
+    context: z.enum(GLUCOSE_CONTEXTS).optional().catch(undefined),
+    meal: z.enum(MAIN_MEALS).optional().catch(undefined),
+    sitting: z.string().optional(),
 });
 
 /** `date` and `time` back-date a new reading; `date` and `id` edit one. */
-type Params = { type?: VitalType; date?: string; time?: string; id?: string };
+type Params = {
+    type?: VitalType;
+    date?: string;
+    time?: string;
+    id?: string;
+    context?: GlucoseContext;
+    meal?: MainMeal;
+    /** Both readings of this 722 sitting are wanted. */
+    sitting?: SittingName;
+};
 
 export function VitalEntryScreen({
     route,
 }: StaticScreenProps<Params>): ReactNode {
-    const { date, time, id, ...asked } = paramsSchema.parse(route.params ?? {});
-    const [type, setType] = useState(asked.type);
+    const { type, date, time, id, context, meal, sitting } = paramsSchema.parse(
+        route.params ?? {},
+    );
+    const [start, setStart] = useState({
+        type,
+        when: date && time ? { date, time } : null,
+    });
     if (id && date) return <EditReading id={id} date={date} />;
     return (
         <VitalEntryForm
-            key={type}
-            type={type}
-            when={date && time ? { date, time } : undefined}
-            onChangeType={setType}
+            key={start.type}
+            type={start.type}
+            preset={{ when: start.when, glucoseContext: context, meal }}
+            inSitting={!!sitting}
+            onChangeType={(next, when) => setStart({ type: next, when })}
         />
     );
 }
@@ -49,11 +73,14 @@ function EditReading({ id, date }: { id: string; date: string }): ReactNode {
         'vitals',
         instantsAround(spanEnding(date, 1)),
     );
+    const reading = rows.find((row) => row.id === id);
     // Held, because saving may move the reading out of the loaded day.
-    const reading = useHeld(rows.find((row) => row.id === id));
+    const editing = useHeld(
+        reading && { reading, companion: companionOf(reading, rows) },
+    );
 
-    if (reading)
-        return <VitalEntryForm type={reading.type} editing={reading} />;
+    if (editing)
+        return <VitalEntryForm type={editing.reading.type} editing={editing} />;
     return (
         <Screen title={t('vitals.form.editTitle')}>
             <WhenLoaded status={status} retry={retry}>

@@ -1,113 +1,94 @@
-import {
-    Card,
-    Figure,
-    Figures,
-    Icon,
-    Inline,
-    Section,
-    Stack,
-    Text,
-} from '@/components/ui';
-import { formatDate } from '@/i18n/dates';
-import {
-    formatVital,
-    HOME_WEEK,
-    homeWeekOf,
-    type HomeWeek,
-    type VitalsRow,
-    type VitalType,
-} from '@medication-reminder/core';
-import type { ReactNode } from 'react';
+import { WhenLoaded } from '@/components/state';
+import { Button, Card, Section, Text } from '@/components/ui';
+import { keepHomeWeek } from '@/features/measuring/actions';
+import { useMeasuringPlans } from '@/features/measuring/useMeasuring';
+import { useRecordOwner } from '@/features/records';
+import { useHomeWeekFrom, useHomeWeeks } from '@/features/vitals/useHomeWeeks';
+import { RECENT_DAYS } from '@/features/vitals/useReadings';
+import { leadingWeek, type HomeWeek } from '@medication-reminder/core';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { HomeWeeksSheet } from './HomeWeeksSheet';
+import { HomeWeekMeans, HomeWeekSittings } from './HomeWeekView';
 
-/** For no reading in a sitting, one, and both. */
-const SITTING_ICONS = [
-    'ellipse-outline',
-    'contrast',
-    'checkmark-circle',
-] as const;
-const PERIOD_ICONS = {
-    morning: 'sunny-outline',
-    evening: 'moon-outline',
-} as const;
-
-interface Props {
-    type: VitalType;
-    rows: VitalsRow[];
-}
-
-export function HomeWeekCard({ type, rows }: Props): ReactNode {
+/** Its dates are its own, whichever days the table shows. */
+export function HomeWeekCard(): ReactNode {
     const { t } = useTranslation();
-    const { days, done, needed, means } = homeWeekOf(rows);
+    const { weeks, ...load } = useHomeWeeks(RECENT_DAYS);
+    const [chosen, setChosen] = useState<string>();
+    const [choosing, setChoosing] = useState(false);
+    const leading = leadingWeek(weeks);
     return (
         <Section title={t('vitals.homeWeek.title')}>
             <Card>
-                <Text variant="rowTitle">
-                    {t('vitals.homeWeek.progress', { done, needed })}
-                </Text>
-                <Sittings days={days} />
-                <Figures>
-                    {(['morning', 'evening', 'all'] as const).map((part) => (
-                        <Figure
-                            key={part}
-                            leads={part === 'all'}
-                            label={t(`vitals.homeWeek.means.${part}`)}
-                            value={
-                                means[part]
-                                    ? formatVital(type, means[part])
-                                    : '–'
-                            }
-                        />
-                    ))}
-                </Figures>
+                {chosen ? (
+                    <ChosenWeek first={chosen} />
+                ) : (
+                    <WhenLoaded brief {...load}>
+                        {leading && <Week week={leading} />}
+                    </WhenLoaded>
+                )}
                 <Text variant="detail">{t('vitals.medical.homeWeek')}</Text>
+                <StartButton />
+                <Button
+                    variant="outline"
+                    label={t('vitals.homeWeek.others')}
+                    onPress={() => setChoosing(true)}
+                />
             </Card>
+            {choosing && (
+                <HomeWeeksSheet
+                    first={chosen ?? leading?.first}
+                    onChoose={setChosen}
+                    onClose={() => setChoosing(false)}
+                />
+            )}
         </Section>
     );
 }
 
-function Sittings({ days }: Pick<HomeWeek, 'days'>): ReactNode {
-    const { t } = useTranslation();
+function Week({ week }: { week: HomeWeek }): ReactNode {
     return (
-        <Inline gap="xxs" style={styles.grid}>
-            <Stack gap="sm">
-                {HOME_WEEK.sittings.map((sitting) => (
-                    <Icon key={sitting} name={PERIOD_ICONS[sitting]} />
-                ))}
-            </Stack>
-            {days.map((day) => (
-                <Stack
-                    key={day.date}
-                    accessible
-                    role="img"
-                    aria-label={t('vitals.homeWeek.day', {
-                        ...day,
-                        date: formatDate(day.date),
-                    })}
-                    gap="sm"
-                    fill
-                    style={styles.day}
-                >
-                    <Text variant="caption" color="textSecondary">
-                        {formatDate(day.date, 'initial')}
-                    </Text>
-                    {HOME_WEEK.sittings.map((sitting) => (
-                        <Icon
-                            key={sitting}
-                            name={
-                                SITTING_ICONS[day[sitting]] ?? SITTING_ICONS[0]
-                            }
-                            color={day[sitting] > 0 ? 'success' : 'inputBorder'}
-                        />
-                    ))}
-                </Stack>
-            ))}
-        </Inline>
+        <>
+            <HomeWeekMeans week={week} />
+            <HomeWeekSittings week={week} />
+        </>
     );
 }
 
-const styles = StyleSheet.create({
-    grid: { alignItems: 'flex-end' },
-    day: { alignItems: 'center' },
-});
+function ChosenWeek({ first }: { first: string }): ReactNode {
+    const { t } = useTranslation();
+    const { readOnly } = useRecordOwner();
+    const { week, ...load } = useHomeWeekFrom(first);
+    return (
+        <WhenLoaded brief {...load}>
+            <Week week={week} />
+            {!readOnly && !week.started && week.done > 0 && (
+                <Button
+                    variant="tinted"
+                    label={t('vitals.homeWeek.keep')}
+                    onPress={() => keepHomeWeek(first)}
+                />
+            )}
+        </WhenLoaded>
+    );
+}
+
+function StartButton(): ReactNode {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { readOnly } = useRecordOwner();
+    const { rows: plans } = useMeasuringPlans();
+    if (readOnly || plans.some(({ kind }) => kind === 'homeWeek')) return null;
+    return (
+        <Button
+            variant="tinted"
+            icon="alarm"
+            label={t('vitals.homeWeek.start')}
+            onPress={() =>
+                navigation.navigate('MeasuringPlan', { kind: 'homeWeek' })
+            }
+        />
+    );
+}

@@ -15,6 +15,7 @@ import {
     groupName,
     groupText,
     readingsText,
+    sensorsText,
     targetsText,
 } from '@/features/vitals/words';
 import {
@@ -39,13 +40,13 @@ interface Props {
 export function SummaryCard({ type, rows }: Props): ReactNode {
     const { t } = useTranslation();
     const targets = useTargets();
-    const { count, groups, change, inTarget } = useMemo(
+    const { groups, change, inTarget, sensors } = useMemo(
         () => summariseVitals(type, rows, targets),
         [type, rows, targets],
     );
     return (
         <Card aria-label={t('vitals.summary.title')}>
-            {count > 0 && (
+            {groups.length > 0 && (
                 <>
                     <Inline wrap style={styles.line}>
                         <Text role="heading" aria-level={2} variant="section">
@@ -67,6 +68,11 @@ export function SummaryCard({ type, rows }: Props): ReactNode {
                     </Figures>
                     {change && <Row flush {...changeText(type, change)} />}
                 </>
+            )}
+            {sensors && (
+                <Text variant="detail">
+                    {sensorsText(type, sensors, 'leftOut')}
+                </Text>
             )}
             <TargetRow type={type} />
             {inTarget && <ShareInTarget share={inTarget} />}

@@ -1,7 +1,13 @@
-import { Icon, Inline, Section, Text } from '@/components/ui';
-import { groupName, markText } from '@/features/vitals/words';
+import { Icon, Inline, Text } from '@/components/ui';
+import { groupName } from '@/features/vitals/words';
+import { formatDate } from '@/i18n/dates';
 import { size } from '@/styles/tokens';
-import { DAY_PERIODS, type ReadingMark } from '@medication-reminder/core';
+import {
+    DAY_PERIODS,
+    VITALS,
+    type ReadingMark,
+    type VitalType,
+} from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,41 +15,68 @@ import { lookOfMark } from '../look';
 import { useTextRoom } from '../textRoom';
 import { useTableStyles } from './styles';
 
-const MARKS: ReadingMark[] = [
-    { kind: 'outside', side: 'high' },
-    { kind: 'outside', side: 'low' },
-    { kind: 'danger', side: 'high' },
-];
-
 export function MarkIcon({ mark }: { mark: ReadingMark }): ReactNode {
     const { icon, tone } = lookOfMark(mark);
     return <Icon name={icon} color={tone} size={size.smallIcon} />;
 }
 
-export function TableTitle({ withLegend }: { withLegend: boolean }): ReactNode {
+export function TableLegend({ type }: { type: VitalType }): ReactNode {
     const { t } = useTranslation();
     const styles = useTableStyles();
+    const entries: [ReadingMark, string][] = [
+        ...(['high', 'low'] as const).map((side): [ReadingMark, string] => [
+            { kind: 'outside', side },
+            t(`vitals.marks.outside.${side}`),
+        ]),
+        [{ kind: 'danger', side: 'high' }, t('vitals.marks.legend')],
+    ];
+    if (VITALS[type].v2)
+        entries.push([
+            { kind: 'outside', side: 'lowHigh' },
+            t('vitals.marks.mixed'),
+        ]);
     return (
-        <Section title={t('vitals.table.title')}>
-            {withLegend && (
-                <Inline wrap style={{ rowGap: 0 }}>
-                    {MARKS.map((mark) => (
-                        <Inline
-                            key={mark.kind + mark.side}
-                            gap="xs"
-                            style={styles.words}
-                        >
-                            <MarkIcon mark={mark} />
-                            <Text variant="detail">
-                                {mark.kind === 'danger'
-                                    ? t('vitals.marks.legend')
-                                    : markText(mark)}
-                            </Text>
-                        </Inline>
-                    ))}
+        <Inline wrap style={{ rowGap: 0 }}>
+            {entries.map(([mark, name]) => (
+                <Inline key={name} gap="xs" style={styles.words}>
+                    <MarkIcon mark={mark} />
+                    <Text variant="detail">{name}</Text>
                 </Inline>
-            )}
-        </Section>
+            ))}
+        </Inline>
+    );
+}
+
+export function ColumnHeading({ text }: { text: string }): ReactNode {
+    return (
+        <Text center variant="caption" color="textSecondary">
+            {text}
+        </Text>
+    );
+}
+
+/** A row's date, beside its cells or, with large text, above them. */
+export function RowDate({
+    date,
+    today,
+}: {
+    date: string;
+    today: string;
+}): ReactNode {
+    const { t } = useTranslation();
+    const styles = useTableStyles();
+    const { large } = useTextRoom();
+    return (
+        <View
+            style={large ? styles.dateAbove : [styles.date, styles.dateBeside]}
+        >
+            <Text variant="label">{formatDate(date, 'numeric')}</Text>
+            <Text variant="caption" color="textSecondary">
+                {date === today
+                    ? t('common.today')
+                    : formatDate(date, 'weekday')}
+            </Text>
+        </View>
     );
 }
 
@@ -51,24 +84,23 @@ export function TableHead(): ReactNode {
     const { t } = useTranslation();
     const styles = useTableStyles();
     const { large, huge } = useTextRoom();
-    const heading = (text: string): ReactNode => (
-        <Text center variant="caption" color="textSecondary">
-            {text}
-        </Text>
-    );
     return (
         <View style={styles.headBacking}>
             <View style={styles.head}>
                 {!large && (
-                    <View style={styles.date}>{heading(t('common.date'))}</View>
+                    <View style={styles.date}>
+                        <ColumnHeading text={t('common.date')} />
+                    </View>
                 )}
                 {DAY_PERIODS.map((period) => (
                     <View key={period} style={styles.column}>
-                        {heading(
-                            huge
-                                ? t(`vitals.shortPeriods.${period}`)
-                                : groupName(period),
-                        )}
+                        <ColumnHeading
+                            text={
+                                huge
+                                    ? t(`vitals.shortPeriods.${period}`)
+                                    : groupName(period)
+                            }
+                        />
                     </View>
                 ))}
             </View>

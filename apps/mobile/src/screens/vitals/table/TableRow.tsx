@@ -6,7 +6,7 @@ import {
     readingsText,
     valueText,
 } from '@/features/vitals/words';
-import { formatDate, formatDay } from '@/i18n/dates';
+import { formatDay } from '@/i18n/dates';
 import { listText } from '@/i18n/lists';
 import { memoByValue } from '@/lib/memoByValue';
 import { size } from '@/styles/tokens';
@@ -27,17 +27,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTextRoom } from '../textRoom';
 import { useTableStyles } from './styles';
-import { MarkIcon } from './TableHead';
+import { MarkIcon, RowDate } from './TableHead';
 
 /** Three columns must hold the word "Fasting" on the narrowest phone. */
 const DETAIL_SCALE = 1.7;
 
 export interface Cell {
     date: string;
-    period: DayPeriod;
+    /** Left out for the whole day. */
+    period?: DayPeriod;
 }
 
-interface Props {
+export interface RowProps {
     row: VitalsRow;
     today: string;
     isLast: boolean;
@@ -54,28 +55,15 @@ export const TableRow = memoByValue(function TableRow({
     targets,
     onOpen,
     adderFor,
-}: Props): ReactNode {
-    const { t } = useTranslation();
+}: RowProps): ReactNode {
     const styles = useTableStyles();
-    const { large } = useTextRoom();
     const day = formatDay(row.date, today);
     return (
         <View
             {...groupNamed(day)}
             style={[styles.row, isLast && styles.lastRow]}
         >
-            <View
-                style={
-                    large ? styles.dateAbove : [styles.date, styles.dateBeside]
-                }
-            >
-                <Text variant="label">{formatDate(row.date, 'numeric')}</Text>
-                <Text variant="caption" color="textSecondary">
-                    {row.date === today
-                        ? t('common.today')
-                        : formatDate(row.date, 'weekday')}
-                </Text>
-            </View>
+            <RowDate date={row.date} today={today} />
             {DAY_PERIODS.map((period) => {
                 const cell = { date: row.date, period };
                 const place = listText([day, groupName(period)]);

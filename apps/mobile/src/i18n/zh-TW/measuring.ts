@@ -1,0 +1,55 @@
+import type { measuring as english } from '../en/measuring';
+import type { Translation } from '../translation';
+
+export const measuring: Translation<typeof english> = {
+    title: '量測計畫',
+    link: '醫師交代要量的，時間到了提醒您',
+    help: '要量的項目會列在首頁並提醒您，記錄後自動打勾。',
+    running: '我的計畫',
+    start: '開始新計畫',
+    kinds: {
+        homeWeek: { name: '722 量血壓', help: '連續 7 天，早晚各一回' },
+        pairs: { name: '配對血糖', help: '同一餐的飯前和飯後' },
+        times: { name: '自訂時間', help: '任何一種量測項目' },
+    },
+    pairs: '開始用餐時提醒一次，兩小時後再提醒一次。',
+    around: '{{when}}{{name}}',
+    begins: '已儲存，{{day}}開始',
+    stopped: '已停止計畫，量過的紀錄都還在。',
+    form: {
+        times: '提醒時間',
+        time: '第 {{place}} 個時間',
+        add: '增加一個時間',
+        remove: '移除第 {{place}} 個時間',
+        meals: '要量哪幾餐？',
+        mealTime: '{{meal}}時間',
+        firstDay: '第一天',
+        weekdays: '星期幾要量？',
+        length: '要量多久？',
+        endless: '一直量',
+        stop: '停止這個計畫',
+    },
+    today: {
+        title: '今天要量',
+        plans: '計畫',
+        record: '記錄',
+        add: '補記',
+        passed: '沒有紀錄',
+        lacks_other: '還要量 {{count}} 次',
+    },
+    afterMeal: {
+        title: '飯後要提醒您再量嗎？',
+        message: '數值已儲存。會在開始用餐的兩小時後提醒您。',
+        now: '現在就吃：{{time}} 提醒',
+        later: '30 分鐘後吃：{{time}} 提醒',
+        no: '不用提醒',
+        set: '已儲存，{{time}} 會提醒您',
+    },
+    errors: {
+        times_required: '請至少選一個時間。',
+        meals_required: '請至少選一餐。',
+        weekdays_required: '請至少選一天。',
+        time_repeated: '有兩個提醒在同一時間，請修改其中一個。',
+        morning_and_evening: '早上請選 05:00 到 11:59，晚上請選 18:00 以後。',
+    },
+};

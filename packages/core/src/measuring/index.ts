@@ -1,0 +1,4 @@
+export * from './forms';
+export * from './measurements';
+export * from './plans';
+export * from './schemas';
