@@ -154,9 +154,7 @@ test.describe('six medicines, four times a day', () => {
                 .frameLocator('iframe')
                 .getByRole('row')
                 .filter({ hasText: 'Alpha' }),
-        ).toContainText(
-            /½ tablet at.*Changed 3\/10 \(before: 1 tablet/s,
-        );
+        ).toContainText(/½ tablet at.*Changed 3\/10 \(before: 1 tablet/s);
     });
 });
 

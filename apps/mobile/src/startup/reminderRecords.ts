@@ -1,12 +1,17 @@
-import { readMeasuring } from '@/features/measuring/reminders';
 import { readRecords } from '@/features/records';
+import { deviceTimeZone } from '@/lib/timeZone';
 import { ANSWERABLE_FOR } from '@/reminders/actions';
 import type { ReminderRecords } from '@/reminders/ports';
 import { useRecordsState } from '@/stores/records';
 import {
     assemblePlans,
     DANGER_LASTS,
+    instantsAround,
+    isMeasuring,
+    spanEnding,
+    toWallClock,
     type InstantRange,
+    type MeasuringSource,
     type Supply,
     type VitalReading,
 } from '@medication-reminder/core';
@@ -29,16 +34,29 @@ async function isOnDevice(range: InstantRange): Promise<boolean> {
 }
 
 /** Only those on the device, since no reminder may wait for them. */
-async function latestReadings(): Promise<VitalReading[]> {
+async function readingsAtHand(range: InstantRange): Promise<VitalReading[]> {
     const store = useRecordsState.getState().open?.store;
-    const now = Date.now();
-    const range = {
-        from: new Date(now - DANGER_LASTS),
-        to: new Date(now + DANGER_LASTS),
-    };
     if (store?.missing('vitals', range).length)
         await store.readStored('vitals', range).catch(() => undefined);
     return (store?.rows('vitals', range) ?? []) as VitalReading[];
+}
+
+function latestReadings(): Promise<VitalReading[]> {
+    const now = Date.now();
+    return readingsAtHand({
+        from: new Date(now - DANGER_LASTS),
+        to: new Date(now + DANGER_LASTS),
+    });
+}
+
+async function readMeasuring(): Promise<MeasuringSource | undefined> {
+    const timeZone = deviceTimeZone();
+    const days = spanEnding(toWallClock(new Date(), timeZone).date, 2);
+    const { rows } = await readRecords('measuring-plans');
+    const plans = rows.filter((plan) => isMeasuring(plan, days.first));
+    if (plans.length === 0) return undefined;
+    const readings = await readingsAtHand(instantsAround(days));
+    return { plans, readings, timeZone };
 }
 
 export async function readReminderRecords(

@@ -50,8 +50,12 @@ function editedDays(plan: MedPlan): Day[] {
         const { date } = toWallClock(new Date(from), fields.timeZone);
         const begins = days[0]?.date ?? fields.startDate;
         const isEarly = days.length <= 1 && date < begins;
-        if (isEarly || (days.length > 1 && days.at(-1)!.date === date)) days.pop();
-        days.push({ date: isEarly && fields.startDate > date ? fields.startDate : date, fields });
+        if (isEarly || (days.length > 1 && days.at(-1)!.date === date))
+            days.pop();
+        days.push({
+            date: isEarly && fields.startDate > date ? fields.startDate : date,
+            fields,
+        });
     }
     return days;
 }

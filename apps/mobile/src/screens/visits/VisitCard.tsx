@@ -24,8 +24,8 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SaveToCalendar } from './SaveToCalendar';
 import { VisitSummaryButton } from '../vitals/report/SummaryButton';
+import { SaveToCalendar } from './SaveToCalendar';
 
 const LOOKS: Record<VisitState, { tone: Tone; icon: IconName }> = {
     upcoming: { tone: 'secondary', icon: 'calendar' },

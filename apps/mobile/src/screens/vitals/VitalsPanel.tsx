@@ -1,9 +1,7 @@
 import { WhenLoaded } from '@/components/state';
 import { Notice, Stack } from '@/components/ui';
 import { useRecordOwner } from '@/features/records';
-import {
-useOwnersType, useShowingDays
-} from '@/features/vitals/shownType';
+import { useOwnersType, useShowingDays } from '@/features/vitals/shownType';
 import {
     useVitalsTable,
     type VitalsTable,
@@ -16,7 +14,7 @@ import {
     VITALS,
     YEAR_STEPS,
 } from '@medication-reminder/core';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MeasuringLink } from '../measuring/MeasuringLink';
@@ -34,7 +32,10 @@ import { TypeTabs } from './TypeTabs';
 /** The vitals of the record owner. It fills its space and scrolls by itself. */
 export function VitalsPanel(): ReactNode {
     const [type, showType] = useOwnersType();
-    const [range, setRange] = useKeptState<Range>('range', { days: 7, stepsBack: 0 });
+    const [range, setRange] = useKeptState<Range>('range', {
+        days: 7,
+        stepsBack: 0,
+    });
     const { days } = range;
     useShowingDays(days);
     const table = useVitalsTable({ type, ...range });
@@ -58,11 +59,7 @@ export function VitalsPanel(): ReactNode {
         <Stack gap="sm" style={styles.above}>
             {large && tabs}
             <LatestCard type={type} />
-            <RangePicker
-                table={table}
-                range={range}
-                onChange={setRange}
-            />
+            <RangePicker table={table} range={range} onChange={setRange} />
             {hasReadings ? (
                 <>
                     <MissingNotice table={table} />
