@@ -138,6 +138,9 @@ test.describe('the sample case', () => {
         }
         await marks.last().click();
         await expect(group(page, '07:00')).toContainText('09:40 打了');
+        await travelTo(taipei('2027-01-13 18:00'));
+        await expect(group(page, '提醒')).toContainText(/該用藥了.*已用藥/s);
+        await expect(group(page, '提醒')).not.toContainText('吃');
     });
 
     test('a stay entered on Thursday evening holds its doses, and coming home goes through each medicine', async ({

@@ -43,6 +43,7 @@ export function HomeHeader(): ReactNode {
 
 const styles = StyleSheet.create({
     header: { paddingHorizontal: space.lg, paddingVertical: space.xs },
-    person: { flexGrow: 1, flexShrink: 1 },
+    // If it could also shrink, a phone would never wrap the row.
+    person: { flexGrow: 1 },
     words: { rowGap: 0 },
 });

@@ -74,7 +74,7 @@ export function NowHead({ list, inHospital }: Props): ReactNode {
                 <Text
                     variant="section"
                     color="onBrand"
-                    style={{ flexGrow: 1, flexBasis }}
+                    style={{ flexGrow: 1, flexShrink: 0, flexBasis }}
                 >
                     {inHospital ? t('stays.current') : headline}
                 </Text>
