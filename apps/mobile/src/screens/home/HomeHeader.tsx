@@ -1,8 +1,15 @@
-import { Avatar, Button, Inline, Stack, Text } from '@/components/ui';
+import {
+    Avatar,
+    Button,
+    IconButton,
+    Inline,
+    Stack,
+    Text,
+} from '@/components/ui';
 import { useProfile } from '@/features/account/useProfile';
 import { deviceTimeZone } from '@/lib/timeZone';
 import { useNow } from '@/lib/useNow';
-import { useTextScale } from '@/styles/theme';
+import { useIsCramped, useTextScale } from '@/styles/theme';
 import { size, space } from '@/styles/tokens';
 import { periodOf, toWallClock } from '@medication-reminder/core';
 import { useNavigation } from '@react-navigation/native';
@@ -16,7 +23,14 @@ export function HomeHeader(): ReactNode {
     const navigation = useNavigation();
     const name = useProfile()?.displayName ?? '';
     const { time } = toWallClock(useNow(), deviceTimeZone());
-    const flexBasis = size.target * 2.5 * useTextScale();
+    const scale = useTextScale();
+    const flexBasis = size.target * 2.5 * scale;
+    // The header does not scroll, so large text must not make it tall.
+    const cramped = useIsCramped();
+    const share = {
+        label: t('home.share'),
+        onPress: () => navigation.navigate('Sharing'),
+    };
     return (
         <Inline wrap gap="sm" style={styles.header}>
             <Inline gap="sm" style={[styles.person, { flexBasis }]}>
@@ -25,18 +39,19 @@ export function HomeHeader(): ReactNode {
                     <Text role="heading" variant="detail">
                         {t(`home.greeting.${periodOf(time)}`)}
                     </Text>
-                    <Text variant="rowTitle" numberOfLines={1}>
-                        {name}
-                    </Text>
+                    {!cramped && (
+                        <Text variant="rowTitle" numberOfLines={1}>
+                            {name}
+                        </Text>
+                    )}
                 </Stack>
             </Inline>
             <AsNeededButton />
-            <Button
-                compact
-                variant="tinted"
-                label={t('home.share')}
-                onPress={() => navigation.navigate('Sharing')}
-            />
+            {scale > 1 ? (
+                <IconButton icon="people" color="primary" {...share} />
+            ) : (
+                <Button compact variant="tinted" {...share} />
+            )}
         </Inline>
     );
 }

@@ -6,7 +6,11 @@ import { i18n } from '@/i18n';
 import { formatDate } from '@/i18n/dates';
 import { useTextScale } from '@/styles/theme';
 import { size, space } from '@/styles/tokens';
-import { isOpen, plansNeedingUpdate } from '@medication-reminder/core';
+import {
+    gatherBy,
+    isOpen,
+    plansNeedingUpdate,
+} from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,7 +19,10 @@ import { AudienceSwitch } from '../sharedWithMe/AudienceSwitch';
 
 function headlineOf({ due, late, next, today, plans }: Checklist): string {
     const toDo = [...due, ...late].flatMap(({ doses }) => doses).filter(isOpen);
-    if (toDo.length > 0) return tallyText(toDo);
+    if (toDo.length > 0)
+        return [...gatherBy(toDo, ({ state }) => state).values()]
+            .map(tallyText)
+            .join('\n');
     if (next) return i18n.t('medications.today.next', { time: next.time });
     const untaken = today.filter(({ state }) => state !== 'taken');
     if (untaken.length > 0) return tallyText(untaken);
