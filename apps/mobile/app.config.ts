@@ -38,12 +38,12 @@ const appId = `health.medicationreminder.app${variant.id}`;
 /** What iOS shows when it asks for each permission. */
 const USAGE = {
     NSCameraUsageDescription: {
-        en: 'Take photos of your meals and medicines. They stay on this phone.',
-        zh: '拍攝餐點或藥品的照片，照片只會留在這支手機。',
+        en: 'Take photos of your meals, medicines and prescriptions. They stay on this phone.',
+        zh: '拍攝餐點、藥品或處方箋的照片，照片只會留在這支手機。',
     },
     NSPhotoLibraryUsageDescription: {
-        en: 'Choose photos of your meals and medicines. They stay on this phone.',
-        zh: '選擇餐點或藥品的照片，照片只會留在這支手機。',
+        en: 'Choose photos of your meals, medicines and prescriptions. They stay on this phone.',
+        zh: '選擇餐點、藥品或處方箋的照片，照片只會留在這支手機。',
     },
     NSFaceIDUsageDescription: {
         en: 'Open the app with Face ID.',

@@ -8,6 +8,7 @@ import { newPatient } from './legs/newPatient';
 import { oldReadings } from './legs/oldReadings';
 import { patient } from './legs/patient';
 import { planShapes } from './legs/planShapes';
+import { prescriptions } from './legs/prescriptions';
 import { readingsAndTheAccount } from './legs/readingsAndTheAccount';
 import { relative } from './legs/relative';
 import { remindersAbroad } from './legs/remindersAbroad';
@@ -25,6 +26,7 @@ export function itinerary(words: Words): Record<string, Leg> {
         'the moment of a dose': atTheDose(words),
         'doses and plans': dosesAndPlans(words),
         'the shapes of plans': planShapes(words),
+        prescriptions: prescriptions(words),
         'readings and the account': readingsAndTheAccount(words),
         measuring: measuring(words),
         'reminders abroad': remindersAbroad(words),

@@ -12,6 +12,7 @@ import { loadKeys } from './accounts/keys';
 import { accountRoutes } from './accounts/routes';
 import { adminRoutes } from './admin/routes';
 import { contentRoutes } from './content/routes';
+import { drugRoutes } from './drugs/routes';
 import { answerError, MAX_BODY_BYTES, notFound } from './http/errors';
 import { guardRoutes } from './http/guards';
 import { loggerOptions, logRequests, type LogStream } from './http/logging';
@@ -33,6 +34,7 @@ const ROUTES = [
     recordRoutes,
     sharingRoutes,
     contentRoutes,
+    drugRoutes,
     weatherRoutes,
     adminRoutes,
 ];

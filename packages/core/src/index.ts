@@ -3,6 +3,7 @@ export * from './common';
 export * from './content';
 export * from './diary';
 export * from './doses';
+export * from './drugs';
 export * from './healthPlatform';
 export * from './imports';
 export * from './measuring';

@@ -15,6 +15,8 @@ import { MeasuringScreen } from '@/screens/measuring/MeasuringScreen';
 import { PlanEditorScreen } from '@/screens/medications/PlanEditorScreen';
 import { ComingHomeScreen } from '@/screens/medications/stays/ComingHomeScreen';
 import { PartnersScreen } from '@/screens/partners/PartnersScreen';
+import { RefillableScreen } from '@/screens/prescriptions/RefillableScreen';
+import { ScanScreen } from '@/screens/prescriptions/ScanScreen';
 import { ReminderCheckScreen } from '@/screens/reminders/ReminderCheckScreen';
 import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
 import { PrivacyPolicyScreen } from '@/screens/settings/PrivacyPolicyScreen';
@@ -71,6 +73,8 @@ export const memberRoutes = {
 export const patientRoutes = {
     PlanEditor: { screen: PlanEditorScreen, linking: 'medications/plan' },
     ComingHome: { screen: ComingHomeScreen, linking: 'coming-home' },
+    Scan: { screen: ScanScreen, linking: 'medications/scan' },
+    Refillable: { screen: RefillableScreen, linking: 'medications/refillable' },
     Visits: { screen: VisitsScreen, linking: 'visits' },
     VisitForm: { screen: VisitFormScreen, linking: 'visits/visit' },
     ReminderCheck: { screen: ReminderCheckScreen, linking: 'reminders' },

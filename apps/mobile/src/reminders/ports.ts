@@ -10,6 +10,7 @@ import type {
     InstantRange,
     MeasuringSource,
     MedPlan,
+    Prescription,
     RecordedDose,
     Reminder,
     Stay,
@@ -24,6 +25,7 @@ export interface ReminderRecords {
     visits: readonly Visit[];
     /** The latest, of which a dose's reminder tells the dangerous ones. */
     readings?: readonly VitalReading[];
+    prescriptions?: readonly Prescription[];
     stays?: readonly Stay[];
     measuring?: MeasuringSource;
     /** Only those whose doses since the count are all in `recorded`. */

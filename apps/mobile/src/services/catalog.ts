@@ -2,8 +2,11 @@ import { api } from '@/api/client';
 import { readAllPages } from '@/api/pages';
 import type {
     Condition,
+    Drug,
+    DrugSearch,
     Medicine,
     OperatorConfig,
+    Page,
 } from '@medication-reminder/core';
 
 export const fetchMedicines = (): Promise<Medicine[]> =>
@@ -14,4 +17,12 @@ export const fetchConditions = (): Promise<Condition[]> =>
 
 export async function fetchOperatorConfig(): Promise<OperatorConfig> {
     return (await api.get<OperatorConfig>('/config')).data;
+}
+
+export async function searchDrugs(
+    search: DrugSearch,
+    signal: AbortSignal,
+): Promise<Drug[]> {
+    return (await api.post<Page<Drug>>('/drugs/search', search, { signal }))
+        .data.items;
 }

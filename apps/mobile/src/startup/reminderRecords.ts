@@ -62,12 +62,14 @@ async function readMeasuring(): Promise<MeasuringSource | undefined> {
 export async function readReminderRecords(
     range: InstantRange,
 ): Promise<ReminderRecords | null> {
-    const [revisions, visits, counted, stays] = await Promise.all([
-        readRecords('plan-revisions'),
-        readRecords('visits'),
-        readRecords('supplies'),
-        readRecords('stays'),
-    ]);
+    const [revisions, visits, counted, stays, prescriptions] =
+        await Promise.all([
+            readRecords('plan-revisions'),
+            readRecords('visits'),
+            readRecords('supplies'),
+            readRecords('stays'),
+            readRecords('prescriptions'),
+        ]);
     const supplies: Supply[] = [];
     for (const supply of counted.rows)
         if (await isOnDevice(sinceCount(supply, range))) supplies.push(supply);
@@ -86,5 +88,6 @@ export async function readReminderRecords(
         // Those at hand: a device that was upgraded offline must go on ringing.
         stays: stays.rows,
         measuring: await readMeasuring(),
+        prescriptions: prescriptions.rows,
     };
 }

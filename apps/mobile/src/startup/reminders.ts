@@ -15,6 +15,7 @@ const SOURCES: TableName[] = [
     'stays',
     'measuring-plans',
     'vitals',
+    'prescriptions',
     'visits',
 ];
 

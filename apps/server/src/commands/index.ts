@@ -2,6 +2,7 @@ import { addEditorCommand, removeEditorCommand } from '../admin/commands';
 import { backUp, restore } from '../backup/commands';
 import type { Database } from '../db/database';
 import { describeDatabase, explained, openDatabase } from '../db/open';
+import { importDrugs } from '../drugs/commands';
 import { readSettings, type Settings } from '../settings';
 import { StartupError } from '../startupError';
 import { serve } from './serve';
@@ -25,6 +26,11 @@ const COMMANDS: Record<string, Command> = {
         summary:
             'Replace the database with a backup, less what has been ended since',
         run: restore,
+    },
+    'import-drugs': {
+        parameters: '<file>',
+        summary: 'Load or update the national drug table',
+        run: importDrugs,
     },
     'add-editor': {
         parameters: '<e-mail>',

@@ -100,6 +100,7 @@ const KNOWN_BY_PATH: Record<string, object> = {
     // Its example is no as-needed plan.
     '/med-plans/{id}': { asNeededLimit: null, monthly: null },
     '/dose-events/{id}': { id: doseIdFor(ID, NOW) },
+    '/drugs/search': { text: undefined },
     '/share/access-history': { cursor: `${NOW}_${ID}_vitals` },
     '/sync': {
         cursor,

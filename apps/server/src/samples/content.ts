@@ -1,6 +1,7 @@
 import { loadSampleContent } from '../content/samples';
 import type { Queries } from '../db/access';
 import { isUnused } from '../db/unused';
+import { loadSampleDrugs } from '../drugs/store';
 import type { Services } from '../http/routes';
 import { StartupError } from '../startupError';
 import { loadedSamples } from './tables';
@@ -27,6 +28,7 @@ async function refuseSamples({ orm }: Queries): Promise<void> {
 
 /** Only production leaves a database that is in use and has no samples. */
 async function loadSamplesOnce(tx: Queries): Promise<void> {
+    await loadSampleDrugs(tx);
     if (!(await claimSample(tx, 'content'))) return;
     if (!(await isUnused(tx)))
         throw new StartupError(

@@ -1,8 +1,6 @@
 import { foldText } from '../common';
+import { ROC_OFFSET } from '../time';
 import { EARLIEST_BIRTH_YEAR } from './schemas';
-
-/** Year 1 of the Republic of China calendar (民國) was 1912. */
-const ROC_OFFSET = 1911;
 
 export type BirthYear =
     | { ok: true; year: number }

@@ -1,4 +1,5 @@
 import { bagNameOf, foldText, isUnderstood } from '../common';
+import { ingredientNames } from '../drugs/ingredients';
 import { DAY, MINUTE, toWallClock } from '../time';
 import { lastCountedDose } from './doseCount';
 import { lastDateOf } from './schedule';
@@ -63,17 +64,24 @@ export function isInUse(plan: MedPlan, now: Date): boolean {
     );
 }
 
-type Medicine = Pick<PlanFields, 'medicineId' | 'medicineName' | 'customName'>;
+type Medicine = Pick<PlanFields, 'medicineId' | 'medicineName' | 'customName'> &
+    Partial<Pick<PlanFields, 'drug'>>;
 
-function namesOf({ medicineId, medicineName, customName }: Medicine): string[] {
+function namesOf({
+    medicineId,
+    medicineName,
+    customName,
+    drug,
+}: Medicine): string[] {
     const { name, nameZh } = medicineName ?? {};
     const onBag = medicineName && bagNameOf(medicineName, 'zh-TW');
-    return [medicineId, name, nameZh, onBag, customName]
+    const generic = ingredientNames(drug?.ingredients ?? '').join('+') || null;
+    return [medicineId, name, nameZh, onBag, customName, generic]
         .filter((name) => typeof name === 'string')
         .map(foldText);
 }
 
-/** Another plan in use for the same medicine, by catalogue id or by name. */
+/** Another plan in use for the same medicine, by catalogue id, name or ingredients. */
 export function duplicatePlan(
     plans: readonly MedPlan[],
     candidate: Medicine & { id?: string },

@@ -13,6 +13,8 @@ export const REMINDER_KINDS = [
     'followUp',
     'visit',
     'refill',
+    'pickUp',
+    'pickUpSoon',
     'renew',
     'lapsed',
     'update',
@@ -21,6 +23,10 @@ export const REMINDER_KINDS = [
     'test',
 ] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
+
+export function isAboutSupply(kind: ReminderKind): boolean {
+    return kind === 'refill' || kind === 'pickUp' || kind === 'pickUpSoon';
+}
 
 export interface Reminder {
     /** The same from one rebuild to the next. */

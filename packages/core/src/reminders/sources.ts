@@ -1,5 +1,6 @@
 import type { Supply } from '../doses';
 import type { MeasuringSource } from '../measuring';
+import type { Prescription } from '../prescriptions';
 import type { Visit } from '../visits';
 import {
     refillReminders,
@@ -9,6 +10,7 @@ import {
     type DoseSource,
 } from './candidates';
 import { measuringReminders } from './measuringReminders';
+import { pickUpReminders } from './pickUpReminders';
 import type { Reminder, Snooze } from './reminder';
 import { stayReminders } from './stayReminders';
 
@@ -18,6 +20,7 @@ export interface ReminderInput extends DoseSource {
     snoozes?: readonly Snooze[];
     /** `recorded` must then reach back as `supplyStatus` asks. */
     supplies?: readonly Supply[];
+    prescriptions?: readonly Prescription[];
     followUps?: boolean;
     /** Its readings must reach back two days. */
     measuring?: MeasuringSource;
@@ -40,6 +43,7 @@ export const ASSURED: { source: ReminderSource; most?: number }[] = [
 /** These come after a week of doses and before further ones, however far off. */
 export const NOTICES: ReminderSource[] = [
     (input) => refillReminders(input, input.supplies ?? []),
+    (input) => pickUpReminders(input, input.prescriptions ?? []),
     stayReminders,
     measuringReminders,
 ];

@@ -1,3 +1,4 @@
 export * from './calendar';
 export * from './durations';
+export * from './minguo';
 export * from './zoned';

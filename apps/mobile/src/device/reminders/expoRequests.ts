@@ -1,3 +1,4 @@
+import { isAboutSupply } from '@medication-reminder/core';
 import type * as Expo from 'expo-notifications';
 import {
     DOSE_BUTTONS,
@@ -49,7 +50,7 @@ export function toRequest(
                 }),
             },
             sound: 'default',
-            interruptionLevel: kind === 'refill' ? 'active' : 'timeSensitive',
+            interruptionLevel: isAboutSupply(kind) ? 'active' : 'timeSensitive',
             ...(hasDoses && { categoryIdentifier: DOSE_CATEGORY }),
         },
         trigger: monthly

@@ -2,7 +2,6 @@ import { useLeaveGuard } from '@/components/form';
 import { showToast } from '@/components/ui';
 import { i18n } from '@/i18n';
 import { useNow } from '@/lib/useNow';
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
     usedFields,
     type Medicine,
@@ -11,31 +10,21 @@ import {
 } from '@medication-reminder/core';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useToday } from '../clock/ownerClock';
 import { keepPhoto, removePhoto } from '../photos/photos';
 import { useRecordOwner, type RecordEdit } from '../records';
 import { saveAndTell } from '../records/saveAndTell';
 import { changesOf } from './form/changes';
-import { planFormSchema, type PlanEntry } from './form/planForm';
-import type { Update } from './form/updates';
-import { blankValues, type PlanValues } from './form/values';
+import { type PlanEntry } from './form/planForm';
+import { blankValues } from './form/values';
 import { valuesOf } from './form/valuesOf';
 import { planMedicineOf } from './names';
 import { allowsDuplicate, removePlan, revisionEdit } from './planActions';
 import { supplyEdit, useSupplies } from './supplies';
+import { usePlanForm, type PlanDraft } from './usePlanForm';
 import { usePlanPreview, type PlanPreview } from './usePlanPreview';
 import { usePlans } from './usePlans';
 import { useSafeEdit, type StartQuestion } from './useSafeEdit';
-
-/** What the editor's fields read and write. */
-export interface PlanDraft {
-    form: UseFormReturn<PlanValues, unknown, PlanEntry>;
-    values: PlanValues;
-    /** The values of a stored plan as it was opened. */
-    stored: PlanValues | undefined;
-    update: (update: Update) => void;
-}
 
 interface PlanEditor {
     draft: PlanDraft;
@@ -77,23 +66,10 @@ export function usePlanEditor({
         };
     });
     const stored = plan && opened && { plan, opened };
-    const form = useForm({
-        resolver: zodResolver(planFormSchema),
-        defaultValues: before,
-    });
-    const { isDirty, isSubmitted } = form.formState;
-    const leave = useLeaveGuard(isDirty);
-    const values = useWatch({ control: form.control }) as PlanValues;
+    const draft = usePlanForm(before, opened?.values);
+    const { form, values } = draft;
+    const leave = useLeaveGuard(form.formState.isDirty);
     const preview = usePlanPreview(values, stored, safeEdit);
-
-    function update(changed: Update): void {
-        for (const [name, value] of Object.entries(changed))
-            form.setValue(name as keyof PlanValues, value, {
-                shouldDirty: true,
-            });
-        // One field can mend another, or take it off the screen.
-        if (isSubmitted) void form.trigger();
-    }
 
     /** Null if the patient goes back to the form. */
     async function revisionsFor(
@@ -143,7 +119,7 @@ export function usePlanEditor({
     };
 
     return {
-        draft: { form, values, stored: opened?.values, update },
+        draft,
         preview,
         question: safeEdit.question,
         save,

@@ -1,6 +1,7 @@
 import type { ReminderPayload } from '@/device/reminders/service';
 import { navigationRef } from '@/lib/navigationRef';
 import { engine, useStage } from '@/stores/reminders';
+import { isAboutSupply } from '@medication-reminder/core';
 import { useEffect } from 'react';
 
 function openScreenFor({ kind }: ReminderPayload): void {
@@ -8,7 +9,7 @@ function openScreenFor({ kind }: ReminderPayload): void {
     if (kind === 'visit') return navigationRef.navigate('Visits');
     if (kind === 'renew' || kind === 'lapsed' || kind === 'test')
         return navigationRef.navigate('ReminderCheck');
-    const screen = kind === 'refill' ? 'Medications' : 'Home';
+    const screen = isAboutSupply(kind) ? 'Medications' : 'Home';
     navigationRef.navigate('Tabs', { screen }, { pop: true });
 }
 

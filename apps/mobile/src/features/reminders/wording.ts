@@ -55,6 +55,9 @@ function bodyOf(
         case 'renew':
         case 'lapsed':
             return i18n.t('reminders.notification.renewBody', { when });
+        case 'pickUp':
+        case 'pickUpSoon':
+            return i18n.t('pickUps.notification', { date });
         case 'refill': {
             const medicine = nameOf(
                 records,

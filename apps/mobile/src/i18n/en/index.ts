@@ -20,6 +20,7 @@ export * from './planEditor';
 export * from './planList';
 export * from './reminders';
 export * from './report';
+export * from './scan';
 export * from './settings';
 export * from './sharing';
 export * from './stays';

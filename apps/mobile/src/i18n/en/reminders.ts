@@ -16,6 +16,8 @@ export const reminders = {
         stay: 'Are you home yet?',
         stayBody:
             'Your medicine reminders are off. If you are home, open the app to turn them back on.',
+        pickUp: 'Your refill can be collected now',
+        pickUpSoon: 'Have you collected your refill?',
         refill: 'Time to arrange a refill',
         refillBody: '{{medicine}} will run out around {{date}}.',
         someMedicine: 'One of your medicines',

@@ -17,6 +17,8 @@ export const reminders: Translation<typeof english> = {
         measure: '量測時間到了',
         stay: '您回到家了嗎？',
         stayBody: '用藥提醒目前暫停。如果已經回家，請打開 App 恢復提醒。',
+        pickUp: '可以去領藥了',
+        pickUpSoon: '這次的藥領了嗎？',
         refill: '該準備領藥了',
         refillBody: '{{medicine}}大約在 {{date}} 用完。',
         someMedicine: '有一種藥',

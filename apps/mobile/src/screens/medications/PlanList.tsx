@@ -11,6 +11,8 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillChartButton } from '../pillChart/PillChartButton';
+import { AddRefillableRow, ScanRow } from '../prescriptions/entries';
+import { PickUpCards } from '../prescriptions/PickUpCards';
 import { UpdateNotice } from '../sync/UpdateNotice';
 import { NoPlans } from './NoPlans';
 import { PlanCard } from './PlanCard';
@@ -45,12 +47,15 @@ export function PlanList(): ReactNode {
     return (
         <WhenLoaded {...load}>
             <UpdateNotice plans={plans} />
+            {kept.length === 0 && <ScanRow />}
+            <PickUpCards all />
             <Unplanned medicines={unplanned} />
             {kept.length === 0 && unplanned.length === 0 && <NoPlans />}
             {kept
                 .filter((plan) => isUnderstood(plan) && !ended.includes(plan))
                 .map(card)}
             <PillChartButton />
+            {kept.length > ended.length && <AddRefillableRow />}
             {ended.length > 0 && (
                 <Section title={t('medications.plan.finished')}>
                     {[...ended].reverse().map(card)}

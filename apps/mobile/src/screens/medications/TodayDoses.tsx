@@ -3,6 +3,8 @@ import { useChecklist } from '@/features/medications/useChecklist';
 import { useUnplanned } from '@/features/medications/useUnplanned';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScanRow } from '../prescriptions/entries';
+import { PickUpCards } from '../prescriptions/PickUpCards';
 import { AsNeededDoses } from './doses/AsNeededDoses';
 import { DoseGroups } from './doses/DoseGroups';
 import { PausedMedicines } from './doses/PausedMedicines';
@@ -29,10 +31,12 @@ export function TodayDoses(): ReactNode {
                     />
                 </Section>
             )}
+            {!hasPlans && <ScanRow />}
             {!hasPlans && unplanned.length === 0 && <NoPlans />}
             <AsNeededDoses />
             <PausedMedicines plans={plans} />
             <Unplanned medicines={unplanned} />
+            <PickUpCards />
             <LowSupplies plans={plans} />
             {hasPlans && <BeginStay />}
         </Stack>

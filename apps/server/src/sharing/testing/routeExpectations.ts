@@ -175,6 +175,7 @@ const CONTENT_ROUTES: Expectations = {
     'GET /articles': { status: 200 },
     'GET /articles/{id}': { status: 404, id: ANY_ID },
     'GET /partner-services': { status: 200 },
+    'POST /drugs/search': { status: 200, body: () => ({ text: 'norvasc' }) },
     'GET /weather': { status: 200, query: 'city=Taipei' },
 };
 

@@ -9,6 +9,7 @@ import { useNow } from '@/lib/useNow';
 import { duplicatePlan } from '@medication-reminder/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScanRow } from '../../prescriptions/entries';
 import { useDraft, usePlanField } from './draft';
 import { MedicinePicker } from './MedicinePicker';
 
@@ -74,7 +75,11 @@ export function MedicineFields({ planId, lastAdded }: Props): ReactNode {
                 />
             )}
             {picking && (
-                <MedicinePicker onClose={() => setPicking(false)} onPick={pick}>
+                <MedicinePicker
+                    shortcut={!planId && !name && <ScanRow replaces />}
+                    onClose={() => setPicking(false)}
+                    onPick={pick}
+                >
                     {lastAdded && !name && (
                         <Notice
                             tone="success"

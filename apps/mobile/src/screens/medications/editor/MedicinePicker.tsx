@@ -10,11 +10,14 @@ import { nameIn, type Medicine } from '@medication-reminder/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DrugMatches } from '../../prescriptions/DrugMatches';
 
 /** Typing narrows a longer list. */
 const MOST_LISTED = 50;
 
 interface Props extends PropsWithChildren {
+    /** Shown until she types. */
+    shortcut?: ReactNode;
     onPick: (medicine: PickedMedicine) => void;
     onClose: () => void;
 }
@@ -23,6 +26,7 @@ export function MedicinePicker({
     onPick,
     onClose,
     children,
+    shortcut,
 }: Props): ReactNode {
     const { t } = useTranslation();
     const [typed, setTyped] = useState('');
@@ -44,6 +48,7 @@ export function MedicinePicker({
                 value={typed}
                 onChangeText={setTyped}
             />
+            {!typed && shortcut}
             {!catalog && (
                 <Text variant="detail">
                     {t(
@@ -63,6 +68,7 @@ export function MedicinePicker({
                 medicines={found.filter(({ id }) => !prescribed.includes(id))}
                 onPick={pick}
             />
+            <DrugMatches typed={typed} onPick={onPick} />
             {!!customName && (
                 <Row
                     icon="create"

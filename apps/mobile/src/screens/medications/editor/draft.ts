@@ -1,5 +1,5 @@
 import type { PlanValues } from '@/features/medications/form/values';
-import type { PlanDraft } from '@/features/medications/usePlanEditor';
+import type { PlanDraft } from '@/features/medications/usePlanForm';
 import { reasonText } from '@/i18n/reasons';
 import { createContext, use, useEffect, useEffectEvent, useRef } from 'react';
 import { get, type FieldError } from 'react-hook-form';

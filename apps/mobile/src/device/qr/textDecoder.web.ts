@@ -1,0 +1,2 @@
+// A browser's own TextDecoder knows every encoding.
+export {};

@@ -1,0 +1,4 @@
+export * from './describe';
+export * from './ingredients';
+export * from './sample';
+export * from './schemas';
