@@ -18,12 +18,12 @@ interface Claimed {
 const CLAIM = `
     update alerts a set tries = tries + 1, next_try_at = $2::timestamptz
         + case when tries < 60 then interval '30 seconds' else interval '5 minutes' end
-    where id = (
+    where id = any (array(
         select id from alerts w
         where next_try_at <= $1 and not coalesce((
             select due_at <= $2 from alert_choices c
             where (c.grant_id, c.kind) = (w.grant_id, w.kind)), false)
-        order by next_try_at limit 1 for update skip locked)
+        order by next_try_at limit $3 for update skip locked))
     returning id, (
         select json_build_object('to', identifier, 'language', language)
         from alert_choices c
@@ -58,21 +58,25 @@ export async function deliverAlerts(
 ): Promise<void> {
     const started = app.clock.now();
     const sending = new Set<Promise<unknown>>();
+    const start = (alert: Claimed): void => {
+        const sent: Promise<unknown> = deliver(app, alert)
+            .catch((error: unknown) =>
+                app.log.error({ err: error }, 'an alert was not sent'),
+            )
+            .finally(() => sending.delete(sent));
+        sending.add(sent);
+    };
     try {
         while (!stop?.aborted) {
-            const [[alert]] = await app.db
+            const [claimed] = await app.db
                 .privileged('alertFamily')
                 .run<[Claimed[]]>({
                     text: CLAIM,
-                    values: [started, app.clock.now()],
+                    values: [started, app.clock.now(), AT_ONCE - sending.size],
                 });
-            if (!alert) break;
-            const sent: Promise<unknown> = deliver(app, alert)
-                .catch((error: unknown) =>
-                    app.log.error({ err: error }, 'an alert was not sent'),
-                )
-                .finally(() => sending.delete(sent));
-            if (sending.add(sent).size >= AT_ONCE) await Promise.race(sending);
+            if (claimed.length === 0) break;
+            claimed.forEach(start);
+            if (sending.size >= AT_ONCE) await Promise.race(sending);
         }
     } finally {
         await Promise.all(sending);
