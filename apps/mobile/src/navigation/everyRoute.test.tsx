@@ -65,9 +65,9 @@ const RECORDS: Record<string, [params: object | undefined, text: string]> = {
     Medications: [undefined, 'Painkiller'],
     Health: [undefined, '190/125'],
     Education: [undefined, 'Sample article'],
-    Family: [undefined, '61.5'],
+    Family: [undefined, 'Blood pressure 190/125 mmHg'],
     SharedPatient: [{ patientId: seeded.received.patientId }, '190/125'],
-    SharePreview: [{ grantId: seeded.given.id }, '61.5'],
+    SharePreview: [{ grantId: seeded.given.id }, 'Blood pressure 190/125 mmHg'],
     ShareSettings: [{ grantId: seeded.received.id }, 'Test Relative'],
     PlanEditor: [{ planId: seeded.plan.id }, 'Sample'],
     VisitForm: [{ visitId: seeded.visit.id }, '14:30'],
@@ -101,6 +101,8 @@ async function open(name: string, session = {}, params?: object) {
             ],
         }),
     );
+    await settle();
+    // Shared records are asked for only once the grants have been drawn.
     await settle();
 }
 
