@@ -2,13 +2,16 @@ import type { Socket } from 'node:net';
 import { seedHeavyUser } from '../apps/server/src/records/testing/heavyUser';
 import { rowFor } from '../apps/server/src/records/testing/rows';
 import { SCOPES, SECOND } from '../packages/core/src';
-import { expect, tab, test, text } from './support/fixtures';
+import { expect, tab, taipei, test, text } from './support/fixtures';
 import { seedRows } from './support/records';
 import { share } from './support/sharing';
 
 // Counts bytes, which unlike times are the same on every run. IDLE_MINUTES=60 sits out a whole hour.
 const MINUTES = Number(process.env.IDLE_MINUTES ?? 1);
 const MEGABYTE = 1e6;
+
+// The first minute crosses midnight in UTC, which must fetch nothing again.
+test.use({ now: taipei('2027-03-10 07:59') });
 
 test('an idle relative costs under 1 MB an hour, both ways and with headers', async ({
     openApp,

@@ -25,6 +25,8 @@ const NO_ROWS: AnyRow[] = [];
 interface Held {
     rows: AnyRow[];
     memory: PageMemory;
+    /** Where the last days begin. If it moved with the clock, both parts would be new. */
+    cut: Date;
 }
 
 const dayOf = (at: Date | number, round = Math.floor): Date =>
@@ -36,8 +38,7 @@ function wholeDays({ from, to }: InstantRange): InstantRange {
 }
 
 /** The last days apart from the rest, so that one new row fetches no months again. */
-function partsOf(days?: InstantRange): Partial<InstantRange>[] {
-    const cut = dayOf(Date.now() - DAY);
+function partsOf(cut: Date, days?: InstantRange): Partial<InstantRange>[] {
     if (!days || cut <= days.from || cut >= days.to) return [days ?? {}];
     return [
         { from: days.from, to: cut },
@@ -61,10 +62,10 @@ export function useSharedRecords(
         queryKey: ['shared', patientId, table, days],
         queryFn: patientId
             ? async ({ client, queryKey, signal }): Promise<Held> => {
-                  const memory =
-                      client.getQueryData<Held>(queryKey)?.memory ?? new Map();
+                  const { memory = new Map(), cut = dayOf(Date.now() - DAY) } =
+                      client.getQueryData<Held>(queryKey) ?? {};
                   const parts = await Promise.all(
-                      partsOf(days).map((part) =>
+                      partsOf(cut, days).map((part) =>
                           listRecords(
                               api,
                               table,
@@ -73,7 +74,7 @@ export function useSharedRecords(
                           ),
                       ),
                   );
-                  return { rows: parts.flat(), memory };
+                  return { rows: parts.flat(), memory, cut };
               }
             : skipToken,
         select: useCallback(
