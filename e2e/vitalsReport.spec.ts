@@ -47,6 +47,7 @@ test('90 days of everything print offline with no reading left out, and users’
     const page = await openApp(patient, 'health');
     await tab(page, '90 days').click();
     await button(page, 'Report').click();
+    await expect(text(page.getByRole('dialog'), 'Dec 11, 2026')).toBeVisible();
     // A new device fetches its history for the first report, and keeps it.
     await button(page, 'Print or save as PDF').click();
     await expect(page.frameLocator('iframe').locator('h1')).toHaveCount(1);
@@ -60,7 +61,7 @@ test('90 days of everything print offline with no reading left out, and users’
         patient.profile.displayName,
         'Dec 11, 2026 – Mar 10, 2027',
         'Doses taken: 25% (8 taken, 0 skipped, 24 missed',
-        `Tablet ${MARKUP} 1 tablet at 08:00 · Every day`,
+        `Tablet ${MARKUP} recorded from 3/7 1 tablet at 08:00 · Every day`,
         'Blood pressure 185/110 mmHg Very high, 3/10 07:00',
         `185/110 mmHg ${MARKUP}`,
     ])

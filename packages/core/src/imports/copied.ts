@@ -1,5 +1,6 @@
 import { timedId } from '../doses';
-import { fromWallClock, HOUR, MINUTE, toWallClock } from '../time';
+import { AFTER_MEAL } from '../measuring';
+import { fromWallClock, MINUTE, toWallClock } from '../time';
 import type { DayPeriod, GlucoseContext, VitalReading } from '../vitals';
 
 // Readings that are copied in, from a file or from paper.
@@ -14,7 +15,6 @@ const USUAL_CLOCK: Record<DayPeriod, string> = {
 };
 
 const BEDTIME = '22:00';
-const AFTER_MEAL = 2 * HOUR;
 
 interface Untimed {
     date: string;

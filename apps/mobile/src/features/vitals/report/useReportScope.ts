@@ -29,7 +29,7 @@ export function useReportScope(
     const profile = useProfile();
     const today = useToday();
     const subject = { owner, scopes, profile: owner.readOnly ? null : profile };
-    const [chosen, choose] = useState<ReportSpan | undefined>(chosenDays);
+    const [chosen, choose] = useState<ReportSpan>();
     const { data: sinceVisit, isPending } = useQuery({
         queryKey: ['daysSinceVisit', owner.id, today],
         queryFn: async () =>
@@ -41,7 +41,7 @@ export function useReportScope(
         gcTime: 0,
     });
     const usual = sinceVisit ? 'sinceVisit' : USUAL_DAYS;
-    const span = chosen ?? (isPending ? undefined : usual);
+    const span = chosen ?? chosenDays ?? (isPending ? undefined : usual);
     const days = span === 'sinceVisit' ? (sinceVisit ?? USUAL_DAYS) : span;
     return { subject, days, span, hasVisit: !!sinceVisit, choose };
 }

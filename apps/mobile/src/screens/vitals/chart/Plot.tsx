@@ -8,7 +8,7 @@ import {
 import { formatDate } from '@/i18n/dates';
 import { useOnDemand } from '@/lib/useOnDemand';
 import { useColors, useTextScale } from '@/styles/theme';
-import { size, typeScale } from '@/styles/tokens';
+import { size, space, typeScale } from '@/styles/tokens';
 import {
     nearestStop,
     type ChartStop,
@@ -43,6 +43,13 @@ export function Plot({ chart, label, touched, onTouch }: Props): ReactNode {
     const line = typeScale.caption.line * scale;
     const dateWidth = size.target * scale;
     const everyOther = chart.dateTicks.length * dateWidth > width;
+
+    // The last date may reach into the card's padding, and no further.
+    const dateLeft = (x: number): number =>
+        Math.min(
+            placeOf(chart, box, { x, value: 0 }).x - dateWidth / 2,
+            width + space.md - dateWidth,
+        );
 
     function touch({ nativeEvent }: GestureResponderEvent): void {
         const x =
@@ -109,9 +116,7 @@ export function Plot({ chart, label, touched, onTouch }: Props): ReactNode {
                                 {
                                     top: height,
                                     width: dateWidth,
-                                    left:
-                                        placeOf(chart, box, { x, value: 0 }).x -
-                                        dateWidth / 2,
+                                    left: dateLeft(x),
                                 },
                             ]}
                         >
