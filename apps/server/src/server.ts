@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import { MINUTE } from '@medication-reminder/core';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import {
@@ -18,7 +19,7 @@ import { guardRoutes } from './http/guards';
 import { loggerOptions, logRequests, type LogStream } from './http/logging';
 import { describeRoutes } from './http/openApi';
 import { pages } from './http/pages';
-import type { Services } from './http/routes';
+import type { Routes, Services } from './http/routes';
 import { serviceRoutes } from './http/serviceRoutes';
 import { withCeilings } from './messages/ceilings';
 import { recordRoutes } from './records/routes';
@@ -27,14 +28,25 @@ import { sharingRoutes } from './sharing/routes';
 import { Throttles } from './throttles/throttles';
 import { weatherRoutes } from './weather/routes';
 
+/** Not for answers with a token or a code, which their length could give away. */
+function compressed(routes: Routes): Routes {
+    return async (app) => {
+        await app.register(compress, {
+            encodings: ['br', 'gzip'],
+            globalDecompression: false,
+        });
+        await app.register(routes);
+    };
+}
+
 const ROUTES = [
     serviceRoutes,
     authRoutes,
     accountRoutes,
-    recordRoutes,
+    compressed(recordRoutes),
     sharingRoutes,
-    contentRoutes,
-    drugRoutes,
+    compressed(drugRoutes),
+    compressed(contentRoutes),
     weatherRoutes,
     adminRoutes,
 ];

@@ -36,7 +36,7 @@ interface ApiClientOptions extends CreateAxiosDefaults {
     onSessionEnded(end: SessionEnd): void;
 }
 
-const TIMEOUT = 10 * SECOND;
+export const TIMEOUT = 10 * SECOND;
 const WRONG_SECRET = /password|code|credentials/;
 
 /** The subject of the access token. Only the server verifies it. */

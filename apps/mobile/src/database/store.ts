@@ -21,7 +21,7 @@ import { Stamper } from './stamper';
 const MAX_ROWS_PER_SAVE = 2000;
 
 /** How far around today Home and the reminders look at doses. */
-const NEAR = 9 * DAY;
+export const NEAR = 9 * DAY;
 
 export type RefusalChoice = 'retry' | 'discard';
 

@@ -9,7 +9,7 @@ import {
 } from '@/database/chunks';
 import type { ManifestData } from '@/database/manifest';
 import type { Chunks } from '@/database/replica';
-import type { RecordStore } from '@/database/store';
+import { NEAR, type RecordStore } from '@/database/store';
 import {
     DAY,
     gatherBy,
@@ -28,6 +28,20 @@ import type { Transport } from './transport';
 const RECENT = 92 * DAY;
 const MONTHS_PER_STEP = 3;
 
+const FOR_REMINDERS: TableName[] = [
+    'plan-revisions',
+    'dose-events',
+    'supplies',
+    'stays',
+    'prescriptions',
+    'visits',
+];
+/** A sensor's readings can take minutes, so nothing waits behind them. */
+const LATER_STAGES: TableName[][] = [
+    TABLE_NAMES.filter((table) => table !== 'vitals'),
+    ['vitals'],
+];
+
 async function fetchChunks(
     transport: Transport,
     tables: TableName[],
@@ -43,40 +57,67 @@ async function fetchChunks(
     return new Map(fetched.flat());
 }
 
+/** Stores tables from a month on. False if the server was restored meanwhile. */
+async function loadTables(
+    store: RecordStore,
+    transport: Transport,
+    tables: TableName[],
+    update: Partial<ManifestData> & { cursor: string; keptFrom: string },
+): Promise<boolean> {
+    const { cursor: before } = store.manifest.data;
+    const { keptFrom, cursor } = update;
+    const from = startOfMonth(keptFrom);
+    const chunks = await fetchChunks(transport, tables, { from });
+    // Lists from a restored server may lack rows that are held only here.
+    const check = { cursor, changes: [], holdsMore: true };
+    if ((await transport.sync(check)).reload) return false;
+    await store.atCursor(before, () => {
+        // Months that were dropped meanwhile stay dropped.
+        const { keptFrom: _month, ...rest } = update;
+        return store.replica.write(chunks, update.sizes ? update : rest);
+    });
+    return true;
+}
+
 /**
- * Replaces what is stored by the small tables and the recent months. A sensor's
- * readings can take minutes, so a device without any stores the rest first.
+ * Replaces what is stored. A new device takes only what its checklist and
+ * reminders need, and one that is in use all that its screens open with.
  */
-export async function loadRecent(
+export async function loadAfresh(
     store: RecordStore,
     transport: Transport,
     { cursor, serverTime }: SyncAnswer,
-    onStored: () => void,
 ): Promise<void> {
-    const { cursor: before, tables: loaded } = store.manifest.data;
+    const { tables: loaded } = store.manifest.data;
+    const span = loaded.length > 0 ? RECENT : NEAR;
     // The device's clock may be years off, and not yet corrected.
-    const keptFrom = monthAt(Date.parse(serverTime) - RECENT);
-    const from = startOfMonth(keptFrom);
-
-    async function load(
-        tables: TableName[],
-        since: string | null,
-        update: Partial<ManifestData>,
-    ): Promise<boolean> {
-        const chunks = await fetchChunks(transport, tables, { from });
-        // Lists from a server restored meanwhile may lack rows held only here.
-        const check = { cursor, changes: [], holdsMore: true };
-        if ((await transport.sync(check)).reload) return false;
-        await store.atCursor(since, () => store.replica.write(chunks, update));
-        onStored();
-        return true;
-    }
-
-    const waits = !loaded.includes('vitals');
-    const tables = TABLE_NAMES.filter((table) => !waits || table !== 'vitals');
+    const keptFrom = monthAt(Date.parse(serverTime) - span);
+    const tables = TABLE_NAMES.filter(
+        (table) => loaded.includes(table) || FOR_REMINDERS.includes(table),
+    );
     const fresh = { cursor, keptFrom, tables, full: false, sizes: {} };
-    if ((await load(tables, before, fresh)) && waits)
-        await load(['vitals'], cursor, { tables: TABLE_NAMES });
+    await loadTables(store, transport, tables, fresh);
+}
+
+/**
+ * Adds the tables that a first sync or an upgrade has left to load, and keeps
+ * each stage that arrives. False if the server was restored meanwhile.
+ */
+export async function loadMissingTables(
+    store: RecordStore,
+    transport: Transport,
+    onStored: () => void,
+): Promise<boolean> {
+    for (const stage of LATER_STAGES) {
+        const { cursor, keptFrom, tables: loaded } = store.manifest.data;
+        const missing = stage.filter((table) => !loaded.includes(table));
+        if (!cursor || !keptFrom || missing.length === 0) continue;
+        const update = { cursor, keptFrom, tables: [...loaded, ...missing] };
+        if (!(await loadTables(store, transport, missing, update)))
+            return false;
+        onStored();
+    }
+    return true;
 }
 
 /** Stores a few more old months. False once there is no more, or no room. */

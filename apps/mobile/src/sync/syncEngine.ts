@@ -13,7 +13,7 @@ import {
     type TableName,
 } from '@medication-reminder/core';
 import { crossedMarks, isMark, type CrossedMark } from './crossedMarks';
-import { loadOlder, loadRange, loadRecent } from './history';
+import { loadAfresh, loadMissingTables, loadOlder, loadRange } from './history';
 import type { Transport } from './transport';
 
 interface Exchange extends SyncAnswer {
@@ -179,13 +179,12 @@ export class SyncEngine {
     private async absorb(answer: Exchange): Promise<boolean> {
         const { store, transport } = this;
         const { since, cursor, changes, reload } = answer;
-        const { tables } = store.manifest.data;
-        const upgraded = since && TABLE_NAMES.some((t) => !tables.includes(t));
+        const wakeLoads = (): void =>
+            this.waiting.splice(0).forEach((wake) => wake());
         if (reload === 'restored') await this.sendEverything();
-        if (reload || upgraded) {
-            await loadRecent(store, transport, answer, () =>
-                this.waiting.splice(0).forEach((wake) => wake()),
-            );
+        if (reload) {
+            await loadAfresh(store, transport, answer);
+            wakeLoads();
             return true;
         }
         const update = since ? { cursor } : { cursor, ...WHOLE_HISTORY };
@@ -195,7 +194,8 @@ export class SyncEngine {
             await store.atCursor(since, () =>
                 store.replica.apply(changes, update),
             );
-        return answer.more;
+        if (answer.more) return true;
+        return !(await loadMissingTables(store, transport, wakeLoads));
     }
 
     private async sendEverything(): Promise<void> {
