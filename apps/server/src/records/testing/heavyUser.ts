@@ -7,6 +7,7 @@ import {
     medPlanSchema,
     recordDose,
     vitalReadingSchema,
+    type MedPlan,
 } from '@medication-reminder/core';
 import type { Queries } from '../../db/access';
 import { writeRecords, type Write } from '../write';
@@ -20,20 +21,25 @@ const READINGS = [
 ];
 const ROWS_PER_WRITE = 5000;
 
-/** Six medicines four times a day, all taken, and eight readings a day, up to `now`. */
+function sixPlans(from: Date) {
+    return Array.from({ length: 6 }, (_, index) =>
+        medPlanSchema.parse(
+            planRow(from.toISOString(), {
+                customName: `Test medicine ${index + 1}`,
+                times: ['08:00', '12:00', '18:00', '22:00'],
+            }),
+        ),
+    );
+}
+
+/** Six medicines four times a day, or `plans`, all taken, and eight readings a day, up to `now`. */
 export async function seedHeavyUser(
     db: Queries,
     ownerId: string,
-    { days, now }: { days: number; now: Date },
+    { days, now, plans }: { days: number; now: Date; plans?: MedPlan[] },
 ) {
     const from = new Date(+now - days * DAY);
-    const revisions = Array.from({ length: 6 }, (_, index) => {
-        const plan = planRow(from.toISOString(), {
-            customName: `Test medicine ${index + 1}`,
-            times: ['08:00', '12:00', '18:00', '22:00'],
-        });
-        return firstRevision(medPlanSchema.parse(plan));
-    });
+    const revisions = (plans ?? sixPlans(from)).map((plan) => firstRevision(plan));
     const doses = listDoses(assemblePlans(revisions), [], {
         from,
         to: now,
