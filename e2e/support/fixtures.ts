@@ -94,7 +94,14 @@ export const test = base.extend<Fixtures>({
             context.on('weberror', (event) => crashes.push(event.error()));
             await context.clock.install({ time: server.clock.now() });
             const page = await context.newPage();
+            // A test may go offline at once, where no service worker holds the screens.
+            const screens = page.waitForEvent('requestfinished', {
+                predicate: (request) =>
+                    request.url().includes('/laterScreens-'),
+                timeout: 60_000,
+            });
             await page.goto(`/app/${path}`);
+            await screens;
             return page;
         });
         expect(crashes, 'uncaught errors in the app').toEqual([]);

@@ -4,8 +4,16 @@ import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { root } from './run.js';
 
 const COMPRESSIBLE = /\.(html|js|css|json|svg|ttf)$/;
-// The two levels above this take twenty times as long for a few per cent.
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+
+/**
+ * The top level takes twenty times as long, which only the scripts are worth.
+ * @param {string} name
+ * @returns {import('node:zlib').BrotliOptions}
+ */
+function brotliFor(name) {
+    const level = name.endsWith('.js') ? 11 : 9;
+    return { params: { [constants.BROTLI_PARAM_QUALITY]: level } };
+}
 
 /**
  * Puts `.br` and `.gz` copies beside each file, for the server to choose from.
@@ -17,7 +25,10 @@ export function precompress(folder) {
         if (!COMPRESSIBLE.test(name)) continue;
         const file = join(root, folder, name);
         const content = readFileSync(file);
-        writeFileSync(`${file}.br`, brotliCompressSync(content, BROTLI));
+        writeFileSync(
+            `${file}.br`,
+            brotliCompressSync(content, brotliFor(name)),
+        );
         writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
     }
 }

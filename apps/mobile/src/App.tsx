@@ -2,11 +2,11 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppearanceProvider } from './components/AppearanceProvider';
 import { CrashBoundary } from './components/CrashBoundary';
 import { DialogHost, ToastHost } from './components/ui';
+import { DragRoot } from './device/drag';
 import { setPageLanguage } from './device/language';
 import { useLanguage } from './i18n';
 import { queryClient } from './lib/queryClient';
@@ -33,14 +33,14 @@ function Frame(): ReactNode {
     const language = useLanguage();
     useEffect(() => setPageLanguage(language), [language]);
     return (
-        <GestureHandlerRootView style={styles.page}>
+        <DragRoot style={styles.page}>
             <StatusBar />
             <View role="main" style={styles.column}>
                 <CrashBoundary>{restored && <Navigation />}</CrashBoundary>
                 <DialogHost />
                 <ToastHost />
             </View>
-        </GestureHandlerRootView>
+        </DragRoot>
     );
 }
 

@@ -3,8 +3,8 @@ import { usePreferences } from '@/stores/preferences';
 import type { Language } from '@medication-reminder/core';
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
-import * as english from './en';
-import * as chinese from './zh-TW';
+import { BUNDLED } from './bundled';
+import type * as english from './en';
 
 declare module 'i18next' {
     interface CustomTypeOptions {
@@ -24,21 +24,26 @@ export function currentLanguage(): Language {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-    lng: currentLanguage(),
+    lng: currentLanguage() in BUNDLED ? currentLanguage() : 'zh-TW',
     fallbackLng: 'en',
     initAsync: false,
-    resources: {
-        en: { translation: english },
-        'zh-TW': { translation: chinese },
-    },
+    resources: { ...BUNDLED },
     // React escapes; a page built as text must escape for itself.
     interpolation: { escapeValue: false },
 });
 
-usePreferences.subscribe(() => {
+/** A browser fetches English when it is wanted, and stays in Chinese if it cannot. */
+export async function followLanguage(): Promise<void> {
+    if (!i18n.hasResourceBundle(currentLanguage(), 'translation')) {
+        const words = await import('./en').catch(() => null);
+        if (!words) return;
+        i18n.addResourceBundle('en', 'translation', words);
+    }
     if (i18n.language !== currentLanguage())
-        void i18n.changeLanguage(currentLanguage());
-});
+        await i18n.changeLanguage(currentLanguage());
+}
+
+usePreferences.subscribe(() => void followLanguage());
 
 export function useLanguage(): Language {
     return useTranslation().i18n.language as Language;

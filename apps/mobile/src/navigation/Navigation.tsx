@@ -4,10 +4,11 @@ import { ReminderHost } from '@/screens/reminders/ReminderHost';
 import { useColors } from '@/styles/theme';
 import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 
 import { enableScreens } from 'react-native-screens';
 import { useIsPatient } from './guards';
+import { fetchLaterScreens } from './later';
 import { RootStack } from './RootStack';
 import { useUndoInPlace } from './useUndoInPlace';
 
@@ -24,6 +25,7 @@ const linking = {
 
 export function Navigation(): ReactNode {
     useKeyboardControl();
+    useEffect(fetchLaterScreens, []);
     const { page, primary } = useColors();
     const isPatient = useIsPatient();
     const onStateChange = useUndoInPlace();

@@ -1,11 +1,7 @@
-import { EducationScreen } from '@/screens/education/EducationScreen';
-import { HealthLogScreen } from '@/screens/health/HealthLogScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
-import { MedicationsScreen } from '@/screens/medications/MedicationsScreen';
-import { SettingsScreen } from '@/screens/settings/SettingsScreen';
-import { FamilyScreen } from '@/screens/sharedWithMe/FamilyScreen';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsPatient } from './guards';
+import { later } from './later';
 import { RouteBoundary } from './RouteBoundary';
 import { TabBar } from './TabBar';
 import { TabScope } from './TabScope';
@@ -24,17 +20,23 @@ export const Tabs = createBottomTabNavigator({
             screens: {
                 Home: { screen: HomeScreen, linking: 'home' },
                 Medications: {
-                    screen: MedicationsScreen,
+                    screen: later('MedicationsScreen'),
                     linking: 'medications',
                 },
-                Health: { screen: HealthLogScreen, linking: 'health' },
-                Education: { screen: EducationScreen, linking: 'education' },
+                Health: { screen: later('HealthLogScreen'), linking: 'health' },
+                Education: {
+                    screen: later('EducationScreen'),
+                    linking: 'education',
+                },
             },
         },
         Everyone: {
             screens: {
-                Family: { screen: FamilyScreen, linking: 'family' },
-                Settings: { screen: SettingsScreen, linking: 'settings' },
+                Family: { screen: later('FamilyScreen'), linking: 'family' },
+                Settings: {
+                    screen: later('SettingsScreen'),
+                    linking: 'settings',
+                },
             },
         },
     },

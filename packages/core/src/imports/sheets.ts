@@ -61,8 +61,8 @@ function cellText(cell: unknown): string {
 }
 
 async function workbookSheets(bytes: Uint8Array): Promise<Sheet[]> {
-    const { default: readWorkbook } = await import('read-excel-file/universal');
-    const { unzipSync, zipSync } = await import('fflate');
+    const { readWorkbook, unzipSync, zipSync } =
+        await import('./workbookLibraries');
     let unpacked = 0;
     const parts = unzipSync(bytes, {
         filter({ name, originalSize }) {

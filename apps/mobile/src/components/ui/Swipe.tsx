@@ -1,7 +1,7 @@
+import { SidewaysDrag } from '@/device/drag';
 import { size, space } from '@/styles/tokens';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Dragged } from './Touchable';
 
 // Long enough that an unsteady scroll swipes nothing.
@@ -34,21 +34,15 @@ export function Swipe({ onSwipe, underlay, children }: Props): ReactNode {
             useNativeDriver: false,
         }).start(() => setDragged(undefined));
     }
-    const pan = Gesture.Pan()
-        .runOnJS(true)
-        .activeOffsetX([-START_AFTER, START_AFTER])
-        .failOffsetY([-START_AFTER, START_AFTER])
-        .onUpdate(({ translationX }) => {
-            translateX.setValue(
-                Math.max(-REACH, Math.min(REACH, translationX)),
-            );
-            setDragged(directionOf(translationX));
-        })
-        .onEnd(({ translationX }, released) => {
-            if (released && Math.abs(translationX) >= COUNTS_AFTER)
-                onSwipe(directionOf(translationX));
-            void putBack();
-        });
+    function follow(distance: number): void {
+        translateX.setValue(Math.max(-REACH, Math.min(REACH, distance)));
+        setDragged(directionOf(distance));
+    }
+    function finish(distance: number, released: boolean): void {
+        if (released && Math.abs(distance) >= COUNTS_AFTER)
+            onSwipe(directionOf(distance));
+        void putBack();
+    }
     return (
         <View>
             {dragged && (
@@ -56,11 +50,15 @@ export function Swipe({ onSwipe, underlay, children }: Props): ReactNode {
                     {underlay?.(dragged)}
                 </View>
             )}
-            <GestureDetector gesture={pan} touchAction="pan-y">
+            <SidewaysDrag
+                startAfter={START_AFTER}
+                onMove={follow}
+                onEnd={finish}
+            >
                 <Animated.View style={{ transform: [{ translateX }] }}>
                     <Dragged value={!!dragged}>{children}</Dragged>
                 </Animated.View>
-            </GestureDetector>
+            </SidewaysDrag>
         </View>
     );
 }

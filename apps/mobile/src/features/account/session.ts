@@ -2,6 +2,7 @@ import { onSessionEnded } from '@/api/client';
 import { accountOf } from '@/api/createApiClient';
 import { onOtherTabWrite } from '@/device/tabs';
 import { tokenStore } from '@/device/tokens';
+import { followLanguage } from '@/i18n';
 import { queryClient } from '@/lib/queryClient';
 import { fetchAccount, logout } from '@/services/account';
 import { preferencesLoaded } from '@/stores/preferences';
@@ -133,7 +134,10 @@ async function followOtherTab(): Promise<void> {
 }
 
 async function resume(): Promise<void> {
-    const [stored] = await Promise.all([storedAccount(), preferencesLoaded]);
+    const [stored] = await Promise.all([
+        storedAccount(),
+        preferencesLoaded.then(followLanguage),
+    ]);
     const leaving = await unfinishedWipes(stored?.id);
     const account = stored && !leaving.includes(stored.id) ? stored : null;
     if (stored && !account) await AsyncStorage.removeItem(ACCOUNT_KEY);

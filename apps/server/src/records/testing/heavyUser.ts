@@ -39,7 +39,9 @@ export async function seedHeavyUser(
     { days, now, plans }: { days: number; now: Date; plans?: MedPlan[] },
 ) {
     const from = new Date(+now - days * DAY);
-    const revisions = (plans ?? sixPlans(from)).map((plan) => firstRevision(plan));
+    const revisions = (plans ?? sixPlans(from)).map((plan) =>
+        firstRevision(plan),
+    );
     const doses = listDoses(assemblePlans(revisions), [], {
         from,
         to: now,

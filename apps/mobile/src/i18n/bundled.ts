@@ -1,0 +1,8 @@
+import * as english from './en';
+import * as chinese from './zh-TW';
+
+/** The languages that need no loading. A phone words reminders with no screen open. */
+export const BUNDLED = {
+    en: { translation: english },
+    'zh-TW': { translation: chinese },
+};

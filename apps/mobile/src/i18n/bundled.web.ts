@@ -1,0 +1,3 @@
+import * as chinese from './zh-TW';
+
+export const BUNDLED = { 'zh-TW': { translation: chinese } };
