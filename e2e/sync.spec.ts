@@ -126,8 +126,15 @@ test('more readings than localStorage holds stop no reminder, mark or table, and
     await seedRows(patient, 'vitals', readings);
     await seedPlan(patient, 'Aspirin');
     const page = await openApp(patient, 'home', { serviceWorkers: 'allow' });
-    // The readings are the last to arrive.
+    // The readings are the last to arrive, and their older months follow.
     await expect(text(page, '131/77')).toBeVisible({ timeout: 60_000 });
+    await page.waitForFunction(() =>
+        Object.keys(localStorage).some(
+            (key) =>
+                key.endsWith('/manifest') &&
+                JSON.parse(localStorage[key]).keptFrom <= '2026-12',
+        ),
+    );
     await page.waitForFunction(() => navigator.serviceWorker.controller);
     await page.context().setOffline(true);
     await page.reload();
