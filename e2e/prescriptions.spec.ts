@@ -147,8 +147,10 @@ test('a photo becomes six plans in five presses, and each refill is collected in
 test('the next prescription is compared with her ten medicines, and one Undo takes it all back', async ({
     openApp,
     patient,
+    travelTo,
 }) => {
     await seedSampleCase(patient);
+    await travelTo(taipei('2027-01-11 19:30'));
     const before = await stored(patient);
     const page = await openApp(patient, 'medications');
     await button(page, 'Add').click();
@@ -184,7 +186,7 @@ test('the next prescription is compared with her ten medicines, and one Undo tak
     await button(page, 'Done').click();
     await page.getByRole('checkbox', { name: /Antibiotic/ }).click();
     await button(page, CONFIRM).click();
-    // A third dose a day goes through the edit check.
+    // Tonight's dose is due, so the change goes through the edit check.
     await button(page.getByRole('dialog'), 'Save').click();
 
     await expect

@@ -6,7 +6,7 @@ import type { Region, Size } from './picture';
 const CELL = 6;
 /** In cells: how far to look for bare paper, whose brightness varies with the light. */
 const PAPER_REACH = 8;
-const DARKEST_SHARE = 0.8;
+const DARKEST_SHARE = 0.72;
 const LEAST_CONTRAST = 0.12;
 const LEAST_CELLS = 12;
 /** In cells, for the code's edge and its quiet zone. */

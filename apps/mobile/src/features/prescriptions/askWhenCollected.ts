@@ -19,7 +19,7 @@ export async function askWhenCollected(
         paper.date < today &&
         today <= coveredUntil(termsOf(paper, 'earlier', today));
     const answers: Collected[] = mayBeInUse ? ['today', 'earlier'] : ['today'];
-    return ask<Collected | undefined>({
+    return ask({
         icon: 'calendar',
         tone: 'warning',
         title: i18n.t('scan.old.title', {

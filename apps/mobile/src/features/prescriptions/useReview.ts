@@ -45,7 +45,7 @@ export interface Review {
     choose(choices: Partial<Choices>): void;
     answer(line: number, answers: Answers): void;
     /** False if she backs out, or it could not be saved. */
-    confirm(): Promise<boolean>;
+    save(): Promise<boolean>;
 }
 
 export function useReview(
@@ -103,7 +103,7 @@ export function useReview(
         ),
     );
 
-    async function confirm(): Promise<boolean> {
+    async function save(): Promise<boolean> {
         const kept = lines.filter(isKept);
         const paused = unlisted
             .filter((plan) => choices.paused.includes(plan.id))
@@ -150,6 +150,6 @@ export function useReview(
                     at === line ? { ...old, ...given } : old,
                 ),
             ),
-        confirm,
+        save,
     };
 }

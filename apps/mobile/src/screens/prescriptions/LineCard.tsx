@@ -66,7 +66,10 @@ export function LineCard({ line, days, onAnswer }: Props): ReactNode {
                 leading={
                     !cramped && (
                         <MedicineTile
-                            medicine={{ ...medicine, look: plan?.look ?? null }}
+                            medicine={{
+                                ...medicine,
+                                look: question === 'brand' ? null : fields.look,
+                            }}
                         />
                     )
                 }

@@ -52,9 +52,9 @@ export function Review({
         hasWork &&
         Object.keys(refillProblems(choices.terms.refills)).length === 0;
 
-    async function confirm(): Promise<void> {
+    async function save(): Promise<void> {
         setBusy(true);
-        if (await review.confirm()) leave();
+        if (await review.save()) leave();
         else setBusy(false);
     }
 
@@ -89,7 +89,7 @@ export function Review({
                     }
                     disabled={waiting > 0 || !isReady}
                     busy={busy}
-                    onPress={confirm}
+                    onPress={save}
                 />
             }
         >
