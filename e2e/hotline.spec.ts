@@ -1,7 +1,32 @@
 import { watchDialer } from './support/dialer';
-import { button, expect, taipei, test, text } from './support/fixtures';
+import { button, expect, field, taipei, test, text } from './support/fixtures';
 
 test.use({ now: taipei('2027-03-11 12:30') });
+
+test.describe('with a toll-free number', () => {
+    test.use({ serverOptions: { env: { HOTLINE_NUMBER: '0800-000-000' } } });
+
+    test('abroad, the app says what holds only in Taiwan', async ({
+        openApp,
+        patient,
+    }) => {
+        const atHome = await openApp(patient, 'hotline');
+        await expect(text(atHome, 'Toll-free: 0800-000-000')).toBeVisible();
+        await expect(text(atHome, 'In an emergency, call 119.')).toBeVisible();
+
+        const page = await openApp(patient, 'hotline', {
+            timezoneId: 'America/New_York',
+        });
+        const local = 'call the local emergency number (119 in Taiwan)';
+        await expect(text(page, 'toll-free only in Taiwan')).toBeVisible();
+        await expect(text(page, local)).toBeVisible();
+        await page.goto('/app/vitals/reading?type=spo2');
+        await field(page, 'Blood oxygen').fill('88');
+        await button(page, 'Save').click();
+        await expect(page.getByRole('dialog')).toContainText(local);
+        await expect(button(page, /^Call/)).toHaveCount(0);
+    });
+});
 
 test('acceptance check 7: Thursday 12:30 is closed and warns; 14:00 dials at once', async ({
     openApp,

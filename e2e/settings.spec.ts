@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
 import { signIn } from './support/account';
 import { addMealWithPhoto, addWalk, openSegment } from './support/diary';
@@ -89,7 +90,9 @@ test('without a policy from the operator, anybody can read a labelled sample', a
 }) => {
     const page = await openApp(null, 'privacy');
     await expect(text(page, 'Sample, not a legal policy')).toBeVisible();
-    await expect(text(page, /meals and medicines are never uploaded/)).toBeVisible();
+    await expect(
+        text(page, /meals and medicines are never uploaded/),
+    ).toBeVisible();
 });
 
 test.describe("with the operator's links", () => {
@@ -143,6 +146,35 @@ test('the download holds a record that had not synced yet', async ({
     const file = await readFile(await (await download).path(), 'utf8');
     expect(file).toContain(patient.identifier);
     expect(file).toContain('"activity": "Walking"');
+});
+
+test('with photos the download is an archive, and the weather city goes at sign-out', async ({
+    patient,
+    openApp,
+}) => {
+    const page = await openApp(patient, 'home');
+    await button(page, 'Choose a city').click();
+    await page.getByRole('radio', { name: 'Tainan' }).click();
+    await expect(text(page, '27°C')).toBeVisible();
+    await openSegment(page, 'Meals');
+    await addMealWithPhoto(page, '魚湯');
+    await tab(page, 'Settings').click();
+    const download = page.waitForEvent('download');
+    await button(page, /Download my data/).click();
+    const files = unzipSync(await readFile(await (await download).path()));
+    const data = JSON.parse(
+        new TextDecoder().decode(files['my-data-2027-03-10.json']),
+    );
+    const [meal] = data.records['meal-logs'];
+    expect(meal.description).toBe('魚湯');
+    expect(files[`photos/${meal.id}.jpg`].length).toBeGreaterThan(50);
+
+    const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+    expect(await stored()).toContain('Tainan');
+    await button(page, 'Sign out').click();
+    await button(page, 'Delete them and sign out').click();
+    await isSignedOut(page);
+    await expect.poll(stored).not.toContain('Tainan');
 });
 
 test('signing out asks before anything is lost, and the next account sees and uploads none of it', async ({

@@ -1,7 +1,15 @@
 import { MINUTE } from '@medication-reminder/core';
 import { pretendFull } from '../apps/server/src/records/testing/fullAccount';
 import { rowFor } from '../apps/server/src/records/testing/rows';
-import { button, expect, tab, taipei, test, text } from './support/fixtures';
+import {
+    button,
+    expect,
+    field,
+    tab,
+    taipei,
+    test,
+    text,
+} from './support/fixtures';
 import { group, seedPlan } from './support/medications';
 import { seedRows } from './support/records';
 import { recordBloodPressure, storedReadings } from './support/vitals';
@@ -90,6 +98,27 @@ test('a wrong clock is pointed out, and what it dated ahead is kept until discar
     await button(page.getByRole('dialog'), 'Discard').click();
     await expect(text(page, 'Everything is uploaded')).toBeVisible();
     expect(await storedReadings(patient)).toEqual(['bp 131/81']);
+});
+
+test('a reading that a fast clock dated ahead is given its real time from Sync', async ({
+    openApp,
+    patient,
+}) => {
+    const page = await openApp(patient, 'home');
+    await page.clock.setSystemTime(taipei('2027-05-01 10:55'));
+    await recordBloodPressure(page, 128, 79);
+    await button(page, 'See details').click();
+    await button(page, 'Correct the time').click();
+    await expect(field(page, 'Date')).toHaveValue('2027-03-10');
+    await field(page, 'Time').fill('09:00');
+    await button(page, 'Save').click();
+    await expect(text(page, 'This time is in the future.')).toBeVisible();
+    await field(page, 'Time').fill('07:30');
+    await button(page, 'Save').click();
+    await expect(text(page, 'Everything is uploaded')).toBeVisible();
+    expect((await patient.get('/vitals')).body.items).toMatchObject([
+        { v1: 128, takenAt: taipei('2027-03-10 07:30').toISOString() },
+    ]);
 });
 
 test('a reading past the limit stays on the device, and Sync says why', async ({

@@ -1,5 +1,5 @@
 import type { Words } from '../../support/tour';
-import { network, open, press, setClock, tick, type } from '../steps';
+import { dismiss, network, open, press, setClock, tick, type } from '../steps';
 import { type Leg } from '../stops';
 
 export function lostConnection({
@@ -43,8 +43,9 @@ export function lostConnection({
                 route: 'sync',
                 views: {
                     '': { shows: sync.waitingList },
+                    redate: { by: [press(sync.redate)], opens: 'RedateSheet' },
                     discard: {
-                        by: [press(sync.discard)],
+                        by: [dismiss, press(sync.discard)],
                         opens: 'RefusedCard',
                     },
                 },
@@ -88,6 +89,15 @@ export function lostConnection({
                 route: 'home',
                 before: [network('has signed out')],
                 views: { 'signed out': { shows: account.expired.title } },
+            },
+            {
+                route: 'settings',
+                views: {
+                    'sign in again': {
+                        by: [open(settings.download.title)],
+                        opens: 'Toast',
+                    },
+                },
             },
         ],
     };

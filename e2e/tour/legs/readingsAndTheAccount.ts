@@ -100,6 +100,7 @@ export function readingsAndTheAccount({
                     },
                 },
             },
+            { route: 'settings/password', views: { '': {} } },
             {
                 route: 'delete-account',
                 views: {

@@ -16,3 +16,14 @@ export class ApiError extends Error {
         return this.status === 0 || this.status === 429 || this.status >= 500;
     }
 }
+
+export function isRefusal(error: unknown, reason: string): boolean {
+    return error instanceof ApiError && error.reason === reason;
+}
+
+/** The server may have done what was asked, and only its answer be lost. */
+export function mayHaveWorked(error: unknown): boolean {
+    return (
+        error instanceof ApiError && (error.status === 0 || error.status >= 500)
+    );
+}

@@ -7,6 +7,11 @@ export interface TextFile {
     text: string;
 }
 
+/** A file too large to hold in memory. */
+export interface LargeFile extends Omit<TextFile, 'text'> {
+    fill(append: (bytes: Uint8Array) => void): Promise<void>;
+}
+
 const folder = (): Directory => new Directory(Paths.cache, 'shared');
 
 /**
@@ -32,5 +37,19 @@ export async function shareFile({
 }: TextFile): Promise<void> {
     const file = fileToShare(name);
     file.write(text);
+    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
+export async function shareLargeFile({
+    name,
+    mimeType,
+    fill,
+}: LargeFile): Promise<void> {
+    const file = fileToShare(name);
+    file.create();
+    const handle = file.open();
+    await fill((bytes) => handle.writeBytes(bytes)).finally(() =>
+        handle.close(),
+    );
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }

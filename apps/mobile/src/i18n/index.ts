@@ -4,6 +4,7 @@ import type { Language } from '@medication-reminder/core';
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import { BUNDLED } from './bundled';
+import { emergencyWords } from './emergency';
 import type * as english from './en';
 
 declare module 'i18next' {
@@ -28,8 +29,16 @@ void i18n.use(initReactI18next).init({
     fallbackLng: 'en',
     initAsync: false,
     resources: { ...BUNDLED },
-    // React escapes; a page built as text must escape for itself.
-    interpolation: { escapeValue: false },
+    interpolation: {
+        // React escapes; a page built as text must escape for itself.
+        escapeValue: false,
+        defaultVariables: {
+            // Worked out as each text is filled in, since people travel.
+            emergency: {
+                toString: () => emergencyWords(i18n.language as Language),
+            },
+        },
+    },
 });
 
 /** A browser fetches English when it is wanted, and stays in Chinese if it cannot. */

@@ -1,6 +1,7 @@
 import { measuresOf, VITAL_TYPES, VITALS } from '@medication-reminder/core';
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
+import { EMERGENCY_ABROAD, EMERGENCY_NUMBER } from './emergency';
 import * as en from './en';
 import * as zh from './zh-TW';
 
@@ -37,6 +38,12 @@ test('the other advice on it is what the app says', () => {
             path.split('.').reduce((tree, key) => tree[key], language);
         expect(texts).toEqual([textIn(en), textIn(zh)]);
     }
+});
+
+test('no text names the emergency number itself, which holds only in Taiwan', () => {
+    expect(JSON.stringify([en, zh])).not.toContain(EMERGENCY_NUMBER);
+    for (const words of Object.values(EMERGENCY_ABROAD))
+        expect(page).toContain(words);
 });
 
 test.each(VITAL_TYPES)('it has the thresholds and targets of %s', (type) => {

@@ -1,22 +1,38 @@
-import { recordStorage } from '@/device/recordStorage';
 import { MINUTE } from '@medication-reminder/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
 
-const { persisterFn } = experimental_createQueryPersister({
-    // Android's plain storage could not read back a list of over 2 MB.
-    storage: recordStorage,
-    prefix: 'content',
-    maxAge: Infinity,
-});
+const PREFIX = 'content';
 
-const options = {
-    persister: persisterFn,
-    staleTime: 5 * MINUTE,
-    gcTime: Infinity,
-};
+interface Kept {
+    staleTime: number;
+    gcTime: number;
+}
+
+/** The type hides the generic persister, which would make the data `unknown`. */
+function kept(staleTime: number, refetchOnRestore: true | 'always'): Kept {
+    const { persisterFn: persister } = experimental_createQueryPersister({
+        storage: AsyncStorage,
+        prefix: PREFIX,
+        maxAge: Infinity,
+        refetchOnRestore,
+    });
+    const options = { persister, staleTime, gcTime: Infinity };
+    return options;
+}
 
 /**
- * Query options for public content. No other query ever reaches the disk.
- * The type hides the generic persister, which would make the data `unknown`.
+ * Query options for public content, which is checked at each launch however
+ * new the kept copy is. No other query ever reaches the disk.
  */
-export const keptOffline: Omit<typeof options, 'persister'> = options;
+export const keptOffline = kept(5 * MINUTE, 'always');
+
+/** The same for an answer that serves this long, also after a restart. */
+export const keptFor = (freshFor: number): Kept => kept(freshFor, true);
+
+/** Removes the kept answers of every query whose key starts with `name`. */
+export async function discardKept(name: string): Promise<void> {
+    for (const key of await AsyncStorage.getAllKeys())
+        if (key.startsWith(`${PREFIX}-["${name}"`))
+            await AsyncStorage.removeItem(key);
+}

@@ -19,6 +19,7 @@ export { PartnersScreen } from '@/screens/partners/PartnersScreen';
 export { RefillableScreen } from '@/screens/prescriptions/RefillableScreen';
 export { ScanScreen } from '@/screens/prescriptions/ScanScreen';
 export { ReminderCheckScreen } from '@/screens/reminders/ReminderCheckScreen';
+export { ChangePasswordScreen } from '@/screens/settings/ChangePasswordScreen';
 export { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
 export { PrivacyPolicyScreen } from '@/screens/settings/PrivacyPolicyScreen';
 export { SettingsScreen } from '@/screens/settings/SettingsScreen';

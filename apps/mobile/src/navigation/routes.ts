@@ -38,6 +38,10 @@ export const memberRoutes = {
         screen: later('ShareSettingsScreen'),
         linking: 'family/share/:grantId',
     },
+    ChangePassword: {
+        screen: later('ChangePasswordScreen'),
+        linking: 'settings/password',
+    },
     DeleteAccount: {
         screen: later('DeleteAccountScreen'),
         linking: 'delete-account',

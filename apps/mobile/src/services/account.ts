@@ -1,7 +1,9 @@
 import { api } from '@/api/client';
 import type {
     Account,
+    Choices,
     Language,
+    PasswordChange,
     Profile,
     ProfileInput,
     Tokens,
@@ -43,6 +45,13 @@ export const requestReset = (body: {
 export const resetPassword = (
     body: Answer & { password: string },
 ): Promise<Tokens> => post('/auth/reset-password', body);
+
+export const changePassword = (body: PasswordChange): Promise<void> =>
+    post('/account/password', body);
+
+export async function fetchChoices(): Promise<Choices> {
+    return (await api.get<Choices>('/profile/choices')).data;
+}
 
 export async function fetchAccount(client = api): Promise<Account> {
     return (await client.get<Account>('/account')).data;

@@ -21,3 +21,6 @@ export const useSession = create<Session>(() => ({
 export function patientIdOf({ account }: Session): string | undefined {
     return account?.profile?.role === 'patient' ? account.id : undefined;
 }
+
+export const useHasSignInEnded = (): boolean =>
+    useSession((session) => session.expired);

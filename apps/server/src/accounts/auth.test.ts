@@ -51,6 +51,7 @@ describe('signing up', () => {
         );
         expect(await orm.select().from(passwords)).toContainEqual({
             accountId: id,
+            changedAt: null,
             hash: expect.stringMatching(/^\$argon2id\$v=19\$m=19456,t=2/),
         });
     });

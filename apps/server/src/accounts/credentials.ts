@@ -1,5 +1,5 @@
 import type { Tokens } from '@medication-reminder/core';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { noteReplacedPassword } from '../backup/journal';
 import type { Queries } from '../db/access';
@@ -78,10 +78,12 @@ export function checkPassword(
     });
 }
 
-export async function logIn(
+/** Runs `work` in a transaction during which the password is still the right one. */
+async function withPassword<Result>(
     services: Services,
     attempt: PasswordAttempt,
-): Promise<Tokens> {
+    work: (tx: Queries, accountId: string) => Promise<Result>,
+): Promise<Result> {
     const { accountId, hash } = await checkPassword(services, attempt);
     return services.db.privileged('signIn').transaction(async (tx) => {
         // A reset may have come in while the old password was being checked.
@@ -94,18 +96,39 @@ export async function logIn(
                     eq(passwords.hash, hash),
                 ),
             )
-            .for('share');
+            .for('update');
         if (!unchanged) throw wrongPassword();
-        return startSignIn(services, tx, accountId);
+        return work(tx, accountId);
     });
 }
 
-/** Ends every sign-in of the account, and gives its id. */
+export function logIn(
+    services: Services,
+    attempt: PasswordAttempt,
+): Promise<Tokens> {
+    return withPassword(services, attempt, (tx, accountId) =>
+        startSignIn(services, tx, accountId),
+    );
+}
+
+export async function changePassword(
+    app: FastifyInstance,
+    attempt: PasswordAttempt,
+    newPassword: string,
+    signInId: string,
+): Promise<void> {
+    await withPassword(app, attempt, (tx) =>
+        replacePassword(app, tx, attempt.identifier, newPassword, signInId),
+    );
+}
+
+/** Ends every sign-in of the account but the one to keep, and gives its id. */
 export async function replacePassword(
     app: FastifyInstance,
     tx: Queries,
     identifier: string,
     password: string,
+    keptSignIn?: string,
 ): Promise<string> {
     const stored = await storedPassword(tx, identifier);
     if (!stored) throw new HttpError(401, 'not_registered', 'Sign up first.');
@@ -117,7 +140,14 @@ export async function replacePassword(
             changedAt: app.clock.now().toISOString(),
         })
         .where(eq(passwords.accountId, accountId));
-    await tx.orm.delete(signIns).where(eq(signIns.accountId, accountId));
+    await tx.orm
+        .delete(signIns)
+        .where(
+            and(
+                eq(signIns.accountId, accountId),
+                keptSignIn ? ne(signIns.id, keptSignIn) : undefined,
+            ),
+        );
     noteReplacedPassword(app, stored.hash);
     return accountId;
 }

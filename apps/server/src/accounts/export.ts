@@ -1,17 +1,20 @@
 import {
     accountSchema,
+    choicesSchema,
     idSchema,
     instantSchema,
     SCOPES,
     TABLE_NAMES,
 } from '@medication-reminder/core';
-import { sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { alertChoices } from '../alerts/tables';
+import type { Queries } from '../db/access';
+import type { Services } from '../http/routes';
 import { exportRecords } from '../records/export';
 import { jsonArray } from '../records/lists';
 import type { Reading } from '../records/read';
-import { accessLog, syncStates } from '../records/tables';
+import { accessLog, records, syncStates } from '../records/tables';
 import { NO_TIME } from '../records/write';
 import {
     deviceSyncs,
@@ -19,6 +22,7 @@ import {
     shareGrants,
     shareInvites,
 } from '../sharing/tables';
+import { nameChoices } from './choices';
 import { readAccount } from './profiles';
 import { accounts } from './tables';
 
@@ -32,6 +36,7 @@ export const exportSchema = z.object({
         privacyPolicyVersion: z.string(),
         consentedAt: instantSchema,
     }),
+    ...choicesSchema.shape,
     lastSyncAt: instantSchema.nullable(),
     records: z.partialRecord(z.enum(TABLE_NAMES), z.array(z.unknown())),
     invites: z.array(
@@ -47,7 +52,10 @@ export const exportSchema = z.object({
         z.object({
             ...made,
             patientId: idSchema,
+            /** Null once that patient no longer shares with the person. */
+            patientName: z.string().nullable(),
             viewerId: idSchema,
+            viewerName: z.string(),
             mayAlert: z.boolean(),
             revokedAt: instantSchema.nullable(),
         }),
@@ -96,22 +104,66 @@ async function* accessHistory({
     }
 }
 
+async function namedGrants(
+    db: Queries,
+): Promise<z.input<typeof exportSchema>['grants']> {
+    return db.orm
+        .select({
+            ...getTableColumns(shareGrants),
+            patientName: sql<
+                string | null
+            >`(select name from my_patients() p where p.id = patient_id)`,
+        })
+        .from(shareGrants);
+}
+
+/** The listed medicines that the person's plans name. */
+async function plannedMedicines(
+    db: Queries,
+    ownerId: string,
+): Promise<string[]> {
+    const id = sql<
+        string | null
+    >`${records.data} -> 'changes' ->> 'medicineId'`;
+    const rows = await db.orm
+        .selectDistinct({ id })
+        .from(records)
+        .where(
+            and(
+                eq(records.ownerId, ownerId),
+                eq(records.tableName, 'plan-revisions'),
+            ),
+        );
+    return rows.flatMap((row) => row.id ?? []);
+}
+
 /**
  * A person's own data as JSON text in parts, and none of what is shared with
  * them. Years of records at once would hold up everybody else's requests.
  */
-export async function* exportAccount(reading: Reading): AsyncGenerator<string> {
+export async function* exportAccount(
+    services: Services,
+    reading: Reading,
+): AsyncGenerator<string> {
     const { db, userId: id, now } = reading;
     const { orm } = db;
     // The policies limit each of these tables to the person's own rows.
     const [consent] = await orm.select().from(accounts);
     const [syncState] = await orm.select().from(syncStates);
+    const account = await readAccount(db, id);
+    const { medicineIds = [], conditionIds } = account.profile ?? {};
+    const planned = await plannedMedicines(db, id);
     const rest = shortPart.encode({
         exportedAt: now.toISOString(),
-        account: { ...consent!, ...(await readAccount(db, id)) },
+        account: { ...consent!, ...account },
+        ...(await nameChoices(
+            services,
+            [...medicineIds, ...planned],
+            conditionIds,
+        )),
         lastSyncAt: syncState?.lastSyncAt ?? null,
         invites: await orm.select().from(shareInvites),
-        grants: await orm.select().from(shareGrants),
+        grants: await namedGrants(db),
         alertChoices: await orm.select().from(alertChoices),
         devices: await orm.select().from(deviceSyncs),
         prints: await orm.select().from(printLog).orderBy(printLog.readAt),

@@ -1,9 +1,14 @@
 import { TABLE_NAMES } from '@medication-reminder/core';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { rowFor } from '../records/testing/rows';
+import { planRow, rowFor } from '../records/testing/rows';
 import { invite, shareWithAlerts } from '../sharing/testing/share';
-import { succeeded, type Person } from '../testing';
+import {
+    starterCondition,
+    starterMedicine,
+    succeeded,
+    type Person,
+} from '../testing';
 import { contentsOf, recordOneOfEach } from '../testing/contents';
 import { refusal, serverForFile } from '../testing/suite';
 import { accounts } from './tables';
@@ -74,6 +79,60 @@ test('the export holds nothing of what is shared with the person', async () => {
     const text = JSON.stringify(await succeeded(person.get('/account/export')));
     for (const theirs of [other.identifier, ...Object.values(others.ids)])
         expect(text).not.toContain(theirs);
+});
+
+test('the export names medicines, conditions and relatives', async () => {
+    const person = await server.signUpPatient({
+        displayName: '林美',
+        medicineIds: [starterMedicine('valsartan').id],
+        conditionIds: [starterCondition('kidneyDisease').id],
+    });
+    const plan = planRow(server.clock.now().toISOString(), {
+        customName: null,
+        medicineId: starterMedicine('metformin').id,
+    });
+    await succeeded(person.put(`/med-plans/${plan.id}`, plan));
+    const relative = await server.signUpViewer();
+    const { id } = await shareWithAlerts(person, relative);
+    const grants = [
+        { patientName: '林美', viewerName: relative.profile.displayName },
+    ];
+    expect((await relative.get('/account/export')).body).toMatchObject({
+        medicines: [],
+        grants,
+    });
+
+    await succeeded(person.delete(`/share/grants/${id}`));
+    expect((await person.get('/account/export')).body).toMatchObject({
+        medicines: [{ name: 'Metformin' }, { name: 'Valsartan' }],
+        conditions: [{ name: expect.stringMatching(/kidney/) }],
+        grants,
+    });
+});
+
+test('changing the password needs the old one, and ends only the other sign-ins', async () => {
+    const person = await server.signUpPatient();
+    const { identifier, password } = person;
+    const other = await person.signIn();
+    const newPassword = 'a brand new password';
+    const change = (body: object) =>
+        person.post('/account/password', { password, newPassword, ...body });
+    expect(await change({ password: 'a guess' })).toMatchObject(
+        refusal(401, 'wrong_password'),
+    );
+    expect(await change({ newPassword: 'short' })).toMatchObject(
+        refusal(422, 'password_too_short'),
+    );
+
+    await succeeded(change({}));
+    await succeeded(person.get('/account'));
+    expect((await server.post('/auth/refresh', other)).status).toBe(401);
+    expect(
+        (await server.post('/auth/login', { identifier, password })).status,
+    ).toBe(401);
+    await succeeded(
+        server.post('/auth/login', { identifier, password: newPassword }),
+    );
 });
 
 test('deleting needs the password', async () => {

@@ -1,4 +1,9 @@
-import type { Account, Profile, ProfileInput } from '@medication-reminder/core';
+import {
+    mergeProfile,
+    type Account,
+    type Profile,
+    type ProfileInput,
+} from '@medication-reminder/core';
 import { eq } from 'drizzle-orm';
 import { conditions, medicines } from '../content/tables';
 import type { Queries } from '../db/access';
@@ -35,22 +40,18 @@ function requireListed(
         throw new HttpError(422, reason, 'Choose from the list.');
 }
 
-/** Withdrawing a medicine from the list shuts out nobody who is on it. */
+/** The sponsor's medicine is needed to enrol, not to stay. Retired entries may be kept. */
 async function checkChoices(
     { orm }: Queries,
     input: PatientInput,
     before: Profile | null,
 ): Promise<void> {
     const listed = await orm.select().from(medicines);
-    const isEligible = input.medicineIds.some(
-        (id) =>
-            listed.find((medicine) => medicine.id === id)?.sponsorProduct ??
-            before?.medicineIds.includes(id),
+    const isEligible = listed.some(
+        ({ id, sponsorProduct }) =>
+            sponsorProduct && input.medicineIds.includes(id),
     );
-    const keepsAll =
-        before?.role === 'patient' &&
-        before.medicineIds.every((id) => input.medicineIds.includes(id));
-    if (!isEligible && !keepsAll)
+    if (!isEligible && before?.role !== 'patient')
         throw new HttpError(
             422,
             'no_sponsor_medicine',
@@ -73,10 +74,17 @@ async function checkChoices(
 export async function saveProfile(
     tx: Queries,
     id: string,
-    input: ProfileInput,
+    sent: ProfileInput,
     now: Date,
 ): Promise<Profile> {
+    // Two devices that save at once take turns.
+    await tx.orm
+        .select({ id: profiles.id })
+        .from(profiles)
+        .where(eq(profiles.id, id))
+        .for('no key update');
     const { profile: before } = await readAccount(tx, id);
+    const input = mergeProfile(before, sent);
     const profile: Profile = {
         birthYear: null,
         sex: null,

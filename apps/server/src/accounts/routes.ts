@@ -1,5 +1,7 @@
 import {
     accountSchema,
+    changePasswordSchema,
+    choicesSchema,
     deleteAccountSchema,
     profileInputSchema,
     profileSchema,
@@ -9,7 +11,8 @@ import { HttpError } from '../http/errors';
 import { addressOf } from '../http/guards';
 import type { Routes } from '../http/routes';
 import { readingOf, streamJson } from '../records/lists';
-import { checkPassword } from './credentials';
+import { nameChoices } from './choices';
+import { changePassword, checkPassword } from './credentials';
 import { deleteAccount } from './deletion';
 import { exportAccount, exportSchema } from './export';
 import { readAccount, saveProfile } from './profiles';
@@ -35,7 +38,33 @@ export const accountRoutes: Routes = async (app) => {
             },
         },
         async (request, reply) =>
-            streamJson(reply, exportAccount(readingOf(request))),
+            streamJson(reply, exportAccount(app, readingOf(request))),
+    );
+
+    app.post(
+        '/account/password',
+        {
+            schema: {
+                summary: 'Change the password, and end the other sign-ins',
+                body: changePasswordSchema,
+                response: { 204: z.undefined() },
+            },
+        },
+        async (request, reply) => {
+            const { db, user, body } = request;
+            const { identifier } = await readAccount(db, user.id);
+            await changePassword(
+                app,
+                {
+                    identifier,
+                    password: body.password,
+                    address: addressOf(request),
+                },
+                body.newPassword,
+                user.signInId,
+            );
+            return reply.code(204).send();
+        },
     );
 
     app.delete(
@@ -71,6 +100,25 @@ export const accountRoutes: Routes = async (app) => {
             const { profile } = await readAccount(db, user.id);
             if (profile) return profile;
             throw new HttpError(404, 'no_profile', 'Set up the profile first.');
+        },
+    );
+
+    app.get(
+        '/profile/choices',
+        {
+            schema: {
+                summary:
+                    "The names of one's own medicines and conditions, retired ones included",
+                response: { 200: choicesSchema },
+            },
+        },
+        async ({ db, user }) => {
+            const { profile } = await readAccount(db, user.id);
+            return nameChoices(
+                app,
+                profile?.medicineIds,
+                profile?.conditionIds,
+            );
         },
     );
 

@@ -1,2 +1,3 @@
 export * from './birthYear';
+export * from './mergeProfile';
 export * from './schemas';

@@ -45,6 +45,8 @@ export const resetPasswordSchema = verifyCodeSchema.extend({
     password: newPassword,
 });
 export const deleteAccountSchema = z.object({ password });
+export const changePasswordSchema = z.object({ password, newPassword });
+export type PasswordChange = z.infer<typeof changePasswordSchema>;
 
 export const tokensSchema = z.object({
     accessToken: z.string(),
@@ -55,11 +57,24 @@ export type Tokens = z.infer<typeof tokensSchema>;
 const person = { displayName: nameSchema, timeZone: timeZoneSchema };
 const chosenIds = z.array(idSchema).max(200, 'too_many:200');
 
+/** The profile as the sender last saw it; empty if it saw none. */
+const previous = z
+    .object({
+        displayName: nameSchema,
+        birthYear: z.int().nullable(),
+        sex: z.enum(SEXES).nullable(),
+        medicineIds: chosenIds,
+        conditionIds: chosenIds,
+    })
+    .partial()
+    .optional();
+
 export const profileInputSchema = z.discriminatedUnion('role', [
-    z.object({ role: z.literal('viewer'), ...person }),
+    z.object({ role: z.literal('viewer'), ...person, previous }),
     z.object({
         role: z.literal('patient'),
         ...person,
+        previous,
         birthYear: z.int().min(EARLIEST_BIRTH_YEAR).max(2099),
         sex: z.enum(SEXES, 'required'),
         medicineIds: chosenIds,

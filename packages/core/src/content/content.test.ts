@@ -5,6 +5,7 @@ import {
     findCity,
     hotlineStatus,
     isHttpsPage,
+    isTollFree,
     rankArticles,
     roundCoordinates,
 } from '.';
@@ -31,6 +32,23 @@ describe('the hotline', () => {
     test('the dialer gets the digits alone', () => {
         expect(dialerUrl('+1 (800) 555-0199')).toBe('tel:+18005550199');
     });
+
+    test.each([
+        ['+886 (0)2 0000-0000', '+886200000000', '+886200000000', false],
+        ['+886 02 0000 0000', '+886200000000', '+886200000000', false],
+        ['(02) 0000-0000', '0200000000', '+886200000000', false],
+        ['0800-000-000', '0800000000', '+886800000000', true],
+        ['+886 809 000 000', '+886809000000', '+886809000000', true],
+        ['08-800-0000', '088000000', '+88688000000', false],
+        ['+1 800 555 0199', '+18005550199', '+18005550199', false],
+    ])(
+        '%s is dialled as %s, abroad as %s, and toll-free: %s',
+        (number, home, abroad, free) => {
+            expect(dialerUrl(number)).toBe(`tel:${home}`);
+            expect(dialerUrl(number, true)).toBe(`tel:${abroad}`);
+            expect(isTollFree(number)).toBe(free);
+        },
+    );
 });
 
 test('articles rank by medicine, then condition, then general; others drop out', () => {

@@ -15,6 +15,13 @@ export const medicineSchema = conditionSchema.extend({
 });
 export type Medicine = z.infer<typeof medicineSchema>;
 
+/** The names of what one person has chosen, retired entries included. */
+export const choicesSchema = z.object({
+    medicines: z.array(conditionSchema),
+    conditions: z.array(conditionSchema),
+});
+export type Choices = z.infer<typeof choicesSchema>;
+
 /** Its id is the article's, so two devices mean the same bookmark. */
 export const bookmarkSchema = z.object({
     ...rowFields,

@@ -1,3 +1,5 @@
+import { openSignIn } from '@/lib/navigationRef';
+import { useHasSignInEnded } from '@/stores/session';
 import { useColors, useTint } from '@/styles/theme';
 import { radius, size, space, type Tone } from '@/styles/tokens';
 import type { ReactNode } from 'react';
@@ -72,6 +74,19 @@ interface FailedProps {
 
 export function FailedPanel({ onRetry, advice }: FailedProps): ReactNode {
     const { t } = useTranslation();
+    if (useHasSignInEnded())
+        return (
+            <MessageCard
+                icon="key"
+                tone="warning"
+                title={t('common.loadFailed')}
+                message={t('common.errors.signed_out')}
+                action={{
+                    label: t('account.signIn.submit'),
+                    onPress: openSignIn,
+                }}
+            />
+        );
     return (
         <MessageCard
             icon="cloud-offline"

@@ -1,6 +1,8 @@
+import { isRefusal } from '@/api/errors';
 import { i18n, type Area } from '@/i18n';
 import { errorText } from '@/i18n/reasons';
-import { navigationRef } from '@/lib/navigationRef';
+import { navigationRef, openSignIn } from '@/lib/navigationRef';
+import { useSession } from '@/stores/session';
 import { createStyles, useTextScale } from '@/styles/theme';
 import { radius, shadow, size, space } from '@/styles/tokens';
 import { SECOND } from '@medication-reminder/core';
@@ -10,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { create } from 'zustand';
 import { Button } from './Button';
+import { confirm } from './Dialog';
 import { Icon } from './Icon';
 import { Inline } from './Stack';
 import { Text } from './Text';
@@ -43,9 +46,22 @@ export function showToast(message: string, options: Options = {}): void {
     });
 }
 
+async function offerSignIn(): Promise<void> {
+    const agreed = await confirm({
+        icon: 'key',
+        tone: 'warning',
+        title: i18n.t('account.expired.title'),
+        message: i18n.t('account.expired.why'),
+        confirmLabel: i18n.t('account.signIn.submit'),
+    });
+    if (agreed) openSignIn();
+}
+
 /** Words anything thrown, with an area's own errors before the common ones. */
 export function showError(error: unknown, area?: Area): void {
-    showToast(errorText(error, area), { failed: true });
+    if (isRefusal(error, 'signed_out') && useSession.getState().expired)
+        void offerSignIn();
+    else showToast(errorText(error, area), { failed: true });
 }
 
 function Toast({

@@ -10,6 +10,7 @@ export interface PhotoKey {
 
 export interface PhotoStore {
     find(key: PhotoKey): Promise<string | null>;
+    read(key: PhotoKey): Promise<Uint8Array>;
     keep(key: PhotoKey, uri: string): Promise<void>;
     /** Gives a short-lived address from which it can be kept again. */
     remove(key: PhotoKey): Promise<string | null>;
@@ -57,6 +58,7 @@ export const photoStore: PhotoStore = {
         const file = fileOf(key);
         return file.exists ? file.uri : null;
     },
+    read: (key) => fileOf(key).bytes(),
     async keep(key, uri) {
         folderOf(key.accountId).create(IF_MISSING);
         await new File(uri).copy(fileOf(key), { overwrite: true });

@@ -21,6 +21,10 @@ export const photoStore: PhotoStore = {
         addresses.set(name, address);
         return address;
     },
+    async read(key) {
+        const photo = await get<Blob>(nameOf(key), photos);
+        return new Uint8Array(await photo!.arrayBuffer());
+    },
     async keep(key, uri) {
         await set(nameOf(key), await (await fetch(uri)).blob(), photos);
         addresses.set(nameOf(key), uri);

@@ -5,7 +5,7 @@ const [, patientSchema] = profileInputSchema.options;
 
 /** The server's rules for a patient, with the birth year as it is typed. */
 export const patientFormSchema = patientSchema
-    .omit({ role: true, timeZone: true })
+    .omit({ role: true, timeZone: true, previous: true })
     .extend({
         birthYear: z.string().transform((typed, context) => {
             const parsed = parseBirthYear(typed, new Date().getFullYear());

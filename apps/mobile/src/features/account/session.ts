@@ -97,7 +97,10 @@ export async function beginSession(tokens: Tokens): Promise<void> {
     const account = await fetchAccount();
     await dropWipeNote(account.id);
     await storeAccount(account);
+    // Content may have been withdrawn since the last person here read it.
+    queryClient.removeQueries({ type: 'inactive' });
     useSession.setState({ account, expired: false, locked: false });
+    void queryClient.invalidateQueries();
 }
 
 async function removeAccount(accountId: string): Promise<void> {

@@ -1,5 +1,7 @@
+import { isRefusal, mayHaveWorked } from '@/api/errors';
 import { currentLanguage } from '@/i18n';
 import {
+    changePassword,
     login,
     register,
     requestReset,
@@ -7,7 +9,9 @@ import {
     verifyCode,
     type Credentials,
 } from '@/services/account';
+import type { PasswordChange, Tokens } from '@medication-reminder/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { beginSession } from './session';
 
 export type { Credentials };
@@ -56,15 +60,53 @@ export function useSendCode(): UseMutationResult<
 export function useAnswerCode({
     purpose,
     challengeId,
+    identifier,
     password,
 }: SentCode): UseMutationResult<void, Error, string> {
+    const wasCut = useRef(false);
+
+    /** After a lost answer the code is used up, and the typed password already works. */
+    async function signInInstead(refusal: unknown): Promise<Tokens> {
+        const isDone =
+            isRefusal(refusal, 'already_registered') ||
+            (wasCut.current && isRefusal(refusal, 'code_expired'));
+        if (!isDone) throw refusal;
+        return login({ identifier, password }).catch((error: unknown) => {
+            throw isRefusal(error, 'wrong_password') ? refusal : error;
+        });
+    }
+
     return useMutation({
         ...forgetful,
-        mutationFn: async (code) =>
-            beginSession(
-                await (purpose === 'register'
+        mutationFn: async (code) => {
+            const answer =
+                purpose === 'register'
                     ? verifyCode({ challengeId, code })
-                    : resetPassword({ challengeId, code, password })),
-            ),
+                    : resetPassword({ challengeId, code, password });
+            await beginSession(await answer.catch(signInInstead));
+        },
+        onError: (error) => void (wasCut.current ||= mayHaveWorked(error)),
+    });
+}
+
+export function useChangePassword(): UseMutationResult<
+    void,
+    Error,
+    PasswordChange
+> {
+    const wasCut = useRef(false);
+    return useMutation({
+        ...forgetful,
+        mutationFn: (change) =>
+            changePassword(change).catch((error: unknown) => {
+                if (!wasCut.current || !isRefusal(error, 'wrong_password'))
+                    throw error;
+                // The try whose answer was lost may have set the new one.
+                return changePassword({
+                    ...change,
+                    password: change.newPassword,
+                });
+            }),
+        onError: (error) => void (wasCut.current ||= mayHaveWorked(error)),
     });
 }

@@ -5,6 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { wipeRecords } from '../records';
 import { wipeDeviceLinks } from '../settings/deviceLinks';
 import { wipeCallNumbers } from '../sharedWithMe/callNumbers';
+import { forgetPlace } from '../weather/place';
 
 // A wipe is noted before it starts, so that the next launch can finish it.
 const NOTE = 'wiping/';
@@ -41,6 +42,7 @@ export async function wipeAccountData(accountId: string): Promise<void> {
         wipeDeviceLinks,
         wipeCallNumbers,
         clearSharedFiles,
+        forgetPlace,
     ];
     const results = await Promise.allSettled(
         parts.map(async (wipe) => wipe(accountId)),

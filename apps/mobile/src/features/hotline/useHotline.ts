@@ -1,9 +1,11 @@
 import { confirm, showError, showToast } from '@/components/ui';
 import { i18n } from '@/i18n';
+import { seemsAbroad } from '@/lib/abroad';
 import {
     dialerUrl,
     HOTLINE_HOURS,
     hotlineStatus,
+    isTollFree,
     type OperatorConfig,
 } from '@medication-reminder/core';
 import { useQuery } from '@tanstack/react-query';
@@ -12,6 +14,18 @@ import { operatorConfigQuery } from '../catalog/queries';
 
 export function hoursText(separator: string): string {
     return HOTLINE_HOURS.map(({ from, to }) => `${from}–${to}`).join(separator);
+}
+
+/** The number, and what a call to it costs from here. */
+export function numberText({ hotlineNumber, sample }: OperatorConfig): string {
+    // Keeps the number on one line.
+    const number = hotlineNumber.replace(/ /g, '\u00a0');
+    if (sample) return i18n.t('hotline.sampleNumber', { number });
+    const kind = isTollFree(hotlineNumber) ? 'tollFree' : 'charged';
+    return i18n.t(
+        seemsAbroad() ? `hotline.abroad.${kind}` : `hotline.${kind}`,
+        { number },
+    );
 }
 
 function confirmCallWhileClosed(): Promise<boolean> {
@@ -29,7 +43,7 @@ function confirmCallWhileClosed(): Promise<boolean> {
 async function dial(number: string): Promise<void> {
     if (!hotlineStatus(new Date()).open && !(await confirmCallWhileClosed()))
         return;
-    await openURL(dialerUrl(number)).catch(() =>
+    await openURL(dialerUrl(number, seemsAbroad())).catch(() =>
         showToast(i18n.t('hotline.noDialer', { number }), { failed: true }),
     );
 }

@@ -15,7 +15,8 @@ import {
     type RecordedDose,
 } from '@medication-reminder/core';
 import { randomUUID } from 'expo-crypto';
-import { callEmergency, untilAnswered } from '../vitals/danger';
+import { callEmergency, emergencyChoices } from '../hotline/emergency';
+import { untilAnswered } from '../vitals/danger';
 import { amountText } from './amountWords';
 import { markDoses } from './marking';
 import { planInEffect, usePlans } from './usePlans';
@@ -50,11 +51,7 @@ async function answerLimit(use: AsNeededUse, plan: MedPlan): Promise<void> {
                 '\n\n',
             ),
             choices: [
-                {
-                    label: i18n.t('vitals.medical.call'),
-                    value: 'call',
-                    variant: 'danger',
-                },
+                ...emergencyChoices(),
                 { label: i18n.t('common.ok'), value: 'close' },
             ],
         });

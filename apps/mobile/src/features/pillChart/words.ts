@@ -52,10 +52,10 @@ export const LABELS = {
         'Nếu khác với túi thuốc, hãy làm theo túi thuốc. In lại khi thuốc thay đổi.',
     ],
     emergency: [
-        '緊急狀況請撥 119。',
-        'In an emergency, call 119.',
-        'Dalam keadaan darurat, telepon 119.',
-        'Khi khẩn cấp, gọi 119.',
+        '在台灣，緊急狀況請撥 119。',
+        'In an emergency in Taiwan, call 119.',
+        'Dalam keadaan darurat di Taiwan, telepon 119.',
+        'Khi khẩn cấp ở Đài Loan, gọi 119.',
     ],
 } satisfies Record<string, Wording>;
 

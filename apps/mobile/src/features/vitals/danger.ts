@@ -1,4 +1,3 @@
-import { showToast } from '@/components/ui';
 import { i18n } from '@/i18n';
 import {
     dangerOf,
@@ -7,14 +6,7 @@ import {
     type VitalType,
     type VitalValues,
 } from '@medication-reminder/core';
-import { openURL } from 'expo-linking';
 import { markText, valueText, vitalName } from './words';
-
-export async function callEmergency(): Promise<void> {
-    await openURL('tel:119').catch(() =>
-        showToast(i18n.t('vitals.medical.cannotCall'), { failed: true }),
-    );
-}
 
 /** "Blood glucose 62 mg/dL: Very low", of a dangerous reading. */
 export function findingText(

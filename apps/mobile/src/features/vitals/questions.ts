@@ -11,7 +11,8 @@ import {
     type VitalReading,
     type VitalType,
 } from '@medication-reminder/core';
-import { callEmergency, findingText, untilAnswered } from './danger';
+import { callEmergency, emergencyChoices } from '../hotline/emergency';
+import { findingText, untilAnswered } from './danger';
 import { withUnit } from './words';
 
 const USUAL_STEPS = ['measureAgain', 'contactDoctor', 'ifUnwell'] as const;
@@ -122,11 +123,7 @@ export async function answerDanger(saved: VitalReading[]): Promise<boolean> {
                     ),
                     value: 'again',
                 },
-                {
-                    label: i18n.t('vitals.medical.call'),
-                    value: 'call',
-                    variant: 'danger',
-                },
+                ...emergencyChoices(),
                 { label: i18n.t('common.ok'), value: 'close' },
             ],
         });

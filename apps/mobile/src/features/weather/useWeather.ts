@@ -4,32 +4,16 @@ import {
     roughLocation,
 } from '@/device/location';
 import { useLanguage } from '@/i18n';
-import { keptOffline } from '@/lib/keptOffline';
+import { keptFor } from '@/lib/keptOffline';
 import { useNow } from '@/lib/useNow';
 import { fetchWeather } from '@/services/weather';
 import { WEATHER_FRESH_FOR, type Weather } from '@medication-reminder/core';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { operatorConfigQuery } from '../catalog/queries';
+import { HERE, usePlace } from './place';
 
-const HERE = 'here';
-
-interface Chosen {
-    /** A city's English name, `HERE`, or null before a choice. Never coordinates. */
-    place?: string | null;
-}
-
-// Empty until storage has been read, which starts as the card is first drawn.
-const usePlace = create<Chosen>()(
-    persist((): Chosen => ({}), {
-        name: 'weather-place',
-        storage: createJSONStorage(() => AsyncStorage),
-        merge: (stored) => ({ place: null, ...(stored as Chosen) }),
-    }),
-);
+const KEPT = keptFor(WEATHER_FRESH_FOR);
 
 interface LocalWeather {
     /** The operator has no weather source. */
@@ -59,9 +43,8 @@ export function useWeather(): LocalWeather {
         queryKey: ['weather', place, language],
         queryFn: async () =>
             fetchWeather(city ? { city } : await roughLocation(), language),
-        ...keptOffline,
+        ...KEPT,
         enabled,
-        staleTime: WEATHER_FRESH_FOR,
     });
 
     // By the clock, once a minute: a long timer misses a phone that slept.

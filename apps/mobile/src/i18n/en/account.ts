@@ -46,6 +46,7 @@ export const account = {
     },
     expired: {
         title: 'Please sign in again',
+        why: 'Your sign-in on this device has ended, perhaps because the password was changed or the service was restored from a backup.',
         message:
             'Reminders and recording still work, but nothing is backed up or shared until you do.',
     },

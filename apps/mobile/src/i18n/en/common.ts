@@ -61,6 +61,7 @@ export const common = {
         unavailable: 'The server is busy. Please try again shortly.',
         too_many_attempts: 'Too many tries. Please wait a few minutes.',
         too_many_requests: 'Too many tries. Please wait a few minutes.',
+        signed_out: 'Your sign-in has ended. Please sign in again first.',
         not_saved:
             'Not saved: this device could not store it. Free some space and try again.',
         required: 'Please fill this in.',

@@ -92,7 +92,7 @@ export const doses = {
         someReading: 'A recent reading needs attention.',
         askFirst: 'Ask your doctor before this dose if unsure.',
         limitTitle: 'The limit on the bag is reached',
-        limit: 'Contact your doctor now. If it has not helped, or you feel worse, call 119 at once.',
+        limit: 'Contact your doctor now. If it has not helped, or you feel worse, call {{emergency}} at once.',
         move: 'Move it only if the bag, your doctor or your pharmacist allows it.',
     },
 };

@@ -89,7 +89,7 @@ export const family = {
                 'When the limit on the bag is reached, day or night.',
         },
         noEmergency:
-            'This is not an emergency service. An alert can come late or not at all. If you are worried, call them, or 119.',
+            'This is not an emergency service. An alert can come late or not at all. If you are worried, call them, or {{emergency}}.',
         notAllowed:
             '{{name}} has not allowed alerts. They can, under Sharing, below your name.',
         needsScope:

@@ -21,9 +21,15 @@ export const settings = {
     messagingUnset: 'No account has been set up yet.',
     messagingOffline: 'Needs a connection.',
     account: 'Privacy and account',
+    password: {
+        title: 'Change password',
+        current: 'Current password',
+        help: 'Your other devices will then ask you to sign in again. If you have forgotten the password, sign out and choose “Forgot your password?”.',
+        done: 'Your password is changed',
+    },
     download: {
         title: 'Download my data',
-        detail: 'One file of all that the server holds.',
+        detail: 'All that the server holds, and this device’s photos.',
         busy: 'Preparing the file…',
         lacks_one: 'The file lacks 1 record that has not synced.',
         lacks_other: 'The file lacks {{count}} records that have not synced.',
@@ -98,6 +104,5 @@ export const settings = {
     },
     errors: {
         wrong_password: 'That is not your password.',
-        signed_out: 'Your sign-in has ended. Please sign in again first.',
     },
 };

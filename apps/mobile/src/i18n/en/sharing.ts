@@ -66,7 +66,7 @@ export const sharing = {
     },
     alerts: {
         allow: 'Allow alerts',
-        help: 'They can then ask for a message when a dose is not recorded, a reading is dangerous or an as-needed limit is reached. This is not an emergency service: if you feel unwell, call 119.',
+        help: 'They can then ask for a message when a dose is not recorded, a reading is dangerous or an as-needed limit is reached. This is not an emergency service: if you feel unwell, call {{emergency}}.',
         chosen: 'They are told of: {{kinds}}',
         noneChosen: 'They have no alert turned on, so nothing is sent.',
     },

@@ -19,11 +19,13 @@ export const sync = {
     refusedHelp: 'Kept on this device only. Please take a look.',
     refusedList: 'Could not be uploaded',
     refusedInFuture:
-        'Its time is in the future, so this device’s clock may have been wrong. It is sent once that time has come.',
+        'Its time is in the future, so this device’s clock may have been wrong. Give it its real time, or it is sent as it is once that time has come.',
     refusedAtLimit:
         'Your account has reached its limit for these records. This one is safe on this device, but family and your other devices do not get it. Please call the hotline.',
     refusedOther:
         'The server did not accept it. Try again, or discard it and enter it anew.',
+    redate: 'Correct the time',
+    redated: 'Time corrected',
     discard: 'Discard',
     discardTitle: 'Discard this change?',
     discardMessage:

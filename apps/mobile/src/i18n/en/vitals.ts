@@ -246,19 +246,20 @@ export const vitals = {
         sugarAgain:
             'Measure again in 15 minutes. If it is still under 70, take sugar again and contact a doctor.',
         cannotSwallow:
-            'If you are confused, very drowsy or cannot swallow, take nothing by mouth and call 119 at once.',
+            'If you are confused, very drowsy or cannot swallow, take nothing by mouth and call {{emergency}} at once.',
         ifUnwell:
-            'If you feel unwell, such as chest pain, shortness of breath, weakness or confusion, call 119 at once.',
+            'If you feel unwell, such as chest pain, shortness of breath, weakness or confusion, call {{emergency}} at once.',
         earlierTitle: 'Saved. This reading of {{when}} needs attention',
         measureNow: 'If you have not measured since then, measure now.',
         tellDoctor: 'Tell your doctor about it soon, even if you feel well.',
         nobodyWatches:
             'This app is no emergency service. Do not wait for anyone to call you.',
         again: 'Measure again',
-        call: 'Call 119',
-        cannotCall: 'This device cannot make calls. Dial 119 on a phone.',
+        call: 'Call {{emergency}}',
+        cannotCall:
+            'This device cannot make calls. Dial {{emergency}} on a phone.',
         beyondRange:
-            'If the meter really shows this, seek care now. Call 119 if you feel unwell.',
+            'If the meter really shows this, seek care now. Call {{emergency}} if you feel unwell.',
         ownTarget:
             'Targets differ from person to person. Enter the ones that you agreed with your doctor.',
         offered: 'Common starting values: {{values}}.',

@@ -44,6 +44,7 @@ export const account: Translation<typeof english> = {
     },
     expired: {
         title: '請重新登入',
+        why: '這台裝置的登入已失效，可能是密碼已變更，或系統曾從備份還原。',
         message:
             '提醒照常，也可以繼續記錄；但重新登入前不會上傳，家人也看不到新紀錄。',
     },

@@ -61,6 +61,7 @@ export const common: Translation<typeof english> = {
         unavailable: '系統忙碌中，請稍後再試。',
         too_many_attempts: '嘗試次數太多，請過幾分鐘再試。',
         too_many_requests: '嘗試次數太多，請過幾分鐘再試。',
+        signed_out: '登入已失效，請先重新登入。',
         not_saved: '尚未儲存：這台裝置存不下資料，請清出一些空間後再試一次。',
         required: '請填寫這一欄。',
         too_long: '最多 {{limit}} 個字。',

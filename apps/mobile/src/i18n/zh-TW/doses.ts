@@ -92,7 +92,7 @@ export const doses: Translation<typeof english> = {
         someReading: '最近量到的數值需要注意。',
         askFirst: '不確定這一次該不該用藥，請先問醫師。',
         limitTitle: '已達藥袋上的用量上限',
-        limit: '請立即聯絡醫師。如果沒有改善或更不舒服，請馬上撥打 119。',
+        limit: '請立即聯絡醫師。如果沒有改善或更不舒服，請馬上撥打{{emergency}}。',
         move: '請在藥袋註明可以，或醫師、藥師同意時才改期。',
     },
 };

@@ -83,7 +83,7 @@ export const family: Translation<typeof english> = {
             asNeededLimit: '用到藥袋上的上限就通知，不分日夜。',
         },
         noEmergency:
-            '這不是緊急服務，通知可能延遲或收不到。擔心時請直接打電話給對方，或撥 119。',
+            '這不是緊急服務，通知可能延遲或收不到。擔心時請直接打電話給對方，或撥{{emergency}}。',
         notAllowed:
             '{{name}}還沒有同意通知。對方可以在「與家人分享」中，您的名字下方開啟。',
         needsScope:

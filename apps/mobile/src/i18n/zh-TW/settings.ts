@@ -21,9 +21,15 @@ export const settings: Translation<typeof english> = {
     messagingUnset: '目前還沒有官方帳號。',
     messagingOffline: '需要網路連線。',
     account: '隱私與帳號',
+    password: {
+        title: '變更密碼',
+        current: '目前的密碼',
+        help: '變更後，您的其他裝置需要重新登入。如果忘記目前的密碼，請先登出，再按「忘記密碼？」。',
+        done: '密碼已變更',
+    },
     download: {
         title: '下載我的資料',
-        detail: '將伺服器上的資料存成一個檔案。',
+        detail: '包含伺服器上的資料，和這台裝置的照片。',
         busy: '正在準備檔案…',
         lacks_other: '有 {{count}} 筆紀錄還沒同步，不在檔案裡。',
     },
@@ -93,6 +99,5 @@ export const settings: Translation<typeof english> = {
     },
     errors: {
         wrong_password: '密碼不正確。',
-        signed_out: '登入已失效，請先重新登入。',
     },
 };

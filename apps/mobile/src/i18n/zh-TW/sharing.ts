@@ -67,7 +67,7 @@ export const sharing: Translation<typeof english> = {
     },
     alerts: {
         allow: '允許通知對方',
-        help: '開啟後，對方可以選擇在您有藥沒記錄、量到危險數值，或需要時用藥達到上限時收到通知。這不是緊急服務，身體不舒服請撥 119。',
+        help: '開啟後，對方可以選擇在您有藥沒記錄、量到危險數值，或需要時用藥達到上限時收到通知。這不是緊急服務，身體不舒服請撥{{emergency}}。',
         chosen: '對方會收到：{{kinds}}',
         noneChosen: '對方還沒有開啟任何通知，目前不會傳送。',
     },

@@ -18,10 +18,12 @@ export const sync: Translation<typeof english> = {
     refusedHelp: '目前只存在這台裝置，請點下方按鈕處理。',
     refusedList: '無法上傳',
     refusedInFuture:
-        '這筆紀錄的時間還沒到，可能是裝置的時間不準。時間到了會自動上傳。',
+        '這筆紀錄的時間還沒到，可能是裝置的時間不準。請改成實際的時間，否則時間到了會照原樣上傳。',
     refusedAtLimit:
         '您帳號裡的這類紀錄已達上限。這筆紀錄仍保存在這台裝置，但家人和您的其他裝置看不到。請撥打衛教專線詢問。',
     refusedOther: '系統沒有收下這筆紀錄。請再試一次，或捨棄後重新輸入。',
+    redate: '修正時間',
+    redated: '已修正時間',
     discard: '捨棄',
     discardTitle: '要捨棄這筆變更嗎？',
     discardMessage: '{{record}}\n這筆變更只存在這台裝置，捨棄後無法復原。',

@@ -241,17 +241,19 @@ export const vitals: Translation<typeof english> = {
             '如果能安全吞嚥，請馬上補充 15 公克的糖：半杯果汁，或一湯匙砂糖或蜂蜜。',
         sugarAgain:
             '15 分鐘後再量一次。如果仍低於 70，請再補充一次糖，並聯絡醫師。',
-        cannotSwallow: '若意識不清、很嗜睡或無法吞嚥，請勿進食，馬上撥打 119。',
-        ifUnwell: '若有胸痛、呼吸困難、無力、意識不清等不適，請馬上撥打 119。',
+        cannotSwallow:
+            '若意識不清、很嗜睡或無法吞嚥，請勿進食，馬上撥打{{emergency}}。',
+        ifUnwell:
+            '若有胸痛、呼吸困難、無力、意識不清等不適，請馬上撥打{{emergency}}。',
         earlierTitle: '已儲存。{{when}} 的這個數值需要注意',
         measureNow: '如果之後還沒有量過，請現在量一次。',
         tellDoctor: '即使沒有不舒服，也請儘快告訴醫師。',
         nobodyWatches: '本 App 不是緊急服務，請不要等別人來聯絡您。',
         again: '再量一次',
-        call: '撥打 119',
-        cannotCall: '這台裝置無法撥號，請用電話撥打 119。',
+        call: '撥打{{emergency}}',
+        cannotCall: '這台裝置無法撥號，請用電話撥打{{emergency}}。',
         beyondRange:
-            '如果機器真的顯示這個數值，請立即就醫；身體不適請撥打 119。',
+            '如果機器真的顯示這個數值，請立即就醫；身體不適請撥打{{emergency}}。',
         ownTarget: '每個人的目標值不同，請填入與醫師討論後的數值。',
         offered: '常用的參考值：{{values}}。',
         homeWeek:

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { InviteWaiting } from '../sharedWithMe/InviteWaiting';
 import { Brand } from './Brand';
+import { SignInAgainNotice } from './SignInAgainNotice';
 
 const FEATURES = [
     { name: 'reminders', icon: 'alarm', tone: 'warning' },
@@ -46,6 +47,7 @@ export function WelcomeScreen(): ReactNode {
                     }
                 />
             </Inline>
+            <SignInAgainNotice />
             <InviteWaiting />
             <Stack style={styles.middle}>
                 <Brand

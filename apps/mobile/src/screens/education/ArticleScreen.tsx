@@ -1,6 +1,6 @@
 import { MessageCard, WhenLoaded } from '@/components/state';
 import { Inline, Notice, Pill, Screen, Text } from '@/components/ui';
-import { useArticles } from '@/features/education/useArticles';
+import { useArticle } from '@/features/education/useArticles';
 import { formatDate } from '@/i18n/dates';
 import { radius } from '@/styles/tokens';
 import { TAIPEI, toWallClock, type Article } from '@medication-reminder/core';
@@ -17,8 +17,7 @@ export function ArticleScreen({
     route,
 }: StaticScreenProps<{ id: string }>): ReactNode {
     const { t } = useTranslation();
-    const { articles, ...load } = useArticles();
-    const article = articles?.find(({ id }) => id === route.params.id);
+    const { article, ...load } = useArticle(route.params.id);
     return (
         <Screen
             title={t('education.article')}

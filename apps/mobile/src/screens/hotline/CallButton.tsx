@@ -1,5 +1,5 @@
 import { Button, Stack, Text } from '@/components/ui';
-import { useHotline } from '@/features/hotline/useHotline';
+import { numberText, useHotline } from '@/features/hotline/useHotline';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,18 +17,7 @@ export function CallButton(): ReactNode {
             />
             {config && (
                 <Text variant="detail" center selectable>
-                    {t(
-                        config.sample
-                            ? 'hotline.sampleNumber'
-                            : 'hotline.tollFree',
-                        // Keeps the number on one line.
-                        {
-                            number: config.hotlineNumber.replace(
-                                / /g,
-                                '\u00a0',
-                            ),
-                        },
-                    )}
+                    {numberText(config)}
                 </Text>
             )}
         </Stack>

@@ -2,19 +2,24 @@ import { Button, Card, Divider, Notice, Row } from '@/components/ui';
 import { useMomentText } from '@/features/clock/ownerClock';
 import { sendTestReminder, useReminders } from '@/features/reminders';
 import { useNow } from '@/lib/useNow';
+import { useHasSignInEnded } from '@/stores/session';
 import { reminderOutlook } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SignInAgainNotice } from '../account/SignInAgainNotice';
 
 /** The next reminder, how far they are set, and a way to try one. */
 export function ScheduleCard(): ReactNode {
     const { t } = useTranslation();
+    const hasEnded = useHasSignInEnded();
     const now = useNow();
     const momentText = useMomentText();
     const { permission, planned, failed } = useReminders();
     if (failed) return null;
     if (!permission)
-        return (
+        return hasEnded ? (
+            <SignInAgainNotice />
+        ) : (
             <Notice
                 title={t('reminders.check.waiting')}
                 message={t('reminders.check.waitingHelp')}

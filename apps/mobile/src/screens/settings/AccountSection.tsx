@@ -6,7 +6,8 @@ import {
     showError,
     showToast,
 } from '@/components/ui';
-import { downloadMyData, signOut } from '@/features/settings/accountActions';
+import { signOut } from '@/features/settings/accountActions';
+import { downloadMyData } from '@/features/settings/download';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -37,6 +38,12 @@ export function AccountSection(): ReactNode {
                     icon="shield-checkmark"
                     title={t('settings.privacy.title')}
                     onPress={() => navigate('PrivacyPolicy')}
+                />
+                <Row
+                    icon="key"
+                    tone="warning"
+                    title={t('settings.password.title')}
+                    onPress={() => navigate('ChangePassword')}
                 />
                 <Row
                     icon="download"

@@ -10,13 +10,13 @@ import {
 } from '@/components/ui';
 import { useProfile } from '@/features/account/useProfile';
 import { deleteAccount } from '@/features/settings/accountActions';
-import { errorText } from '@/i18n/reasons';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { deleteAccountSchema } from '@medication-reminder/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Refusal } from '../account/Refusal';
 
 export function DeleteAccountScreen(): ReactNode {
     const { t } = useTranslation();
@@ -48,12 +48,7 @@ export function DeleteAccountScreen(): ReactNode {
             title={t('settings.deletion.title')}
             footer={
                 <>
-                    {error && (
-                        <Notice
-                            tone="danger"
-                            message={errorText(error, 'settings')}
-                        />
-                    )}
+                    <Refusal error={error} area="settings" />
                     <Button
                         variant="danger"
                         label={t('settings.deletion.action')}

@@ -1,5 +1,6 @@
 import { Avatar, HeroCard, Inline, Row, Stack, Text } from '@/components/ui';
 import { conditionsQuery, medicinesQuery } from '@/features/catalog/queries';
+import { useRetired } from '@/features/catalog/useRetired';
 import { useLanguage } from '@/i18n';
 import { listText } from '@/i18n/lists';
 import { useSession } from '@/stores/session';
@@ -14,13 +15,13 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
     const navigation = useNavigation();
     const language = useLanguage();
     const identifier = useSession((session) => session.account?.identifier);
-    const medicines = useQuery(medicinesQuery).data ?? [];
-    const conditions = useQuery(conditionsQuery).data ?? [];
+    const medicines = useQuery(medicinesQuery).data;
+    const conditions = useQuery(conditionsQuery).data;
     const chosen = [
-        medicines
+        [...(medicines ?? []), ...useRetired('medicineIds', medicines)]
             .filter(({ id }) => profile.medicineIds.includes(id))
             .map((medicine) => bagNameOf(medicine, language)),
-        conditions
+        [...(conditions ?? []), ...useRetired('conditionIds', conditions)]
             .filter(({ id }) => profile.conditionIds.includes(id))
             .map((condition) => nameIn(language, condition)),
     ].map((names) => listText(names));

@@ -2,6 +2,7 @@ import { Screen } from '@/components/ui';
 import { useProfile } from '@/features/account/useProfile';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SignInAgainNotice } from '../account/SignInAgainNotice';
 import { AccountSection } from './AccountSection';
 import { CareSection } from './CareSection';
 import { DeviceSection } from './DeviceSection';
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactNode {
     const isPatient = profile.role === 'patient';
     return (
         <Screen title={t('common.tabs.Settings')}>
+            <SignInAgainNotice />
             <ProfileCard profile={profile} />
             <CareSection isPatient={isPatient} />
             <DisplaySection />

@@ -11,6 +11,7 @@ import {
 } from '@/components/ui';
 import { otherNameOf } from '@/features/catalog/names';
 import { searchCatalog } from '@/features/catalog/search';
+import { useRetired } from '@/features/catalog/useRetired';
 import { useLanguage } from '@/i18n';
 import { loadOf } from '@/lib/load';
 import { toggled } from '@/lib/toggled';
@@ -39,7 +40,10 @@ export function CatalogField({ name, catalog, hint }: Props): ReactNode {
     >({ name });
     // Null while the sheet is closed.
     const [search, setSearch] = useState<string | null>(null);
-    const entries = catalog.data ?? [];
+    const entries = [
+        ...(catalog.data ?? []),
+        ...useRetired(name, catalog.data),
+    ];
     const found = searchCatalog(entries, search ?? '');
     const isChosen = ({ id }: Condition): boolean => field.value.includes(id);
     const toggle = (entry: Condition): void =>

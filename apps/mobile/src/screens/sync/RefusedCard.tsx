@@ -10,9 +10,10 @@ import {
 import { resolveRefusal, type QueuedChange } from '@/features/records';
 import { useNow } from '@/lib/useNow';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeChange } from './describeChange';
+import { RedateSheet } from './RedateSheet';
 
 const AT_LIMIT = /^too_many_(rows|plans|revisions):/;
 
@@ -26,6 +27,8 @@ function wordsFor(
 export function RefusedCard({ change }: { change: QueuedChange }): ReactNode {
     const { t } = useTranslation();
     const description = describeChange(change, useNow());
+    const [isRedating, setRedating] = useState(false);
+    const isAhead = change.refusal === 'in_future';
     const { mutate, isPending } = useMutation({
         mutationFn: (choice: 'retry' | 'discard') =>
             resolveRefusal(change, choice),
@@ -47,6 +50,13 @@ export function RefusedCard({ change }: { change: QueuedChange }): ReactNode {
         <Card>
             <Row flush tone="warning" {...description} />
             <Text>{t(`sync.${wordsFor(change.refusal)}`)}</Text>
+            {isAhead && (
+                <Button
+                    compact
+                    label={t('sync.redate')}
+                    onPress={() => setRedating(true)}
+                />
+            )}
             <Inline wrap>
                 <Button
                     grow
@@ -58,11 +68,19 @@ export function RefusedCard({ change }: { change: QueuedChange }): ReactNode {
                 <Button
                     grow
                     compact
+                    variant={isAhead ? 'outline' : 'primary'}
                     label={t('common.retry')}
                     busy={isPending}
                     onPress={() => mutate('retry')}
                 />
             </Inline>
+            {isRedating && (
+                <RedateSheet
+                    change={change}
+                    name={description.title}
+                    onClose={() => setRedating(false)}
+                />
+            )}
         </Card>
     );
 }

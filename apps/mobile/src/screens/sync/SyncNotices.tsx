@@ -1,5 +1,6 @@
 import { Notice } from '@/components/ui';
 import { useSyncStatus } from '@/features/records';
+import { useHasSignInEnded } from '@/stores/session';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +37,9 @@ export function WaitingNotice(): ReactNode {
     const { t } = useTranslation();
     const waiting = useSyncStatus('waiting');
     const failing = useSyncStatus('failing');
-    if (!failing || waiting.length === 0) return null;
+    // Connecting would not help, and another notice says what would.
+    const hasEnded = useHasSignInEnded();
+    if (hasEnded || !failing || waiting.length === 0) return null;
     return (
         <LinkedNotice
             icon="cloud-upload"

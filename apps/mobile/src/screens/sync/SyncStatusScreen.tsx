@@ -10,9 +10,11 @@ import {
 import { useMomentText } from '@/features/clock/ownerClock';
 import { syncNow, useSyncStatus, type QueuedChange } from '@/features/records';
 import { useNow } from '@/lib/useNow';
+import { useHasSignInEnded } from '@/stores/session';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SignInAgainNotice } from '../account/SignInAgainNotice';
 import { ClockNotice } from './ClockNotice';
 import { describeChange } from './describeChange';
 import { RefusedCard } from './RefusedCard';
@@ -29,6 +31,7 @@ function StatusCard(): ReactNode {
     const refused = useSyncStatus('refused');
     const failing = useSyncStatus('failing');
     const lastSyncAt = useSyncStatus('lastSyncAt');
+    const hasEnded = useHasSignInEnded();
     const momentText = useMomentText();
     const { mutate, isPending } = useMutation({ mutationFn: syncNow });
     const problem =
@@ -47,7 +50,7 @@ function StatusCard(): ReactNode {
                     when ? t('sync.lastSync', { when }) : t('sync.neverSynced')
                 }
             />
-            {failing && (
+            {failing && !hasEnded && (
                 <Text>
                     {t(
                         when
@@ -56,12 +59,14 @@ function StatusCard(): ReactNode {
                     )}
                 </Text>
             )}
-            <Button
-                icon="sync"
-                label={t('sync.syncNow')}
-                busy={isPending}
-                onPress={() => mutate()}
-            />
+            {!hasEnded && (
+                <Button
+                    icon="sync"
+                    label={t('sync.syncNow')}
+                    busy={isPending}
+                    onPress={() => mutate()}
+                />
+            )}
         </Card>
     );
 }
@@ -99,6 +104,7 @@ export function SyncStatusScreen(): ReactNode {
     const refused = useSyncStatus('refused');
     return (
         <Screen title={t('sync.title')}>
+            <SignInAgainNotice />
             <ClockNotice />
             <StatusCard />
             {refused.length > 0 && (

@@ -150,6 +150,11 @@ function accountRoutes({ owner }: Circle): Expectations {
             status: 401,
             body: () => ({ password: 'not it' }),
         },
+        'POST /account/password': {
+            status: 401,
+            body: () => ({ password: 'not it', newPassword: 'a new password' }),
+        },
+        'GET /profile/choices': { status: 200 },
         'GET /profile': { status: 200, holds: (caller) => caller.person!.id },
         'PUT /profile': {
             status: 200,

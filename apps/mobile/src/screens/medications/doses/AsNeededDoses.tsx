@@ -1,5 +1,6 @@
 import { Button, Card, Notice, Row, Sheet, Text } from '@/components/ui';
 import { useDaysAround, useMomentText } from '@/features/clock/ownerClock';
+import { emergencyButton } from '@/features/hotline/emergency';
 import {
     bagText,
     doneText,
@@ -13,7 +14,6 @@ import {
     takeAsNeeded,
     useAsNeededPlans,
 } from '@/features/medications/asNeeded';
-import { callEmergency } from '@/features/vitals/danger';
 import { useNow } from '@/lib/useNow';
 import {
     asNeededUse,
@@ -119,10 +119,7 @@ function AsNeededCard({ plan, onRecord }: Props): ReactNode {
                     tone="danger"
                     title={t('doses.medical.limitTitle')}
                     message={t('doses.medical.limit')}
-                    action={{
-                        label: t('vitals.medical.call'),
-                        onPress: callEmergency,
-                    }}
+                    action={emergencyButton()}
                 />
             )}
             {last ? (
