@@ -5,12 +5,7 @@ import { saveAndTell } from '@/features/records/saveAndTell';
 import { serverNow } from '@/features/records/syncing';
 import { reasonText } from '@/i18n/reasons';
 import { deviceTimeZone } from '@/lib/timeZone';
-import {
-    fromWallClock,
-    TABLES,
-    toWallClock,
-    type AnyRow,
-} from '@medication-reminder/core';
+import { fromWallClock, TABLES, toWallClock } from '@medication-reminder/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -43,13 +38,13 @@ export function RedateSheet({
         if (!when.date || !when.time) return setRefusal('invalid_instant');
         const at = fromWallClock(when, zone);
         if (at > serverNow()) return setRefusal('in_future');
-        const redated: AnyRow = {
+        const redated = {
             ...row,
             [TABLES[table].timeField!]: at.toISOString(),
         };
         if (
             await saveAndTell(
-                [{ table, row: redated } as RecordEdit],
+                [{ table, row: redated } as unknown as RecordEdit],
                 t('sync.redated'),
             )
         )
