@@ -28,6 +28,7 @@ import type { Transport } from './transport';
 const RECENT = 92 * DAY;
 const MONTHS_PER_STEP = 3;
 
+/** Those that the checklist and `startup/reminderRecords` wait for. */
 const FOR_REMINDERS: TableName[] = [
     'plan-revisions',
     'dose-events',
@@ -35,6 +36,7 @@ const FOR_REMINDERS: TableName[] = [
     'stays',
     'prescriptions',
     'visits',
+    'measuring-plans',
 ];
 /** A sensor's readings can take minutes, so nothing waits behind them. */
 const LATER_STAGES: TableName[][] = [
