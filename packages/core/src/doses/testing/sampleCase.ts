@@ -112,9 +112,9 @@ export function sampleCase() {
             startDate: '2027-01-11',
             ...bag,
         });
-        plans[name] = plan;
+        plans[name as Name] = plan;
         if (count)
-            supplies[name] = {
+            supplies[name as Name] = {
                 id: plan.id,
                 count,
                 unitsPerDose: 1,
