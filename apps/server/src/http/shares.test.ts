@@ -2,6 +2,7 @@ import { SECOND } from '@medication-reminder/core';
 import { request } from 'node:http';
 import { setImmediate } from 'node:timers/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { share as shareWith } from '../sharing/testing/share';
 import { bearer, refusal, serverForTest } from '../testing/suite';
 import { MAX_BODY_VALUES } from './jsonBodies';
 import { sharesOf, type Share } from './shares';
@@ -25,7 +26,7 @@ async function isAdmittedAtOnce(share: Share) {
     let [admitted, abandoned] = [false, false];
     const entering = share
         .enter(() => abandoned)
-        .then((leave) => {
+        .then(({ leave }) => {
             admitted = true;
             leave();
         });
@@ -118,3 +119,36 @@ test('a body of too many values is refused unparsed, and commas in a text are no
     );
     expect((await send('",'.repeat(2 * MAX_BODY_VALUES))).status).toBe(200);
 });
+
+test("a revoke and a viewer's check do not wait behind the account's other requests", async () => {
+    const server = await serverForTest();
+    const [patient, viewer] = [
+        await server.signUpPatient(),
+        await server.signUpViewer(),
+    ];
+    const path = `/share/grants/${(await shareWith(patient, viewer, ['vitals', 'meds'])).id}`;
+    let started = 0;
+    let release!: () => void;
+    const held = new Promise<void>((resolve) => (release = resolve));
+    const { asUser } = server.db;
+    const spy = vi.spyOn(server.db, 'asUser').mockImplementation((user) => {
+        const db = asUser(user);
+        const run = db.run.bind(db);
+        started++;
+        return Object.assign(db, {
+            run: (...statements: Parameters<typeof run>) =>
+                held.then(() => run(...statements)),
+        });
+    });
+    const lists = [patient, viewer].flatMap((person) =>
+        Array.from({ length: 5 }, () => person.get('/vitals')),
+    );
+    await expect.poll(() => started, { timeout: 30 * SECOND }).toBe(8);
+    spy.mockRestore();
+
+    expect((await patient.patch(path, { scopes: ['meds'] })).status).toBe(200);
+    expect((await patient.delete(path)).status).toBe(204);
+    expect((await viewer.get('/share/grants')).body.items).toEqual([]);
+    release();
+    await Promise.all(lists);
+}, 40_000);

@@ -7,13 +7,18 @@ import { setImmediate, setTimeout } from 'node:timers/promises';
 
 /** Requests of one account under way. More wait their turn. */
 const AT_ONCE = 4;
-/** What may be used in one go, and the part of all time that comes back. */
-const ALLOWANCE = 150;
-const REFILL = 0.005;
-const MOST_OWED = 300;
+/** Past this, a request waits for what comes back, but only `LONGEST_WAIT` in all. */
+const ALLOWANCE = { size: 150, refill: 0.005, mostOwed: 20 };
+/** Well inside the app's timeout, so that an import or a first sync never fails. */
+const LONGEST_WAIT = 4 * SECOND;
+/** No ordinary use empties this. Past it, a request waits however long it takes. */
+const RESERVE = { size: 1000, refill: 0.01, mostOwed: 300 };
 /** A stretch of work this short delays nobody, and counts only a tenth. */
 const HARMLESS = 1;
-/** The wait for the database counts a fiftieth, up to this much of it. */
+/**
+ * The wait for the database counts a fiftieth, up to this much of it, and only
+ * against the reserve: on a busy server it is long for everybody.
+ */
 const LONGEST_COUNTED = 500;
 /** A body beyond an ordinary batch is paid for unread, or four would come at once. */
 const ORDINARY_BODY_BYTES = 300_000;
@@ -24,22 +29,67 @@ interface Pool {
     /** Multiplies the allowance and its refill. */
     scale: number;
     /** When an account that had most of its allowance left last made a request. */
-    lastModest: [share: Share, at: number][];
+    lastModest: [accountId: string, at: number][];
+}
+
+/** Time that may be used in one go, and the part of all time that comes back. */
+class Budget {
+    private left = Infinity;
+    private leftAt = performance.now();
+
+    constructor(
+        private readonly terms: typeof ALLOWANCE,
+        private readonly scale: number,
+    ) {}
+
+    get balance(): number {
+        const { size, refill } = this.terms;
+        const now = performance.now();
+        const refilled = this.left + (now - this.leftAt) * refill * this.scale;
+        this.leftAt = now;
+        return (this.left = Math.min(refilled, size * this.scale));
+    }
+
+    /** How long until its debt is paid, if it has one. */
+    get repaidIn(): number {
+        return this.left < 0 ? -this.balance / this.terms.refill : 0;
+    }
+
+    charge(cost: number, { onCredit }: { onCredit: boolean }): void {
+        const before = this.balance;
+        const floor = onCredit ? -this.terms.mostOwed : Math.min(before, 0);
+        this.left = Math.max(before - cost, floor);
+    }
+}
+
+/** A request that has been let in. */
+export interface Turn {
+    /** Ends the stretch if it is long enough, and otherwise costs nothing. */
+    pause(): Promise<void> | undefined;
+    leave(): void;
 }
 
 export class Share {
-    private left: number;
-    private leftAt = performance.now();
+    private readonly allowance: Budget;
+    private readonly reserve: Budget;
     private stretchStart = 0;
     private running = 0;
     private readonly waiting: (() => void)[] = [];
 
-    constructor(private readonly pool: Pool) {
-        this.left = ALLOWANCE * pool.scale;
+    constructor(
+        private readonly pool: Pool,
+        private readonly accountId: string,
+    ) {
+        this.allowance = new Budget(ALLOWANCE, pool.scale);
+        this.reserve = new Budget(RESERVE, pool.scale);
     }
 
     get isIdle(): boolean {
-        return this.running === 0 && this.balance() >= ALLOWANCE;
+        return (
+            this.running === 0 &&
+            this.reserve.balance >= RESERVE.size &&
+            this.allowance.balance >= ALLOWANCE.size
+        );
     }
 
     /** Counts the work from here until the thread next turns to other things. */
@@ -56,92 +106,97 @@ export class Share {
         );
     };
 
-    /** Resolves, once the request may start, with what to call at its end. */
-    async enter(
-        isAbandoned: () => boolean,
-        bodyBytes = 0,
-    ): Promise<() => void> {
+    /** Resolves once the request may start. */
+    async enter(isAbandoned: () => boolean, bodyBytes = 0): Promise<Turn> {
+        const deadline = performance.now() + LONGEST_WAIT;
+        const owed = (): number => this.waitOwed(deadline);
+        const repay = async (): Promise<void> => {
+            while (owed() > 0 && !isAbandoned())
+                await setTimeout(Math.min(owed(), SECOND / 4));
+        };
         if (this.running < AT_ONCE) this.running++;
         else await new Promise<void>((resolve) => this.waiting.push(resolve));
-        if (this.mustWait()) await this.repay(isAbandoned);
+        if (owed() > 0) await repay();
         const started = performance.now();
-        if (this.balance() > ALLOWANCE / 2) this.notePresence(started);
+        if (this.allowance.balance > ALLOWANCE.size / 2)
+            this.notePresence(started);
         this.charge(
             Math.max(0, bodyBytes - ORDINARY_BODY_BYTES) * PER_BODY_BYTE,
         );
-        return () => {
-            const took = performance.now() - started;
-            this.charge(Math.min(took, LONGEST_COUNTED) / 50);
-            const next = this.waiting.shift();
-            if (next) next();
-            else this.running--;
+        return {
+            pause: () => {
+                this.meter();
+                const isShort =
+                    performance.now() - this.stretchStart < HARMLESS / 2;
+                if (isShort && owed() <= 0) return undefined;
+                return setImmediate().then(repay).then(this.meter);
+            },
+            leave: () => {
+                const took = performance.now() - started;
+                if (this.hasCompany())
+                    this.reserve.charge(Math.min(took, LONGEST_COUNTED) / 50, {
+                        onCredit: true,
+                    });
+                const next = this.waiting.shift();
+                if (next) next();
+                else this.running--;
+            },
         };
     }
 
-    /** Ends the stretch if it is long enough, and otherwise costs nothing. */
-    pause(isAbandoned: () => boolean): Promise<void> | undefined {
-        this.meter();
-        const isShort = performance.now() - this.stretchStart < HARMLESS / 2;
-        if (isShort && !this.mustWait()) return undefined;
-        return setImmediate()
-            .then(() => this.repay(isAbandoned))
-            .then(this.meter);
-    }
-
-    private async repay(isAbandoned: () => boolean): Promise<void> {
-        while (this.mustWait() && !isAbandoned())
-            await setTimeout(Math.min(-this.left / REFILL, SECOND / 4));
-    }
-
-    private mustWait(): boolean {
-        return this.left < 0 && this.balance() < 0 && this.hasCompany();
+    private waitOwed(deadline: number): number {
+        const wait = Math.max(
+            this.reserve.repaidIn,
+            Math.min(this.allowance.repaidIn, deadline - performance.now()),
+        );
+        return wait > 0 && this.hasCompany() ? wait : 0;
     }
 
     /** The latest two accounts are kept, so that one of them is another. */
     private notePresence(at: number): void {
         const { lastModest } = this.pool;
-        if (lastModest[0]?.[0] === this) lastModest[0][1] = at;
-        else this.pool.lastModest = [[this, at], ...lastModest.slice(0, 1)];
+        if (lastModest[0]?.[0] === this.accountId) lastModest[0][1] = at;
+        else
+            this.pool.lastModest = [
+                [this.accountId, at],
+                ...lastModest.slice(0, 1),
+            ];
     }
 
     private hasCompany(): boolean {
         const since = performance.now() - OTHERS_PRESENT_FOR;
         return this.pool.lastModest.some(
-            ([share, at]) => share !== this && at > since,
+            ([accountId, at]) => accountId !== this.accountId && at > since,
         );
-    }
-
-    private balance(): number {
-        const { scale } = this.pool;
-        const now = performance.now();
-        const refilled = this.left + (now - this.leftAt) * REFILL * scale;
-        this.leftAt = now;
-        return (this.left = Math.min(refilled, ALLOWANCE * scale));
     }
 
     /** What is used while nobody else is there makes no debt. */
     private charge(cost: number): void {
-        const before = this.balance();
-        this.left = before - cost;
-        if (this.left >= 0) return;
-        const floor = this.hasCompany() ? -MOST_OWED : Math.min(before, 0);
-        this.left = Math.max(this.left, floor);
+        const onCredit = this.hasCompany();
+        this.allowance.charge(cost, { onCredit });
+        if (onCredit) this.reserve.charge(cost, { onCredit });
     }
 }
 
-/** Gives each account's share, and forgets those that are whole and unused. */
-export function sharesOf(scale: number): (accountId: string) => Share {
+/**
+ * Gives each account's share, and forgets those that are whole and unused.
+ * Its urgent requests have a second one, which its other work cannot use up.
+ */
+export function sharesOf(
+    scale: number,
+): (accountId: string, isUrgent?: boolean) => Share {
     const pool: Pool = { scale, lastModest: [] };
     const shares = new Map<string, Share>();
     let sweptAt = performance.now();
-    return (accountId) => {
+    return (accountId, isUrgent) => {
         if (performance.now() - sweptAt > MINUTE) {
             sweptAt = performance.now();
-            for (const [id, { isIdle }] of shares)
-                if (isIdle) shares.delete(id);
+            for (const [key, { isIdle }] of shares)
+                if (isIdle) shares.delete(key);
         }
-        const share = shares.get(accountId) ?? new Share(pool);
-        shares.set(accountId, share);
+        const key = isUrgent ? `urgent ${accountId}` : accountId;
+        const share = shares.get(key) ?? new Share(pool, accountId);
+        shares.set(key, share);
         return share;
     };
 }

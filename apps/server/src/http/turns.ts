@@ -13,6 +13,11 @@ declare module 'fastify' {
         /** What the handler gave, which may outlast the connection. */
         handled?: unknown;
     }
+
+    interface FastifyContextConfig {
+        /** Never waits behind the account's other work. */
+        urgent?: boolean;
+    }
 }
 
 const abandoned = (): HttpError =>
@@ -38,9 +43,12 @@ export function takeTurns(app: FastifyInstance): void {
     // After the rate limit, and before a body is read into memory.
     app.addHook('preParsing', async (request, { raw }) => {
         if (!request.user) return;
-        const share = shareOf(request.user.id);
+        const share = shareOf(
+            request.user.id,
+            request.routeOptions.config.urgent,
+        );
         const isAbandoned = (): boolean => request.socket.destroyed;
-        const leave = await share.enter(
+        const { leave, pause } = await share.enter(
             isAbandoned,
             Math.min(
                 Number(request.headers['content-length'] ?? 0),
@@ -59,7 +67,7 @@ export function takeTurns(app: FastifyInstance): void {
         request.db = app.db.asUser(request.user, share.meter);
         request.pause = () => {
             if (isAbandoned()) throw abandoned();
-            return share.pause(isAbandoned);
+            return pause();
         };
     });
 }

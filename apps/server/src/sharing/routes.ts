@@ -36,6 +36,8 @@ import { redeemWithinLimit } from './redeem';
 
 const params = z.object({ id: idSchema });
 const noContent = { 204: z.undefined() };
+/** For taking access away, and for the check by which a viewer's screen empties. */
+const urgent = { urgent: true };
 
 const inviteRoutes: Routes = async (app) => {
     app.post(
@@ -74,6 +76,7 @@ const inviteRoutes: Routes = async (app) => {
     app.delete(
         '/share/invites/:id',
         {
+            config: urgent,
             schema: {
                 summary: 'Cancel an unused invite',
                 params,
@@ -115,6 +118,7 @@ const grantRoutes: Routes = async (app) => {
     app.get(
         '/share/grants',
         {
+            config: urgent,
             schema: {
                 summary: 'The active grants, given and received',
                 response: { 200: pageSchema(grantSchema) },
@@ -144,6 +148,7 @@ const grantRoutes: Routes = async (app) => {
     app.patch(
         '/share/grants/:id',
         {
+            config: urgent,
             schema: {
                 summary: 'Change what a viewer may read, or allow them alerts',
                 params,
@@ -178,6 +183,7 @@ const grantRoutes: Routes = async (app) => {
     app.delete(
         '/share/grants/:id',
         {
+            config: urgent,
             schema: {
                 summary: 'Revoke a grant, or as its viewer leave it',
                 params,
