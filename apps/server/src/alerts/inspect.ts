@@ -2,6 +2,7 @@ import {
     compareText,
     HOUR,
     NEWS_FOR,
+    SECOND,
     toWallClock,
     wakingHours,
     type AlertKind,
@@ -15,6 +16,18 @@ import { IS_ALLOWED } from './tables';
 
 /** A patient's write waits while their choices are locked, so batches are small. */
 const BATCH = 20;
+/** Milliseconds of one round that a patient may take in batches with others. */
+const FAIR_TIME = 250;
+/** Of one round, for all who took more. Each then rests `REST` times what it took. */
+const SLOW_TIME = 2 * SECOND;
+const REST = 10;
+/** So that a stall of the database delays nobody's alert past a minute. */
+const LONGEST_REST = 45 * SECOND;
+
+/** Patients who are searched after the others, and not before the time given. */
+export type SlowPatients = Map<string, number>;
+
+class TooSlow extends Error {}
 
 /** For each viewer. The two higher limits only bound what a flood can cost. */
 const DAILY_LIMIT: Record<AlertKind, number> = {
@@ -37,7 +50,7 @@ interface DueChoice {
     known: string[];
 }
 
-const DUE = `
+const dueAmong = (patients: string, limit: number): string => `
     select c.grant_id as "grantId", c.kind, c.patient_id as "patientId",
         c.viewer_id as "viewerId", c.since, c.since_seq as "sinceSeq",
         (select ${IS_ALLOWED} from share_grants g where g.id = c.grant_id) as allowed,
@@ -47,8 +60,10 @@ const DUE = `
             where (a.grant_id, a.kind) = (c.grant_id, c.kind)
                 and (sent_at is not null or next_try_at is not null)
         ) as known
-    from alert_choices c where due_at <= $1
-    order by due_at limit ${BATCH} for update of c skip locked`;
+    from alert_choices c where due_at <= $1 and ${patients}
+    order by due_at limit ${limit} for update of c skip locked`;
+const DUE_OF_OTHERS = dueAmong('c.patient_id <> all ($2)', BATCH);
+const DUE_OF_ONE = dueAmong('c.patient_id = $2', 1);
 
 const WRITTEN_SINCE = `
     select id from records
@@ -105,6 +120,7 @@ async function inspect(
     tx: Queries,
     choice: DueChoice,
     now: Date,
+    pause: () => Promise<void>,
 ): Promise<Statement[]> {
     const { grantId, kind, patientId, viewerId, since, timeZone } = choice;
     if (!choice.allowed) return [lookAgain(choice)];
@@ -113,7 +129,7 @@ async function inspect(
         userId: patientId,
         ownerId: patientId,
         now,
-        pause: () => setImmediate(),
+        pause,
     };
     const findings = await FIND_CAUSES[kind](reading);
     const news = await newsIn(tx, choice, findings);
@@ -142,18 +158,26 @@ async function inspect(
     return [...statements, lookAgain(choice, isSooner ? morning : nextAt)];
 }
 
-/**
- * Looks at the choices that are due, and at no others. Processes that run it
- * at once share the work. Gives how many it looked at.
- */
-export async function inspectDueChoices({
-    db,
-    clock,
-    log,
-}: Pick<FastifyInstance, 'db' | 'clock' | 'log'>): Promise<number> {
-    const inspectBatch = async (tx: Queries): Promise<number> => {
+type App = Pick<FastifyInstance, 'db' | 'clock' | 'log'>;
+
+/** Runs one choice's search. `TooSlow` leaves the choice due. */
+type Supervisor = (
+    patientId: string,
+    search: (pause: () => Promise<void>) => Promise<Statement[]>,
+) => Promise<Statement[]>;
+
+/** Gives how many choices were due. */
+function inspectBatch(
+    { db, clock, log }: App,
+    [text, patients]: [text: string, patients: string | string[]],
+    supervise: Supervisor,
+): Promise<number> {
+    return db.privileged('alertFamily').transaction(async (tx) => {
         const now = clock.now();
-        const [due] = await tx.run<[DueChoice[]]>({ text: DUE, values: [now] });
+        const [due] = await tx.run<[DueChoice[]]>({
+            text,
+            values: [now, patients],
+        });
         const statements: Statement[] = [];
         // In one order everywhere, since a viewer's daily numbers are contended.
         due.sort((a, b) =>
@@ -161,20 +185,81 @@ export async function inspectDueChoices({
         );
         for (const choice of due)
             statements.push(
-                ...(await inspect(tx, choice, now).catch((error: unknown) => {
+                ...(await supervise(choice.patientId, (pause) =>
+                    inspect(tx, choice, now, pause),
+                ).catch((error: unknown) => {
+                    if (error instanceof TooSlow) return [];
                     // One patient's records must not hold up everybody's alerts.
                     log.error({ err: error }, 'an alert could not be checked');
                     return [lookAgain(choice, new Date(+now + HOUR))];
                 })),
             );
-        if (due.length > 0) await tx.run(...statements);
+        if (statements.length > 0) await tx.run(...statements);
         return due.length;
+    });
+}
+
+/** Breaks off a patient who takes more than `FAIR_TIME`, and adds them to `slow`. */
+function withinFairTime(slow: SlowPatients): Supervisor {
+    const spent = new Map<string, number>();
+    return async (patientId, search) => {
+        const started = performance.now() - (spent.get(patientId) ?? 0);
+        const requireTime = (): void => {
+            if (performance.now() - started <= FAIR_TIME) return;
+            slow.set(patientId, 0);
+            throw new TooSlow();
+        };
+        requireTime();
+        const statements = await search(() => setImmediate().then(requireTime));
+        spent.set(patientId, performance.now() - started);
+        return statements;
     };
+}
+
+/** One choice at a time, so that nobody else's is locked meanwhile. */
+async function inspectSlow(app: App, slow: SlowPatients): Promise<number> {
+    const toTheEnd: Supervisor = (_, search) => search(() => setImmediate());
+    const end = performance.now() + SLOW_TIME;
+    let total = 0;
+    for (const [patientId, restsUntil] of [...slow]) {
+        const started = performance.now();
+        if (started > end) break;
+        if (started < restsUntil) continue;
+        try {
+            while (
+                performance.now() <= end &&
+                (await inspectBatch(app, [DUE_OF_ONE, patientId], toTheEnd))
+            )
+                total++;
+        } finally {
+            const took = performance.now() - started;
+            slow.delete(patientId);
+            if (took > FAIR_TIME)
+                slow.set(
+                    patientId,
+                    performance.now() + Math.min(REST * took, LONGEST_REST),
+                );
+        }
+    }
+    return total;
+}
+
+/**
+ * One round: looks at the choices that are due, and at no others. Processes that
+ * run it at once share the work. Gives how many it looked at.
+ */
+export async function inspectDueChoices(
+    app: App,
+    slow: SlowPatients = new Map(),
+): Promise<number> {
+    const supervise = withinFairTime(slow);
     for (let total = 0; ;) {
-        const count = await db
-            .privileged('alertFamily')
-            .transaction(inspectBatch);
+        const count = await inspectBatch(
+            app,
+            [DUE_OF_OTHERS, [...slow.keys()]],
+            supervise,
+        );
         total += count;
-        if (count < BATCH) return total;
+        if (count < BATCH) return total + (await inspectSlow(app, slow));
     }
 }

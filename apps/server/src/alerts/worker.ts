@@ -2,7 +2,7 @@ import { SECOND } from '@medication-reminder/core';
 import type { FastifyInstance } from 'fastify';
 import { setTimeout as pause } from 'node:timers/promises';
 import { deliverAlerts } from './deliver';
-import { inspectDueChoices } from './inspect';
+import { inspectDueChoices, type SlowPatients } from './inspect';
 
 const INTERVAL = 3 * SECOND;
 
@@ -22,8 +22,9 @@ export function startAlerts(app: FastifyInstance): () => Promise<void> {
             await pause(INTERVAL, undefined, { signal }).catch(() => {});
         }
     };
+    const slow: SlowPatients = new Map();
     const loops = [
-        repeat(() => inspectDueChoices(app)),
+        repeat(() => inspectDueChoices(app, slow)),
         repeat(() => deliverAlerts(app, signal)),
     ];
     return async () => {
