@@ -1,42 +1,13 @@
-import { execFile } from 'node:child_process';
-import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { promisify } from 'node:util';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { root } from '../../../../scripts/lib/run.js';
 import { succeeded } from '../testing';
+import { emptyFolder, freshClone, run, shellEnv } from '../testing/clones';
 import { serving } from '../testing/process';
 
 // Each starts from a clone, so it tests what is committed.
-
-/** As in a new terminal: without what npm and vitest have set for this run. */
-const shellEnv = Object.fromEntries(
-    Object.entries(process.env).filter(
-        ([name]) =>
-            !/^(npm_(?!config_(registry|cache))|INIT_CWD|NODE_ENV|VITEST|MODE$|BASE_URL|DATABASE_URL|PORT)/.test(
-                name,
-            ),
-    ),
-) as Record<string, string>;
-
-async function run(cwd: string, command: string, ...args: string[]) {
-    const options = { cwd, env: shellEnv, maxBuffer: 2 ** 26 };
-    return (await promisify(execFile)(command, args, options)).stdout.trim();
-}
-
-function emptyFolder() {
-    const folder = mkdtempSync(join(tmpdir(), 'install-'));
-    onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
-    return folder;
-}
-
-async function freshClone() {
-    const folder = emptyFolder();
-    await run(folder, 'git', 'clone', '--quiet', root, '.');
-    return folder;
-}
 
 /** Every built file must be there: npm leaves some names out of a tarball. */
 async function expectServing(command: string[], cwd: string, built: string) {
