@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import {
     adherenceOf,
+    asNowPlanned,
     assemblePlans,
     canCorrect,
     checkTakenAt,
@@ -13,6 +14,7 @@ import {
     readTakenAmount,
     recordDose,
     resumesAt,
+    reviewEdit,
     revisePlan,
     revisionsOf,
     sharedVerb,
@@ -163,6 +165,22 @@ describe('what really happened', () => {
     });
 
     test.each([
+        ['500 mg', 1, { amount: 250, unit: 'mg' }, 9.5],
+        ['2 顆', 2, { amount: 1, unit: 'tablet' }, 9],
+        ['as told', 1, { amount: 2, unit: 'tablet' }, 8],
+    ] as const)(
+        'a dose of %j that uses %d of the supply uses its share when taken as %j',
+        (doseText, unitsPerDose, taken, left) => {
+            const worded = aPlan({ doseText });
+            const due = doseAt(worded, '03-01 08:00');
+            const row = recordDose({ ...due, ...taken }, 'taken', now);
+            const countedAt = worded.createdAt;
+            const supply = { ...worded, count: 10, unitsPerDose, countedAt };
+            expect(supplyStatus(worded, supply, [row], now).left).toBe(left);
+        },
+    );
+
+    test.each([
         ['０．５', { amount: 0.5, unit: 'tablet' }],
         ['半顆', { amount: 0.5, unit: 'tablet' }],
         ['5 mg', { reason: 'other_unit' }],
@@ -238,6 +256,36 @@ describe('a missed rare dose', () => {
         const plan = moved({ ...weekly, endDate: '2027-03-09' }, '2027-03-14');
         const [first] = remindersOf(plan, '03-13 12:00');
         expect(inTaipei(first.at)).toBe('03-14 08:00');
+    });
+
+    test('takes the amount of an edit made before its new day, or while it is due', () => {
+        const plan = moved({ ...weekly, ...tablets(4) }, '2027-03-11');
+        const stronger = { ...tablets(1), strength: '10 mg' };
+        const before = revisePlan(plan, stronger, taipei('03-10 12:00'));
+        expect(month(before).map(({ amount }) => amount)).toEqual([1, 1]);
+        const whileDue = revisePlan(plan, stronger, taipei('03-11 08:05'));
+        expect(
+            asNowPlanned(whileDue, month(whileDue)[0], taipei('03-11 08:06')),
+        ).toMatchObject(tablets(1));
+    });
+
+    test.each([{ endDate: '2027-03-10' }, { asNeeded: true }])(
+        'is called off by %j',
+        (changes) => {
+            const plan = moved(weekly, '2027-03-11');
+            const ended = revisePlan(plan, changes, taipei('03-10 12:00'));
+            expect(month(ended)).toEqual([]);
+        },
+    );
+
+    test('is not followed by a second that week when its weekday changes', () => {
+        const plan = moved(weekly, '2027-03-10');
+        const review = reviewEdit(plan, { weekdays: [4] }, [], taipei(now));
+        expect(timesOf(month(review[review.suggested].plan))).toEqual([
+            '03-10 08:00',
+            '03-18 08:00',
+        ]);
+        expect(review.today.gap?.kind).toBe('short');
     });
 
     test('can be moved again or back, and stops with its plan', () => {

@@ -13,7 +13,7 @@ import {
 } from './listDoses';
 import { CORRECTABLE_DAYS } from './marking';
 import { formOf, type MedicineForm } from './medicine';
-import { plannedDoses } from './schedule';
+import { amountUnder } from './moves';
 import type { MedPlan, PlanFields } from './schemas';
 import { planAt } from './timeline';
 
@@ -68,11 +68,11 @@ export function asNowPlanned(plan: MedPlan, dose: Dose, now: Date): Dose {
     const at = Date.parse(dose.scheduledAt);
     if (dose.status !== 'pending' || at > now.getTime()) return dose;
     const fields = planAt(plan, now);
-    if (dose.movedFrom || fields === planAt(plan, dose.scheduledAt))
-        return dose;
-    const [same] = plannedDoses({ from: at, to: at + 1, fields });
-    if (!same && fields.course) return dose;
-    const dosing: Dosing = dosingOf(fields, same?.amount);
+    if (fields === planAt(plan, dose.scheduledAt)) return dose;
+    const planned = Date.parse(dose.movedFrom ?? dose.scheduledAt);
+    const amount = amountUnder(fields, planned);
+    if (amount === undefined) return dose;
+    const dosing: Dosing = dosingOf(fields, amount);
     const isSame =
         dosing.amount !== null && dose.amount !== null
             ? dosing.amount === dose.amount && dosing.unit === dose.unit

@@ -227,6 +227,45 @@ describe("today's count", () => {
     });
 });
 
+describe('new amounts at the same times', () => {
+    const insulin = (morning: number, evening: number) => ({
+        course: {
+            repeats: false,
+            steps: [
+                {
+                    days: null,
+                    doses: [
+                        { time: '07:00', amount: morning },
+                        { time: '18:00', amount: evening },
+                    ],
+                },
+            ],
+        },
+    });
+    const todays = (changes, now = '03-10 12:00', plan = insulin(14, 8)) =>
+        review(aPlan(plan), changes, now).outcome.todaysDoses.map(
+            ({ amount }) => amount,
+        );
+
+    it('hold from the next dose, as they do in a plan without a course', () => {
+        expect(todays(insulin(14, 4))).toEqual([14, 4]);
+        expect(todays(insulin(10, 4))).toEqual([14, 4]);
+        const flat = { times: ['07:00', '18:00'], amount: 8 };
+        expect(todays(insulin(8, 4), '03-10 12:00', flat as never)).toEqual([
+            8, 4,
+        ]);
+    });
+
+    it('hold for a dose that is due', () => {
+        expect(todays(insulin(14, 4), '03-10 18:10')).toEqual([14, 4]);
+    });
+
+    it('wait if the day would hold more or less than under either', () => {
+        expect(todays(insulin(8, 14))).toEqual([14, 8]);
+        expect(todays(insulin(18, 4))).toEqual([14, 8]);
+    });
+});
+
 describe('a weekly dose that moves from Monday to Tuesday', () => {
     const tuesday = { weekdays: [2] };
     const nextOf = ({ nextDose }) => timesOf([nextDose])[0];

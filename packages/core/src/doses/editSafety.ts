@@ -1,4 +1,5 @@
 import { DAY, MINUTE, rangeOfDates, shiftDate, toWallClock } from '../time';
+import { asNowPlanned } from './atTheDose';
 import {
     bendsWithTheDay,
     BROKEN_DAY,
@@ -144,7 +145,35 @@ function dayAhead({ plan, changes, now }: Edit, days: number): string {
 function dosesOn(edit: Edit, version: MedPlan, date: string): Dose[] {
     const { plan, changes, recorded, now } = edit;
     const day = rangeOfDates(date, date, changes.timeZone ?? plan.timeZone);
-    return listDoses([version], recorded, { ...day, now });
+    return listDoses([version], recorded, { ...day, now }).map((dose) =>
+        asNowPlanned(version, dose, now),
+    );
+}
+
+/**
+ * Today keeps its times and gets other amounts, which add up to no more and no
+ * less than one of the two schedules gives. Waiting would keep a wrong amount.
+ */
+function onlyChangesAmounts(edit: Edit, today: EditOutcome): boolean {
+    const { plan, todaysDoses } = today;
+    const before = dosesOn(edit, edit.plan, dayAhead(edit, 0));
+    const { from, to } = dayAround(edit.now, plan.timeZone);
+    const after = plannedDoses({ from: +from, to: +to, fields: plan });
+    const [was = NaN, joined = NaN, wanted = NaN] = [
+        before,
+        todaysDoses,
+        after,
+    ].map((doses) =>
+        doses.reduce((sum, { amount }) => sum + (amount ?? NaN), 0),
+    );
+    const instants = (doses: Dose[]): string =>
+        doses.map(({ scheduledAt }) => scheduledAt).join();
+    return (
+        instants(before) === instants(todaysDoses) &&
+        joined !== was &&
+        joined >= Math.min(was, wanted) &&
+        joined <= Math.max(was, wanted)
+    );
 }
 
 function unusualDay(
@@ -222,9 +251,10 @@ export function reviewEdit(
         today.gap?.kind !== 'short';
     const fitsToday =
         begins || (!today.day && ways.today.harm <= ways.later.harm);
+    const canJoin = !underWay || onlyChangesAmounts(edit, today);
     return {
         ...review,
         mustAsk: underWay || !!today.day || !!today.gap,
-        suggested: fitsToday && !underWay ? 'today' : 'later',
+        suggested: fitsToday && canJoin ? 'today' : 'later',
     };
 }

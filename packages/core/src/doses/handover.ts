@@ -8,6 +8,7 @@ import {
     type Dose,
     type RecordedDose,
 } from './listDoses';
+import { movedInstants } from './moves';
 import { finalDate } from './planState';
 import { revisePlan, type PlanChanges } from './revisions';
 import { plannedDoses } from './schedule';
@@ -170,10 +171,14 @@ export function handOverAt(edit: Edit, effectiveAt: Date): Handover {
     const seams = periodsIn(plan, edit.now.getTime(), Infinity).map(
         ({ from }) => from,
     );
+    // A moved dose belongs to neither schedule, so a gap follows it too.
+    const afterMoved = movedInstants(plan)
+        .filter((at) => at >= edit.now.getTime())
+        .map((at) => at + 1);
     const once = <Item>(items: Item[], key: (item: Item) => string): Item[] =>
         Array.from(gatherBy(items, key).values(), (same) => same[0]!);
     const gaps = once(
-        seams.flatMap((at) => gapAt(edit, plan, at)),
+        [...seams, ...afterMoved].flatMap((at) => gapAt(edit, plan, at)),
         ({ doseAt }) => doseAt,
     ).sort(
         (a, b) =>

@@ -40,19 +40,40 @@ function movesOf(plan: MedPlan): Map<number, number> {
     return moves;
 }
 
+/** When the plan's moved doses are due. */
+export function movedInstants(plan: MedPlan): number[] {
+    return [...movesOf(plan).values()];
+}
+
+/** What later fields give the dose planned for `at`. Undefined if they are a course without it. */
+export function amountUnder(
+    fields: PlanFields,
+    at: number,
+): number | null | undefined {
+    const [same] = plannedDoses({ from: at, to: at + 1, fields });
+    return same?.amount ?? (fields.course ? undefined : fields.amount);
+}
+
+/** It may outlast the end that its plan had, but follows every edit made since. */
+function movedDose(plan: MedPlan, was: number, at: number): DueDose[] {
+    const [dose] = scheduledDoses(plan, was, was + 1);
+    const fields = planAt(plan, new Date(at));
+    const { active, removed, asNeeded, endDate, timeZone } = fields;
+    if (!dose || !active || removed || asNeeded) return [];
+    const { date } = toWallClock(new Date(at), timeZone);
+    if (endDate && endDate < date && endDate < (dose.fields.endDate ?? date))
+        return [];
+    const amount = amountUnder(fields, was);
+    const dosing = amount === undefined ? dose : { amount, fields };
+    return [{ ...dosing, at, movedFrom: new Date(was).toISOString() }];
+}
+
 /** The plan's doses in [from, to), the moved ones last. */
 export function dueDoses(plan: MedPlan, from: number, to: number): DueDose[] {
     const moves = movesOf(plan);
-    const moved = [...moves].flatMap(([was, at]) => {
-        const { active, removed } = planAt(plan, new Date(at));
-        if (at < from || at >= to || !active || removed) return [];
-        const movedFrom = new Date(was).toISOString();
-        return scheduledDoses(plan, was, was + 1).map((dose) => ({
-            ...dose,
-            at,
-            movedFrom,
-        }));
-    });
+    const moved = [...moves].flatMap(([was, at]) =>
+        at >= from && at < to ? movedDose(plan, was, at) : [],
+    );
     return scheduledDoses(plan, from, to)
         .filter(({ at }) => !moves.has(at))
         .concat(moved);

@@ -1,4 +1,5 @@
 import { DAY } from '../time';
+import { readAmount } from './amounts';
 import {
     doseTime,
     listDoses,
@@ -9,6 +10,7 @@ import {
 } from './listDoses';
 import type { MedPlan, Supply } from './schemas';
 import type { StaySpan } from './stays';
+import { planAt } from './timeline';
 
 export const REFILL_WARNING = 7 * DAY;
 const FORECAST_DAYS = 366;
@@ -56,6 +58,19 @@ function takenSince(
 }
 
 /**
+ * A plan that has only text may be counted in another unit: `500 mg`, from a box
+ * of tablets. A dose of it that was taken as 250 mg then uses half as much.
+ */
+function unitsOf(plan: MedPlan, dose: Dose, unitsPerDose: number): number {
+    if (dose.amount === null) return unitsPerDose;
+    const { amount, course, doseText } = planAt(plan, dose.scheduledAt);
+    const usual = amount === null && !course && readAmount(doseText);
+    return usual && usual.amount > 0 && usual.unit && usual.unit === dose.unit
+        ? (unitsPerDose * dose.amount) / usual.amount
+        : dose.amount;
+}
+
+/**
  * `recorded` must reach back to a week before the supply was counted. Doses
  * that a stay holds use none of it.
  */
@@ -67,8 +82,8 @@ export function supplyStatus(
     stays: readonly StaySpan[] = [],
 ): SupplyStatus {
     const counted = Date.parse(countedAt);
-    const less = (units: number, { amount }: Pick<Dose, 'amount'>): number =>
-        rounded(units - (amount ?? unitsPerDose));
+    const less = (units: number, dose: Dose): number =>
+        rounded(units - unitsOf(plan, dose, unitsPerDose));
     const left = Math.max(
         0,
         takenSince(plan, recorded, counted, now).reduce(less, count),

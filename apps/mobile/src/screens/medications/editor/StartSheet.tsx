@@ -1,7 +1,7 @@
 import { Button, Card, CheckRow, Sheet, Stack, Text } from '@/components/ui';
 import { groupNamed } from '@/components/ui/groupNamed';
 import { useMomentText, useToday } from '@/features/clock/ownerClock';
-import { useMedicineName } from '@/features/medications';
+import { doseWords, useMedicineName } from '@/features/medications';
 import type { StartQuestion } from '@/features/medications/useSafeEdit';
 import { useRecordOwner } from '@/features/records';
 import { formatDay } from '@/i18n/dates';
@@ -10,6 +10,7 @@ import {
     daysBetween,
     toWallClock,
     type EditOutcome,
+    type EditReview,
     type EditStart,
 } from '@medication-reminder/core';
 import { useState, type ReactNode } from 'react';
@@ -17,6 +18,16 @@ import { useTranslation } from 'react-i18next';
 import { EditOutcomeNote } from '../EditOutcomeNote';
 
 const STARTS = ['later', 'today'] as const;
+
+/** The times alone would then show two answers that look alike. */
+function differInAmounts({ today, later }: EditReview): boolean {
+    return today.todaysDoses.some((dose) =>
+        later.todaysDoses.some(
+            (other) =>
+                other.id === dose.id && doseWords(other) !== doseWords(dose),
+        ),
+    );
+}
 
 export function StartSheet({ review, answer }: StartQuestion): ReactNode {
     const { t } = useTranslation();
@@ -49,6 +60,7 @@ export function StartSheet({ review, answer }: StartQuestion): ReactNode {
                         key={start}
                         start={start}
                         outcome={review[start]}
+                        withAmounts={differInAmounts(review)}
                         chosen={start === chosen}
                         onChoose={() => setChosen(start)}
                     />
@@ -61,11 +73,18 @@ export function StartSheet({ review, answer }: StartQuestion): ReactNode {
 interface CardProps {
     start: EditStart;
     outcome: EditOutcome;
+    withAmounts: boolean;
     chosen: boolean;
     onChoose: () => void;
 }
 
-function StartCard({ start, outcome, chosen, onChoose }: CardProps): ReactNode {
+function StartCard({
+    start,
+    outcome,
+    withAmounts,
+    chosen,
+    onChoose,
+}: CardProps): ReactNode {
     const { t } = useTranslation();
     const today = useToday();
     const momentText = useMomentText();
@@ -83,9 +102,10 @@ function StartCard({ start, outcome, chosen, onChoose }: CardProps): ReactNode {
                       day: formatDay(date, today),
                   },
               );
-    const doses = todaysDoses.map(({ scheduledAt, status }) => {
-        const { time } = toWallClock(scheduledAt, timeZone);
-        return status === 'taken' ? t('edits.takenDose', { time }) : time;
+    const doses = todaysDoses.map((dose) => {
+        const clock = toWallClock(dose.scheduledAt, timeZone).time;
+        const time = withAmounts ? `${clock} ${doseWords(dose)}` : clock;
+        return dose.status === 'taken' ? t('edits.takenDose', { time }) : time;
     });
     const lines = [
         doses.length > 0
