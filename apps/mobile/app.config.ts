@@ -1,8 +1,13 @@
 import type { ExpoConfig } from 'expo/config';
 import {
     AndroidConfig,
+    withAndroidManifest,
+    withAppBuildGradle,
+    withDangerousMod,
     withEntitlementsPlist,
     withGradleProperties,
+    withStringsXml,
+    XML,
     type ConfigPlugin,
 } from 'expo/config-plugins';
 import { existsSync } from 'node:fs';
@@ -13,7 +18,7 @@ type Plugins = NonNullable<ExpoConfig['plugins']>;
 const TEAL = '#0F6E56';
 const NAME = { en: 'Medication Reminder', zh: '用藥提醒' };
 
-// Each variant has its own id, so that all three fit on one phone.
+// Each variant has its own id and link scheme, so that all three fit on one phone.
 const VARIANTS: Record<string, { id: string; label: string }> = {
     development: { id: '.dev', label: ' (Dev)' },
     preview: { id: '.preview', label: ' (Preview)' },
@@ -26,10 +31,11 @@ if (!variant)
     throw new Error(
         `APP_VARIANT must be one of ${Object.keys(VARIANTS).join(', ')}.`,
     );
-if (
-    variantName !== 'development' &&
-    !process.env.EXPO_PUBLIC_SERVER_URL?.startsWith('https://')
-)
+const server = new URL(
+    process.env.EXPO_PUBLIC_SERVER_URL || 'http://127.0.0.1:3000',
+);
+const isSecure = server.protocol === 'https:';
+if (variantName !== 'development' && !isSecure)
     throw new Error(
         `A ${variantName} build needs an https address in EXPO_PUBLIC_SERVER_URL.`,
     );
@@ -57,6 +63,15 @@ const USAGE = {
         en: 'Your approximate location is used to show local weather and air quality.',
         zh: '使用您的大概位置，顯示當地天氣與空氣品質。',
     },
+    // Never asked for. The libraries link both, and App Store Connect wants a text for each.
+    NSHealthUpdateUsageDescription: {
+        en: 'This app only reads your health data. It never adds to it or changes it.',
+        zh: '本 App 只讀取您的健康資料，不會新增或修改。',
+    },
+    NSMotionUsageDescription: {
+        en: 'This app does not use your motion or fitness activity, and works fully without it.',
+        zh: '本 App 不會使用您的運動與健身資料，不允許也能使用所有功能。',
+    },
 };
 
 function usageIn(language: 'en' | 'zh'): Record<string, string> {
@@ -64,6 +79,25 @@ function usageIn(language: 'en' | 'zh'): Record<string, string> {
         Object.entries(USAGE).map(([key, texts]) => [key, texts[language]]),
     );
 }
+
+/** An invite and an alert. The server's files under /.well-known vouch for them. */
+const appLinks = isSecure
+    ? {
+          ios: [`applinks:${server.host}`],
+          android: [
+              {
+                  action: 'VIEW',
+                  autoVerify: true,
+                  category: ['BROWSABLE', 'DEFAULT'],
+                  data: ['/app/join', '/app/family'].map((path) => ({
+                      scheme: 'https',
+                      host: server.hostname,
+                      path,
+                  })),
+              },
+          ],
+      }
+    : undefined;
 
 const HEALTH_TYPES = [
     'WEIGHT',
@@ -89,7 +123,9 @@ const crashlyticsPlugins: Plugins = hasCrashlytics
 const config: ExpoConfig = {
     name: NAME.en + variant.label,
     slug: 'medication-reminder',
-    scheme: 'medication-reminder',
+    scheme: `medication-reminder${variant.id.replace('.', '-')}`,
+    // EAS cannot write its id into a config that is code.
+    extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
     version: '0.1.0',
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
@@ -105,6 +141,7 @@ const config: ExpoConfig = {
     },
     ios: {
         bundleIdentifier: appId,
+        associatedDomains: appLinks?.ios,
         googleServicesFile: google?.ios,
         infoPlist: { ...usageIn('en'), NSLocationDefaultAccuracyReduced: true },
         entitlements: {
@@ -114,6 +151,7 @@ const config: ExpoConfig = {
     },
     android: {
         package: appId,
+        intentFilters: appLinks?.android,
         googleServicesFile: google?.android,
         adaptiveIcon: {
             foregroundImage: './assets/mark.png',
@@ -137,6 +175,11 @@ const config: ExpoConfig = {
     web: { name: NAME.en, output: 'single', favicon: './assets/icon.png' },
     experiments: { baseUrl: '/app' },
     plugins: [
+        // Its scheme is the same in every variant.
+        [
+            'expo-dev-client',
+            { addGeneratedScheme: variantName === 'development' },
+        ],
         [
             'expo-splash-screen',
             {
@@ -157,7 +200,7 @@ const config: ExpoConfig = {
             {
                 locationAlwaysAndWhenInUsePermission: false,
                 locationAlwaysPermission: false,
-                motionUsagePermission: false,
+                motionUsagePermission: USAGE.NSMotionUsageDescription.en,
             },
         ],
         [
@@ -166,10 +209,10 @@ const config: ExpoConfig = {
                 background: false,
                 NSHealthShareUsageDescription:
                     USAGE.NSHealthShareUsageDescription.en,
-                NSHealthUpdateUsageDescription: false,
+                NSHealthUpdateUsageDescription:
+                    USAGE.NSHealthUpdateUsageDescription.en,
             },
         ],
-        'react-native-health-connect',
         [
             'expo-build-properties',
             {
@@ -199,4 +242,68 @@ const withRoomForRecords: ConfigPlugin = (base) =>
         return mod;
     });
 
-export default withoutPush(withRoomForRecords(config));
+/** expo-localization keeps only `b+zh+Hant`, and libraries file their Chinese by region. */
+const withLibrariesChinese: ConfigPlugin = (base) =>
+    withAppBuildGradle(base, (mod) => {
+        mod.modResults.contents =
+            AndroidConfig.CodeMod.appendContentsInsideDeclarationBlock(
+                mod.modResults.contents,
+                'defaultConfig',
+                '    resourceConfigurations += ["zh-rTW", "zh-rHK"]\n    ',
+            );
+        return mod;
+    });
+
+/** From Android 12 on, `allowBackup` no longer stops a copy to a new phone. */
+const withoutTransfer: ConfigPlugin = (base) => {
+    const exclude = ['root', 'file', 'database', 'sharedpref', 'external'].map(
+        (domain) => ({ $: { domain, path: '.' } }),
+    );
+    const withRules = withDangerousMod(base, [
+        'android',
+        async (mod) => {
+            await XML.writeXMLAsync({
+                path: join(
+                    mod.modRequest.platformProjectRoot,
+                    'app/src/main/res/xml/extract_nothing.xml',
+                ),
+                xml: {
+                    'data-extraction-rules': {
+                        'cloud-backup': { exclude },
+                        'device-transfer': { exclude },
+                    },
+                },
+            });
+            return mod;
+        },
+    ]);
+    return withAndroidManifest(withRules, (mod) => {
+        AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$[
+            'android:dataExtractionRules'
+        ] = '@xml/extract_nothing';
+        return mod;
+    });
+};
+
+/** For modules/health-policy. It replaces the Health Connect library's plugin, which only opens the app. */
+const withPolicyAddress: ConfigPlugin = (base) =>
+    withStringsXml(base, (mod) => {
+        mod.modResults = AndroidConfig.Strings.setStringItem(
+            [
+                {
+                    $: { name: 'privacy_policy_url', translatable: 'false' },
+                    _: `${server.origin}/privacy`,
+                },
+            ],
+            mod.modResults,
+        );
+        return mod;
+    });
+
+export default [
+    withRoomForRecords,
+    withLibrariesChinese,
+    withoutTransfer,
+    withPolicyAddress,
+    withoutPush,
+].reduce((base, plugin) => plugin(base), config);

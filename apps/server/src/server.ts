@@ -20,6 +20,8 @@ import { loggerOptions, logRequests, type LogStream } from './http/logging';
 import { describeRoutes } from './http/openApi';
 import { pages } from './http/pages';
 import type { Routes, Services } from './http/routes';
+import { phoneLinks } from './http/phoneLinks';
+import type { Services } from './http/routes';
 import { serviceRoutes } from './http/serviceRoutes';
 import { withCeilings } from './messages/ceilings';
 import { recordRoutes } from './records/routes';
@@ -110,6 +112,7 @@ export async function buildServer(
         await guardRoutes(api);
         for (const routes of ROUTES) await api.register(routes);
     });
+    await app.register(phoneLinks);
     if (isBuilt(webRoot)) {
         await app.register(pages, { prefix: '/app', root: webRoot });
         app.get('/', (_request, reply) => reply.redirect('/app/'));

@@ -59,6 +59,30 @@ const environmentSchema = z.object({
         )
         .optional(),
     PUBLIC_URL: webUrl.optional(),
+    IOS_APP_ID: z
+        .string()
+        .regex(
+            /^[A-Z\d]{10}\.[\w.-]+$/,
+            'Expected the team id, a dot and the bundle id',
+        )
+        .optional(),
+    ANDROID_APP_ID: z
+        .string()
+        .regex(/^\w+(\.\w+)+$/, 'Expected a package name')
+        .optional(),
+    ANDROID_CERT_SHA256: listOrNone
+        .pipe(
+            z.array(
+                z
+                    .string()
+                    .toUpperCase()
+                    .regex(
+                        /^[\dA-F]{2}(:[\dA-F]{2}){31}$/,
+                        'Expected SHA-256 fingerprints such as AB:CD:…',
+                    ),
+            ),
+        )
+        .optional(),
     WEATHER_URL: webUrl.optional(),
     HOTLINE_NUMBER: z
         .string()
@@ -95,6 +119,8 @@ export interface Settings {
     alertChannels: AlertChannel[];
     /** Outside production it may be left out, for the address listened on. */
     publicUrl?: string;
+    iosAppId?: string;
+    androidCertificates: string[];
     weatherUrl?: string;
     operator: OperatorConfig;
 }
@@ -133,6 +159,8 @@ function problemsOf(env: Environment): string[] {
                 'SMTP_URL or SMS_GATEWAY_URL is required in production',
             );
     }
+    if (!env.ANDROID_APP_ID !== !env.ANDROID_CERT_SHA256?.length)
+        problems.push('ANDROID_APP_ID and ANDROID_CERT_SHA256 go together');
     if (env.SMTP_URL && !env.MAIL_FROM)
         problems.push('MAIL_FROM is required with SMTP_URL');
     if ((env.SMS_ABROAD_PER_DAY ?? 0) > env.SMS_PER_DAY / 4)
@@ -199,6 +227,8 @@ export function readSettings(source: NodeJS.ProcessEnv): Settings {
             env.FAMILY_ALERTS ??
             (env.MODE !== 'production' || env.PUBLIC_URL ? ['mail'] : []),
         publicUrl: env.PUBLIC_URL,
+        iosAppId: env.IOS_APP_ID,
+        androidCertificates: env.ANDROID_CERT_SHA256 ?? [],
         weatherUrl: env.WEATHER_URL,
         operator: {
             hotlineNumber: env.HOTLINE_NUMBER ?? SAMPLE_HOTLINE,
@@ -206,6 +236,7 @@ export function readSettings(source: NodeJS.ProcessEnv): Settings {
             privacyPolicyUrl: env.PRIVACY_POLICY_URL ?? null,
             privacyPolicyVersion: env.PRIVACY_POLICY_VERSION ?? 'sample',
             hasWeather: env.MODE !== 'production' || !!env.WEATHER_URL,
+            androidAppId: env.ANDROID_APP_ID,
             sample: !env.HOTLINE_NUMBER,
         },
     };

@@ -14,5 +14,6 @@ export function watchInviteLinks(onCode: (code: string) => void): void {
 /** Only a browser needs to: a phone keeps the app in memory during sign-up. */
 export function keepInviteCode(_code: string | null): void {}
 
-/** Set only in a phone's browser. */
-export const openInviteInApp: ((code: string) => void) | undefined = undefined;
+/** Set only in Android's browsers. */
+export const openInviteInApp:
+    ((code: string, androidAppId: string) => void) | undefined = undefined;

@@ -1,7 +1,6 @@
 import { codeInInviteLink, JOIN_PATH } from '@medication-reminder/core';
 
 const KEPT = 'invite';
-const JOIN_IN_APP = `medication-reminder:/${JOIN_PATH}`;
 
 function takeFromAddress(): string | undefined {
     const code = codeInInviteLink(location.href);
@@ -25,6 +24,13 @@ export function keepInviteCode(code: string | null): void {
     else sessionStorage.removeItem(KEPT);
 }
 
-export const openInviteInApp = /Android|iPhone|iPad/.test(navigator.userAgent)
-    ? (code: string): void => location.assign(`${JOIN_IN_APP}#${code}`)
+/**
+ * An intent opens the app, or else its page in the store. iOS has no such
+ * address: there the link itself opens an installed app.
+ */
+export const openInviteInApp = navigator.userAgent.includes('Android')
+    ? (code: string, androidAppId: string): void =>
+          location.assign(
+              `intent://${location.host}${JOIN_PATH}#${encodeURIComponent(code)}#Intent;scheme=https;package=${androidAppId};end`,
+          )
     : undefined;

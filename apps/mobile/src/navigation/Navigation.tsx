@@ -1,5 +1,6 @@
 import { useKeyboardControl } from '@/device/focus';
 import { navigationRef } from '@/lib/navigationRef';
+import { serverUrl } from '@/lib/serverUrl';
 import { ReminderHost } from '@/screens/reminders/ReminderHost';
 import { useColors } from '@/styles/theme';
 import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
@@ -18,7 +19,7 @@ enableScreens();
 const Container = createStaticNavigation(RootStack);
 
 const linking = {
-    prefixes: [createURL('/')],
+    prefixes: [createURL('/'), serverUrl],
     // A link opens on top of the tabs, so there is always a way back.
     config: { path: 'app', initialRouteName: 'Tabs' },
 };

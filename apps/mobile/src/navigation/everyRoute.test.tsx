@@ -3,6 +3,7 @@ import { App } from '@/App';
 import { ask } from '@/components/ui';
 import { reportCrash } from '@/device/crashReports';
 import { navigationRef } from '@/lib/navigationRef';
+import { serverUrl } from '@/lib/serverUrl';
 import { launch } from '@/startup/launch';
 import { useSession } from '@/stores/session';
 import * as seeded from '@/testing/fullAccount';
@@ -254,6 +255,14 @@ test.each(['Article', 'EditMeal', 'EditExercise', 'VitalEntry'])(
         expect(bareStrings()).toEqual([]);
     },
 );
+
+test("a link to the server, such as an alert's, opens its screen", async () => {
+    await open('Settings');
+    const url = `${serverUrl}/app/family`;
+    act(() => linkListeners.forEach((hear) => hear({ url })));
+    await settle();
+    expect(currentRoute()).toBe('Family');
+});
 
 test("a link in the app's scheme opens its screen, and Back asks before it drops what was typed", async () => {
     await open('Settings');

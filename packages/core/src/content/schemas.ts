@@ -39,5 +39,7 @@ export const operatorConfigSchema = z.object({
     sample: z.boolean(),
     /** False where `GET /weather` has no source, so the app hides the card. */
     hasWeather: z.boolean(),
+    /** Set where the operator has an Android app that opens this server's links. */
+    androidAppId: z.string().optional(),
 });
 export type OperatorConfig = z.infer<typeof operatorConfigSchema>;

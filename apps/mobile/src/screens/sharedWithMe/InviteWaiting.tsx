@@ -1,20 +1,26 @@
 import { Button, Notice } from '@/components/ui';
 import { openInviteInApp } from '@/device/inviteLinks';
+import { operatorConfigQuery } from '@/features/catalog/queries';
 import { usePendingInvite } from '@/features/sharedWithMe/pendingInvite';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-/** Draws nothing outside a phone's browser. */
+/** Draws nothing where there is no app to open. */
 export function OpenInApp({ code }: { code: string }): ReactNode {
     const { t } = useTranslation();
-    if (!openInviteInApp || !code) return null;
+    const appId = useQuery({
+        ...operatorConfigQuery,
+        enabled: !!openInviteInApp,
+    }).data?.androidAppId;
+    if (!openInviteInApp || !appId || !code) return null;
     return (
         <Button
             compact
             variant="outline"
             icon="phone-portrait-outline"
             label={t('family.join.openInApp')}
-            onPress={() => openInviteInApp?.(code)}
+            onPress={() => openInviteInApp?.(code, appId)}
         />
     );
 }
