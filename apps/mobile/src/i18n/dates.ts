@@ -27,6 +27,10 @@ const STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 type DateStyle = keyof typeof STYLES;
 
+/** Hermes shortens a tag until the phone lists it, so `zh-TW` would end as the Simplified `zh`. */
+const localeOf = (language: string): string =>
+    language === 'zh-TW' ? 'zh-Hant-TW' : language;
+
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 /** Words a `YYYY-MM-DD` date in the current language. */
@@ -34,7 +38,7 @@ export function formatDate(date: string, style: DateStyle = 'day'): string {
     const key = `${i18n.language} ${style}`;
     let formatter = formatters.get(key);
     if (!formatter) {
-        formatter = new Intl.DateTimeFormat(i18n.language, {
+        formatter = new Intl.DateTimeFormat(localeOf(i18n.language), {
             ...STYLES[style],
             timeZone: 'UTC',
         });

@@ -66,6 +66,20 @@ describe('HealthKit', () => {
         expect(await appleHealth.read(range)).toEqual([]);
     });
 
+    test('gives the other types when one fails, and fails when all do', async () => {
+        const refusal = new Error('Authorization not determined');
+        kit.queryCorrelationSamples.mockRejectedValue(refusal);
+        kit.queryQuantitySamples.mockRejectedValue(refusal);
+        await expect(appleHealth.read(range)).rejects.toThrow();
+
+        kit.queryQuantitySamples.mockResolvedValueOnce([
+            { quantity: 65.5, metadata: {}, startDate: at },
+        ]);
+        expect(await appleHealth.read(range)).toMatchObject({
+            some: [{ type: 'weight', v1: 65.5 }],
+        });
+    });
+
     test('reads the five types in named units', async () => {
         const held: Record<string, [number, object]> = {
             'BodyMass kg': [65.5, { HKTimeZone: 'Asia/Tokyo' }],
@@ -135,6 +149,20 @@ describe('Health Connect', () => {
             'Weight',
             'Weight',
         ]);
+    });
+
+    test('gives the other types when one fails', async () => {
+        connect.getGrantedPermissions.mockResolvedValue(
+            mayRead('Weight', 'HeartRate'),
+        );
+        connect.readRecords
+            .mockResolvedValueOnce({
+                records: [{ time, weight: { inKilograms: 60 } }],
+            })
+            .mockRejectedValueOnce(new Error('Rate limited'));
+        expect(await healthConnect.read(range)).toMatchObject({
+            some: [{ v1: 60 }],
+        });
     });
 
     test('reads the other four types', async () => {

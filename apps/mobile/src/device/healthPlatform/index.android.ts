@@ -5,6 +5,7 @@ import type {
 } from '@medication-reminder/core';
 import { TurboModuleRegistry } from 'react-native';
 import type * as HealthConnect from 'react-native-health-connect';
+import { gather } from './gather';
 import type { HealthPlatform } from './types';
 
 const library = (): Promise<typeof HealthConnect> =>
@@ -125,10 +126,6 @@ export const healthPlatform: HealthPlatform = {
         // Reading a type that is not allowed throws.
         const types = readable(await client.getGrantedPermissions());
         if (types.length === 0) return 'denied';
-        return (
-            await Promise.all(
-                types.map((type) => readType(client, type, range)),
-            )
-        ).flat();
+        return gather(types.map((type) => readType(client, type, range)));
     },
 };

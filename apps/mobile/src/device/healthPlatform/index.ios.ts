@@ -5,6 +5,7 @@ import type {
     InstantRange,
 } from '@medication-reminder/core';
 import { TurboModuleRegistry } from 'react-native';
+import { gather } from './gather';
 import type { HealthPlatform } from './types';
 
 const library = (): Promise<typeof HealthKit> =>
@@ -118,10 +119,9 @@ export const healthPlatform: HealthPlatform = {
         }),
     async read(range) {
         const kit = await library();
-        const found = await Promise.all([
+        return gather([
             readPressures(kit, range),
             ...QUANTITIES.map((quantity) => readQuantity(kit, quantity, range)),
         ]);
-        return found.flat();
     },
 };

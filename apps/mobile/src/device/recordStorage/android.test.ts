@@ -1,3 +1,5 @@
+import { keptOffline } from '@/lib/keptOffline';
+import { QueryClient } from '@tanstack/react-query';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { recordStorage } from './index.android';
 
@@ -25,6 +27,8 @@ vi.mock('@react-native-async-storage/async-storage', () => ({
         getAllKeys: async () => [...disk.rows.keys()],
     },
 }));
+
+vi.mock('@/device/recordStorage', () => import('./index.android'));
 
 beforeEach(() => void Object.assign(disk, { rows: new Map(), full: false }));
 
@@ -56,4 +60,18 @@ test('a failed write leaves the old value, and nothing outlasts a shorter one or
     expect(Buffer.concat([...disk.rows.values()]).toString()).toBe('[][]');
     await recordStorage.removeItem('month');
     expect([...disk.rows.keys()]).toEqual(['month 2']);
+});
+
+test('articles of over 2 MB are there offline after a restart', async () => {
+    const articles = '藥'.repeat(1_000_000);
+    const launch = (queryFn: () => Promise<string>) =>
+        new QueryClient().fetchQuery({
+            ...keptOffline,
+            queryKey: ['articles'],
+            queryFn,
+        });
+    await launch(async () => articles);
+    await vi.waitFor(() => expect(disk.rows.size).toBeGreaterThan(0));
+    const offline = await launch(() => Promise.reject(new Error('offline')));
+    expect(offline === articles).toBe(true);
 });

@@ -13,7 +13,7 @@ export const IMPORT_DAYS = 30;
 const OVERLAP = 2 * DAY;
 
 interface ImportState {
-    outcome: 'none' | 'running' | 'done' | 'denied' | 'failed';
+    outcome: 'none' | 'running' | 'done' | 'partial' | 'denied' | 'failed';
     /** The last import of this launch that went through. */
     at: Date | null;
 }
@@ -43,8 +43,9 @@ async function importReadings(
     const since = Math.max(now.getTime() - IMPORT_DAYS * DAY, lastAt - OVERLAP);
     // Whole hours, so that a stream is thinned the same way each time.
     const range = { from: new Date(Math.ceil(since / HOUR) * HOUR), to: now };
-    const samples = await healthPlatform.read(range);
-    if (samples === 'denied') return { outcome: 'denied' };
+    const read = await healthPlatform.read(range);
+    if (read === 'denied') return { outcome: 'denied' };
+    const samples = Array.isArray(read) ? read : read.some;
 
     const known = new Set(
         (await readRecords('vitals', range)).rows.map(({ id }) => id),
@@ -55,7 +56,10 @@ async function importReadings(
     }).filter(({ id }) => !known.has(id));
     if (fresh.length > 0 && linkedPatient() === patientId)
         await offerRecords('vitals', fresh);
-    return { outcome: 'done', at: now };
+    // A type that failed is asked for the same days again.
+    return samples === read
+        ? { outcome: 'done', at: now }
+        : { outcome: 'partial' };
 }
 
 export async function importIfLinked(): Promise<void> {

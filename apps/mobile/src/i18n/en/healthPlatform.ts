@@ -13,6 +13,8 @@ export const healthPlatform = {
         none: 'Copy your vitals from the last {{days}} days, and new ones, into the Health log. Family who see your vitals see these too.',
         running: 'Looking for new readings…',
         done: 'Checked for new readings. If some are missing, see what {{name}} lets this app read.',
+        partial:
+            'Some kinds of reading could not be copied. See what {{name}} lets this app read.',
         denied: 'Not allowed. In {{name}}, let this app read your vitals.',
         failed: 'Could not copy just now. It needs a connection, and tries again when you next open the app.',
     },

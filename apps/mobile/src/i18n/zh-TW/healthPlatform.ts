@@ -16,6 +16,7 @@ export const healthPlatform: Translation<typeof english> = {
         none: '把最近 {{days}} 天與之後的生理數值加入健康紀錄。看得到生理數值的家人也會看到。',
         running: '正在讀取新的數值…',
         done: '已檢查過新的數值。如果有缺漏，請到「{{name}}」確認讀取權限。',
+        partial: '有幾種數值無法匯入，請到「{{name}}」確認讀取權限。',
         denied: '尚未允許。請到「{{name}}」允許本 App 讀取生理數值。',
         failed: '暫時無法匯入。需要網路連線，下次開啟 App 時會再試一次。',
     },

@@ -1,0 +1,22 @@
+import { afterEach, expect, test, vi } from 'vitest';
+import { formatDate } from './dates';
+
+vi.mock('.', () => ({ i18n: { language: 'zh-TW' } }));
+afterEach(() => void vi.restoreAllMocks());
+
+/** As phones list Chinese: by script, and never as `zh-TW`. */
+const LISTED = ['en', 'zh', 'zh-Hans', 'zh-Hans-CN', 'zh-Hant', 'zh-Hant-TW'];
+
+/** Hermes's lookup drops subtags from the end, and then takes the phone's language. */
+const resolved = (tag: string): string =>
+    LISTED.includes(tag) ? tag : resolved(tag.replace(/-?\w+$/, '') || 'en');
+
+test('Chinese dates are Traditional under Hermes', () => {
+    const { DateTimeFormat } = Intl;
+    vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(
+        function (tag, options) {
+            return new DateTimeFormat(resolved(tag as string), options);
+        },
+    );
+    expect(formatDate('2027-03-10', 'weekday')).toBe('週三');
+});
