@@ -21,12 +21,12 @@ await whenChanged(
 
 await whenChanged(
     { inputs: [...common, 'apps/mobile'], stamp: 'dist/web/.built' },
-    () => {
+    async () => {
         run('npx expo export --platform web --output-dir ../../dist/web', {
             cwd: join(root, 'apps/mobile'),
             env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
         });
-        listOfflineFiles('dist/web');
+        await listOfflineFiles('dist/web');
         precompress('dist/web');
     },
 );

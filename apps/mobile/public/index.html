@@ -8,6 +8,8 @@
         />
         <meta name="color-scheme" content="light dark" />
         <meta name="referrer" content="no-referrer" />
+        <link rel="manifest" href="/app/manifest.webmanifest" />
+        <link rel="apple-touch-icon" href="/app/icon-192.png" />
         <title>%WEB_TITLE%</title>
         <style>
             html,

@@ -1,2 +1,2 @@
-/** A phone app is installed whole. */
-export function keepFilesOffline(): void {}
+/** A phone app is installed whole, and its store updates it. */
+export function keepFilesOffline(_isOnFirstScreen: () => boolean): void {}

@@ -8,6 +8,7 @@ interface Preferences {
     /** Null follows the phone. */
     language: Language | null;
     largeText: boolean;
+    homeScreenTipClosed?: boolean;
 }
 
 let markLoaded: () => void;

@@ -28,3 +28,4 @@ export * from './sync';
 export * from './visits';
 export * from './vitals';
 export * from './weather';
+export * from './webApp';

@@ -14,6 +14,7 @@ import {
     ReminderNotices,
     ReminderQuestion,
 } from '../reminders/ReminderNotices';
+import { HomeScreenTip } from '../settings/HomeScreenTip';
 import { SharingNotices } from '../sharedByMe/SharingNotices';
 import { SyncNotices, WaitingNotice } from '../sync/SyncNotices';
 import { NextVisit } from '../visits/NextVisit';
@@ -51,6 +52,7 @@ export function HomeScreen(): ReactNode {
                     <VitalTiles />
                     <MeasuringLink />
                     <NextVisit />
+                    <HomeScreenTip />
                     <WeatherCard />
                     <HotlineBanner />
                     <RecommendedArticles />

@@ -6,6 +6,7 @@ import { useReportOwnZone } from '@/features/sharedWithMe/useOwnZone';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HomeScreenTip } from '../settings/HomeScreenTip';
 import { InviteBanner } from '../sharedByMe/InviteBanner';
 import { AudienceTabs } from './AudienceSwitch';
 import { CheckedGrants } from './CheckedGrants';
@@ -27,6 +28,7 @@ export function FamilyScreen(): ReactNode {
                     />
                 )}
             </CheckedGrants>
+            {!isPatient && <HomeScreenTip />}
         </Screen>
     );
 }

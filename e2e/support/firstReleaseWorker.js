@@ -1,5 +1,4 @@
-// The service worker that lets the web app open without a network. It keeps
-// the app's own files and never an answer from the API.
+// The worker of version 0.1.0, which browsers still have.
 
 // The build puts this definition at the top of the file.
 const { version, files } = self.BUILD;
