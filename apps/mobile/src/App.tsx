@@ -6,11 +6,13 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppearanceProvider } from './components/AppearanceProvider';
 import { CrashBoundary } from './components/CrashBoundary';
 import { DialogHost, ToastHost } from './components/ui';
+import { KeyboardProvider } from './components/ui/keyboardViews';
 import { DragRoot } from './device/drag';
 import { setPageLanguage } from './device/language';
 import { useLanguage } from './i18n';
 import { queryClient } from './lib/queryClient';
 import { Navigation } from './navigation/Navigation';
+import { LockCover } from './screens/lock/LockCover';
 import { useSession } from './stores/session';
 import { createStyles } from './styles/theme';
 import { size } from './styles/tokens';
@@ -20,7 +22,10 @@ export function App(): ReactNode {
         <SafeAreaProvider>
             <QueryClientProvider client={queryClient}>
                 <AppearanceProvider>
-                    <Frame />
+                    {/* Preloading would flash a keyboard at launch. */}
+                    <KeyboardProvider preload={false}>
+                        <Frame />
+                    </KeyboardProvider>
                 </AppearanceProvider>
             </QueryClientProvider>
         </SafeAreaProvider>
@@ -36,7 +41,9 @@ function Frame(): ReactNode {
         <DragRoot style={styles.page}>
             <StatusBar />
             <View role="main" style={styles.column}>
-                <CrashBoundary>{restored && <Navigation />}</CrashBoundary>
+                <LockCover>
+                    <CrashBoundary>{restored && <Navigation />}</CrashBoundary>
+                </LockCover>
                 <DialogHost />
                 <ToastHost />
             </View>

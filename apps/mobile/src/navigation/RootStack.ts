@@ -1,4 +1,3 @@
-import { AboveKeyboard } from '@/components/ui/keyboard';
 import { LockScreen } from '@/screens/lock/LockScreen';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createElement } from 'react';
@@ -25,11 +24,7 @@ import { Tabs } from './Tabs';
 export const RootStack = createNativeStackNavigator({
     screenOptions: { headerShown: false },
     screenLayout: ({ children }) =>
-        createElement(
-            AboveKeyboard,
-            null,
-            createElement(RouteBoundary, null, children),
-        ),
+        createElement(RouteBoundary, null, children),
     groups: {
         SignedOut: { if: useIsSignedOut, screens: welcomeRoutes },
         Locked: { if: useIsLocked, screens: { Lock: LockScreen } },

@@ -23,7 +23,7 @@ function session(): ReminderSession {
     return {
         restored: current.restored,
         patientId: patientIdOf(current) ?? null,
-        locked: current.locked || !useStage.getState().shown,
+        locked: current.locked || current.covered || !useStage.getState().shown,
     };
 }
 

@@ -9,6 +9,8 @@ export interface Session {
     expired: boolean;
     /** Waiting for biometrics. Reminders go on; their actions wait. */
     locked: boolean;
+    /** Locked on a return, over screens that keep what was typed. `locked` then asks for the password. */
+    covered: boolean;
 }
 
 export const useSession = create<Session>(() => ({
@@ -16,7 +18,14 @@ export const useSession = create<Session>(() => ({
     account: null,
     expired: false,
     locked: false,
+    covered: false,
 }));
+
+/** For `setState`, once the person is known or gone. */
+export const UNLOCKED = { locked: false, covered: false } as const;
+
+export const useIsCovered = (): boolean =>
+    useSession(({ covered, locked }) => covered && !locked);
 
 export function patientIdOf({ account }: Session): string | undefined {
     return account?.profile?.role === 'patient' ? account.id : undefined;

@@ -17,6 +17,9 @@ jest.mock(
         jest.requireActual<any>('react-native-safe-area-context/jest/mock')
             .default,
 );
+jest.mock('react-native-keyboard-controller', () =>
+    jest.requireActual('react-native-keyboard-controller/jest'),
+);
 jest.mock('expo-font', () => ({
     ...jest.requireActual<object>('expo-font'),
     useFonts: () => [true, null],

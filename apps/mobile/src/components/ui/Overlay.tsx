@@ -1,3 +1,4 @@
+import { useIsCovered } from '@/stores/session';
 import { createStyles } from '@/styles/theme';
 import { size } from '@/styles/tokens';
 import {
@@ -18,7 +19,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { AboveKeyboard } from './keyboard';
+import { AboveKeyboard } from './keyboardViews';
 import { oncePerTap } from './oncePerTap';
 
 interface Props extends PropsWithChildren {
@@ -62,13 +63,15 @@ export function Overlay({ label, align, onClose, children }: Props): ReactNode {
         paddingBottom: align === 'center' ? bottom : 0,
     };
     useLayoutEffect(() => {
-        // A keyboard that is already open would cover the buttons, unknown to AboveKeyboard.
+        // The keyboard of the screen beneath would only take its room.
         if (Keyboard.isVisible()) Keyboard.dismiss();
     }, []);
     const isCovered = useWaiting((all) =>
         all.some(({ around }) => around === id),
     );
-    if (!useHasTurn(id)) return null;
+    // A modal would lie over the lock.
+    const isUnderLock = useIsCovered();
+    if (!useHasTurn(id) || isUnderLock) return null;
     // Not animated: iOS drops a modal that opens while another is closing.
     return (
         <Modal

@@ -5,6 +5,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import {
     use,
     useRef,
+    useState,
     type PropsWithChildren,
     type ReactNode,
     type Ref,
@@ -12,6 +13,7 @@ import {
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScroll, type Scroller } from './keyboard';
+import { KeyboardStickyView } from './keyboardViews';
 import { Later } from './Later';
 import { TopBar } from './TopBar';
 
@@ -43,7 +45,9 @@ export function Screen({
 }: Props): ReactNode {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const inTabs = use(BottomTabBarHeightContext) !== undefined;
+    const tabBarHeight = use(BottomTabBarHeightContext);
+    const inTabs = tabBarHeight !== undefined;
+    const [footerHeight, setFooterHeight] = useState(0);
     const frame = useRef<View>(null);
     useArrival(frame, title);
     // A tab answers with its title, and then draws the rest.
@@ -68,6 +72,7 @@ export function Screen({
             {scroll ? (
                 <FormScroll
                     ref={ref}
+                    footerHeight={footer ? footerHeight : 0}
                     contentContainerStyle={[styles.content, sides]}
                 >
                     {body}
@@ -76,9 +81,16 @@ export function Screen({
                 <View style={styles.fill}>{body}</View>
             )}
             {footer && (
-                <View {...asPart('footer')} style={[styles.footer, sides]}>
+                <KeyboardStickyView
+                    {...asPart('footer')}
+                    offset={{ opened: tabBarHeight ?? insets.bottom }}
+                    style={[styles.footer, sides]}
+                    onLayout={({ nativeEvent }) =>
+                        setFooterHeight(nativeEvent.layout.height)
+                    }
+                >
                     {footer}
-                </View>
+                </KeyboardStickyView>
             )}
         </View>
     );
@@ -98,5 +110,6 @@ const useStyles = createStyles((colors) => ({
         paddingVertical: space.md,
         borderTopWidth: size.hairline,
         borderColor: colors.border,
+        backgroundColor: colors.page,
     },
 }));

@@ -2,56 +2,43 @@ import { space } from '@/styles/tokens';
 import {
     createContext,
     useCallback,
+    useEffect,
     useImperativeHandle,
     useRef,
-    type PropsWithChildren,
     type ReactNode,
     type Ref,
 } from 'react';
 import {
-    KeyboardAvoidingView,
-    Platform,
     ScrollView,
-    StyleSheet,
     TextInput,
-    type LayoutChangeEvent,
     type ScrollViewProps,
     type View,
 } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, onKeyboardShown } from './keyboardViews';
 
-/**
- * Keeps its children above the keyboard, which may cover their own room for
- * the home bar. It hears only of a keyboard that opens after it has mounted,
- * so it wraps a whole route, whose forms may replace each other.
- */
-export function AboveKeyboard({ children }: PropsWithChildren): ReactNode {
-    return (
-        <KeyboardAvoidingView
-            behavior="padding"
-            keyboardVerticalOffset={-useSafeAreaInsets().bottom}
-            style={styles.fill}
-        >
-            {children}
-        </KeyboardAvoidingView>
-    );
-}
+type Field = Pick<View, 'measureLayout'>;
 
 /** Brings a field to the top of the scrolling body around it. */
-export const RevealContext = createContext<(field: View) => void>(() => {});
+export const RevealContext = createContext<(field: Field) => void>(() => {});
 
 export interface Scroller {
     scrollToTop(): void;
 }
 
+interface Props extends ScrollViewProps {
+    ref?: Ref<Scroller>;
+    /**
+     * The height of what rides on the keyboard, where that opens over this body.
+     * Left out in a sheet, which moves above the keyboard whole.
+     */
+    footerHeight?: number;
+}
+
 /** The scrolling body of a screen or sheet, which may hold fields. */
-export function FormScroll({
-    ref,
-    ...props
-}: ScrollViewProps & { ref?: Ref<Scroller> }): ReactNode {
-    const scroller = useRef<ScrollView>(null);
+export function FormScroll({ ref, footerHeight, ...props }: Props): ReactNode {
+    const scroller = useRef<KeyboardAwareScrollViewRef>(null);
     const content = useRef<View>(null!);
-    const offset = useRef(0);
     useImperativeHandle(
         ref,
         () => ({
@@ -61,7 +48,7 @@ export function FormScroll({
         [],
     );
 
-    const reveal = useCallback((field: View): void => {
+    const reveal = useCallback((field: Field): void => {
         field.measureLayout(content.current, (_left, top) =>
             scroller.current?.scrollTo({
                 y: Math.max(0, top - space.xxl),
@@ -70,40 +57,34 @@ export function FormScroll({
         );
     }, []);
 
-    function keepFocusedInView({
-        nativeEvent: { layout },
-    }: LayoutChangeEvent): void {
-        TextInput.State.currentlyFocusedInput()?.measureLayout(
-            content.current,
-            (_left, top, _width, height) => {
-                const y = Math.min(
-                    top,
-                    top + height + space.xxl - layout.height,
-                );
-                if (y > offset.current) scroller.current?.scrollTo({ y });
-            },
-        );
-    }
+    const inSheet = footerHeight === undefined;
+    useEffect(() => {
+        // The library's scrolling would add to the sheet's own move, and overshoot.
+        if (!inSheet) return;
+        return onKeyboardShown(() => {
+            const field = TextInput.State.currentlyFocusedInput();
+            if (field) reveal(field);
+        });
+    }, [inSheet, reveal]);
 
-    // Android and browsers bring the focused field back into view by themselves.
-    const onIos: ScrollViewProps = {
-        onLayout: keepFocusedInView,
-        onScroll: ({ nativeEvent }) => {
-            offset.current = nativeEvent.contentOffset.y;
-        },
-    };
+    const common = {
+        ref: scroller,
+        innerViewRef: content,
+        tabIndex: 0,
+        keyboardShouldPersistTaps: 'handled',
+        ...props,
+    } as const;
     return (
         <RevealContext value={reveal}>
-            <ScrollView
-                ref={scroller}
-                innerViewRef={content}
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                {...(Platform.OS === 'ios' && onIos)}
-                {...props}
-            />
+            {inSheet ? (
+                <ScrollView {...common} />
+            ) : (
+                // With room for the error under a field.
+                <KeyboardAwareScrollView
+                    {...common}
+                    bottomOffset={footerHeight + 2 * space.xxl}
+                />
+            )}
         </RevealContext>
     );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -6,7 +6,7 @@ import { followLanguage } from '@/i18n';
 import { queryClient } from '@/lib/queryClient';
 import { fetchAccount, logout } from '@/services/account';
 import { preferencesLoaded } from '@/stores/preferences';
-import { useSession } from '@/stores/session';
+import { UNLOCKED, useSession } from '@/stores/session';
 import { SECOND, type Account, type Tokens } from '@medication-reminder/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { loadDeviceLinks } from '../settings/deviceLinks';
@@ -41,7 +41,7 @@ function revoke(tokens: Tokens | null): void {
 
 /** Records and reminders follow the session, so this stops both. */
 function closeSession(): void {
-    useSession.setState({ account: null, expired: false, locked: false });
+    useSession.setState({ account: null, expired: false, ...UNLOCKED });
     queryClient.removeQueries({
         predicate: (query) => !query.options.persister,
     });
@@ -99,7 +99,7 @@ export async function beginSession(tokens: Tokens): Promise<void> {
     await storeAccount(account);
     // Content may have been withdrawn since the last person here read it.
     queryClient.removeQueries({ type: 'inactive' });
-    useSession.setState({ account, expired: false, locked: false });
+    useSession.setState({ account, expired: false, ...UNLOCKED });
     void queryClient.invalidateQueries();
 }
 

@@ -4,11 +4,14 @@ import {
     type BiometricCheck,
 } from '@/device/biometrics';
 import { i18n } from '@/i18n';
-import { useSession } from '@/stores/session';
+import { UNLOCKED, useSession } from '@/stores/session';
 import { useQuery } from '@tanstack/react-query';
+import { create } from 'zustand';
 import { setDeviceLinks, useDeviceLinks } from '../settings/deviceLinks';
 
 export const UNLOCK_TRIES = 3;
+
+export const useTriesLeft = create<number>(() => UNLOCK_TRIES);
 
 function check(): Promise<BiometricCheck> {
     return checkBiometrics({
@@ -35,9 +38,10 @@ export async function switchBiometrics(on: boolean): Promise<BiometricCheck> {
 }
 
 /** Gives the tries that are left afterwards. Cancelling costs none. */
-export async function tryUnlock(triesLeft: number): Promise<number> {
+export async function tryUnlock(): Promise<number> {
     const outcome = await check();
-    if (outcome === 'passed') useSession.setState({ locked: false });
-    if (outcome === 'unavailable') return 0;
-    return outcome === 'failed' ? triesLeft - 1 : triesLeft;
+    if (outcome === 'passed') useSession.setState(UNLOCKED);
+    if (outcome === 'unavailable') useTriesLeft.setState(0);
+    if (outcome === 'failed') useTriesLeft.setState((left) => left - 1);
+    return useTriesLeft.getState();
 }

@@ -10,7 +10,7 @@ export const lock = {
     passwordNeeded:
         'Your face or fingerprint could not be confirmed. Please use your password.',
     offer: 'Face or fingerprint unlock',
-    offerDetail: 'Asked for when the app starts.',
+    offerDetail: 'Asked for when the app starts, and after 5 minutes away.',
     unavailable: 'Needs a phone with a face or fingerprint set up.',
     notEnabled: {
         failed: 'Not recognised, so it stays off.',

@@ -10,7 +10,7 @@ export const lock: Translation<typeof english> = {
     triesLeft_other: '辨識不成功，還可以再試 {{count}} 次。',
     passwordNeeded: '無法確認您的臉部或指紋，請改用密碼。',
     offer: '臉部或指紋解鎖',
-    offerDetail: '開啟 App 時先確認身分。',
+    offerDetail: '開啟 App 或離開 5 分鐘後，先確認身分。',
     unavailable: '需使用已設定臉部或指紋辨識的手機。',
     notEnabled: {
         failed: '辨識不成功，尚未開啟。',

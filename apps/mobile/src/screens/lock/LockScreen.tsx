@@ -1,72 +1,18 @@
-import { Button, IconTile, Notice, Screen, Stack, Text } from '@/components/ui';
-import { tryUnlock, UNLOCK_TRIES } from '@/features/lock/biometrics';
+import { useSession } from '@/stores/session';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AppState, StyleSheet } from 'react-native';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { LockPanel } from './LockPanel';
 
 export function LockScreen(): ReactNode {
-    const { t } = useTranslation();
     const navigation = useNavigation();
-    const [triesLeft, setTriesLeft] = useState(UNLOCK_TRIES);
-    const askPassword = (): void => navigation.navigate('SignIn');
-    const { mutate: unlock, isPending } = useMutation({
-        mutationFn: tryUnlock,
-        onSuccess: (left) => {
-            setTriesLeft(left);
-            if (left === 0) askPassword();
-        },
-    });
-    useEffect(() => {
-        // iOS also starts the app unseen, for its background task.
-        if (AppState.currentState !== 'background') unlock(UNLOCK_TRIES);
-    }, [unlock]);
-
-    return (
-        <Screen
-            gutter="xxl"
-            footer={
-                <>
-                    {triesLeft > 0 && (
-                        <Button
-                            icon="finger-print"
-                            label={t('lock.unlock')}
-                            busy={isPending}
-                            onPress={() => unlock(triesLeft)}
-                        />
-                    )}
-                    <Button
-                        variant={triesLeft > 0 ? 'outline' : 'primary'}
-                        label={t('lock.usePassword')}
-                        onPress={askPassword}
-                    />
-                </>
-            }
-        >
-            <Stack style={styles.middle}>
-                <IconTile large icon="lock-closed" />
-                <Text role="heading" variant="title" center>
-                    {t('lock.title')}
-                </Text>
-                <Text color="textSecondary" center>
-                    {t('lock.remindersGoOn')}
-                </Text>
-            </Stack>
-            {triesLeft < UNLOCK_TRIES && (
-                <Notice
-                    tone="danger"
-                    message={
-                        triesLeft > 0
-                            ? t('lock.triesLeft', { count: triesLeft })
-                            : t('lock.passwordNeeded')
-                    }
-                />
-            )}
-        </Screen>
+    // The cover gives way to this screen only when the password is wanted.
+    const [wantsPassword] = useState(useSession.getState().covered);
+    const askPassword = useCallback(
+        () => navigation.navigate('SignIn'),
+        [navigation],
     );
+    useEffect(() => {
+        if (wantsPassword) askPassword();
+    }, [wantsPassword, askPassword]);
+    return <LockPanel atOnce={!wantsPassword} askPassword={askPassword} />;
 }
-
-const styles = StyleSheet.create({
-    middle: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-});

@@ -2,11 +2,13 @@ import { api } from '@/api/client';
 import { ApiError } from '@/api/errors';
 import { App } from '@/App';
 import { CrashBoundary } from '@/components/CrashBoundary';
+import { ask } from '@/components/ui';
 import { reportCrash } from '@/device/crashReports';
 import { healthPlatform } from '@/device/healthPlatform';
 import { photoStore } from '@/device/photos/store';
 import type { NotificationCentre } from '@/device/reminders/testing/notificationCentre';
 import { forgetAccount, restoreSession } from '@/features/account/session';
+import { navigationRef } from '@/lib/navigationRef';
 import { queryClient } from '@/lib/queryClient';
 import { launch } from '@/startup/launch';
 import { useSession } from '@/stores/session';
@@ -30,7 +32,7 @@ import {
 import * as ImagePicker from 'expo-image-picker';
 import * as Biometrics from 'expo-local-authentication';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import {
     aPlan,
@@ -131,6 +133,19 @@ async function openApp(links = {}) {
 
 jest.useFakeTimers({ now: taipei('03-10 07:00'), advanceTimers: true });
 launch();
+const appStateListeners = jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.flatMap(([type, listener]) =>
+        type === 'change' ? listener : [],
+    );
+
+async function returnAfter(minutes: number) {
+    await act(async () =>
+        appStateListeners.forEach((hear) => hear('background')),
+    );
+    jest.setSystemTime(Date.now() + minutes * 60_000);
+    await act(async () => appStateListeners.forEach((hear) => hear('active')));
+}
 
 beforeEach(() => {
     uploaded = [];
@@ -192,6 +207,56 @@ describe('the lock', () => {
         await waitFor(() => expect(system.alarms.size).toBe(0), SLOW);
     });
 
+    test('asks again after five minutes away, and keeps a half-typed form and its dialog', async () => {
+        prompts(null, 'user_cancel', null);
+        await openApp({ biometrics: true });
+        await screen.findByRole(TAB, { name: 'Home' }, SLOW);
+        act(() => navigationRef.navigate('VitalEntry', { type: 'weight' }));
+        fireEvent.changeText(
+            await screen.findByLabelText('Weight', {}, SLOW),
+            '61',
+        );
+        await returnAfter(4);
+        expect(biometrics.authenticateAsync).toHaveBeenCalledTimes(1);
+
+        act(
+            () =>
+                void ask({
+                    title: 'Private?',
+                    choices: [{ label: 'Yes', value: 1 }],
+                }),
+        );
+        await returnAfter(5);
+        await see('Welcome back');
+        expect(screen.queryByDisplayValue('61')).toBeNull();
+        expect(screen.queryByText('Private?')).toBeNull();
+
+        await press('Unlock');
+        await press('Yes');
+        expect(screen.getByDisplayValue('61')).toBeTruthy();
+    });
+
+    test('is not dodged by setting the clock back, and takes the password on a return too', async () => {
+        prompts(null, 'lockout');
+        await openApp({ biometrics: true });
+        await screen.findByRole(TAB, { name: 'Home' }, SLOW);
+        await returnAfter(-1);
+        fireEvent.changeText(
+            await screen.findByLabelText('Password', {}, SLOW),
+            'the password',
+        );
+        await press('Sign in');
+        await screen.findByRole(TAB, { name: 'Home' }, SLOW);
+        expect(biometrics.authenticateAsync).toHaveBeenCalledTimes(2);
+    });
+
+    test('never asks while it is off', async () => {
+        await openApp();
+        await returnAfter(60);
+        await screen.findByRole(TAB, { name: 'Home' }, SLOW);
+        expect(biometrics.authenticateAsync).not.toHaveBeenCalled();
+    });
+
     test('goes straight to the password when the phone has locked biometrics out', async () => {
         prompts('lockout');
         await openApp({ biometrics: true });
@@ -228,6 +293,23 @@ test('Settings says so where the phone has no biometrics and no health platform'
     await see(/^Not available/);
     await see(/^Needs a phone with a face/);
     expect(screen.getAllByRole('switch')).toHaveLength(1);
+});
+
+test('a health type that fails is told of, and the others are imported', async () => {
+    platform.read.mockResolvedValue({
+        some: [
+            {
+                type: 'weight',
+                unit: 'kg',
+                v1: 61,
+                at: new Date(Date.now() - 60_000),
+            },
+        ],
+    });
+    await openApp({ healthPlatform: true });
+    await press('Settings', TAB);
+    await see(/^Some kinds of reading could not be copied/);
+    expect(uploaded).toMatchObject([{ table: 'vitals', row: { v1: 61 } }]);
 });
 
 test('the health switch stays off when refused, imports when allowed, and stops when off', async () => {
