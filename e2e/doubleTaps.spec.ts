@@ -54,6 +54,8 @@ for (const gap of [0, 300]) {
     }) => {
         const page = await openApp(patient, 'home');
         const save = button(page, 'Save');
+        // The tile moves down as the cards above it load.
+        await expect(button(page, 'Set times for Amlodipine')).toBeVisible();
         await tapTwice(
             button(page, /^Record blood pressure/),
             gap,
