@@ -77,6 +77,7 @@ const KNOWN = {
     times: ['08:00'],
     time: '08:00',
     startTime: '08:00',
+    move: { from: NOW, to: '2027-03-11T00:00:00.000Z' },
     timeZone: TAIPEI,
     url: 'https://example.com/',
     code: 'ABCD2345',
@@ -100,6 +101,7 @@ const KNOWN_BY_PATH: Record<string, object> = {
     // Its example is no as-needed plan.
     '/med-plans/{id}': { asNeededLimit: null, monthly: null },
     '/dose-events/{id}': { id: doseIdFor(ID, NOW) },
+    '/measuring-plans/{id}': { kind: 'times', type: 'glucose' },
     '/drugs/search': { text: undefined },
     '/share/access-history': { cursor: `${NOW}_${ID}_vitals` },
     '/sync': {

@@ -19,6 +19,8 @@ const PUBLIC_TABLES = [
     'articles',
     'conditions',
     'cursor_epoch',
+    'drug_imports',
+    'drugs',
     'medicines',
     'partner_services',
 ];
