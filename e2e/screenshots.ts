@@ -13,9 +13,9 @@ test("the README's picture", async ({ openApp, server, page: sheet }) => {
     const patient = await meet(server, 'patient');
 
     const chinese = await openApp(patient, 'home', zh);
-    await button(chinese, '不要顯示').click();
-    await chinese.reload();
-    await button(chinese, /^吃了/).waitFor();
+    await button(chinese, /吃了|打了/)
+        .first()
+        .waitFor();
     await take(chinese, zh);
 
     const english = await openApp(patient, 'health', en);
@@ -30,7 +30,6 @@ test("the README's picture", async ({ openApp, server, page: sheet }) => {
     await take(english, en);
 
     await tab(chinese, '用藥').click();
-    await tab(chinese, '服藥紀錄').click();
     await take(chinese, zh);
 
     const relative = await openApp(

@@ -126,7 +126,7 @@ const config: ExpoConfig = {
     scheme: `medication-reminder${variant.id.replace('.', '-')}`,
     // EAS cannot write its id into a config that is code.
     extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
-    version: '0.1.0',
+    version: '0.2.0',
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',

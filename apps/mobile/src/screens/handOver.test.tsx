@@ -34,6 +34,7 @@ jest.mock('expo-image-picker/src/ExponentImagePicker', () => ({
     launchCameraAsync: jest.fn(),
     launchImageLibraryAsync: jest.fn(),
 }));
+jest.mock('@/lib/timeZone', () => ({ deviceTimeZone: () => 'Asia/Taipei' }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: async () => true }));
 
 const sharing = jest.requireMock<any>('expo-sharing/build/SharingNativeModule');
@@ -46,7 +47,7 @@ const files = jest.requireActual<any>(
 ).default;
 
 const lastToast = () =>
-    (jest.mocked(toast.custom).mock.lastCall?.[0] as any)?.props.message;
+    jest.mocked(toast.custom).mock.lastCall?.[0].props.message;
 
 function onDisk(name: string, text: string): File {
     const file = new File(Paths.cache, name);

@@ -2,6 +2,7 @@ import {
     assemblePlans,
     listDoses,
     planReminders,
+    type PlanRevision,
 } from '@medication-reminder/core';
 import { expect, test } from 'vitest';
 import { futureRows } from '../../../server/src/records/testing/futureRows';
@@ -19,7 +20,9 @@ test('rows from a later version give no guessed dose, and ask for an update', as
         'dose-events': [mark],
     });
     const phone = await newDevice();
-    const plans = assemblePlans((await phone.read('plan-revisions')) as any);
+    const plans = assemblePlans(
+        (await phone.read('plan-revisions')) as PlanRevision[],
+    );
     const recorded: any = await phone.read('dose-events');
     const now = at(6);
     expect(plans.find(({ id }) => id === plain.id).form).toBeNull();

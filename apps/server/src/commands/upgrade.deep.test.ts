@@ -80,7 +80,7 @@ async function writeRecords(patient: Client) {
         ...plans[0],
         doseText: '2 tablets',
         updatedAt: ago(5 * DAY),
-    } as any);
+    });
     await put('supplies', rowFor('supplies', ago(DAY), { id: plans[0].id }));
     const [dose] = (await succeeded(patient.get('/dose-events'))).items;
     await put('dose-events', {
@@ -128,7 +128,7 @@ test('a data folder, a backup and a browser profile of the first release open wh
             ...browserConfig.use,
             ...browserConfig.use.launchOptions,
             serviceWorkers: 'allow',
-        } as any);
+        });
         return { browser, page: await browser.newPage() };
     };
     let { browser, page } = await openBrowser();

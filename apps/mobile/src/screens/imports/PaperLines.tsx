@@ -115,6 +115,8 @@ const Line = memoByValue(function Line({
                         autoComplete="off"
                         submitBehavior="submit"
                         blurOnSubmit={false}
+                        // A browser selects a moment late, and in an empty box would take the first digit.
+                        selectTextOnFocus={!!typed[one.name]}
 
                         style={[
                             box.box,

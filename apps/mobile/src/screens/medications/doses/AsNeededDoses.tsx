@@ -15,6 +15,7 @@ import {
     useAsNeededPlans,
 } from '@/features/medications/asNeeded';
 import { useNow } from '@/lib/useNow';
+import { useIsCramped } from '@/styles/theme';
 import {
     asNeededUse,
     CORRECTABLE_DAYS,
@@ -70,6 +71,7 @@ function AsNeededCard({ plan, onRecord }: Props): ReactNode {
     const { t } = useTranslation();
     const now = useNow();
     const name = useMedicineName()(plan);
+    const cramped = useIsCramped();
     const momentText = useMomentText();
     const { doses, status } = useDoses(
         useDaysAround(CORRECTABLE_DAYS),
@@ -93,7 +95,7 @@ function AsNeededCard({ plan, onRecord }: Props): ReactNode {
         <Card aria-label={name}>
             <Row
                 flush
-                leading={<MedicineTile medicine={plan} />}
+                leading={!cramped && <MedicineTile medicine={plan} />}
                 title={name}
                 detail={joinParts([
                     doseWords(plan),
