@@ -71,24 +71,30 @@ test.describe(() => {
     });
 });
 
-test('a card or route that fails to draw leaves the rest working', async ({
-    openApp,
-    patient,
-    server,
-}) => {
-    const visit = rowFor('visits', taipei('2027-03-12 09:00'), {
-        hospital: { zh: 'Sample' },
-    });
-    await storeAsNewerServer(server, patient, {
-        'plan-revisions': [futureRows().plain],
-        visits: [visit],
-    });
-    const page = await openApp(patient, 'home');
-    await expect(text(page, 'Something went wrong')).toHaveCount(1);
-    await expect(text(page, 'Plain pills').first()).toBeVisible();
+test.describe(() => {
+    // React reports this when it has drawn a failed part again and gone on.
+    test.use({ causedError: 'React error #520' });
 
-    await page.goto('/app/visits');
-    await expect(text(page, 'Something went wrong')).toHaveCount(1);
-    await button(page, 'Back').click();
-    await expect(text(page, 'Plain pills').first()).toBeVisible();
+    test('a card or route that fails to draw leaves the rest working', async ({
+        openApp,
+        patient,
+        server,
+    }) => {
+        const visit = rowFor('visits', taipei('2027-03-12 09:00'), {
+            hospital: { zh: 'Sample' },
+            leadMinutes: 60,
+        });
+        await storeAsNewerServer(server, patient, {
+            'plan-revisions': [futureRows().plain],
+            visits: [visit],
+        });
+        const page = await openApp(patient, 'home');
+        await expect(text(page, 'Something went wrong')).toHaveCount(1);
+        await expect(text(page, 'Plain pills').first()).toBeVisible();
+
+        await page.goto('/app/visits');
+        await expect(text(page, 'Something went wrong')).toHaveCount(1);
+        await button(page, 'Back').click();
+        await expect(text(page, 'Plain pills').first()).toBeVisible();
+    });
 });

@@ -110,7 +110,9 @@ test.describe('in production', () => {
         });
         const page = await openApp(patient, 'home');
         await button(page, 'Call educator').click();
-        await expect(text(page, 'Toll-free: +1 800 555 0100')).toBeVisible();
+        await expect(
+            text(page, '+1 800 555 0100, at your usual call rate'),
+        ).toBeVisible();
         await button(page, 'Back').click();
         await expect(button(page, /Partner services/)).toBeVisible();
         await expect(cardOf(page)).toBeHidden();
