@@ -22,6 +22,9 @@ export async function bundleServer(folder = join(root, 'dist/server')) {
         platform: 'node',
         format: 'esm',
         target: 'node20',
+        // Trusting the core's `sideEffects: false`, esbuild never runs a module
+        // that an unused import() also reaches, and its constants stay undefined.
+        ignoreAnnotations: true,
         external: [...Object.keys(manifest.dependencies), 'pg-native'],
         banner: {
             // The bundled CommonJS packages expect `require`.

@@ -198,6 +198,7 @@ test('a data folder, a backup and a browser profile of the first release open wh
         ...(commandOf(root) as [string, string]),
         'restore',
         backup,
+        '--accept-unknown-changes',
     );
     expect(
         await answersOf(
