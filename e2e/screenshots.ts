@@ -37,7 +37,10 @@ test("the README's picture", async ({ openApp, server, page: sheet }) => {
         'family',
         en,
     );
-    await relative.getByText('mmHg').first().waitFor();
+    await relative
+        .getByText(/^As of/)
+        .first()
+        .waitFor();
     await take(relative, en);
 
     await sheet.setViewportSize({ width: 1680, height: 892 });
