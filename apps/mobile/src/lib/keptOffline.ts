@@ -1,5 +1,5 @@
+import { recordStorage } from '@/device/recordStorage';
 import { MINUTE } from '@medication-reminder/core';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
 
 const PREFIX = 'content';
@@ -12,7 +12,8 @@ interface Kept {
 /** The type hides the generic persister, which would make the data `unknown`. */
 function kept(staleTime: number, refetchOnRestore: true | 'always'): Kept {
     const { persisterFn: persister } = experimental_createQueryPersister({
-        storage: AsyncStorage,
+        // Android's plain storage could not read back a list of over 2 MB.
+        storage: recordStorage,
         prefix: PREFIX,
         maxAge: Infinity,
         refetchOnRestore,
@@ -32,7 +33,7 @@ export const keptFor = (freshFor: number): Kept => kept(freshFor, true);
 
 /** Removes the kept answers of every query whose key starts with `name`. */
 export async function discardKept(name: string): Promise<void> {
-    for (const key of await AsyncStorage.getAllKeys())
+    for (const key of await recordStorage.getAllKeys())
         if (key.startsWith(`${PREFIX}-["${name}"`))
-            await AsyncStorage.removeItem(key);
+            await recordStorage.removeItem(key);
 }

@@ -36,6 +36,7 @@ function copyWithChangedSchema() {
     onTestFinished(() => rmSync(copy, { recursive: true }));
     for (const path of [
         'apps/server',
+        'docs/medical-wording.md',
         'released.json',
         'package.json',
         'tsconfig.base.json',

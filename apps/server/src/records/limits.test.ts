@@ -366,7 +366,7 @@ test('the export comes whole, in parts that do not grow with the account', async
     });
 
     const parts: string[] = [];
-    for await (const part of exportAccount(readingAs(patient)))
+    for await (const part of exportAccount(server.app, readingAs(patient)))
         parts.push(part);
     expect(Math.max(...parts.map(({ length }) => length))).toBeLessThan(
         parts.join('').length / 5,

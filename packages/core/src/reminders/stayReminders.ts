@@ -1,4 +1,4 @@
-import { heldForGoodFrom, isInUse } from '../doses';
+import { heldForGoodFrom, isInUse, resumesAt } from '../doses';
 import { fromWallClock, shiftDate, toWallClock } from '../time';
 import { notice, type DoseSource } from './candidates';
 import type { Reminder } from './reminder';
@@ -15,7 +15,9 @@ export function stayReminders({
 }: DoseSource): Reminder[] {
     const since = heldForGoodFrom(stays);
     if (since === Infinity) return [];
-    const timeZone = plans.find((plan) => isInUse(plan, now))?.timeZone;
+    const timeZone = plans.find(
+        (plan) => isInUse(plan, now) || (!plan.removed && resumesAt(plan, now)),
+    )?.timeZone;
     if (!timeZone) return [];
     const first = new Date(Math.max(since, now.getTime()));
     const { date } = toWallClock(first, timeZone);
