@@ -2,12 +2,14 @@ import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { runAlerts } from '../apps/server/src/alerts/testing/watched';
+import { planRow, rowFor } from '../apps/server/src/records/testing/rows';
 import { SCOPES } from '../packages/core/src';
 import { watchDialer } from './support/dialer';
 import {
     button,
     expect,
     field,
+    succeeded,
     tab,
     taipei,
     test,
@@ -245,4 +247,19 @@ test('a slow link shows the records, and a sync brings only what has changed', a
         timeout: 15_000,
     });
     expect(downloaded).toEqual(new Set(['/share/grants', '/vitals']));
+});
+
+test('an open pick-up is on her card', async ({ openApp, patient, server }) => {
+    const issued = taipei('2026-12-20 10:00').toISOString();
+    const plan = planRow(issued);
+    await succeeded(patient.put(`/med-plans/${plan.id}`, plan));
+    await seedRows(patient, 'prescriptions', [
+        rowFor('prescriptions', issued, {
+            items: [{ planId: plan.id, total: 28 }],
+        }),
+    ]);
+    const daughter = await server.signUpViewer();
+    await share(patient, daughter, ['meds']);
+    const page = await openApp(daughter, 'family', PHONE);
+    await expect(button(page, /^A refill to collect.*Jan/)).toBeVisible();
 });
