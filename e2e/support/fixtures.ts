@@ -98,16 +98,16 @@ export const test = base.extend<Fixtures>({
             await context.clock.install({ time: server.clock.now() });
             const page = await context.newPage();
             // A test may go offline at once, where no service worker holds the screens.
-            const isInApp = !path.startsWith('..');
-            const screens =
-                isInApp &&
-                page.waitForEvent('requestfinished', {
-                    predicate: (request) =>
-                        request.url().includes('/laterScreens-'),
-                    timeout: 60_000,
-                });
+            let hasScreens = false;
+            page.on('requestfinished', (request) => {
+                hasScreens ||= request.url().includes('/laterScreens-');
+            });
             await page.goto(`/app/${path}`);
-            await screens;
+            const isApp = await page.locator('script[src*="/_expo/"]').count();
+            if (isApp)
+                await expect
+                    .poll(() => hasScreens, { timeout: 60_000 })
+                    .toBe(true);
             return page;
         });
         expect(

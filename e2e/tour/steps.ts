@@ -59,6 +59,8 @@ export const waitFor =
         ).toBeVisible();
 
 export const dismiss: Step = async (page) => {
+    // A sheet that opens by itself comes a moment after its screen.
+    await page.locator('[aria-modal]').first().waitFor({ state: 'attached' });
     const open = page.locator('[aria-modal]');
     const before = await open.count();
     await page.keyboard.press('Escape');
