@@ -83,6 +83,8 @@ export function useSharedRecords(
         ),
         gcTime: 0,
         staleTime: Infinity,
+        // Rows can outlast their screen for a moment, and the next one starts from a later sync.
+        refetchOnMount: 'always',
         refetchInterval: ({ state }) =>
             state.error ? RETRY_EVERY : REFRESH_EVERY,
     });
