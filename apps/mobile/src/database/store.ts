@@ -18,7 +18,7 @@ import { selectRows } from './selection';
 import { Stamper } from './stamper';
 
 /** A save is one stored value, which is rewritten after each batch sent. */
-const MAX_ROWS_PER_SAVE = 2000;
+export const MAX_ROWS_PER_SAVE = 2000;
 
 /** How far around today Home and the reminders look at doses. */
 export const NEAR = 9 * DAY;

@@ -1,9 +1,8 @@
+import { twoDigits } from '../time';
 import type { CourseStep } from './shapes';
 
 export const MOST_HOURS_APART = 7 * 24;
 const MINUTES_A_DAY = 24 * 60;
-
-const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 /**
  * "Every so many hours" as the steps of a course that repeats. Day one also has

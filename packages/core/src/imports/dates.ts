@@ -1,5 +1,6 @@
 import { dateSchema } from '../common';
 import { memoize } from '../common/memoize';
+import { ROC_OFFSET } from '../time/minguo';
 import {
     DATE_ORDERS,
     Unsettled,
@@ -8,7 +9,6 @@ import {
 } from './types';
 import type { WrittenDate } from './when';
 
-const MINGUO_EPOCH = 1911;
 /** In which a 29 February exists. */
 const LEAP_YEAR = 2028;
 const YEARS_OFFERED = 6;
@@ -18,8 +18,8 @@ const isDate = memoize(
     10_000,
 );
 
-function yearOf(written: string): number {
-    if (written.length === 3) return Number(written) + MINGUO_EPOCH;
+export function yearOf(written: string): number {
+    if (written.length === 3) return Number(written) + ROC_OFFSET;
     return Number(written) + (written.length < 3 ? 2000 : 0);
 }
 

@@ -1,5 +1,6 @@
 import { gatherBy, toHalfWidth } from '../common';
 import type { VitalType } from '../vitals';
+import { yearOf } from './dates';
 import {
     AVERAGE,
     given,
@@ -139,7 +140,7 @@ function titleOf(cells: string[]): Omit<Layout, 'columns'> {
         ) ?? [];
     return given({
         vital: vitalOf(meaningOf(title)?.role),
-        year: year ? Number(year) + (year.length === 3 ? 1911 : 0) : undefined,
+        year: year ? yearOf(year) : undefined,
     });
 }
 

@@ -1,6 +1,6 @@
 import { toHalfWidth } from '../common';
 import { memoize } from '../common/memoize';
-import { DAY, HOUR, MINUTE, SECOND, shiftDate } from '../time';
+import { DAY, HOUR, MINUTE, SECOND, shiftDate, twoDigits } from '../time';
 import type { DateOrder } from './types';
 
 /** The numbers of a date as written. `orders` are those in which they may be meant. */
@@ -41,8 +41,6 @@ const CLOCK =
     /(凌晨|早上|上午|中午|下午|傍晚|晚上|\b[ap]m)? ?(?<!\d)(\d\d?)(?: ?[:時點] ?(\d\d?|半)?分?(?::(\d\d)(?:[.,]\d+)?)?|(?= ?[ap]\.?m)) ?([ap]\.?m\b\.?|上午|下午)?/;
 const EXCEL_EPOCH = '1899-12-30';
 const YEAR_FIRST = ['ymd'] as const;
-
-const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 function clockAt(ms: number): Pick<When, 'time' | 'seconds'> {
     const iso = new Date(Math.round(ms / SECOND) * SECOND).toISOString();

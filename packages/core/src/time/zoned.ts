@@ -62,7 +62,7 @@ export function zoneOffset(ms: number, timeZone: string): number {
     return offset;
 }
 
-function twoDigits(value: number): string {
+export function twoDigits(value: number): string {
     return String(Math.floor(value)).padStart(2, '0');
 }
 

@@ -1,11 +1,10 @@
+import { MAX_ROWS_PER_SAVE } from '@/database/store';
 import {
     MINUTE,
     newReadings,
     type VitalReading,
 } from '@medication-reminder/core';
 import { readRecords, saveRecords, syncNow, type RecordEdit } from '../records';
-
-const ROWS_PER_SAVE = 2000;
 
 export class ImportError extends Error {
     constructor(readonly reason: string) {
@@ -43,8 +42,8 @@ export async function saveInParts(
     edits: RecordEdit[],
     onSaved: (count: number) => Promise<void>,
 ): Promise<void> {
-    for (let saved = 0; saved < edits.length; saved += ROWS_PER_SAVE) {
-        const part = edits.slice(saved, saved + ROWS_PER_SAVE);
+    for (let saved = 0; saved < edits.length; saved += MAX_ROWS_PER_SAVE) {
+        const part = edits.slice(saved, saved + MAX_ROWS_PER_SAVE);
         // A browser's queue holds some thousands, and has room again once they are sent.
         await saveRecords(part).catch(async () => {
             await syncNow();
