@@ -23,7 +23,7 @@ test("the README's picture", async ({ openApp, server, page: sheet }) => {
     await english.getByText(/daily means/).waitFor();
     // The lines' library loads last.
     await english
-        .getByRole('img', { name: / chart, / })
+        .getByRole('slider', { name: / chart, / })
         .locator('rect[fill^="#"]')
         .nth(20)
         .waitFor();

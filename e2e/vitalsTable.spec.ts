@@ -22,7 +22,7 @@ test.use({ now: taipei('2027-03-10 20:00') });
 
 const group = (page: Page, name: string | RegExp) =>
     page.getByRole('group', { name, exact: true });
-const chart = (page: Page) => page.getByRole('img', { name: / chart, / });
+const chart = (page: Page) => page.getByRole('slider', { name: / chart, / });
 
 /** Reads the systolic markers off the value axis, as a person would. */
 async function expectDrawn(page: Page, systolics: number[]) {
@@ -177,6 +177,15 @@ test('the summary, the targets, the 722 week and the chart use every reading', a
         /3 of 28 readings.*Morning mean140\/85.*Evening mean110\/70.*week130\/80/,
     );
     await expectDrawn(page, [110, 150, 130]);
+    for (const [key, spoken] of [
+        ['ArrowRight', /^130\/80 mmHg, .*Mar.10 · 07:02$/],
+        ['ArrowLeft', /^150\/90 mmHg, .*Mar.10 · 07:00$/],
+        ['Home', /^110\/70 mmHg, .*Mar.4 · 21:00$/],
+        ['End', /^130\/80/],
+    ] as const) {
+        await chart(page).press(key);
+        await expect(chart(page)).toHaveAttribute('aria-valuetext', spoken);
+    }
     await chart(page).click({ position: { x: 60, y: 60 } });
     await expect(group(page, 'Trend')).toContainText(
         /110\/70 mmHg.*Mar 4 · 21:00/,

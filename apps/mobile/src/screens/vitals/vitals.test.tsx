@@ -16,6 +16,7 @@ import {
     reading,
     tableOf,
 } from '../../../../../packages/core/src/vitals/testing/readings';
+import { ChartCard } from './chart/ChartCard';
 import { Lines } from './chart/Lines';
 import { VitalEntryScreen } from './entry/VitalEntryScreen';
 import { VitalsPanel } from './VitalsPanel';
@@ -60,4 +61,23 @@ test('the chart library draws a lone reading as one dot', () => {
     const chart = buildVitalsChart('bp', tableOf('bp', mockReadings), [])!;
     render(<Lines chart={chart} box={{ width: 300, height: 200 }} />);
     expect(screen.UNSAFE_getAllByType(Circle)).toHaveLength(1);
+});
+
+test('a screen reader steps through the chart’s values, from the latest', () => {
+    const rows = tableOf('bp', [
+        reading('bp', '110/70', '03-08 21:00'),
+        ...mockReadings,
+    ]);
+    const span = { first: '2027-03-04', last: '2027-03-10' };
+    render(<ChartCard type="bp" table={{ rows, span } as never} />);
+    const chart = () => screen.getByRole('adjustable', { name: / chart, / });
+    expect(chart()).toHaveAccessibilityValue({
+        text: /^150\/90 mmHg, .*07:00$/,
+    });
+    fireEvent(chart(), 'accessibilityAction', {
+        nativeEvent: { actionName: 'decrement' },
+    });
+    expect(chart()).toHaveAccessibilityValue({
+        text: /^110\/70 mmHg, .*21:00$/,
+    });
 });

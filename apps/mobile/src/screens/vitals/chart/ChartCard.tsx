@@ -9,6 +9,7 @@ import {
     valueText,
     vitalName,
 } from '@/features/vitals/words';
+import { i18n } from '@/i18n';
 import { formatDate, formatSpan } from '@/i18n/dates';
 import { useColors } from '@/styles/theme';
 import { space } from '@/styles/tokens';
@@ -39,6 +40,7 @@ export function ChartCard({
     step,
 }: Props): ReactNode {
     const { t } = useTranslation();
+    const today = useToday();
     const targets = useTargets();
     const { chart, groups } = useMemo(
         () => ({
@@ -61,13 +63,13 @@ export function ChartCard({
     ].join(' ');
     return (
         <Card aria-label={t('vitals.chart.title')} style={styles.card}>
-            <Inline wrap gap="sm" aria-live="polite" style={styles.head}>
+            <Inline wrap gap="sm" style={styles.head}>
                 {touched ? (
                     <>
                         <Text variant="rowTitle">
                             {valueText(type, touched.values)}
                         </Text>
-                        <StopMoment stop={touched} />
+                        <Text variant="detail">{momentOf(touched, today)}</Text>
                     </>
                 ) : (
                     <>
@@ -82,6 +84,9 @@ export function ChartCard({
                 chart={chart}
                 label={spoken}
                 touched={touched}
+                speak={(stop) =>
+                    `${valueText(type, stop.values)}, ${momentOf(stop, today)}`
+                }
                 onTouch={(index) => setTouch({ view, index })}
             />
             <Legend type={type} chart={chart} />
@@ -94,18 +99,18 @@ export function ChartCard({
     );
 }
 
-function StopMoment({ stop }: { stop: ChartStop }): ReactNode {
-    const { t } = useTranslation();
-    const today = useToday();
+function momentOf(stop: ChartStop, today: string): string {
     const parts = [
         stop.lastDate
             ? formatSpan({ first: stop.date, last: stop.lastDate }, today)
             : formatDate(stop.date),
         stop.time ??
-            t('vitals.chart.meanOf', { readings: readingsText(stop.count) }),
+            i18n.t('vitals.chart.meanOf', {
+                readings: readingsText(stop.count),
+            }),
         stop.context && groupName(stop.context),
     ];
-    return <Text variant="detail">{parts.filter(Boolean).join(' · ')}</Text>;
+    return parts.filter(Boolean).join(' · ');
 }
 
 function Legend({

@@ -17,6 +17,7 @@ import {
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { asSlider } from './asSlider';
 
 /** Low enough for the table to begin on the first screen. */
 const HEIGHT = size.target * 3;
@@ -26,10 +27,18 @@ interface Props {
     /** What a screen reader says in place of the picture. */
     label: string;
     touched: ChartStop | undefined;
+    /** A stop's value and moment, for a screen reader. */
+    speak: (stop: ChartStop) => string;
     onTouch: (index: number) => void;
 }
 
-export function Plot({ chart, label, touched, onTouch }: Props): ReactNode {
+export function Plot({
+    chart,
+    label,
+    touched,
+    speak,
+    onTouch,
+}: Props): ReactNode {
     const colors = useColors();
     const scale = useTextScale();
     // A browser that is offline may lack the library. The dots still show.
@@ -57,10 +66,18 @@ export function Plot({ chart, label, touched, onTouch }: Props): ReactNode {
         onTouch(nearestStop(chart.stops, x));
     }
 
+    const last = Math.max(0, chart.stops.length - 1);
+    const index = touched ? chart.stops.indexOf(touched) : last;
+    const stop = chart.stops[index];
+
     return (
         <Inline
-            accessible
-            role="img"
+            {...asSlider({
+                index,
+                last,
+                text: stop ? speak(stop) : '',
+                onChange: onTouch,
+            })}
             aria-label={label}
             gap="xxs"
             style={[styles.frame, { paddingBottom: line }]}
