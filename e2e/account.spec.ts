@@ -34,7 +34,7 @@ test('acceptance check 1: only a non-sponsor medicine blocks sign-up, with advic
     await expect(text(page, 'Confirm the year below')).toBeVisible();
     await expect(text(page, 'Please confirm this to go on.')).toBeVisible();
 
-    await button(page, 'Use ROC year 43 = 1954').click();
+    await button(page, 'Use 1954 (ROC 43)').click();
     await page.getByRole('radio', { name: 'Female' }).click();
     await chooseMedicine(page, 'ｍｅｔｆ', /Metformin/);
     await page.getByRole('checkbox', { name: /I confirm/ }).click();
@@ -134,7 +134,7 @@ test('a password reset signs in here, and another device stays open but asks aga
 }) => {
     const tablet = await openApp(patient);
     const phone = await openApp(null, 'sign-in');
-    await button(phone, 'Forgot your password?').click();
+    await button(phone, 'Forgot password').click();
     await field(phone, 'Mobile number or e-mail').fill(patient.identifier);
     await field(phone, 'New password').fill('a brand new password');
     await button(phone, 'Send me a code').click();

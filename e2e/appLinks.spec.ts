@@ -14,7 +14,7 @@ test('an invite offers the app only on Android, and only where the operator has 
         );
         await expect(text(page, 'You have been invited')).toBeVisible();
         await page.waitForLoadState('networkidle');
-        return button(page, 'Have the app? Open it there');
+        return button(page, 'Open in the app');
     }
     await expect(await invitedOn('Android')).toBeHidden();
 

@@ -117,7 +117,7 @@ test.describe('the sample case', () => {
             locale: 'zh-TW',
         });
         const now = group(page, '今天的藥');
-        await expect(now).toContainText('4 項時間到了 2 項漏掉了');
+        await expect(now).toContainText('4 種藥時間到了 2 種藥漏掉了');
         const marks = button(now, /^.了：/);
         await expect(marks).toHaveText([
             '吃了',

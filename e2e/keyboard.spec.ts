@@ -25,11 +25,11 @@ test('by keyboard: signing in, with the page named and the focus led at each ste
     patient,
 }) => {
     const page = await openApp(null, 'welcome');
-    await operate(button(page, 'I already have an account'));
+    await operate(button(page, 'I have an account'));
     await expect(heading(page, /^Welcome\s*back/)).toBeFocused();
     await expect(page).toHaveTitle(/^Welcome\s*back · Medication Reminder$/);
     await operate(button(page, 'Back'), 'Space');
-    await expect(button(page, 'I already have an account')).toBeFocused();
+    await expect(button(page, 'I have an account')).toBeFocused();
     await page.keyboard.press('Enter');
 
     const identifier = field(page, 'Mobile number or e-mail');

@@ -96,7 +96,8 @@ test('paired glucose follows the meal into its grid, and any vital can be planne
     await button(checklist, /Before lunch/).click();
     await field(page, 'Blood glucose').fill('105');
     await save(page);
-    await button(page, /^Eating now: remind me at 13:2\d/).click();
+    await button(page, 'Eating now').click();
+    await expect(text(page, /^Saved. Reminder at 13:2\d/)).toBeVisible();
     await expect(checklist).toContainText(
         /12:00 · 105 mg\/dL.*After lunch\)13:2\d/,
     );
@@ -159,7 +160,7 @@ test('a 722 week keeps its dates, and earlier ones can be compared', async ({
     await field(page, 'First day').fill('2027-03-04');
     await button(page, 'Show these 7 days').click();
     await expect(card).toContainText(/16 of 28.*Morning mean128\/79/);
-    await button(page, 'Keep these dates for the report').click();
+    await button(page, 'Keep for the report').click();
     await expect(text(page, 'Saved')).toBeVisible();
     await page.reload();
     await expect(card).toContainText('Mar 4 – Mar 10');

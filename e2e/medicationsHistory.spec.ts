@@ -59,7 +59,7 @@ test('the history goes by date and medicine, counts adherence, and mends it', as
     await expect(choice(page, 'Mar 11')).toBeDisabled();
 
     await choice(page, 'Mar 9: 4 missed').click();
-    await button(group(page, '20:00'), 'I did take these 2').click();
+    await button(group(page, '20:00'), 'Mark these 2 as taken').click();
     await button(page, 'Another time or amount').click();
     await field(page.getByRole('dialog'), 'Date').fill('2027-03-09');
     await field(page, 'Time').fill('21:15');
@@ -106,7 +106,7 @@ test('history that has not loaded is not missed, and ten idle days are', async (
     await page.unrouteAll();
     await travelTo(taipei('2027-03-10 07:30'));
     await tab(page, '30 天').click();
-    await expect(group(page, '服藥率')).toContainText(/0%.*10 項漏掉了/);
+    await expect(group(page, '服藥率')).toContainText(/0%.*10 次漏掉了/);
 });
 
 test('a viewer far away sees the patient’s times, no control, and no word of what has not synced', async ({

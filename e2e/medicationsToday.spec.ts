@@ -92,7 +92,7 @@ test.describe('six medicines, four times a day', () => {
         await button(page, 'Cancel').click();
         await expect(group(page, '13:00')).toContainText('6 to come');
         await early.click();
-        await button(page, 'I have taken it').click();
+        await button(page, 'Mark as taken').click();
         await expect(group(page, '13:00')).toContainText('6 taken');
         await expect.poll(() => recordedDoses(patient)).toHaveLength(12);
     });
@@ -259,7 +259,7 @@ test('a new device that cannot load the medicines says that it cannot remind', a
     const page = await openApp(null);
     const isSync = (url: URL) => url.pathname === '/sync';
     await page.route(isSync, (route) => route.fulfill({ status: 502 }));
-    await button(page, 'I already have an account').click();
+    await button(page, 'I have an account').click();
     await signIn(page, patient.identifier);
     const today = group(page, 'Today’s medicines');
     await expect(today).toContainText('This device cannot remind you');

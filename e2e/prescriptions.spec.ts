@@ -29,7 +29,7 @@ const [{ KINDS }, { jpegOf, photoOf }] = ['kinds', 'photos'].map((name) =>
 
 test.use({ now: SAMPLE_NOW });
 
-const CONFIRM = 'These match the bags: save';
+const CONFIRM = 'Confirm and save';
 const card = (page: Page, name: string | RegExp) =>
     page.getByRole('group', { name }).filter({ visible: true });
 
@@ -85,7 +85,7 @@ test('a photo becomes six plans in five presses, and each refill is collected in
         '1 顆 · 早餐後 · 28 天',
     );
     expect(await stored(patient)).toEqual({});
-    await button(page, '和藥袋相同，儲存').click();
+    await button(page, '確認並儲存').click();
 
     const endless = { endDate: null, doseCount: null, unit: 'tablet' };
     await expect
@@ -163,12 +163,12 @@ test('the next prescription is compared with her ten medicines, and one Undo tak
             'AC55271100;1;ASORDER;PO;21',
         ]),
     );
-    await button(page, 'Yes, scan the other code').click();
+    await button(page, 'Scan the other code').click();
     await paste(
         page,
         drugLines(['BC232651E7;2;BID;INHL;1', 'BC26467100;1;QD;PO;28']),
     );
-    await button(page, 'No, that is all').click();
+    await button(page, 'No more codes').click();
 
     await expect(card(page, /Amlodipine/)).toContainText('Same');
     await expect(card(page, /Metformin/)).toContainText(
@@ -177,10 +177,11 @@ test('the next prescription is compared with her ten medicines, and one Undo tak
     await expect(card(page, /Dafiro/)).toContainText(
         'shares an ingredient with 脈優 Amlodipine',
     );
-    await expect(button(page, '2 medicines need your answer')).toBeDisabled();
+    await expect(text(page, '2 medicines need your answer')).toBeVisible();
+    await expect(button(page, 'Confirm and save')).toBeDisabled();
     await button(card(page, /Dafiro/), 'Leave out').click();
-    await button(card(page, /Cofarin/), 'It replaces the old one').click();
-    await button(card(page, /Cofarin/), 'Yes, it is the same').click();
+    await button(card(page, /Cofarin/), 'Replace the old one').click();
+    await button(card(page, /Cofarin/), 'Still the same').click();
     await button(card(page, /Symbicort/), 'Fill in from the bag').click();
     await field(page, 'Dose each time').fill('2');
     await button(page, 'Done').click();
@@ -238,12 +239,12 @@ test('what cannot be used says why, and a paper scanned twice restocks once', as
     await paste(page, paper.slice(0, -7));
     await expect(text(page, 'The code’s text is cut short')).toBeVisible();
     await paste(page, paper);
-    await button(page, 'No, that is all').click();
+    await button(page, 'No more codes').click();
     await button(page, 'Do not use it').click();
-    await button(page, 'No, that is all').click();
+    await button(page, 'No more codes').click();
 
     await page.route('**/drugs/search', (route) => route.abort(), { times: 1 });
-    await button(page, 'Use it: I have just collected these').click();
+    await button(page, 'Use as collected today').click();
     await expect(card(page, 'Unknown medicine')).toContainText(
         'the name, how much each time',
     );
@@ -255,7 +256,7 @@ test('what cannot be used says why, and a paper scanned twice restocks once', as
 
     await page.goto('/app/medications/scan');
     await paste(page, paper);
-    await button(page, 'No, that is all').click();
+    await button(page, 'No more codes').click();
     await expect(
         text(page, 'This prescription is already added'),
     ).toBeVisible();
@@ -292,7 +293,7 @@ test('a medicine is found by its bag, and a typed refillable prescription takes 
     await page.getByRole('checkbox', { name: 'Lipitor' }).click();
     await expect(field(page, 'Lipitor In each pick-up')).toHaveValue('28');
     await expect(card(page, 'Pick-up 2')).toContainText('Jan 29 – Feb 7');
-    await button(card(page, 'Pick-up 2'), 'The paper has other dates').click();
+    await button(card(page, 'Pick-up 2'), 'Change the dates').click();
     await field(page, 'First day').fill('2027-01-22');
     await button(page, 'Save').click();
     await expect(button(page, /^Next refill/)).toContainText(

@@ -107,7 +107,7 @@ test('a plan brings articles, and a withdrawn one goes on opening and at sign-in
     await tab(page, 'Settings').click();
     await button(page, 'Sign out').click();
     await button(page.getByRole('dialog'), 'Sign out').click();
-    await button(page, 'I already have an account').click();
+    await button(page, 'I have an account').click();
     await withdrawGeneral();
     await signIn(page, (await server.signUpPatient()).identifier);
     await tab(page, 'Education').click();

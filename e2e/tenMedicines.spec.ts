@@ -62,7 +62,7 @@ async function enterHerBags(page: Page): Promise<number> {
     };
     const next = async (count?: string) => {
         if (count) await type('How many you have now', count);
-        await tap('Save, and add another');
+        await tap('Save and add another');
     };
     const step = (place: number) => group(page, `Step ${place}`);
 

@@ -129,20 +129,21 @@ test('likely slips are questioned', async ({ openApp, patient }) => {
     await expect(field(page, 'Weight')).toHaveValue('56');
     await field(page, 'Weight').fill('58');
     await save(page);
-    await button(page, 'Yes, save it').click();
+    await button(page, 'Save as typed').click();
 
     await button(page, /^Record blood glucose/).click();
     await field(page, 'Blood glucose').fill('5.5');
     await save(page);
     await expect(alert(page, 'Choose when it was measured')).toBeVisible();
-    await button(page, 'My meter shows mmol/L: use 99 mg/dL').click();
+    await expect(text(page, /meter shows mmol.L, that is 99/)).toBeVisible();
+    await button(page, 'Use 99 mg/dL').click();
     await expect(field(page, 'Blood glucose')).toHaveValue('99');
 
     await page.getByRole('radio', { name: 'Fasting' }).click();
     await field(page, 'Blood glucose').fill('22');
     await save(page);
-    await expect(button(page, 'mg/dL: save as 22 mg/dL')).toBeVisible();
-    await button(page, 'mmol/L: save as 396 mg/dL').click();
+    await expect(button(page, 'mg/dL (save 22 mg/dL)')).toBeVisible();
+    await button(page, 'mmol/L (save 396 mg/dL)').click();
     await expect(
         text(page, 'Blood glucose 396 mg/dL: Very high'),
     ).toBeVisible();
@@ -230,7 +231,7 @@ test('a swap, pounds and a stray digit are each noticed', async ({
     await button(page, /^Record weight, Last time/).click();
     await field(page, 'Weight').fill('150');
     await save(page);
-    await button(page, 'lb: save as 68.04 kg').click();
+    await button(page, 'lb (save 68.04 kg)').click();
 
     await button(page, /^Record blood pressure/).click();
     await field(page, 'Systolic').fill('55/110');

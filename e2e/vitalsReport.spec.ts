@@ -149,7 +149,7 @@ test.describe('the sample case', () => {
             /Mean 131\/80, morning 136\/84, evening 126\/76/,
         ];
         const page = await openApp(patient, 'visits');
-        await button(page, 'Show the doctor a summary').click();
+        await button(page, 'Show the doctor').click();
         await expect(text(page, 'Jan 11 – Jan 19')).toBeVisible();
         for (const fact of facts)
             await expect(page.getByRole('main').last()).toContainText(fact, {

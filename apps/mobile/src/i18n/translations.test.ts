@@ -29,3 +29,12 @@ test('no Chinese text was left in English', () => {
     );
     expect(untranslated).toEqual([]);
 });
+
+test('Chinese has one word for one thing', () => {
+    // Medicines are counted in 種 and doses in 次. The others are 本 App, QR 碼 and 選填.
+    const rivals =
+        /項藥|{{(count|doses|number|taken)}} 項|本程式|QR Code|可不填/;
+    expect(flatten(chinese).filter(([, text]) => rivals.test(text))).toEqual(
+        [],
+    );
+});

@@ -25,9 +25,7 @@ export async function offerAfterMeal(reading: VitalReading): Promise<boolean> {
     const choices = (['now', 'later'] as const).map((wait) => {
         const eatsAt = new Date(now.getTime() + WAITS[wait]);
         const plan = afterMealPlan(meal, eatsAt, reading.timeZone);
-        const { time } = plan.slots[0]!;
-        const label = i18n.t(`measuring.afterMeal.${wait}`, { time });
-        return { label, value: plan };
+        return { label: i18n.t(`measuring.afterMeal.${wait}`), value: plan };
     });
     const row = await ask({
         icon: 'alarm',

@@ -24,14 +24,25 @@ export function leadingState(doses: readonly ShownDose[]): DoseState {
     );
 }
 
-/** "1 missed, 5 taken" */
+/** "5 taken". Chinese needs a word after the number, for medicines or for doses. */
+export function stateTally(
+    state: DoseState,
+    number: number,
+    of: 'medicines' | 'doses',
+): string {
+    return i18n.t(`medications.tally.${state}`, {
+        doses: i18n.t(`medications.counted.${of}`, { number }),
+    });
+}
+
+/** "1 missed, 5 taken". They count as medicines until one of those comes twice. */
 export function tallyText(doses: readonly ShownDose[]): string {
+    const medicines = new Set(doses.map(({ planId }) => planId));
+    const of = medicines.size === doses.length ? 'medicines' : 'doses';
     return listText(
         DOSE_STATES.flatMap((state) => {
             const { length } = doses.filter((dose) => dose.state === state);
-            return length > 0
-                ? i18n.t(`medications.tally.${state}`, { doses: length })
-                : [];
+            return length > 0 ? stateTally(state, length, of) : [];
         }),
     );
 }

@@ -1,7 +1,7 @@
 export const account = {
     otherLanguage: '中文',
     createAccount: 'Create an account',
-    haveAccount: 'I already have an account',
+    haveAccount: 'I have an account',
     welcome: {
         lead: 'Every dose on time, ',
         accent: 'with family close',
@@ -31,7 +31,7 @@ export const account = {
     passwordHint: 'At least {{limit}} characters.',
     consent: 'I agree to the privacy policy',
     readPolicy: 'Read the privacy policy',
-    forgotPassword: 'Forgot your password?',
+    forgotPassword: 'Forgot password',
     reset: {
         title: 'Reset password',
         help: 'Choose a new password, and we will send a code to confirm that it is you. Your other devices will then ask you to sign in again.',
@@ -57,7 +57,7 @@ export const account = {
             'This device holds records from an earlier account for {{identifier}}, which the server no longer has. Keep them only if the new account is also for {{name}}.',
         named: 'The new account is in the name of {{name}}, and anyone it shares with will see them. If you have added your medicines again, check afterwards that none is listed twice.',
         keep: 'Keep the records',
-        somebodyElse: 'It is for somebody else',
+        somebodyElse: 'For somebody else',
     },
     role: {
         title: 'How will you use the app?',
@@ -75,7 +75,7 @@ export const account = {
         viewerNameHint: 'The person who invited you will see this name.',
         birthYear: 'Year of birth',
         birthYearHint: 'Such as 1954, or the ROC year 43.',
-        rocYear: 'Use ROC year {{rocYear}} = {{year}}',
+        rocYear: 'Use {{year}} (ROC {{rocYear}})',
         sex: 'Sex',
         sexes: { female: 'Female', male: 'Male', other: 'Other' },
         medicineIds: {

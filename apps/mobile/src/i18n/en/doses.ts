@@ -21,7 +21,7 @@ export const doses = {
         doctor: 'My doctor said so',
         unwell: 'I felt unwell',
         reading: 'Because of a reading',
-        fasting: 'Fasting, or a test',
+        fasting: 'Fasting or a test',
         ranOut: 'None left',
         forgot: 'I forgot',
     },
@@ -50,8 +50,8 @@ export const doses = {
     },
     early: {
         earlier: 'Not recorded yet: {{doses}}',
-        markEarlier: 'It was the earlier dose',
-        markComing: 'It was the coming dose',
+        markEarlier: 'Mark the earlier dose',
+        markComing: 'Mark the coming dose',
     },
     asNeeded: {
         open: 'As needed',
@@ -70,7 +70,7 @@ export const doses = {
         resume: 'Resume now',
         date: 'Or resume by itself on',
         saveDate: 'Save this date',
-        noDate: 'Stay paused, with no date',
+        noDate: 'Pause with no date',
         remove: 'Stop it for good',
         dated: 'Resumes {{day}}: {{name}}',
     },

@@ -136,7 +136,7 @@ export const family = {
         whatTheySee:
             'The person who invited you will see your name, part of your phone number or e-mail address, and when you look.',
         action: 'Join',
-        openInApp: 'Have the app? Open it there',
+        openInApp: 'Open in the app',
     },
     joined: {
         title: '{{name}} now shares with you',

@@ -48,8 +48,8 @@ export const measuring = {
         title: 'Remind you after the meal?',
         message:
             'Your reading is saved. The reminder comes two hours after you begin to eat.',
-        now: 'Eating now: remind me at {{time}}',
-        later: 'Eating in 30 minutes: at {{time}}',
+        now: 'Eating now',
+        later: 'Eating in 30 minutes',
         no: 'No reminder',
         set: 'Saved. Reminder at {{time}}',
     },

@@ -46,6 +46,7 @@ export const medications = {
         noWord: 'No word yet',
         recorded: 'Recorded in a newer app',
     },
+    counted: { medicines: '{{number}}', doses: '{{number}}' },
     tally: {
         upcoming: '{{doses}} to come',
         overdue: '{{doses}} due now',
@@ -60,8 +61,8 @@ export const medications = {
         skipped: 'Skip',
         all_one: 'Mark the last one',
         all_other: 'Mark all {{count}} as taken',
-        late_one: 'I did take this one',
-        late_other: 'I did take these {{count}}',
+        late_one: 'Mark it as taken',
+        late_other: 'Mark these {{count}} as taken',
         named: '{{action}}: {{subject}}',
     },
     marked: {
@@ -72,7 +73,7 @@ export const medications = {
     early: {
         title: 'This is not due yet',
         message: 'It is due in about {{wait}}. Once marked, it will not ring.',
-        taken: 'I have taken it',
+        taken: 'Mark as taken',
         skipped: 'Skip it',
     },
     today: {

@@ -27,7 +27,7 @@ export const pickUps = {
         count: 'Pick-ups in all, with the first',
         times_other: '{{count}} times',
         window: 'Pick-up {{number}}',
-        printed: 'The paper has other dates',
+        printed: 'Change the dates',
         first: 'First day',
         last: 'Last day',
         collectedOn: 'Collected {{day}}',

@@ -1,5 +1,5 @@
 export const planEditor = {
-    saveAndAdd: 'Save, and add another',
+    saveAndAdd: 'Save and add another',
     added: 'Saved: {{name}}. Now the next one.',
     other: 'Another way…',
     otherTitle: 'What does the bag say?',

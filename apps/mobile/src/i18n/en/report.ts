@@ -1,7 +1,7 @@
 export const report = {
     title: 'Home health report',
     summaryTitle: 'For the doctor',
-    show: 'Show the doctor a summary',
+    show: 'Show the doctor',
     born: 'born {{year}}',
     made: 'Made {{moment}} from the patient’s own entries. It is not a diagnosis.',
     ownEntries: 'From the patient’s own entries. It is not a diagnosis.',

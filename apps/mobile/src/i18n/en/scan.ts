@@ -23,8 +23,8 @@ export const scan = {
     another: {
         question:
             'A long prescription goes on in a further QR code. Is there one that you have not scanned?',
-        yes: 'Yes, scan the other code',
-        no: 'No, that is all',
+        yes: 'Scan the other code',
+        no: 'No more codes',
     },
     problems: {
         no_code: {
@@ -80,8 +80,8 @@ export const scan = {
         title: 'This prescription is dated {{date}}',
         message:
             'A newer one may have replaced it. Use it only if it is how you take your medicines now.',
-        today: 'Use it: I have just collected these',
-        earlier: 'Use it: I collected these earlier',
+        today: 'Use as collected today',
+        earlier: 'Use as collected earlier',
         no: 'Do not use it',
     },
     known: {
@@ -95,7 +95,7 @@ export const scan = {
         help: 'Prescribed on {{date}}. Compare each medicine with its bag. Nothing is saved until you confirm.',
         offline:
             'The medicines’ names could not be fetched. Check your connection, or fill them in from the bags.',
-        confirm: 'These match the bags: save',
+        confirm: 'Confirm and save',
         waiting_one: '{{count}} medicine needs your answer',
         waiting_other: '{{count}} medicines need your answer',
         saved_one: '{{count}} medicine saved',
@@ -145,14 +145,14 @@ export const scan = {
     },
     compare: {
         title: 'The code does not plainly give the dose. Does the bag still say this?',
-        same: 'Yes, it is the same',
-        changed: 'No, it has changed',
+        same: 'Still the same',
+        changed: 'It has changed',
     },
     brand: {
         message:
             'This has the same ingredient as your {{name}}. Taking both could double the dose. If you are unsure, ask your pharmacist.',
-        replace: 'It replaces the old one',
-        both: 'My doctor said to take both',
+        replace: 'Replace the old one',
+        both: 'Both on doctor’s orders',
     },
     overlap:
         'It shares an ingredient with {{names}}. Ask your doctor or pharmacist before taking them together.',

@@ -24,7 +24,7 @@ export const settings = {
     password: {
         title: 'Change password',
         current: 'Current password',
-        help: 'Your other devices will then ask you to sign in again. If you have forgotten the password, sign out and choose “Forgot your password?”.',
+        help: 'Your other devices will then ask you to sign in again. If you have forgotten the password, sign out and choose “Forgot password”.',
         done: 'Your password is changed',
     },
     download: {

@@ -1,5 +1,5 @@
 export const stays = {
-    begin: 'In hospital? Hold all reminders',
+    begin: 'Record a hospital stay',
     title: 'Hospital stay',
     from: 'Since when?',
     to: 'When did you come home?',
@@ -7,7 +7,7 @@ export const stays = {
     current: 'In hospital',
     since: 'Since {{when}}',
     span: '{{from}} to {{to}}',
-    delete: 'I was not in hospital',
+    delete: 'Delete this stay',
     held: 'Reminders are held until you are home',
     home: {
         open: 'I am home',

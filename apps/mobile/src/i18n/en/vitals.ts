@@ -55,14 +55,15 @@ export const vitals = {
         zone: 'Time in {{zone}}, where it was measured.',
         second: 'Add a second reading',
         saved: 'Saved {{value}}',
-        convert: 'My meter shows {{unit}}: use {{value}}',
+        ifUnit: 'If your meter shows {{unit}}, that is {{value}}.',
+        convert: 'Use {{value}}',
         gone: 'This reading no longer exists',
         goneHelp: 'It may have been deleted on another device.',
     },
     slips: {
         jumpTitle: 'Is {{typed}} right?',
         jump: 'That is far from the last reading, {{last}}.',
-        keep: 'Yes, save it',
+        keep: 'Save as typed',
         correct: 'Correct it',
         swapped:
             'Are the two the wrong way round? Systolic is the higher number.',
@@ -71,7 +72,7 @@ export const vitals = {
         pulse: 'The pulse field holds {{typed}}. Its first digit may have slipped in from the number above.',
         unitTitle: 'Which unit does your meter show?',
         unit: '{{typed}} {{own}} and {{typed}} {{other}} are very different readings.',
-        inUnit: '{{unit}}: save as {{value}}',
+        inUnit: '{{unit}} (save {{value}})',
     },
     errors: {
         required: 'Enter a number ({{limit}}).',
@@ -196,7 +197,7 @@ export const vitals = {
         start: 'Start a 722 week',
         others: 'Other weeks',
         show: 'Show these 7 days',
-        keep: 'Keep these dates for the report',
+        keep: 'Keep for the report',
         means: {
             morning: 'Morning mean',
             evening: 'Evening mean',

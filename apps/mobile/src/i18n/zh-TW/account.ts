@@ -29,7 +29,7 @@ export const account: Translation<typeof english> = {
     passwordHint: '至少 {{limit}} 碼。',
     consent: '我同意隱私權政策',
     readPolicy: '閱讀隱私權政策',
-    forgotPassword: '忘記密碼？',
+    forgotPassword: '忘記密碼',
     reset: {
         title: '重設密碼',
         help: '請設定新密碼，我們會傳送驗證碼確認是您本人。完成後，您的其他裝置需要重新登入。',
@@ -55,7 +55,7 @@ export const account: Translation<typeof english> = {
             '這台裝置上有 {{identifier}} 舊帳號的紀錄，但伺服器上已經沒有那個帳號。新帳號也是「{{name}}」本人使用，才可以保留。',
         named: '新帳號的姓名是「{{name}}」，分享給家人時，家人也會看到這些紀錄。如果已經重新加過藥品，保留後請檢查同一種藥有沒有重複。',
         keep: '保留紀錄',
-        somebodyElse: '新帳號是別人的',
+        somebodyElse: '別人的帳號',
     },
     role: {
         title: '您要怎麼使用？',
@@ -73,7 +73,7 @@ export const account: Translation<typeof english> = {
         viewerNameHint: '邀請您的人會看到這個名字。',
         birthYear: '出生年',
         birthYearHint: '可填西元年或民國年，例如 1954 或 43。',
-        rocYear: '是民國 {{rocYear}} 年（{{year}}），請按這裡',
+        rocYear: '填入 {{year}}（民國 {{rocYear}} 年）',
         sex: '性別',
         sexes: { female: '女', male: '男', other: '其他' },
         medicineIds: {
@@ -116,6 +116,6 @@ export const account: Translation<typeof english> = {
         code_not_sent: '驗證碼傳送失敗，請稍後再試。',
         invalid_birth_year: '請輸入年份，例如 1954。',
         maybe_roc_year: '請按下方按鈕確認年份，或輸入 4 位數的西元年。',
-        unknown_medicine: '其中一項藥品已不在清單中，請重新選擇。',
+        unknown_medicine: '其中一種藥已不在清單中，請重新選擇。',
     },
 };

@@ -19,7 +19,7 @@ export const doses: Translation<typeof english> = {
     insteadOf: '{{amount}}（原訂 {{planned}}）',
     movedFrom: '原訂 {{when}}，已改期',
     lastTaken: '上次用藥：{{when}}',
-    oneLastTaken: '其中一項上次用藥：{{when}}',
+    oneLastTaken: '其中一種藥上次使用：{{when}}',
     reasons: {
         doctor: '醫師交代',
         unwell: '身體不舒服',
@@ -38,7 +38,7 @@ export const doses: Translation<typeof english> = {
         amount: '實際用量',
         skip: '這次略過',
         why: '為什麼略過？',
-        noReason: '直接略過，不填原因',
+        noReason: '直接略過',
         addReason: '填寫原因',
         clear: '清除這筆紀錄',
     },
@@ -53,8 +53,8 @@ export const doses: Translation<typeof english> = {
     },
     early: {
         earlier: '還沒記錄：{{doses}}',
-        markEarlier: '我用的是先前那一次',
-        markComing: '我提早用了下一次',
+        markEarlier: '記在先前那一次',
+        markComing: '提早記下一次',
     },
     asNeeded: {
         open: '需要時',
@@ -73,7 +73,7 @@ export const doses: Translation<typeof english> = {
         resume: '現在恢復',
         date: '或在這一天自動恢復',
         saveDate: '儲存這個日期',
-        noDate: '繼續暫停，不設日期',
+        noDate: '不設恢復日期',
         remove: '不再使用這種藥',
         dated: '{{day}} 恢復：{{name}}',
     },

@@ -19,7 +19,7 @@ export const measuring: Translation<typeof english> = {
     form: {
         times: '提醒時間',
         time: '第 {{place}} 個時間',
-        add: '增加一個時間',
+        add: '新增其他時間',
         remove: '移除第 {{place}} 個時間',
         meals: '要量哪幾餐？',
         mealTime: '{{meal}}時間',
@@ -40,8 +40,8 @@ export const measuring: Translation<typeof english> = {
     afterMeal: {
         title: '飯後要提醒您再量嗎？',
         message: '數值已儲存。會在開始用餐的兩小時後提醒您。',
-        now: '現在就吃：{{time}} 提醒',
-        later: '30 分鐘後吃：{{time}} 提醒',
+        now: '現在就吃',
+        later: '30 分鐘後吃',
         no: '不用提醒',
         set: '已儲存，{{time}} 會提醒您',
     },

@@ -29,7 +29,7 @@ export const pickUps: Translation<typeof english> = {
         count: '總共領幾次（含第一次）',
         times_other: '{{count}} 次',
         window: '第 {{number}} 次領藥',
-        printed: '紙上的日期不一樣',
+        printed: '修改領藥日期',
         first: '開始日期',
         last: '最後日期',
         collectedOn: '{{day}}已領藥',

@@ -2,7 +2,7 @@ import type { planEditor as english } from '../en/planEditor';
 import type { Translation } from '../translation';
 
 export const planEditor: Translation<typeof english> = {
-    saveAndAdd: '儲存，再新增下一種',
+    saveAndAdd: '儲存並加下一種',
     added: '已儲存：{{name}}。請選下一種藥。',
     other: '其他用法…',
     otherTitle: '藥袋上怎麼寫？',

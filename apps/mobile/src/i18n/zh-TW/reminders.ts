@@ -12,7 +12,7 @@ export const reminders: Translation<typeof english> = {
         dose: '該用藥了',
         snooze: '再次提醒您用藥',
         followUp: '這次的藥還沒有記錄',
-        doseCount: '{{count}} 項藥',
+        doseCount: '{{count}} 種藥',
         visit: '回診提醒',
         measure: '量測時間到了',
         stay: '您回到家了嗎？',

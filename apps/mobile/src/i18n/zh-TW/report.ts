@@ -31,7 +31,7 @@ export const report: Translation<typeof english> = {
     medicines: {
         title: '用藥',
         adherence:
-            '用藥率 {{percent}}%（已使用 {{taken}}、略過 {{skipped}}、漏用或未記錄 {{missed}}）',
+            '服藥率 {{percent}}%（已使用 {{taken}}、略過 {{skipped}}、漏用或未記錄 {{missed}}）',
         noDoses: '期間內沒有排定的用藥',
         taken: '已用 {{taken}}／{{due}} 次（{{percent}}%）',
         skipped: '略過 {{skipped}} 次',

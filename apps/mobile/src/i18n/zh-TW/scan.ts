@@ -24,7 +24,7 @@ export const scan: Translation<typeof english> = {
     another: {
         question:
             '藥比較多時，處方箋會有第二個 QR 碼。紙上還有沒掃到的 QR 碼嗎？',
-        yes: '還有，掃描下一個',
+        yes: '掃描下一個',
         no: '沒有了',
     },
     problems: {
@@ -38,7 +38,7 @@ export const scan: Translation<typeof english> = {
         },
         electronic: {
             title: '這像是電子處方箋',
-            help: '本程式無法開啟電子處方箋，請照藥袋手動輸入。',
+            help: '本 App 無法開啟電子處方箋，請照藥袋手動輸入。',
         },
         cut: {
             title: 'QR 碼的內容不完整',
@@ -65,7 +65,7 @@ export const scan: Translation<typeof english> = {
             help: '請一次掃描一張處方箋，或改用手動輸入。',
         },
         not_a_prescription: {
-            title: '這不是本程式認得的處方箋',
+            title: '這不是本 App 認得的處方箋',
             help: '請試試紙上其他的 QR 碼，或改用手動輸入。',
         },
         denied: {
@@ -80,8 +80,8 @@ export const scan: Translation<typeof english> = {
     old: {
         title: '這張處方箋的日期是 {{date}}',
         message: '之後可能已有新的處方。確定現在還是這樣用藥，再使用這一張。',
-        today: '使用，我剛領到藥',
-        earlier: '使用，我之前就領了',
+        today: '使用（剛領到藥）',
+        earlier: '使用（之前領的）',
         no: '不使用',
     },
     known: {
@@ -93,7 +93,7 @@ export const scan: Translation<typeof english> = {
         title: '請核對藥袋',
         help: '{{date}}的處方。請逐一和藥袋核對，按下確認才會儲存。',
         offline: '查不到藥名。請檢查網路，或照藥袋填寫。',
-        confirm: '和藥袋相同，儲存',
+        confirm: '確認並儲存',
         waiting_other: '還有 {{count}} 種藥要請您確認',
         saved_other: '已儲存 {{count}} 種藥',
     },
@@ -132,14 +132,14 @@ export const scan: Translation<typeof english> = {
     },
     compare: {
         title: 'QR 碼沒有寫清楚用量。藥袋上還是這樣寫嗎？',
-        same: '對，沒有變',
-        changed: '不對，有改變',
+        same: '沒有變',
+        changed: '有改變',
     },
     brand: {
         message:
             '這個藥和您的「{{name}}」成分相同，兩種都用可能會重複用藥。不確定時請詢問藥師。',
-        replace: '用它取代原來的藥',
-        both: '醫師說兩種都要用',
+        replace: '取代原來的藥',
+        both: '依醫囑兩種都用',
     },
     overlap:
         '這個藥和「{{names}}」含有相同成分。一起使用前，請先詢問醫師或藥師。',

@@ -24,7 +24,7 @@ export const settings: Translation<typeof english> = {
     password: {
         title: '變更密碼',
         current: '目前的密碼',
-        help: '變更後，您的其他裝置需要重新登入。如果忘記目前的密碼，請先登出，再按「忘記密碼？」。',
+        help: '變更後，您的其他裝置需要重新登入。如果忘記目前的密碼，請先登出，再按「忘記密碼」。',
         done: '密碼已變更',
     },
     download: {

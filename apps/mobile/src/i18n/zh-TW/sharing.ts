@@ -27,7 +27,7 @@ export const sharing: Translation<typeof english> = {
         question: '要讓對方看哪些紀錄？',
         pastToo: '勾選的項目包含過去與之後的紀錄。',
         never: '對方也會看到您的名字、當地時間與上次同步時間，但看不到您的聯絡方式、疾病、照片、收藏的文章，以及您還分享給誰。',
-        label: '這是給誰的？（可不填）',
+        label: '這是給誰的？（選填）',
         labelHint: '只有您看得到，方便分辨尚未使用的邀請。',
         create: '產生邀請碼',
     },
@@ -40,7 +40,7 @@ export const sharing: Translation<typeof english> = {
         copied: '已複製',
         messageCopied: '已複製邀請，請貼到訊息中傳送。',
         copyFailed: '無法複製，請直接把邀請碼唸給對方。',
-        qr: '邀請連結的 QR Code',
+        qr: '邀請連結的 QR 碼',
         scan: '對方就在身邊嗎？請對方用手機相機掃描。',
         shownOnce:
             '拿到邀請碼的人都能使用，請只交給您要邀請的人。離開這一頁後就不會再顯示。',

@@ -2,7 +2,7 @@ import type { stays as english } from '../en/stays';
 import type { Translation } from '../translation';
 
 export const stays: Translation<typeof english> = {
-    begin: '住院了？暫停所有提醒',
+    begin: '住院時暫停提醒',
     title: '住院',
     from: '什麼時候住院的？',
     to: '什麼時候回家的？',
@@ -10,7 +10,7 @@ export const stays: Translation<typeof english> = {
     current: '住院中',
     since: '{{when}} 起',
     span: '{{from}} 至 {{to}}',
-    delete: '記錯了，沒有住院',
+    delete: '刪除這次住院',
     held: '回家之前，用藥提醒都會暫停',
     home: {
         open: '我回家了',

@@ -81,16 +81,19 @@ export function Review({
         <Screen
             title={t('scan.review.title')}
             footer={
-                <Button
-                    label={
-                        waiting > 0
-                            ? t('scan.review.waiting', { count: waiting })
-                            : t('scan.review.confirm')
-                    }
-                    disabled={waiting > 0 || !isReady}
-                    busy={busy}
-                    onPress={save}
-                />
+                <>
+                    {waiting > 0 && (
+                        <Text center variant="label" color="warning">
+                            {t('scan.review.waiting', { count: waiting })}
+                        </Text>
+                    )}
+                    <Button
+                        label={t('scan.review.confirm')}
+                        disabled={waiting > 0 || !isReady}
+                        busy={busy}
+                        onPress={save}
+                    />
+                </>
             }
         >
             <Text>

@@ -10,6 +10,7 @@ import {
 } from '@/components/ui';
 import { useDaysAround } from '@/features/clock/ownerClock';
 import { useDoses } from '@/features/medications';
+import { stateTally } from '@/features/medications/tally';
 import { useRecordOwner } from '@/features/records';
 import { useKeptState } from '@/lib/keptState';
 import { adherenceOf } from '@medication-reminder/core';
@@ -67,9 +68,11 @@ export function AdherenceCard({
                                         {...(counts[state] === 0 && {
                                             tone: 'neutral',
                                         })}
-                                        label={t(`medications.tally.${state}`, {
-                                            doses: counts[state],
-                                        })}
+                                        label={stateTally(
+                                            state,
+                                            counts[state],
+                                            'doses',
+                                        )}
                                     />
                                 ))}
                             </Inline>

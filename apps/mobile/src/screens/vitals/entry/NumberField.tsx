@@ -1,5 +1,5 @@
 import { TextField } from '@/components/form';
-import { Button, Notice, Stack } from '@/components/ui';
+import { Notice, Stack } from '@/components/ui';
 import type { VitalFormState } from '@/features/vitals/useVitalForm';
 import { refusalText, withUnit } from '@/features/vitals/words';
 import {
@@ -81,13 +81,17 @@ export function NumberField({
                 }}
             />
             {offer && (
-                <Button
-                    variant="tinted"
-                    label={t('vitals.form.convert', {
+                <Notice
+                    message={t('vitals.form.ifUnit', {
                         unit: offer.unit,
                         value: withUnit(type, offer.value),
                     })}
-                    onPress={() => onChangeText(String(offer.value))}
+                    action={{
+                        label: t('vitals.form.convert', {
+                            value: withUnit(type, offer.value),
+                        }),
+                        onPress: () => onChangeText(String(offer.value)),
+                    }}
                 />
             )}
             {urgent && !isSwapped && (
