@@ -61,6 +61,9 @@ test.each(names)('the database saved at %s opens whole', async (name) => {
         changes: [{ table: 'vitals', deleted: true }],
     });
 
+    // The patient revoked one grant herself, and needs no notice of that.
+    expect((await patient.get('/share/departures')).body.items).toEqual([]);
+
     const vitals = `/vitals?patientId=${id}`;
     const viewer = await resume('viewer');
     expect((await viewer.get(vitals)).body.items).toMatchObject(

@@ -86,6 +86,13 @@ export function requireKnown(applied: AppliedMigration[], what: string): void {
         );
 }
 
+/** What a released migration leaves undone. It runs with that migration, and only then. */
+const FOLLOW_UPS: Record<string, string> = {
+    // The first release did not note who ended a grant, so none of those is news.
+    '0001_second.sql':
+        'update share_grants set acknowledged = true where revoked_at is not null',
+};
+
 /** Applies those of `migrations` that the database lacks. */
 export async function applyMigrations(
     tx: Queries,
@@ -95,6 +102,7 @@ export async function applyMigrations(
     requireKnown(applied, 'The database in DATA_DIR or DATABASE_URL');
     for (const { name, hash, text } of migrations.slice(applied.length)) {
         await tx.script(text);
+        if (FOLLOW_UPS[name]) await tx.script(FOLLOW_UPS[name]);
         await tx.run({
             text: 'insert into schema_migrations values ($1, $2)',
             values: [name, hash],
