@@ -50,6 +50,9 @@ interface DueChoice {
     known: string[];
 }
 
+/** An alert that was sent or still waits, and so was not withdrawn or given up. */
+const IS_TOLD = '(sent_at is not null or next_try_at is not null)';
+
 const dueAmong = (patients: string, limit: number): string => `
     select c.grant_id as "grantId", c.kind, c.patient_id as "patientId",
         c.viewer_id as "viewerId", c.since, c.since_seq as "sinceSeq",
@@ -58,7 +61,7 @@ const dueAmong = (patients: string, limit: number): string => `
         array(
             select unnest(causes)::text from alerts a
             where (a.grant_id, a.kind) = (c.grant_id, c.kind)
-                and (sent_at is not null or next_try_at is not null)
+                and ${IS_TOLD}
         ) as known
     from alert_choices c where due_at <= $1 and ${patients}
     order by due_at limit ${limit} for update of c skip locked`;
@@ -86,7 +89,7 @@ const RAISE = `
         (grant_id, kind, causes, created_at, next_try_at, expires_at, viewer_id, day, nth)
     select $1, $2, $3, $4, $4, $5, $6, $7, coalesce(max(nth), 0) + 1
     from alerts where viewer_id = $6 and kind = $2 and day = $7
-    having coalesce(max(nth), 0) < $8 and not exists (select from joined)
+    having count(*) filter (where ${IS_TOLD}) < $8 and not exists (select from joined)
     on conflict do nothing`;
 
 const LOOK_AGAIN =

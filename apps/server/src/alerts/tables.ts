@@ -82,7 +82,7 @@ export const alerts = pgTable(
             .references(...toGrant),
         kind: text({ enum: ALERT_KINDS }).notNull(),
         viewerId: uuid().notNull(),
-        /** The viewer's date, and the alert's number within it: the daily limit. */
+        /** The viewer's date, and the alert's number within it, which two processes cannot both take. */
         day: text().notNull(),
         nth: integer().notNull(),
         /** Ids of the readings or doses that it stands for. */
