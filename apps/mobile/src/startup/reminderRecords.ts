@@ -8,6 +8,7 @@ import {
     DANGER_LASTS,
     instantsAround,
     isMeasuring,
+    rangeOfMarks,
     spanEnding,
     toWallClock,
     type InstantRange,
@@ -24,7 +25,7 @@ function sinceCount(
     return { from: new Date(Math.min(first, from.getTime())), to };
 }
 
-/** Dose reminders must not wait for the network to forecast a refill. */
+/** Dose reminders must not wait for the network to fetch older months. */
 async function isOnDevice(range: InstantRange): Promise<boolean> {
     const store = useRecordsState.getState().open?.store;
     // After a cold start, most of the stored months have not been read yet.
@@ -70,17 +71,20 @@ export async function readReminderRecords(
             readRecords('stays'),
             readRecords('prescriptions'),
         ]);
+    const plans = assemblePlans(revisions.rows);
+    const marks = rangeOfMarks(plans, range);
+    const needed = (await isOnDevice(marks)) ? marks : range;
     const supplies: Supply[] = [];
     for (const supply of counted.rows)
         if (await isOnDevice(sinceCount(supply, range))) supplies.push(supply);
     const recorded = await readRecords(
         'dose-events',
-        supplies.reduce((widest, supply) => sinceCount(supply, widest), range),
+        supplies.reduce((widest, supply) => sinceCount(supply, widest), needed),
     );
     if ([revisions, visits, recorded].some(({ status }) => status !== 'ready'))
         return null;
     return {
-        plans: assemblePlans(revisions.rows),
+        plans,
         recorded: recorded.rows,
         visits: visits.rows,
         supplies,

@@ -13,6 +13,7 @@ import {
     type MedPlan,
     type TableName,
 } from '@medication-reminder/core';
+import { readNearbyMarks } from '../records/nearbyMarks';
 import {
     PART,
     readPages,
@@ -88,20 +89,24 @@ export const FIND_CAUSES: Record<
     },
 
     async unrecordedDose(reading) {
+        const span = UNRECORDED_NEWS_FOR + MISSED_AFTER;
         const [revisions, stays, recorded] = await readPages(
             reading,
             ['plan-revisions', PART],
             ['stays', { all: true }],
-            [
-                'dose-events',
-                lately(reading, UNRECORDED_NEWS_FOR + MISSED_AFTER),
-            ],
+            ['dose-events', lately(reading, span)],
         );
-        const when = { now: reading.now, stays: rowsOf<'stays'>(stays) };
+        const { now } = reading;
+        const plans = await readPlans(reading, revisions);
+        const nearby = await readNearbyMarks(reading, plans, {
+            from: new Date(+now - span),
+            to: now,
+        });
+        const when = { now, stays: rowsOf<'stays'>(stays) };
         const found = await byPlan(
             reading,
-            await readPlans(reading, revisions),
-            rowsOf<'dose-events'>(recorded),
+            plans,
+            [...nearby, ...rowsOf<'dose-events'>(recorded)],
             (plan, own) => unrecordedDoseCauses(plan, own, when),
         );
         found.push(unrecordedDoseCauses([], [], when));

@@ -15,6 +15,7 @@ import {
 import { z } from 'zod';
 import { HttpError } from '../http/errors';
 import { timeZoneOf } from './lists';
+import { readNearbyMarks } from './nearbyMarks';
 import {
     PART,
     positionOf,
@@ -150,9 +151,17 @@ export async function listAllDoses(
     const end = page.nextCursor;
     if (cursor) from = Math.max(from, instantOf(cursor));
     if (end) to = instantOf(end) + 1;
+    const nearby = await readNearbyMarks(reading, plans, {
+        from: new Date(from),
+        to: new Date(to),
+    });
     const found = await firstDoses(
         reading,
-        { plans, recorded, stays: rowsOf<'stays'>(stayed) },
+        {
+            plans,
+            recorded: [...nearby, ...recorded],
+            stays: rowsOf<'stays'>(stayed),
+        },
         { from, to },
         (position) => position >= (cursor ?? '') && (!end || position < end),
     );

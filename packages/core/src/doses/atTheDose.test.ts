@@ -1,13 +1,12 @@
 import { describe, expect, test } from 'vitest';
 import {
     adherenceOf,
-    asNowPlanned,
-    assemblePlans,
     canCorrect,
     checkTakenAt,
     formatOfRevision,
     isCarriedOver,
     lastTakenDoses,
+    medicineOf,
     moveChoiceOf,
     moveTo,
     planState,
@@ -16,7 +15,6 @@ import {
     resumesAt,
     reviewEdit,
     revisePlan,
-    revisionsOf,
     sharedVerb,
     supplyStatus,
     takenSoonBefore,
@@ -37,6 +35,7 @@ import {
     recordAsNeeded,
     taipei,
     timesOf,
+    withMove,
 } from './testing/builders';
 import { sampleCase } from './testing/sampleCase';
 
@@ -126,6 +125,43 @@ describe('an edit while a dose is due', () => {
 
     test('makes its snooze ask for the new amount', () => {
         expect(snoozed(tablets(1))).toMatchObject([{ doses: [{ amount: 1 }] }]);
+    });
+
+    const halved = { ...tablets(1), strength: '10 mg' };
+    const listed = (plan: MedPlan, now: string, recorded = []) =>
+        dosesOf([plan], '03-10 00:00', '03-11 00:00', now, recorded)[0];
+
+    test.each(['03-10 08:06', '03-10 10:00', '03-20 08:00'])(
+        'still gives it the new amount and strength at %s',
+        (now) => {
+            const dose = listed(edited(halved), now);
+            expect(dose).toMatchObject(tablets(1));
+            expect(medicineOf(edited(halved), dose, taipei(now)).strength).toBe(
+                '10 mg',
+            );
+        },
+    );
+
+    test('leaves one that was missed or taken before it as it was', () => {
+        const later = '03-10 12:00';
+        expect(listed(edited(halved, '03-10 10:00'), later).amount).toBe(2);
+        const taken = listed(edited(halved), later, [
+            marked(plan, '03-10 08:00'),
+        ]);
+        expect(taken.amount).toBe(2);
+        expect(taken).not.toHaveProperty('plannedAmount');
+    });
+
+    test('makes the new amount the planned one of a dose taken after it', () => {
+        const due = listed(edited(halved), '03-10 08:10');
+        const row = recordDose(
+            { ...due, ...tablets(1) },
+            'taken',
+            taipei('03-10 08:10'),
+        );
+        expect(listed(edited(halved), '03-10 12:00', [row])).not.toHaveProperty(
+            'plannedAmount',
+        );
     });
 
     test.each([{ active: false }, { removed: true }])(
@@ -220,11 +256,7 @@ describe('a missed rare dose', () => {
         dosesOf([plan], '03-09 00:00', '03-10 00:00', now)[0];
     const moved = (plan: MedPlan, date: string) => {
         const move = moveTo(weekly, missed(weekly), { date, time: '08:00' });
-        const revisions = revisionsOf(revisePlan(plan, {}, taipei(now)));
-        return assemblePlans([
-            ...revisions.slice(0, -1),
-            { ...revisions.at(-1), move },
-        ])[0];
+        return withMove(plan, inTaipei(move.from), inTaipei(move.to));
     };
     const month = (plan: MedPlan) =>
         dosesOf([plan], '03-08 00:00', '03-20 00:00', now);
@@ -265,7 +297,7 @@ describe('a missed rare dose', () => {
         expect(month(before).map(({ amount }) => amount)).toEqual([1, 1]);
         const whileDue = revisePlan(plan, stronger, taipei('03-11 08:05'));
         expect(
-            asNowPlanned(whileDue, month(whileDue)[0], taipei('03-11 08:06')),
+            dosesOf([whileDue], '03-11 00:00', '03-12 00:00', '03-11 08:06')[0],
         ).toMatchObject(tablets(1));
     });
 

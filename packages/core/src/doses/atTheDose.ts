@@ -1,21 +1,17 @@
 import { DAY, HOUR, toWallClock } from '../time';
 import { readAmount } from './amounts';
+import { MISSED_AFTER } from './dosing';
 import {
     doseTime,
-    dosingOf,
     isOpen,
     listDoses,
-    MISSED_AFTER,
     type Circumstances,
     type Dose,
-    type Dosing,
     type RecordedDose,
 } from './listDoses';
 import { CORRECTABLE_DAYS } from './marking';
 import { formOf, type MedicineForm } from './medicine';
-import { amountUnder } from './moves';
 import type { MedPlan, PlanFields } from './schemas';
-import { planAt } from './timeline';
 
 // What a patient needs to know as she takes a dose, on Home and in its reminder.
 
@@ -58,34 +54,6 @@ export function verbOf({
 
 export function sharedVerb(verbs: readonly DoseVerb[]): DoseVerb {
     return new Set(verbs).size === 1 ? verbs[0]! : 'take';
-}
-
-/**
- * An edit made while a dose is due changes what she is about to take. Gives the
- * dose as the plan now stands, or the same one if that makes no difference.
- */
-export function asNowPlanned(plan: MedPlan, dose: Dose, now: Date): Dose {
-    const at = Date.parse(dose.scheduledAt);
-    if (dose.status !== 'pending' || at > now.getTime()) return dose;
-    const fields = planAt(plan, now);
-    if (fields === planAt(plan, dose.scheduledAt)) return dose;
-    const planned = Date.parse(dose.movedFrom ?? dose.scheduledAt);
-    const amount = amountUnder(fields, planned);
-    if (amount === undefined) return dose;
-    const dosing: Dosing = dosingOf(fields, amount);
-    const isSame =
-        dosing.amount !== null && dose.amount !== null
-            ? dosing.amount === dose.amount && dosing.unit === dose.unit
-            : dosing.doseText === dose.doseText;
-    return isSame ? dose : { ...dose, ...dosing };
-}
-
-/** The plan's fields that describe a dose: of when she takes it, if that is while it is due. */
-export function medicineOf(plan: MedPlan, dose: Dose, now: Date): PlanFields {
-    const due = Date.parse(dose.scheduledAt);
-    const at = dose.status === 'pending' ? now.getTime() : doseTime(dose);
-    const isWhileDue = at > due && at <= due + MISSED_AFTER;
-    return planAt(plan, new Date(isWhileDue ? at : due));
 }
 
 /** Each plan's most recently taken dose, by the plan's id. */

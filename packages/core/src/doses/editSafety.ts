@@ -1,5 +1,4 @@
 import { DAY, MINUTE, rangeOfDates, shiftDate, toWallClock } from '../time';
-import { asNowPlanned } from './atTheDose';
 import {
     bendsWithTheDay,
     BROKEN_DAY,
@@ -17,9 +16,10 @@ import {
     type Dose,
     type RecordedDose,
 } from './listDoses';
+import { changesSchedule } from './rescheduled';
 import { revisePlan, type PlanChanges } from './revisions';
 import { plannedDoses } from './schedule';
-import type { MedPlan, PlanFields } from './schemas';
+import type { MedPlan } from './schemas';
 import { planAt } from './timeline';
 import { countedDays, usualGaps } from './usualGaps';
 
@@ -52,26 +52,7 @@ export interface EditReview extends Record<EditStart, EditOutcome> {
 /** How far back an edit looks at when doses were really taken. */
 export const EDIT_LOOKS_BACK_DAYS = 35;
 
-const MOVES_DOSES = [
-    'times',
-    'course',
-    'timeZone',
-    'asNeeded',
-    'weekdays',
-    'everyDays',
-    'monthly',
-    'startDate',
-    'startTime',
-] as const;
-const MOVES_THE_END = ['endDate', 'doseCount'] as const;
 const LONGEST_WAIT_DAYS = 92;
-
-function touches(
-    changes: PlanChanges,
-    fields: readonly (keyof PlanFields)[],
-): boolean {
-    return fields.some((field) => changes[field] !== undefined);
-}
 
 function dayAround(at: Date, timeZone: string): { from: Date; to: Date } {
     const { date } = toWallClock(at, timeZone);
@@ -116,7 +97,7 @@ function bestHandover(edit: Edit, earliest: Date): Handover {
 function handovers(edit: Edit): Record<EditStart, Handover> {
     const { plan, changes, now } = edit;
     const midnight = dayAround(now, changes.timeZone ?? plan.timeZone).to;
-    if (!touches(changes, MOVES_DOSES)) {
+    if (!changesSchedule(changes)) {
         const plainly = (effectiveAt: Date): Handover => ({
             effectiveAt,
             plan: revisePlan(plan, changes, effectiveAt),
@@ -145,9 +126,7 @@ function dayAhead({ plan, changes, now }: Edit, days: number): string {
 function dosesOn(edit: Edit, version: MedPlan, date: string): Dose[] {
     const { plan, changes, recorded, now } = edit;
     const day = rangeOfDates(date, date, changes.timeZone ?? plan.timeZone);
-    return listDoses([version], recorded, { ...day, now }).map((dose) =>
-        asNowPlanned(version, dose, now),
-    );
+    return listDoses([version], recorded, { ...day, now });
 }
 
 /**
@@ -234,9 +213,10 @@ export function reviewEdit(
 
     // A stop never waits, and an end is put off only if the patient says so.
     const stops = changes.active === false || changes.removed;
-    if (stops || !touches(changes, MOVES_DOSES)) {
-        const mustAsk =
-            !stops && touches(changes, MOVES_THE_END) && !!today.day;
+    if (stops || !changesSchedule(changes)) {
+        const movesTheEnd =
+            changes.endDate !== undefined || changes.doseCount !== undefined;
+        const mustAsk = !stops && movesTheEnd && !!today.day;
         return { ...review, mustAsk, suggested: 'today' };
     }
 

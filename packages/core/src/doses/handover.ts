@@ -10,6 +10,7 @@ import {
 } from './listDoses';
 import { movedInstants } from './moves';
 import { finalDate } from './planState';
+import { SHORT_SHARE } from './rescheduled';
 import { revisePlan, type PlanChanges } from './revisions';
 import { plannedDoses } from './schedule';
 import type { MedPlan } from './schemas';
@@ -54,7 +55,6 @@ export interface Handover {
     harm: number;
 }
 
-const SHORT_SHARE = 0.75;
 const LONG_SHARE = 1.25;
 
 // A gap twice as long as usual does a harm of one, and a longer one much more.

@@ -2,6 +2,13 @@ export * from './adherence';
 export * from './amounts';
 export * from './asNeeded';
 export * from './atTheDose';
+export {
+    MISSED_AFTER,
+    asPlannedAt,
+    dosingOf,
+    medicineOf,
+    type Dosing,
+} from './dosing';
 export * from './editSafety';
 export * from './hourly';
 export { derivedId, doseIdFor, timedId } from './ids';
@@ -11,6 +18,7 @@ export * from './marking';
 export * from './medicine';
 export { moveChoiceOf, moveTo, type MoveChoice } from './moves';
 export * from './planState';
+export { rangeOfMarks } from './rescheduled';
 export {
     assemblePlans,
     byCreation,

@@ -1,19 +1,24 @@
 import { compareText, gatherBy, isUnderstood, LIMITS } from '../common';
-import { DAY, HOUR, type InstantRange } from '../time';
+import { DAY, type InstantRange } from '../time';
+import {
+    asPlannedAt,
+    dosingOf,
+    fieldsWhileDue,
+    MISSED_AFTER,
+    type Dosing,
+} from './dosing';
 import { doseIdFor } from './ids';
 import { DOSE_UNITS, type DoseUnit } from './medicine';
 import { dueDoses } from './moves';
+import { rangeOfMarks, standsFor } from './rescheduled';
 import {
     SKIP_REASONS,
     type DoseEvent,
     type MedPlan,
-    type PlanFields,
     type SkipReason,
 } from './schemas';
 import { heldForGoodFrom, stayAt, type StaySpan } from './stays';
 import { planAt } from './timeline';
-
-export const MISSED_AFTER = 2 * HOUR;
 
 export type DoseMark = DoseEvent['status'];
 /**
@@ -73,13 +78,9 @@ function unmarkedStatus(
 ): DoseStatus {
     if (stayAt(stays, at)) return 'held';
     if (at > now.getTime()) return 'pending';
-    const deadline = at + MISSED_AFTER;
-    const { active, removed } = planAt(
-        plan,
-        new Date(Math.min(now.getTime(), deadline - 1)),
-    );
+    const { active, removed } = fieldsWhileDue(plan, at, now);
     if (!active || removed) return 'held';
-    return deadline <= now.getTime() ? 'missed' : 'pending';
+    return at + MISSED_AFTER <= now.getTime() ? 'missed' : 'pending';
 }
 
 /** When it was really taken, and otherwise when it was due. */
@@ -89,18 +90,6 @@ export function doseTime({
     scheduledAt,
 }: RecordedDose): number {
     return Date.parse((status === 'taken' && actedAt) || scheduledAt);
-}
-
-export type Dosing = Pick<Dose, 'doseText' | 'amount' | 'unit'>;
-
-/** A course has no text, so its doses get a plain one. The app words the amount itself. */
-export function dosingOf(fields: PlanFields, amount = fields.amount): Dosing {
-    const { course, doseText, unit } = fields;
-    return {
-        doseText: course ? `${amount ?? ''} ${unit ?? ''}`.trim() : doseText,
-        amount,
-        unit,
-    };
 }
 
 /** A row without an amount means the planned one, if its text is the planned one. */
@@ -133,10 +122,23 @@ function fromRecord(
     return dose;
 }
 
+/** Takes out the unmarked doses that a mark at another instant counts for. */
+function dropMarkedElsewhere(
+    doses: Map<string, Dose>,
+    plan: MedPlan,
+    marks: readonly RecordedDose[],
+): void {
+    for (const { scheduledAt } of marks) {
+        const at = standsFor(plan, Date.parse(scheduledAt));
+        const dose = doses.get(doseIdFor(plan.id, new Date(at)));
+        if (dose && !isRecorded(dose)) doses.delete(dose.id);
+    }
+}
+
 /**
  * The doses of `plans` in [from, to), in time order and then in the order of
- * `plans`. `recorded` must cover the range, or taken doses read as missed. A plan
- * that this code does not understand gives only its recorded doses.
+ * `plans`. `recorded` must cover its `rangeOfMarks`, or taken doses read as missed.
+ * A plan that this code does not understand gives only its recorded doses.
  */
 export function listDoses(
     plans: readonly MedPlan[],
@@ -162,18 +164,33 @@ export function listDoses(
                 ...dosingOf(fields, amount),
             };
             if (movedFrom) dose.movedFrom = movedFrom;
-            doses.set(dose.id, dose);
+            const isEdited = fieldsWhileDue(plan, at, range.now) !== fields;
+            doses.set(
+                dose.id,
+                isEdited ? asPlannedAt(plan, dose, range.now) : dose,
+            );
         }
 
     const places = new Map(plans.map(({ id }, place) => [id, place]));
+    const reaches = plans.map((plan) => rangeOfMarks([plan], range));
+    const strays: RecordedDose[] = [];
     for (const row of recorded) {
-        const plan = plans[places.get(row.planId) ?? -1];
+        const place = places.get(row.planId) ?? -1;
+        const [plan, reach] = [plans[place], reaches[place]];
+        if (!plan || !reach || !isRecorded(row)) continue;
         const at = Date.parse(row.scheduledAt);
-        if (!plan || !isRecorded(row) || at < from || at >= to) continue;
-        const planned =
-            doses.get(row.id) ?? dosingOf(planAt(plan, row.scheduledAt));
+        if (at < +reach.from || at >= +reach.to) continue;
+        const due = doses.get(row.id);
+        if (!due && !row.asNeeded) strays.push(row);
+        if (at < from || at >= to) continue;
+        const planned = due
+            ? asPlannedAt(plan, due, new Date(row.actedAt ?? at))
+            : dosingOf(planAt(plan, row.scheduledAt));
         doses.set(row.id, fromRecord(row, planned));
     }
+    for (const [planId, marks] of gatherBy(strays, ({ planId }) => planId))
+        dropMarkedElsewhere(doses, plans[places.get(planId)!]!, marks);
+
     return [...doses.values()].sort(
         (a, b) =>
             compareText(a.scheduledAt, b.scheduledAt) ||
@@ -196,8 +213,10 @@ export function* openDoses(
     }: Circumstances & { from: Date; days: number },
 ): Generator<Dose> {
     const end = Math.min(from.getTime() + days * DAY, heldForGoodFrom(stays));
+    if (end <= from.getTime()) return;
+    const first = rangeOfMarks(plans, { from, to: new Date(end) }).from;
     const ahead = recorded.filter(
-        ({ scheduledAt }) => Date.parse(scheduledAt) >= from.getTime(),
+        ({ scheduledAt }) => Date.parse(scheduledAt) >= first.getTime(),
     );
     let [start, stride] = [from.getTime(), SHORT_STRIDE];
     while (start < end) {

@@ -7,9 +7,9 @@ import {
     toWallClock,
 } from '../time';
 import { readAmount, type TypedAmount } from './amounts';
+import { dosingOf } from './dosing';
 import {
     doseTime,
-    dosingOf,
     type Dose,
     type DoseMark,
     type RecordedDose,

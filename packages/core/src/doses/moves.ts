@@ -1,8 +1,9 @@
+import { gatherBy } from '../common';
 import { DAY, fromWallClock, shiftDate, toWallClock } from '../time';
 import { lastCountedDose } from './doseCount';
 import type { Dose } from './listDoses';
 import { revisionsOf } from './revisions';
-import { plannedDoses } from './schedule';
+import { plannedDoses, type PlannedDose } from './schedule';
 import type { MedPlan, PlanFields, PlanRevision } from './schemas';
 import { periodsIn, planAt } from './timeline';
 
@@ -18,26 +19,57 @@ interface DueDose {
 }
 
 /** As the schedule gives them in [from, to), whatever was moved. */
-function scheduledDoses(plan: MedPlan, from: number, to: number): DueDose[] {
+export function scheduledDoses(
+    plan: MedPlan,
+    from: number,
+    to: number,
+): (DueDose & PlannedDose)[] {
     return periodsIn(plan, from, to).flatMap((period) => {
         const { fields } = period;
         const end = Math.min(period.to, lastCountedDose(plan, fields) + 1);
-        return plannedDoses({ ...period, to: end }).map(({ at, amount }) => ({
-            at,
-            amount,
-            fields,
-        }));
+        return plannedDoses({ ...period, to: end }).map(
+            ({ date, time, at, amount }) => ({
+                date,
+                time,
+                at,
+                amount,
+                fields,
+            }),
+        );
     });
+}
+
+/** In the order of writing, those that a later one replaced included. */
+function everyMove(plan: MedPlan): [from: number, to: number][] {
+    if (!plan.revisions.some(({ move }) => move)) return [];
+    return revisionsOf(plan).flatMap(({ move }) =>
+        move ? [[Date.parse(move.from), Date.parse(move.to)]] : [],
+    );
 }
 
 /** The last move of each dose wins, and one to its own time takes it back. */
 function movesOf(plan: MedPlan): Map<number, number> {
-    const moves = new Map<number, number>();
-    if (plan.revisions.some(({ move }) => move))
-        for (const { move } of revisionsOf(plan))
-            if (move) moves.set(Date.parse(move.from), Date.parse(move.to));
+    const moves = new Map(everyMove(plan));
     for (const [from, to] of moves) if (from === to) moves.delete(from);
     return moves;
+}
+
+/** When the dose planned for `at` is due. */
+export function movedInstant(plan: MedPlan, at: number): number {
+    return movesOf(plan).get(at) ?? at;
+}
+
+/** When the dose was planned that some move put at `at`. */
+export function originOf(plan: MedPlan, at: number): number {
+    return everyMove(plan).find(([, to]) => to === at)?.[0] ?? at;
+}
+
+/** Every instant that a moved dose has had, if one of them lies in [from, to). */
+export function movesInto(plan: MedPlan, from: number, to: number): number[] {
+    return [...gatherBy(everyMove(plan), ([origin]) => origin).values()]
+        .map((moves) => moves.flat())
+        .filter((instants) => instants.some((at) => at >= from && at < to))
+        .flat();
 }
 
 /** When the plan's moved doses are due. */
@@ -74,9 +106,10 @@ export function dueDoses(plan: MedPlan, from: number, to: number): DueDose[] {
     const moved = [...moves].flatMap(([was, at]) =>
         at >= from && at < to ? movedDose(plan, was, at) : [],
     );
-    return scheduledDoses(plan, from, to)
-        .filter(({ at }) => !moves.has(at))
-        .concat(moved);
+    const kept = scheduledDoses(plan, from, to).filter(
+        ({ at }) => !moves.has(at),
+    );
+    return [...kept, ...moved];
 }
 
 export interface MoveChoice {

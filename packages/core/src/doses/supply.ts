@@ -1,9 +1,9 @@
 import { DAY } from '../time';
 import { readAmount } from './amounts';
+import { MISSED_AFTER } from './dosing';
 import {
     doseTime,
     listDoses,
-    MISSED_AFTER,
     openDoses,
     type Dose,
     type RecordedDose,

@@ -65,7 +65,8 @@ export function periodsIn(plan: MedPlan, from: number, to: number): Period[] {
 }
 
 /** Each field from the last-written revision among those in effect at `at`. */
-export function planAt(plan: MedPlan, at: Date | string): PlanFields {
+export function planAt(plan: MedPlan, at: Date | string | number): PlanFields {
     const timeline = timelineOf(plan);
-    return timeline[indexAt(timeline, new Date(at).getTime())]!.fields;
+    const ms = typeof at === 'string' ? Date.parse(at) : +at;
+    return timeline[indexAt(timeline, ms)]!.fields;
 }

@@ -1,4 +1,5 @@
-import { isOpen, MISSED_AFTER, type Dose, type DoseMark } from './listDoses';
+import { MISSED_AFTER } from './dosing';
+import { isOpen, type Dose, type DoseMark } from './listDoses';
 
 // What may be said of a dose by somebody who only hears of it through a sync.
 

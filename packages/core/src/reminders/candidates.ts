@@ -1,6 +1,5 @@
 import { compareText, LIMITS } from '../common';
 import {
-    asNowPlanned,
     groupByInstant,
     isOpen,
     listDoses,
@@ -60,22 +59,14 @@ export function notice(
     return { id, at: at.toISOString(), kind, ...about };
 }
 
-/** The open doses from `first` to `last`, both included, as their plans now stand. */
+/** The open doses from `first` to `last`, both included. */
 export function openBetween(
     { plans, recorded, now, stays }: DoseSource,
     first: number,
     last: number,
 ): Dose[] {
     const range = { from: new Date(first), to: new Date(last + 1), now, stays };
-    return listDoses(plans, recorded, range)
-        .filter(isOpen)
-        .map((dose) =>
-            asNowPlanned(
-                plans.find(({ id }) => id === dose.planId)!,
-                dose,
-                now,
-            ),
-        );
+    return listDoses(plans, recorded, range).filter(isOpen);
 }
 
 /**

@@ -1,5 +1,6 @@
+import { MISSED_AFTER } from '../doses/dosing';
 import { limitEpisodes } from '../doses/limitEpisodes';
-import { MISSED_AFTER, openDoses, type RecordedDose } from '../doses/listDoses';
+import { openDoses, type RecordedDose } from '../doses/listDoses';
 import type { MedPlan } from '../doses/schemas';
 import type { StaySpan } from '../doses/stays';
 import { DAY, fromWallClock, HOUR, shiftDate, toWallClock } from '../time';

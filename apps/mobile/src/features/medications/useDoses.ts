@@ -1,11 +1,12 @@
 import { i18n } from '@/i18n';
 import { useNow } from '@/lib/useNow';
 import {
-    asNowPlanned,
+    asPlannedAt,
     doseState,
     listDoses,
     medicineOf,
     planAt,
+    rangeOfMarks,
     stayAt,
     verbOf,
     type Dose,
@@ -47,8 +48,9 @@ function whileDue(plan: MedPlan, listed: Dose, now: Date): Described {
     const medicine = planAt(plan, now);
     if (medicine.removed || !medicine.active)
         return { ...listed, medicine: was, status: 'held' };
-    const dose = asNowPlanned(plan, listed, now);
-    const caution = changeText([was, listed], [medicine, dose]);
+    const first = asPlannedAt(plan, listed, new Date(listed.scheduledAt));
+    const dose = asPlannedAt(plan, listed, now);
+    const caution = changeText([was, first], [medicine, dose]);
     return { ...dose, medicine, caution };
 }
 
@@ -58,7 +60,10 @@ export function useDoses(range: InstantRange, planId?: string): Doses {
     const nameOf = useMedicineName();
     const { lastSyncAt, allSyncedAt } = useRecordOwner();
     const { plans, ...planLoad } = usePlans();
-    const { rows, ...doseLoad } = useRecords('dose-events', range);
+    const { rows, ...doseLoad } = useRecords(
+        'dose-events',
+        rangeOfMarks(plans, range),
+    );
     const { stays, ...stayLoad } = useStays();
     const loads = [planLoad, stayLoad, doseLoad];
     const { status } =

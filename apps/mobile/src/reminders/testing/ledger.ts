@@ -14,6 +14,8 @@ export class Ledger {
     readonly visits = new Map<string, number>();
     /** By the instant of their doses. */
     readonly snoozes = new Map<number, { at: number; doseIds: string[] }>();
+    /** The ids that doses got by being moved. */
+    readonly moved = new Set<string>();
     followUps = false;
     /** When the app last looked at the plans. */
     readAt = 0;
@@ -33,10 +35,17 @@ export class Ledger {
             for (const planned of plan.doses(after, upTo)) {
                 const dose = plan.asOf(planned, this.readAt);
                 if (!dose) continue;
-                const { at, amount } = dose;
-                const id = doseIdFor(plan.id, new Date(at));
-                if (!this.recorded.has(id) && !this.isInHospital(at))
-                    open.set(at, (open.get(at) ?? new Map()).set(id, amount));
+                const { at, amount, instants = [at] } = dose;
+                const idAt = (time: number) =>
+                    doseIdFor(plan.id, new Date(time));
+                const isMarked = instants.some((time) =>
+                    this.recorded.has(idAt(time)),
+                );
+                if (!isMarked && !this.isInHospital(at))
+                    open.set(
+                        at,
+                        (open.get(at) ?? new Map()).set(idAt(at), amount),
+                    );
             }
         return new Map([...open].sort((a, b) => a[0] - b[0]));
     }

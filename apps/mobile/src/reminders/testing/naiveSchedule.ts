@@ -6,6 +6,8 @@ import { instantOf } from './naiveClock';
 export interface NaiveDose {
     at: number;
     amount: number | null;
+    /** Of a moved dose: every instant that it has had, the planned one first. */
+    instants?: number[];
 }
 
 export interface NaiveStep {
@@ -87,6 +89,16 @@ function dosesUnder(fields: NaiveFields, start: number, end: number) {
     return [...found.values()].sort((a, b) => a.at - b.at);
 }
 
+/** With the amount that later fields give it. A course that lacks it leaves it alone. */
+function following(fields: NaiveFields, dose: NaiveDose): NaiveDose {
+    const planned = dose.instants?.[0] ?? dose.at;
+    const [same] = dosesUnder(fields, planned, planned + 1);
+    return {
+        ...dose,
+        amount: (same ?? (fields.course ? dose : fields)).amount,
+    };
+}
+
 export class NaivePlan {
     /** In the order of writing. */
     private readonly edits: { from: number; changes: Partial<NaiveFields> }[] =
@@ -94,6 +106,8 @@ export class NaivePlan {
     /** Every dose since the plan was made, up to `walkedTo`. */
     private walked: NaiveDose[] = [];
     private walkedTo: number;
+    /** By the instant that was planned: that, and each one it was moved to. */
+    private readonly moves = new Map<number, number[]>();
 
     constructor(
         readonly id: string,
@@ -109,6 +123,10 @@ export class NaivePlan {
         this.walkedTo = Math.min(this.walkedTo, from);
     }
 
+    move(from: number, to: number) {
+        this.moves.set(from, [...(this.moves.get(from) ?? [from]), to]);
+    }
+
     fieldsAt(ms: number): NaiveFields {
         const fields = { ...this.first };
         for (const { from, changes } of this.edits)
@@ -116,11 +134,17 @@ export class NaivePlan {
         return fields;
     }
 
-    /** Those in (after, upTo], in time order. */
+    /** Those in (after, upTo]. */
     doses(after: number, upTo: number): NaiveDose[] {
         while (this.walkedTo <= upTo) this.walkOn(upTo + 7 * DAY);
         const first = this.walked.findLastIndex(({ at }) => at <= after) + 1;
-        return this.walked.slice(first).filter(({ at }) => at <= upTo);
+        const kept = this.walked
+            .slice(first)
+            .filter(({ at }) => !this.moves.has(at));
+        const moved = [...this.moves.values()].flatMap((instants) =>
+            this.moved(instants),
+        );
+        return [...kept, ...moved].filter(({ at }) => at > after && at <= upTo);
     }
 
     /** What is left of a dose at `now`: an edit in its two hours stops it, or gives it the new amount. */
@@ -129,11 +153,21 @@ export class NaivePlan {
         if (now < dose.at) return dose;
         const fields = this.fieldsAt(Math.min(now, deadline - 1));
         if (!fields.active || fields.removed) return undefined;
-        if (now >= deadline) return dose;
-        const [same] = dosesUnder(fields, dose.at, dose.at + 1);
-        return (
-            same ?? (fields.course ? dose : { ...dose, amount: fields.amount })
-        );
+        return following(fields, dose);
+    }
+
+    /** A moved dose outlasts the end that its plan had, but no earlier end and no stop. */
+    private moved(instants: number[]): NaiveDose[] {
+        const [was, at] = [instants[0]!, instants.at(-1)!];
+        const dose = this.walked.find((each) => each.at === was);
+        const fields = this.fieldsAt(at);
+        const { active, removed, asNeeded, endDate, timeZone } = fields;
+        if (!dose || !active || removed || asNeeded) return [];
+        const isCutOff =
+            endDate !== null &&
+            endDate < (this.fieldsAt(was).endDate ?? '9999') &&
+            at >= instantOf(Date.parse(endDate) + DAY, timeZone);
+        return isCutOff ? [] : [following(fields, { ...dose, at, instants })];
     }
 
     private walkOn(goal: number) {

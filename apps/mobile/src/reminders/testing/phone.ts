@@ -8,6 +8,7 @@ import {
     type Ring,
 } from '@/device/reminders/testing/notificationCentre';
 import {
+    rangeOfMarks,
     recordDose,
     type Dose,
     type DoseMark,
@@ -129,9 +130,12 @@ export class Phone {
             now: this.now,
             timeZone: () => this.timeZone,
             session: () => this.session,
-            read: async ({ from }) => {
+            read: async (range) => {
                 if (!this.loaded) return null;
-                const first = from.toISOString();
+                const first = rangeOfMarks(
+                    this.plans,
+                    range,
+                ).from.toISOString();
                 const recorded = [...this.recorded.values()].filter(
                     ({ scheduledAt }) => scheduledAt >= first,
                 );

@@ -1,10 +1,14 @@
 import {
+    assemblePlans,
     DAY,
+    doseIdFor,
     EVERY_WEEKDAY,
     HOUR,
     listDoses,
     medPlanSchema,
     MINUTE,
+    moveChoiceOf,
+    moveTo,
     revisePlan,
     staySchema,
     VISIT_LEAD_MINUTES,
@@ -99,6 +103,49 @@ export class RandomPatient {
         this.ledger.plans
             .find(({ id }) => id === plan.id)!
             .edit(effectiveAt.getTime(), changes);
+        // The referee cannot tell which new time such a mark counts for.
+        for (const { id, planId, scheduledAt } of phone.recorded.values())
+            if (planId === plan.id && new Date(scheduledAt) >= effectiveAt) {
+                phone.recorded.delete(id);
+                this.ledger.recorded.delete(id);
+            }
+    }
+
+    /** Now and then another device has marked it meanwhile, where it was. */
+    moveMissedDose() {
+        const { dice, phone, ledger } = this;
+        const now = phone.now();
+        const month = {
+            from: new Date(+now - 31 * DAY),
+            to: now,
+            now,
+            stays: phone.stays,
+        };
+        for (const [place, plan] of phone.plans.entries()) {
+            const dose = listDoses(
+                [plan],
+                [...phone.recorded.values()],
+                month,
+            ).at(-1);
+            const choice = dose && moveChoiceOf(plan, dose, now);
+            if (!choice) continue;
+            const date = dice.pick([choice.first, choice.last]);
+            const move = moveTo(plan, dose, { date, time: choice.time });
+            const { revisions } = revisePlan(plan, {}, now);
+            phone.plans[place] = assemblePlans([
+                ...revisions.slice(0, -1),
+                { ...revisions.at(-1)!, move },
+            ])[0]!;
+            ledger.plans[place]!.move(
+                Date.parse(move.from),
+                Date.parse(move.to),
+            );
+            ledger.moved.add(doseIdFor(plan.id, move.to));
+            if (dice.chance(25)) {
+                phone.mark(dose, 'taken');
+                ledger.recorded.add(dose.id);
+            }
+        }
     }
 
     travel() {

@@ -12,6 +12,7 @@ const HOUR = 60 * MINUTE;
 export const NO_TOTALS = {
     dosesRung: 0,
     rareDosesRung: 0,
+    movedDosesRung: 0,
     dosesCaughtUp: 0,
     dosesAfterRenew: 0,
     snoozesRung: 0,
@@ -151,6 +152,9 @@ export class Referee {
                 fail('A dose rang twice', time);
             for (const id of doseIds) this.rung.add(id);
             totals.dosesRung += doseIds.length;
+            totals.movedDosesRung += doseIds.filter((id) =>
+                ledger.moved.has(id),
+            ).length;
         } else if (!ledger.followUps || time !== due + 30 * MINUTE)
             fail('A follow-up rang unasked', time);
     }

@@ -40,6 +40,7 @@ class SimulatedYear {
             [2, () => this.inApp(() => this.patient.addPlan())],
             [5, () => this.inApp(() => this.patient.editPlan())],
             [5, () => this.inApp(() => this.patient.markOrUndo())],
+            [3, () => this.inApp(() => this.patient.moveMissedDose())],
             [2, () => this.inApp(() => this.patient.bookVisit())],
             [1, () => this.inApp(() => this.patient.travel())],
             [1, () => this.passHospital()],

@@ -34,6 +34,7 @@ import {
     formOf,
     nextDoses,
     planState,
+    rangeOfMarks,
     type MedPlan,
 } from '@medication-reminder/core';
 import { useNavigation } from '@react-navigation/native';
@@ -204,7 +205,10 @@ function Appearance({ plan }: { plan: MedPlan }): ReactNode {
 function NextAmount({ plan }: { plan: MedPlan }): ReactNode {
     const { t } = useTranslation();
     const momentText = useMomentText();
-    const { rows: recorded } = useRecords('dose-events', useDaysAround(0, 7));
+    const { rows: recorded } = useRecords(
+        'dose-events',
+        rangeOfMarks([plan], useDaysAround(0, 7)),
+    );
     const { stays } = useStays();
     const [dose] = nextDoses([plan], recorded, {
         now: useNow(),

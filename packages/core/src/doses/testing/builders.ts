@@ -6,6 +6,7 @@ import {
     type RecordedDose,
 } from '../listDoses';
 import { asNeededDose, recordDose } from '../marking';
+import { assemblePlans, revisePlan } from '../revisions';
 import { medPlanSchema, type MedPlan } from '../schemas';
 import { staySchema, type Stay } from '../stays';
 
@@ -98,3 +99,16 @@ export const marked = (
 
 export const recordAsNeeded = (plan: MedPlan, id: string, at: Date) =>
     recordDose(asNeededDose(plan, id, at), 'taken', at);
+
+/** The plan after its dose of `from` was moved. */
+export function withMove(plan: MedPlan, from: string, to: string): MedPlan {
+    const { revisions } = revisePlan(plan, {}, taipei(from));
+    const move = {
+        from: taipei(from).toISOString(),
+        to: taipei(to).toISOString(),
+    };
+    return assemblePlans([
+        ...revisions.slice(0, -1),
+        { ...revisions.at(-1)!, move },
+    ])[0]!;
+}

@@ -11,6 +11,7 @@ import {
     listDoses,
     medicineStories,
     rangeOfDates,
+    rangeOfMarks,
     recentSpan,
     sittingsOf,
     spanEnding,
@@ -92,12 +93,11 @@ async function readMedicines(
 ): Promise<MedicineRecords> {
     const { timeZone, allSyncedAt: lastSyncAt } = subject.owner;
     const range = rangeOfDates(span.first, span.last, timeZone);
-    const [revisions, stays, recorded] = await Promise.all([
-        readWhole(subject, 'plan-revisions'),
+    const plans = assemblePlans(await readWhole(subject, 'plan-revisions'));
+    const [stays, recorded] = await Promise.all([
         readWhole(subject, 'stays'),
-        readWhole(subject, 'dose-events', range),
+        readWhole(subject, 'dose-events', rangeOfMarks(plans, range)),
     ]);
-    const plans = assemblePlans(revisions);
     const doses = listDoses(plans, recorded, { ...range, now, stays });
     return {
         medicines: medicineStories(plans, doses, {
