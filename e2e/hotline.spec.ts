@@ -21,10 +21,12 @@ test.describe('with a toll-free number', () => {
         await expect(text(page, 'toll-free only in Taiwan')).toBeVisible();
         await expect(text(page, local)).toBeVisible();
         await page.goto('/app/vitals/reading?type=spo2');
+        const dialled = await watchDialer(page);
         await field(page, 'Blood oxygen').fill('88');
         await button(page, 'Save').click();
         await expect(page.getByRole('dialog')).toContainText(local);
-        await expect(button(page, /^Call/)).toHaveCount(0);
+        await button(page, 'In Taiwan: call 119').click();
+        await expect.poll(() => dialled).toEqual(['tel:119']);
     });
 });
 

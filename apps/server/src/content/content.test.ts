@@ -45,6 +45,17 @@ async function isVisible({ id }) {
     return inList;
 }
 
+test.each([
+    ['en', /119(?! in Taiwan)/],
+    ['zh-TW', /(?<!台灣是 )119/],
+])('samples in %s say that 119 holds in Taiwan', async (locale, bare) => {
+    const bodies = (await listed(`/articles?locale=${locale}`))
+        .map(({ body }) => body)
+        .join();
+    expect(bodies).toContain('119');
+    expect(bodies).not.toMatch(bare);
+});
+
 test('samples cover every category, are labelled, and claim no review', async () => {
     for (const locale of LANGUAGES) {
         const samples = await listed(`/articles?locale=${locale}`);

@@ -10,20 +10,19 @@ export async function callEmergency(): Promise<void> {
     );
 }
 
-/** None abroad, where the app does not know the number. */
-export function emergencyButton(): Action | undefined {
-    if (seemsAbroad()) return undefined;
-    return { label: i18n.t('vitals.medical.call'), onPress: callEmergency };
+/** A device in Taiwan may be set to another zone, so the button is always there. */
+export function emergencyButton(): Action {
+    const label = seemsAbroad()
+        ? i18n.t('vitals.medical.callInTaiwan', { number: EMERGENCY_NUMBER })
+        : i18n.t('vitals.medical.call');
+    return { label, onPress: callEmergency };
 }
 
 /** The same button, for a dialog. */
-export function emergencyChoices(): {
+export function emergencyChoice(): {
     label: string;
     value: 'call';
     variant: 'danger';
-}[] {
-    const button = emergencyButton();
-    return button
-        ? [{ label: button.label, value: 'call', variant: 'danger' }]
-        : [];
+} {
+    return { label: emergencyButton().label, value: 'call', variant: 'danger' };
 }

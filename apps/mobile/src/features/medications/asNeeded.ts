@@ -15,7 +15,7 @@ import {
     type RecordedDose,
 } from '@medication-reminder/core';
 import { randomUUID } from 'expo-crypto';
-import { callEmergency, emergencyChoices } from '../hotline/emergency';
+import { callEmergency, emergencyChoice } from '../hotline/emergency';
 import { untilAnswered } from '../vitals/danger';
 import { amountText } from './amountWords';
 import { markDoses } from './marking';
@@ -51,7 +51,7 @@ async function answerLimit(use: AsNeededUse, plan: MedPlan): Promise<void> {
                 '\n\n',
             ),
             choices: [
-                ...emergencyChoices(),
+                emergencyChoice(),
                 { label: i18n.t('common.ok'), value: 'close' },
             ],
         });

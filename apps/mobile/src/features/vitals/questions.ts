@@ -11,7 +11,7 @@ import {
     type VitalReading,
     type VitalType,
 } from '@medication-reminder/core';
-import { callEmergency, emergencyChoices } from '../hotline/emergency';
+import { callEmergency, emergencyChoice } from '../hotline/emergency';
 import { findingText, untilAnswered } from './danger';
 import { withUnit } from './words';
 
@@ -123,7 +123,7 @@ export async function answerDanger(saved: VitalReading[]): Promise<boolean> {
                     ),
                     value: 'again',
                 },
-                ...emergencyChoices(),
+                emergencyChoice(),
                 { label: i18n.t('common.ok'), value: 'close' },
             ],
         });

@@ -93,7 +93,7 @@ export const CONDITION_ARTICLES: SampleArticle[] = [
             title: 'Warning signs of stroke and heart attack',
             body: `High blood pressure, high blood sugar and high blood lipids all raise the risk of stroke and heart attack.
 
-## Call 119 at once if
+## Call an ambulance at once (119 in Taiwan) if
 
 - One side of the face droops
 - An arm or leg is suddenly weak or numb
@@ -106,14 +106,14 @@ export const CONDITION_ARTICLES: SampleArticle[] = [
             title: '中風與心肌梗塞的警訊',
             body: `高血壓、高血糖與高血脂都會增加中風與心肌梗塞的風險。
 
-## 出現以下情形，請立刻撥 119
+## 出現以下情形，請立刻叫救護車（台灣是 119）
 
 - 單側臉部下垂、嘴歪
 - 單側手腳突然無力或發麻
 - 突然口齒不清、答非所問
 - 胸痛、胸悶、冒冷汗或突然喘不過氣
 
-**請記下發作時間。**即使症狀消失也要撥 119。不要自己開車或騎車，也不要等衛教專線。`,
+**請記下發作時間。**即使症狀消失也要叫救護車。不要自己開車或騎車，也不要等衛教專線。`,
         },
     },
 ];

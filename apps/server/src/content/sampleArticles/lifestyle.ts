@@ -73,7 +73,7 @@ export const LIFESTYLE_ARTICLES: SampleArticle[] = [
 
 Wear supportive shoes, and stay indoors when it is very hot or cold or the air is poor.
 
-**Stop if you feel dizzy or unwell.** Call 119 for chest pain or severe breathlessness.`,
+**Stop if you feel dizzy or unwell.** Call an ambulance (119 in Taiwan) for chest pain or severe breathlessness.`,
         },
         'zh-TW': {
             title: '從散步開始運動',
@@ -87,7 +87,7 @@ Wear supportive shoes, and stay indoors when it is very hot or cold or the air i
 
 請穿合腳、防滑的鞋子。天氣太熱、太冷或空氣品質不佳時，改在室內活動。
 
-**頭暈或不舒服時，請立刻停下來。**胸痛或喘不過氣請撥 119。`,
+**頭暈或不舒服時，請立刻停下來。**胸痛或喘不過氣請叫救護車（台灣是 119）。`,
         },
     },
     {

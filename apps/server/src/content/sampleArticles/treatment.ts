@@ -14,7 +14,7 @@ export const TREATMENT_ARTICLES: SampleArticle[] = [
 - Ask your pharmacist about grapefruit and pomelo
 - Tell your doctor if a side effect troubles you or lasts
 
-**Call 119** for chest pain, fainting, trouble breathing, or swelling of the face or throat.
+**Call an ambulance** (119 in Taiwan) for chest pain, fainting, trouble breathing, or swelling of the face or throat.
 
 This list is not complete. Read your medicine bag and leaflet too.`,
         },
@@ -28,7 +28,7 @@ This list is not complete. Read your medicine bag and leaflet too.`,
 - 吃葡萄柚或柚子前，先詢問藥師
 - 症狀持續或造成困擾時，請告訴醫師
 
-**請立刻撥 119：**胸痛、昏倒、呼吸困難，或臉部、喉嚨腫脹。
+**請立刻叫救護車（台灣是 119）：**胸痛、昏倒、呼吸困難，或臉部、喉嚨腫脹。
 
 以上並非全部的副作用，請一併閱讀藥袋與藥品說明書（仿單）。`,
         },
