@@ -2,6 +2,7 @@ export * from './adherence';
 export * from './amounts';
 export * from './asNeeded';
 export * from './atTheDose';
+export * from './coursePause';
 export {
     MISSED_AFTER,
     asPlannedAt,
@@ -29,7 +30,13 @@ export {
     usedFields,
     type PlanChanges,
 } from './revisions';
-export { lengthOf, rhythmOf, type DoseOfDay, type Rhythm } from './schedule';
+export {
+    isTaper,
+    lengthOf,
+    rhythmOf,
+    type DoseOfDay,
+    type Rhythm,
+} from './schedule';
 export * from './schemas';
 export * from './shapes';
 export * from './stays';

@@ -2,7 +2,7 @@ import { bagNameOf, foldText, isUnderstood } from '../common';
 import { ingredientNames } from '../drugs/ingredients';
 import { DAY, MINUTE, toWallClock } from '../time';
 import { lastCountedDose } from './doseCount';
-import { lastDateOf } from './schedule';
+import { isTaper, lastDateOf } from './schedule';
 import type { MedPlan, PlanFields } from './schemas';
 import { planAt, timelineOf } from './timeline';
 
@@ -48,10 +48,23 @@ export function resumesAt(plan: MedPlan, now: Date): Date | null {
     return next ? new Date(next.from) : null;
 }
 
+/** When the pause began that the plan is in at `at`, in milliseconds. Null if it is in none. */
+export function pausedSince(plan: MedPlan, at: Date): number | null {
+    return timelineOf(plan)
+        .filter(({ from }) => from <= at.getTime())
+        .reduce<number | null>(
+            (since, { from, fields }) =>
+                fields.active ? null : (since ?? from),
+            null,
+        );
+}
+
 export function planState(plan: MedPlan, now: Date): PlanState {
     const today = toWallClock(now, plan.timeZone).date;
     if (plan.removed) return 'removed';
     if (!isUnderstood(plan)) return 'needsUpdate';
+    // A paused taper has steps left that she never took, so it must stay in sight.
+    if (!plan.active && isTaper(plan) && !plan.endDate) return 'paused';
     if ((finalDate(plan) ?? today) < today) return 'ended';
     if (!plan.active || resumesAt(plan, now)) return 'paused';
     return plan.startDate > today ? 'notStarted' : 'active';

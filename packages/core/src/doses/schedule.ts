@@ -40,12 +40,18 @@ export function lengthOf({ steps }: Rhythm): number {
     return steps.reduce((sum, { days }) => sum + (days ?? Infinity), 0);
 }
 
-function dosesOfDay(rhythm: Rhythm, day: number): DoseOfDay[] {
+/** A course that goes through several steps once, as a loading dose also does. */
+export function isTaper(
+    fields: PlanFields,
+): fields is PlanFields & { course: Rhythm } {
+    const { course } = fields;
+    return !!course && !course.repeats && course.steps.length > 1;
+}
+
+/** Both count from nought. Past the last step it is -1. */
+export function stepOfDay(rhythm: Rhythm, day: number): number {
     let left = rhythm.repeats ? day % lengthOf(rhythm) : day;
-    return (
-        rhythm.steps.find(({ days }) => (left -= days ?? Infinity) < 0)
-            ?.doses ?? []
-    );
+    return rhythm.steps.findIndex(({ days }) => (left -= days ?? Infinity) < 0);
 }
 
 /** By its end date or the end of its course. Null if it has neither. */
@@ -114,7 +120,8 @@ export function plannedDoses(period: Period): PlannedDose[] {
     for (const day of daysOf(period)) {
         const date = shiftDate(startDate, day);
         if (!isDueOn(fields, date)) continue;
-        for (const { time, amount } of dosesOfDay(rhythm, day)) {
+        const step = rhythm.steps[stepOfDay(rhythm, day)];
+        for (const { time, amount } of step?.doses ?? []) {
             if (day === 0 && startTime && time < startTime) continue;
             const at = fromWallClock({ date, time }, timeZone).getTime();
             if (at >= from && at < to)

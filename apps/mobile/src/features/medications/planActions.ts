@@ -15,6 +15,7 @@ import {
 import { randomUUID } from 'expo-crypto';
 import type { RecordEdit } from '../records';
 import { saveAndTell } from '../records/saveAndTell';
+import { allowsPause, askHowToResume } from './courseQuestions';
 import { medicineNameOf, type PlanMedicine } from './names';
 
 const nameOf = (medicine: PlanMedicine): string =>
@@ -70,20 +71,33 @@ function currentUse(plan: MedPlan): Use {
 }
 
 /** Undo reaches back to the same instant, so no dose is lost in between. */
-function switchPlan(plan: MedPlan, use: Use, told: string): Promise<boolean> {
+function switchPlan(
+    plan: MedPlan,
+    use: Use,
+    told: string,
+    changes: PlanChanges = {},
+): Promise<boolean> {
     const now = new Date();
-    const setActive = (active: boolean, effectiveAt = now): RecordEdit =>
-        revisionEdit(plan.id, { active }, { effectiveAt });
-    const setTo = (wanted: Use): RecordEdit[] =>
-        typeof wanted === 'boolean'
-            ? [setActive(wanted)]
-            : [setActive(false), setActive(true, wanted)];
+    const setTo = (wanted: Use, also: PlanChanges): RecordEdit[] => [
+        revisionEdit(
+            plan.id,
+            { ...also, active: wanted === true },
+            { effectiveAt: now },
+        ),
+        ...(wanted instanceof Date
+            ? [revisionEdit(plan.id, { active: true }, { effectiveAt: wanted })]
+            : []),
+    ];
     const before = currentUse(plan);
-    return saveAndTell(setTo(use), told, () => setTo(before));
+    const undone = changes.startDate ? { startDate: plan.startDate } : {};
+    return saveAndTell(setTo(use, changes), told, () => setTo(before, undone));
 }
 
 /** With a date, its doses come back by themselves from that day on. */
-export function pausePlan(plan: MedPlan, resumeOn?: string): Promise<boolean> {
+export async function pausePlan(
+    plan: MedPlan,
+    resumeOn?: string,
+): Promise<boolean> {
     const name = nameOf(plan);
     if (!resumeOn)
         return switchPlan(
@@ -91,10 +105,13 @@ export function pausePlan(plan: MedPlan, resumeOn?: string): Promise<boolean> {
             false,
             i18n.t('medications.plan.wasPaused', { name }),
         );
-    return switchPlan(
-        plan,
-        startOfDate(resumeOn, plan.timeZone),
-        i18n.t('doses.paused.dated', { name, day: formatDate(resumeOn) }),
+    const until = startOfDate(resumeOn, plan.timeZone);
+    const told = i18n.t('doses.paused.dated', {
+        name,
+        day: formatDate(resumeOn),
+    });
+    return (
+        (await allowsPause(plan, name, until)) && switchPlan(plan, until, told)
     );
 }
 
@@ -102,9 +119,14 @@ export async function pauseOrResume(
     plan: MedPlan,
     plans: readonly MedPlan[],
 ): Promise<boolean> {
-    if (currentUse(plan) === true) return pausePlan(plan);
-    const told = i18n.t('medications.plan.wasResumed', { name: nameOf(plan) });
-    return (await allowsDuplicate(plans, plan)) && switchPlan(plan, true, told);
+    const name = nameOf(plan);
+    if (currentUse(plan) === true)
+        return (await allowsPause(plan, name)) && pausePlan(plan);
+    const changes =
+        (await allowsDuplicate(plans, plan)) &&
+        (await askHowToResume(plan, name));
+    const told = i18n.t('medications.plan.wasResumed', { name });
+    return !!changes && switchPlan(plan, true, told, changes);
 }
 
 /** Moves one missed dose to a day of its `moveChoiceOf`. */

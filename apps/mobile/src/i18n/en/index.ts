@@ -1,5 +1,6 @@
 export * from './account';
 export * from './common';
+export * from './courses';
 export * from './diary';
 export * from './doses';
 export * from './dosing';

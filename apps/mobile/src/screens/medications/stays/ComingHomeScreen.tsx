@@ -15,11 +15,16 @@ import {
     usePlans,
     useStays,
 } from '@/features/medications';
+import { hasSteps, placeText } from '@/features/medications/courseQuestions';
 import { comeHome } from '@/features/medications/stayActions';
 import { usePastMoment } from '@/features/medications/usePastMoment';
 import { reasonText } from '@/i18n/reasons';
 import { useNow } from '@/lib/useNow';
-import { isInUse, type MedPlan } from '@medication-reminder/core';
+import {
+    coursePlaceAt,
+    isInUse,
+    type MedPlan,
+} from '@medication-reminder/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -122,6 +127,14 @@ export function ComingHomeScreen(): ReactNode {
                                     .trim()}
                                 detail={scheduleLines(plan).join('\n')}
                             />
+                            {hasSteps(plan) && (
+                                <Text color="primary">
+                                    {placeText(
+                                        coursePlaceAt(plan, [], now),
+                                        now,
+                                    )}
+                                </Text>
+                            )}
                             <Chips
                                 label={t('stays.home.question')}
                                 options={CHOICES.map((value) => ({
