@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { rowFor } from '../apps/server/src/records/testing/rows';
 import {
     button,
     expect,
@@ -15,9 +17,11 @@ import {
     doseRow,
     editPlan,
     group,
+    inPlanSheet,
     seedPlan,
 } from './support/medications';
 import { seedRows } from './support/records';
+import { seedSampleCase } from './support/sampleCase';
 
 const LOS_ANGELES = 'America/Los_Angeles';
 const since = '2027-03-01';
@@ -223,4 +227,85 @@ test.describe('landing in Los Angeles on Tuesday at 06:00', () => {
                 { at: '2027-03-25T16:00:00.000Z', timeZone: LOS_ANGELES },
             ]);
     });
+});
+
+test.describe('the sample case', () => {
+    test.use({ now: taipei('2027-01-13 12:00') });
+
+    test('a paused taper says which step it resumes on, and can go on from where it was', async ({
+        patient,
+        openApp,
+        travelTo,
+    }) => {
+        await seedSampleCase(patient);
+        const name = '普力多寧 Prednisolone';
+        const page = await openApp(patient, 'medications');
+        const dialog = page.getByRole('dialog').last();
+        await inPlanSheet(page, name, 'Pause');
+        await expect(dialog).toContainText(
+            /Step 1 of 4.*4 tablets.*go on being counted/s,
+        );
+        await button(dialog, 'Pause').click();
+        await expect(group(page, name)).toContainText('Paused');
+
+        await travelTo(taipei('2027-01-20 12:00'));
+        await inPlanSheet(page, name, 'Resume');
+        await expect(dialog).toContainText(
+            /where I paused: Step 1 of 4.*4 tablets.*original dates: Step 4 of 4.*1 tablet/s,
+        );
+        await button(dialog, 'From where I paused').click();
+        await expect(group(page, name)).not.toContainText('Paused');
+        await group(page, name).getByRole('button').first().click();
+        await expect(dialog).toContainText('Next: Tomorrow 08:00, 4 tablets');
+    });
+});
+
+test('in hospital, an edit promises no next dose', async ({
+    patient,
+    openApp,
+}) => {
+    await seedPlan(patient, 'Evening', { since, times: ['19:00'] });
+    await seedRows(patient, 'stays', [
+        rowFor('stays', taipei('2027-03-09 05:00'), { to: null }),
+    ]);
+    const page = await openApp(patient, 'medications');
+    const sheet = await changeTimes(page, 'Evening', '06:00');
+    await expect(sheet).toContainText(
+        /Today: 19:00 \(on hold\)\s*Reminders are held until you are home/,
+    );
+    await expect(text(page, 'Next dose')).toHaveCount(0);
+});
+
+test('a dose that another device marked at its old time is not due again', async ({
+    patient,
+    openApp,
+}) => {
+    const planId = await seedPlan(patient, 'Weekly', {
+        since,
+        times: ['08:00'],
+        weekdays: [5],
+    });
+    await seedPlan(patient, 'Daily', { times: ['08:00'] });
+    const movedAt = taipei('2027-03-06 00:00');
+    await seedRows(patient, 'plan-revisions', [
+        {
+            id: randomUUID(),
+            planId,
+            effectiveAt: movedAt,
+            updatedAt: movedAt,
+            changes: {},
+            move: {
+                from: taipei('2027-03-05 08:00'),
+                to: taipei('2027-03-10 08:00'),
+            },
+        },
+    ]);
+    const page = await openApp(patient, 'home');
+    await expect(text(page, 'Weekly').first()).toBeVisible();
+    await seedRows(patient, 'dose-events', [
+        doseRow(planId, '2027-03-05 08:00'),
+    ]);
+    await page.reload();
+    await expect(text(page, 'Daily').first()).toBeVisible();
+    await expect(text(page, 'Weekly')).toHaveCount(0);
 });

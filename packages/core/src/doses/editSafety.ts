@@ -13,6 +13,7 @@ import {
     isRecorded,
     listDoses,
     nextDoses,
+    type Circumstances,
     type Dose,
     type RecordedDose,
 } from './listDoses';
@@ -20,6 +21,7 @@ import { changesSchedule } from './rescheduled';
 import { revisePlan, type PlanChanges } from './revisions';
 import { plannedDoses } from './schedule';
 import type { MedPlan } from './schemas';
+import type { StaySpan } from './stays';
 import { planAt } from './timeline';
 import { countedDays, usualGaps } from './usualGaps';
 
@@ -33,8 +35,9 @@ export interface EditOutcome {
     /** The plan as it would be, for a preview. */
     plan: MedPlan;
     todaysDoses: Dose[];
+    /** None while she is in hospital. */
     nextDose: Dose | null;
-    /** The first dose that follows the edit. */
+    /** The first dose that follows the edit, held or not. */
     firstChanged: Dose | null;
     gap: UnusualGap | null;
     day: UnusualDay | null;
@@ -124,9 +127,9 @@ function dayAhead({ plan, changes, now }: Edit, days: number): string {
 }
 
 function dosesOn(edit: Edit, version: MedPlan, date: string): Dose[] {
-    const { plan, changes, recorded, now } = edit;
+    const { plan, changes, recorded, now, stays } = edit;
     const day = rangeOfDates(date, date, changes.timeZone ?? plan.timeZone);
-    return listDoses([version], recorded, { ...day, now });
+    return listDoses([version], recorded, { ...day, now, stays });
 }
 
 /**
@@ -174,14 +177,14 @@ function unusualDay(
 
 function outcomeOf(edit: Edit, handover: Handover): EditOutcome {
     const { effectiveAt, plan, gap } = handover;
-    const firstFrom = (now: Date): Dose | null =>
-        nextDoses([plan], edit.recorded, { now, count: 1 })[0] ?? null;
+    const first = (when: Circumstances): Dose | null =>
+        nextDoses([plan], edit.recorded, { ...when, count: 1 })[0] ?? null;
     return {
         effectiveAt,
         plan,
         todaysDoses: dosesOn(edit, plan, dayAhead(edit, 0)),
-        nextDose: firstFrom(edit.now),
-        firstChanged: firstFrom(effectiveAt),
+        nextDose: first({ now: edit.now, stays: edit.stays }),
+        firstChanged: first({ now: effectiveAt }),
         gap,
         day: unusualDay(edit, handover),
     };
@@ -196,6 +199,7 @@ export function reviewEdit(
     changes: PlanChanges,
     allRecorded: readonly RecordedDose[],
     now: Date,
+    stays: readonly StaySpan[] = [],
 ): EditReview {
     const recorded = allRecorded.filter(({ planId }) => planId === plan.id);
     const both = [planAt(plan, now), { ...plan, ...changes }].map(usualGaps);
@@ -203,7 +207,7 @@ export function reviewEdit(
         all: both.flatMap(({ all }) => all),
         acrossDays: both.flatMap(({ acrossDays }) => acrossDays),
     };
-    const edit = { plan, changes, recorded, now, usual };
+    const edit = { plan, changes, recorded, now, stays, usual };
 
     const ways = handovers(edit);
     const today = outcomeOf(edit, ways.today);

@@ -14,6 +14,7 @@ import { SHORT_SHARE } from './rescheduled';
 import { revisePlan, type PlanChanges } from './revisions';
 import { plannedDoses } from './schedule';
 import type { MedPlan } from './schemas';
+import type { StaySpan } from './stays';
 import { periodsIn, planAt } from './timeline';
 import { isSameDaily, type UsualGaps } from './usualGaps';
 
@@ -25,6 +26,8 @@ export interface Edit {
     changes: PlanChanges;
     recorded: readonly RecordedDose[];
     now: Date;
+    /** The ward gives a held dose, so it counts for gaps and days like any other. */
+    stays: readonly StaySpan[];
     /** Of the two schedules together. */
     usual: UsualGaps;
 }
@@ -74,14 +77,14 @@ export function bendsWithTheDay({ plan, changes, now }: Edit): boolean {
 }
 
 /** The plan's doses from `back` before `at` to `ahead` after it, in milliseconds. */
-export function dosesAround(
-    { plan, recorded, now }: Pick<Edit, 'plan' | 'recorded' | 'now'>,
+function dosesAround(
+    { plan, recorded, now, stays }: Edit,
     at: number,
     back: number,
     ahead: number,
 ): Dose[] {
     const [from, to] = [new Date(at - back), new Date(at + ahead)];
-    return listDoses([plan], recorded, { from, to, now });
+    return listDoses([plan], recorded, { from, to, now, stays });
 }
 
 /** The latest dose that was due by `at`, or was taken ahead of its time. */

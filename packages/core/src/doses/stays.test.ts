@@ -4,11 +4,12 @@ import {
     asNeededUse,
     doseState,
     listDoses,
+    reviewEdit,
     staySchema,
     supplyStatus,
 } from '.';
 import { refusalsOf } from '../common/testing/refusals';
-import { planReminders } from '../reminders';
+import { planReminders, reviewTravel } from '../reminders';
 import {
     aPlan,
     aStay,
@@ -17,6 +18,7 @@ import {
     nextId,
     recordAsNeeded,
     taipei,
+    timesOf,
 } from './testing/builders';
 import { sampleCase } from './testing/sampleCase';
 
@@ -113,5 +115,37 @@ describe('as-needed use', () => {
         );
         const plain = aPlan({ asNeeded: true, times: [] });
         expect(asNeededUse(plain, [], taipei('03-02 08:00'))).toBeNull();
+    });
+});
+
+describe('the preview of an edit or a journey', () => {
+    const plan = aPlan({ times: ['08:00', '20:00'] });
+    const now = taipei('03-10 12:00');
+    const times = ['08:00', '21:00'];
+
+    test('promises no next dose in hospital, and shows the day’s as held', () => {
+        const stays = [aStay('03-09 05:00')];
+        const { today } = reviewEdit(plan, { times }, [], now, stays);
+        expect(today.nextDose).toBeNull();
+        expect(today.todaysDoses.map(({ status }) => status)).toEqual([
+            'held',
+            'held',
+        ]);
+        const [answers] = reviewTravel(
+            { plans: [plan], recorded: [], now, stays },
+            'Asia/Bangkok',
+        );
+        for (const { nextDose, lastDose } of Object.values(answers))
+            expect([nextDose, lastDose.status]).toEqual([null, 'held']);
+    });
+
+    test('still waits a week after a weekly dose that the ward may have given', () => {
+        const weekly = aPlan({ weekdays: [3] });
+        const stays = [aStay('03-09 05:00', '03-10 11:00')];
+        const review = reviewEdit(weekly, { weekdays: [4] }, [], now, stays);
+        expect(review.today.gap?.kind).toBe('short');
+        expect(timesOf([review[review.suggested].nextDose])).toEqual([
+            '03-18 08:00',
+        ]);
     });
 });

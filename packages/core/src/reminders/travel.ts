@@ -57,11 +57,11 @@ export function journeyOf(
 
 /** What each answer to "keep home time, or switch?" would do to each of a journey's plans. */
 export function reviewTravel(
-    { plans, recorded, now }: Pick<DoseSource, 'plans' | 'recorded' | 'now'>,
+    { plans, recorded, now, stays }: DoseSource,
     timeZone: string,
 ): Record<TravelAnswer, MedicineJourney>[] {
     return plans.map((plan) => {
-        const review = reviewEdit(plan, { timeZone }, recorded, now);
+        const review = reviewEdit(plan, { timeZone }, recorded, now, stays);
         const { lastDose } = review;
         const switched = (outcome: EditOutcome): MedicineJourney => ({
             ...outcome,
@@ -76,7 +76,9 @@ export function reviewTravel(
         const keep = {
             plan: kept,
             lastDose,
-            nextDose: nextDoses([kept], recorded, { now, count: 1 })[0] ?? null,
+            nextDose:
+                nextDoses([kept], recorded, { now, stays, count: 1 })[0] ??
+                null,
             firstLocalDose: null,
             gap: null,
             day: null,

@@ -17,12 +17,14 @@ import { changesOf, type Opened } from './form/changes';
 import { previewPlan } from './form/planForm';
 import type { PlanValues } from './form/values';
 import type { SafeEdit } from './useSafeEdit';
+import { useStays } from './useStays';
 
 const PREVIEWED_DAYS = 14;
 
 export interface PlanPreview {
+    /** None while she is in hospital. */
     next: Dose | undefined;
-    /** Two weeks from the day of the next dose, or up to the plan's end. */
+    /** Two weeks from the day of the next dose, held or not, or up to the plan's end. */
     runs: RunOfDays[];
     lastDate: string | null;
     gap: UnusualGap | null;
@@ -37,18 +39,20 @@ export function usePlanPreview(
     const now = useNow();
     const today = useToday();
     const { timeZone } = useRecordOwner();
+    const { stays } = useStays();
     const draft = previewPlan(values, now, stored?.plan.timeZone ?? timeZone);
     if (!draft || draft.asNeeded) return null;
     const outcome =
         stored &&
         outcomeOf(stored.plan, changesOf(stored.opened, values, today));
     const plan = outcome?.plan ?? draft;
-    const [next] = nextDoses([plan], recorded, { now, count: 1 });
+    const [next] = nextDoses([plan], recorded, { now, stays, count: 1 });
+    const planned = next ?? nextDoses([plan], recorded, { now, count: 1 })[0];
     const lastDate = finalDate(plan);
     const gap = outcome?.gap ?? null;
-    if (!next) return { next, runs: [], lastDate, gap };
+    if (!planned) return { next, runs: [], lastDate, gap };
 
-    const first = toWallClock(next.scheduledAt, timeZone).date;
+    const first = toWallClock(planned.scheduledAt, timeZone).date;
     const { to } = rangeOfDates(
         first,
         shiftDate(first, PREVIEWED_DAYS - 1),

@@ -17,6 +17,7 @@ import { useState } from 'react';
 import { useDaysAround } from '../clock/ownerClock';
 import { useRecords, type RecordEdit, type RecordsResult } from '../records';
 import { revisionEdit } from './planActions';
+import { useStays } from './useStays';
 
 export interface StartQuestion {
     review: EditReview;
@@ -48,6 +49,7 @@ export function stillWaiting(plan: MedPlan, now: Date): WaitingChange | null {
 export function useSafeEdit(): SafeEdit {
     const now = useNow();
     const { rows: recorded } = useDosesForEdits();
+    const { stays } = useStays();
     const [question, setQuestion] = useState<StartQuestion | null>(null);
 
     /** The patient sees the plan as last written, so her answer covers what still waits. A stop is not held up by it. */
@@ -61,7 +63,7 @@ export function useSafeEdit(): SafeEdit {
         return {
             changes,
             reviewAt: (at) => ({
-                ...reviewEdit(plan, changes, recorded, at),
+                ...reviewEdit(plan, changes, recorded, at, stays),
                 ...(waiting && { mustAsk: true, suggested: 'later' }),
             }),
         };

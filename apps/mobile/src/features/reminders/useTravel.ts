@@ -1,4 +1,4 @@
-import { usePlans } from '@/features/medications';
+import { usePlans, useStays } from '@/features/medications';
 import { useRecordOwner } from '@/features/records';
 import { saveAndTell } from '@/features/records/saveAndTell';
 import { i18n } from '@/i18n';
@@ -48,18 +48,19 @@ interface TravelAnswers {
 export function useTravelAnswers({ plans, timeZone }: Travel): TravelAnswers {
     const now = useNow();
     const { rows: recorded, status } = useDosesForEdits();
+    const { stays } = useStays();
     const medicines = useMemo(
         () =>
             status === 'ready'
-                ? reviewTravel({ plans, recorded, now }, timeZone)
+                ? reviewTravel({ plans, recorded, now, stays }, timeZone)
                 : null,
-        [plans, recorded, status, now, timeZone],
+        [plans, recorded, stays, status, now, timeZone],
     );
 
     async function answer(choice: TravelAnswer): Promise<boolean> {
         // Worked out again, since an edit must not start before it is made.
         const edits = reviewTravel(
-            { plans, recorded, now: new Date() },
+            { plans, recorded, stays, now: new Date() },
             timeZone,
         ).flatMap(({ [choice]: { plan, edit } }) =>
             edit

@@ -11,11 +11,13 @@ export const edits: Translation<typeof english> = {
     },
     todaysDoses: '今天：{{doses}}',
     takenDose: '{{time}}（已服用）',
+    heldDose: '{{time}}（暫停中）',
     noDoseToday: '今天不用服藥。',
     dayCount_other: '{{day}}會變成 {{count}} 次，原本是 {{usual}} 次。',
     firstChanged: '修改後第一次：{{when}}',
     lastTaken: '上次服藥：{{when}}',
     lastDue: '上次應服藥：{{when}}',
+    lastHeld: '上次應服藥：{{when}}（暫停中）',
     apart: '兩次相隔：{{gap}}',
     waiting: {
         message: '這次修改從{{day}}開始',

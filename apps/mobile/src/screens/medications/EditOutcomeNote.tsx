@@ -1,22 +1,24 @@
 import { Notice, Text } from '@/components/ui';
 import { useMomentText, useToday } from '@/features/clock/ownerClock';
+import { useStays } from '@/features/medications';
 import { formatDay, formatDuration } from '@/i18n/dates';
 import type { Dose, UnusualDay, UnusualGap } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-export function NextDose({ dose }: { dose?: Dose | null }): ReactNode {
+/** Gives a function that says when the next dose is, or why there is none. */
+export function useNextDoseText(): (dose?: Dose | null) => string {
     const { t } = useTranslation();
     const momentText = useMomentText();
-    return (
-        <Text variant="rowTitle">
-            {dose
-                ? t('medications.nextDose', {
-                      when: momentText(dose.scheduledAt),
-                  })
-                : t('medications.noNextDose')}
-        </Text>
-    );
+    const { current } = useStays();
+    return (dose) =>
+        dose
+            ? t('medications.nextDose', { when: momentText(dose.scheduledAt) })
+            : t(current ? 'stays.held' : 'medications.noNextDose');
+}
+
+export function NextDose({ dose }: { dose?: Dose | null }): ReactNode {
+    return <Text variant="rowTitle">{useNextDoseText()(dose)}</Text>;
 }
 
 function useGapText(): (gap: UnusualGap) => string {

@@ -20,7 +20,10 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EditOutcomeNote } from '../medications/EditOutcomeNote';
+import {
+    EditOutcomeNote,
+    useNextDoseText,
+} from '../medications/EditOutcomeNote';
 
 const ANSWERS = ['keep', 'later', 'today'] as const;
 
@@ -112,23 +115,17 @@ interface CardProps {
 function MedicineCard({ medicine, switchesFrom }: CardProps): ReactNode {
     const { t } = useTranslation();
     const momentText = useMomentText();
+    const nextDoseText = useNextDoseText();
     const { plan, lastDose, nextDose, firstLocalDose } = medicine;
     const name = useMedicineName()(plan);
+    const lastDue =
+        lastDose?.status === 'held' ? 'edits.lastHeld' : 'edits.lastDue';
     const lines = [
         lastDose &&
-            t(
-                lastDose.status === 'taken'
-                    ? 'edits.lastTaken'
-                    : 'edits.lastDue',
-                {
-                    when: momentText(new Date(doseTime(lastDose))),
-                },
-            ),
-        nextDose
-            ? t('medications.nextDose', {
-                  when: momentText(nextDose.scheduledAt),
-              })
-            : t('medications.noNextDose'),
+            t(lastDose.status === 'taken' ? 'edits.lastTaken' : lastDue, {
+                when: momentText(new Date(doseTime(lastDose))),
+            }),
+        nextDoseText(nextDose),
         lastDose &&
             nextDose &&
             t('edits.apart', {

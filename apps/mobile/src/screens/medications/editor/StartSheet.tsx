@@ -15,7 +15,7 @@ import {
 } from '@medication-reminder/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EditOutcomeNote } from '../EditOutcomeNote';
+import { EditOutcomeNote, useNextDoseText } from '../EditOutcomeNote';
 
 const STARTS = ['later', 'today'] as const;
 
@@ -88,6 +88,7 @@ function StartCard({
     const { t } = useTranslation();
     const today = useToday();
     const momentText = useMomentText();
+    const nextDoseText = useNextDoseText();
     const { timeZone } = useRecordOwner();
     const { plan, effectiveAt, todaysDoses, nextDose, firstChanged } = outcome;
     const { date } = toWallClock(effectiveAt, timeZone);
@@ -105,17 +106,14 @@ function StartCard({
     const doses = todaysDoses.map((dose) => {
         const clock = toWallClock(dose.scheduledAt, timeZone).time;
         const time = withAmounts ? `${clock} ${doseWords(dose)}` : clock;
+        if (dose.status === 'held') return t('edits.heldDose', { time });
         return dose.status === 'taken' ? t('edits.takenDose', { time }) : time;
     });
     const lines = [
         doses.length > 0
             ? t('edits.todaysDoses', { doses: listText(doses) })
             : t('edits.noDoseToday'),
-        nextDose
-            ? t('medications.nextDose', {
-                  when: momentText(nextDose.scheduledAt),
-              })
-            : t('medications.noNextDose'),
+        nextDoseText(nextDose),
         firstChanged &&
             firstChanged.id !== nextDose?.id &&
             t('edits.firstChanged', {
