@@ -96,3 +96,39 @@ test('a week of paper is typed with digits alone, and a slip is caught at its li
             '03-05T10:00 66',
         ]);
 });
+
+test('a file too long for the browser’s quick storage is stored offline, and sent after a restart', async ({
+    openApp,
+    patient,
+    server,
+}) => {
+    const lines = Array.from({ length: 10_000 }, (_, hours) => {
+        const at = new Date(Date.UTC(2027, 2, 1, -hours)).toISOString();
+        return `${at.slice(0, 10)},${at.slice(11, 16)},128,82,70`;
+    });
+    const page = await openApp(patient, 'health');
+    await button(page, 'Bring in old readings').click();
+    await chooseFile(
+        fromFile(page),
+        'long.csv',
+        ['Date,Time,Systolic,Diastolic,Pulse', ...lines].join('\n'),
+    );
+    const add = button(page, /^Add 20,?000 readings/);
+    await expect(add).toBeVisible();
+    await page.context().setOffline(true);
+    await add.click();
+    await expect(text(page, /20,?000 readings added/)).toBeVisible();
+
+    await page.goto('about:blank');
+    await page.context().setOffline(false);
+    await page.goto('/app/home');
+    const count = {
+        text: `select count(*) from records where table_name = 'vitals'`,
+        values: [],
+    };
+    await expect
+        .poll(() => server.db.privileged('operate').run(count), {
+            timeout: 60_000,
+        })
+        .toEqual([[{ count: 20_000 }]]);
+});

@@ -22,20 +22,35 @@ export function identityOf({
     return `${table}/${row.id}`;
 }
 
+function indexed(
+    byRow: Map<string, QueuedChange>,
+    changes: readonly QueuedChange[],
+): Map<string, QueuedChange> {
+    for (const change of changes) byRow.set(identityOf(change), change);
+    return byRow;
+}
+
 /**
  * Writes that the server has not confirmed, oldest first. Each save is one
  * value under a key of its own, so it is atomic and rewrites nothing.
  */
 export class Outbox {
     private saves = new Map<string, QueuedChange[]>();
+    // An import queues tens of thousands, and these are read after every task.
+    private flat?: QueuedChange[];
+    private byRow?: Map<string, QueuedChange>;
+    private lastOfEach?: QueuedChange[];
 
     constructor(
         private readonly storage: KeyValueStorage,
         private readonly onChange: (table: TableName) => void,
     ) {}
 
-    get changes(): QueuedChange[] {
-        return [...this.saves.values()].flat();
+    /** The same array while the queue is unchanged. */
+    get changes(): readonly QueuedChange[] {
+        return (this.flat ??= ([] as QueuedChange[]).concat(
+            ...this.saves.values(),
+        ));
     }
 
     get waiting(): QueuedChange[] {
@@ -43,11 +58,13 @@ export class Outbox {
     }
 
     /** The last change of each row, which is what the person sees. */
-    get latest(): QueuedChange[] {
-        const byRow = new Map<string, QueuedChange>();
-        for (const change of this.changes)
-            byRow.set(identityOf(change), change);
-        return [...byRow.values()];
+    get latest(): readonly QueuedChange[] {
+        return (this.lastOfEach ??= [...this.rows.values()]);
+    }
+
+    /** The same, by `identityOf`. */
+    get rows(): ReadonlyMap<string, QueuedChange> {
+        return (this.byRow ??= indexed(new Map(), this.changes));
     }
 
     /** Picks up the saves of another tab, or of the last launch. */
@@ -76,7 +93,9 @@ export class Outbox {
         const key = `${PREFIX}${String(number + 1).padStart(9, '0')}-${suffix}`;
         await this.storage.setItem(key, JSON.stringify(changes));
         this.saves.set(key, changes);
+        const { byRow } = this;
         this.announce(changes);
+        this.byRow = byRow && indexed(byRow, changes);
     }
 
     /** Removes what the server has applied, and marks what it has refused. */
@@ -91,7 +110,9 @@ export class Outbox {
                 { stamp: change.row.updatedAt, refusal: reasons.get(index) },
             ]),
         );
+        const sentIds = new Set(batch.map(({ row }) => row.id));
         return this.rewrite((change) => {
+            if (!sentIds.has(change.row.id)) return change;
             const sent = lastSent.get(identityOf(change));
             const stamp = change.row.updatedAt;
             if (!sent || change.provisional || stamp > sent.stamp)
@@ -110,7 +131,9 @@ export class Outbox {
     ): Promise<void> {
         for (const [key, before] of this.saves) {
             const revised = before.map(revise);
-            if (revised.every((change, i) => change === before[i])) continue;
+            // A save that was cut short may have left an empty one.
+            const isSame = revised.every((change, i) => change === before[i]);
+            if (isSame && before.length > 0) continue;
             const after = revised.filter((change) => change !== null);
             if (after.length > 0) {
                 await this.storage.setItem(key, JSON.stringify(after));
@@ -124,6 +147,7 @@ export class Outbox {
     }
 
     private announce(changes: QueuedChange[] = []): void {
+        this.flat = this.byRow = this.lastOfEach = undefined;
         for (const { table } of changes) this.onChange(table);
     }
 }

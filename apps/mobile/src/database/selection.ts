@@ -7,6 +7,19 @@ import {
     type TableName,
 } from '@medication-reminder/core';
 
+/** Gives a test for the table's rows. One without a time is in every range. */
+export function inRange(
+    table: TableName,
+    range?: InstantRange,
+): (row: AnyRow) => boolean {
+    const from = range?.from.toISOString();
+    const to = range?.to.toISOString();
+    return (row) => {
+        const time = timeOfRow(table, row);
+        return !time || !from || !to || (time >= from && time < to);
+    };
+}
+
 /** The rows in the range that this app can show, oldest first. */
 export function selectRows(
     table: TableName,
@@ -14,15 +27,12 @@ export function selectRows(
     range?: InstantRange,
 ): AnyRow[] {
     const choices = Object.entries(definitionOf(table).choices ?? {});
-    const from = range?.from.toISOString();
-    const to = range?.to.toISOString();
+    const isInRange = inRange(table, range);
     const timeOf = (row: AnyRow): string => timeOfRow(table, row) ?? '';
-    const inRange = (time: string): boolean =>
-        !time || !from || !to || (time >= from && time < to);
     const isKnown = (row: AnyRow): boolean =>
         choices.every(([field, known]) => known.includes(String(row[field])));
     return [...rows]
-        .filter((row) => inRange(timeOf(row)) && isKnown(row))
+        .filter((row) => isInRange(row) && isKnown(row))
         .sort(
             (a, b) =>
                 compareText(timeOf(a), timeOf(b)) || compareText(a.id, b.id),

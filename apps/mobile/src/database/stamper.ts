@@ -10,8 +10,12 @@ function stampOf(row: AnyRow | undefined): number {
     return row ? Date.parse(row.updatedAt) : 0;
 }
 
-function latestStamp(changes: QueuedChange[]): number {
-    return changes.reduce((max, { row }) => Math.max(max, stampOf(row)), 0);
+function latestStamp(changes: readonly QueuedChange[]): number {
+    const latest = changes.reduce(
+        (max, { row }) => (row.updatedAt > max ? row.updatedAt : max),
+        '',
+    );
+    return latest ? Date.parse(latest) : 0;
 }
 
 /**
@@ -34,21 +38,21 @@ export class Stamper {
             deviceTime >= this.checkedAt &&
             deviceTime <= this.checkedAt + CLOCK_TRUSTED_FOR &&
             settled.length === queue.length;
-        const queued = new Map(queue.map((c) => [identityOf(c), c.row]));
         const { clock } = manifest.data;
         const earliest = Math.max(clock.notBefore, latestStamp(settled) + 1);
         let stamp = latestStamp(queue);
         const stored = replica.find(edits);
         const stamped = new Set<string>();
         return edits.map((edit) => {
-            const confirmed = stored.get(identityOf(edit));
+            const identity = identityOf(edit);
+            const confirmed = stored.get(identity);
             // Revisions of one plan are ordered by their stamps.
             const rises =
                 stamped.size === 0 ||
-                stamped.has(identityOf(edit)) ||
+                stamped.has(identity) ||
                 !!definitionOf(edit.table).immutable;
-            stamped.add(identityOf(edit));
-            const current = queued.get(identityOf(edit)) ?? confirmed;
+            stamped.add(identity);
+            const current = outbox.rows.get(identity)?.row ?? confirmed;
             const notBefore = Math.max(earliest, stampOf(confirmed) + 1);
             stamp = Math.max(
                 deviceTime + clock.offset,
@@ -73,21 +77,22 @@ export class Stamper {
         const settles = outbox.changes.some(({ provisional }) => provisional);
         let stamp = 0;
         let previous: string | undefined;
-        await outbox.rewrite((change) => {
-            const { provisional, row, ...rest } = change;
-            if (!provisional) {
-                stamp = Math.max(stamp, stampOf(row));
-                return change;
-            }
-            const settled = settledStamp(stampOf(row), provisional, now);
-            stamp = Math.max(
-                settled,
-                stamp + Number(row.updatedAt !== previous),
-            );
-            previous = row.updatedAt;
-            const updatedAt = new Date(stamp).toISOString();
-            return { ...rest, row: { ...row, updatedAt } };
-        });
+        if (settles)
+            await outbox.rewrite((change) => {
+                const { provisional, row, ...rest } = change;
+                if (!provisional) {
+                    stamp = Math.max(stamp, stampOf(row));
+                    return change;
+                }
+                const settled = settledStamp(stampOf(row), provisional, now);
+                stamp = Math.max(
+                    settled,
+                    stamp + Number(row.updatedAt !== previous),
+                );
+                previous = row.updatedAt;
+                const updatedAt = new Date(stamp).toISOString();
+                return { ...rest, row: { ...row, updatedAt } };
+            });
         await (settles ? manifest.commit({ clock }) : manifest.note({ clock }));
         this.checkedAt = sample.sentAt;
     }

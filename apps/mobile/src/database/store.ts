@@ -14,7 +14,7 @@ import { Manifest, MANIFEST_KEY } from './manifest';
 import { identityOf, Outbox, type QueuedChange } from './outbox';
 import type { KeyValueStorage, Platform } from './ports';
 import { Replica } from './replica';
-import { selectRows } from './selection';
+import { inRange, selectRows } from './selection';
 import { Stamper } from './stamper';
 
 /** A save is one stored value, which is rewritten after each batch sent. */
@@ -65,9 +65,11 @@ export class RecordStore {
         for (const chunk of chunksOfRange(table, range))
             for (const row of this.replica.rowsOf(chunk) ?? [])
                 byId.set(row.id, row);
+        const isInRange = inRange(table, range);
         for (const change of this.outbox.changes) {
             if (change.table !== table) continue;
-            if (change.deleted) byId.delete(change.row.id);
+            if (change.deleted || !isInRange(change.row))
+                byId.delete(change.row.id);
             else byId.set(change.row.id, change.row);
         }
         return selectRows(table, byId.values(), range);

@@ -4,13 +4,19 @@ import type { KeyValueStorage } from './types';
 
 // localStorage is quickest, but holds about five million characters, and some
 // browsers half of that. Months that would crowd out a save are kept in
-// IndexedDB instead, and their keys hold a marker.
+// IndexedDB instead, and their keys hold a marker. So are the long saves of an
+// import, which would otherwise have to wait for the server to make room.
 
 const ROOM_FOR_MONTHS = 2_000_000;
+const ROOM_FOR_SAVES = 1_000_000;
+const LONG_SAVE = 100_000;
 const MARKER = 'in IndexedDB';
 const overflow = createStore('records', 'months');
 
 const monthOf = (key: string): string => /\/(\d{4}-\d\d)$/.exec(key)?.[1] ?? '';
+
+const isSave = (key: string): boolean => key.includes('/outbox/');
+const isOut = (key: string): boolean => localStorage.getItem(key) === MARKER;
 
 async function moveOut(key: string, value: string): Promise<void> {
     // Whatever IndexedDB holds has a key here, so that a wipe finds it.
@@ -34,26 +40,48 @@ function surplusWith(key: string, value: string): Map<string, string> {
     );
 }
 
+function hasRoomFor(save: string): boolean {
+    if (save.length < LONG_SAVE) return true;
+    const others = Object.keys(localStorage).filter(isSave);
+    const used = others.reduce(
+        (sum, name) => sum + localStorage.getItem(name)!.length,
+        0,
+    );
+    return used + save.length <= ROOM_FOR_SAVES;
+}
+
+async function storeSave(key: string, save: string): Promise<void> {
+    const before = localStorage.getItem(key);
+    // One that is here stays here: rewriting it must not come to depend on IndexedDB.
+    if (before === null ? hasRoomFor(save) : before !== MARKER)
+        return localStorage.setItem(key, save);
+    await moveOut(key, save).catch((error: unknown) => {
+        if (before === null) localStorage.removeItem(key);
+        throw error;
+    });
+}
+
 export const recordStorage: KeyValueStorage = {
     async getItem(key) {
         const value = localStorage.getItem(key);
         return value === MARKER ? ((await get(key, overflow)) ?? null) : value;
     },
     async setItem(key, value) {
+        if (isSave(key)) return storeSave(key, value);
         if (!monthOf(key)) return localStorage.setItem(key, value);
         const surplus = surplusWith(key, value);
         for (const [name, text] of surplus) await moveOut(name, text);
         if (surplus.has(key)) return;
-        const wasOut = localStorage.getItem(key) === MARKER;
+        const wasOut = isOut(key);
         localStorage.setItem(key, value);
         if (wasOut) await del(key, overflow);
     },
     async removeItem(key) {
         try {
-            if (monthOf(key)) await del(key, overflow);
+            if (monthOf(key) || isOut(key)) await del(key, overflow);
         } catch (error) {
             // A browser that blocks IndexedDB must still lose what is here.
-            if (localStorage.getItem(key) === MARKER) throw error;
+            if (isOut(key)) throw error;
         }
         localStorage.removeItem(key);
     },

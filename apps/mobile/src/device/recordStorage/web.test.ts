@@ -37,3 +37,16 @@ test('a month that may be in IndexedDB keeps its key until it is gone from there
     await expect(recordStorage.removeItem(key)).rejects.toThrow('Blocked');
     expect(await recordStorage.getAllKeys()).toEqual([key]);
 });
+test('without IndexedDB, a long save that has no room fails whole, and a short one still fits', async () => {
+    browserWithoutIndexedDb();
+    const long = 'x'.repeat(600_000);
+    await recordStorage.setItem('a/outbox/1', long);
+    await expect(recordStorage.setItem('a/outbox/2', long)).rejects.toThrow(
+        'Blocked',
+    );
+    await recordStorage.setItem('a/outbox/3', '[]');
+    expect(await recordStorage.getAllKeys()).toEqual([
+        'a/outbox/1',
+        'a/outbox/3',
+    ]);
+});

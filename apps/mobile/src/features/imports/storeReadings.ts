@@ -42,13 +42,20 @@ export async function saveInParts(
     edits: RecordEdit[],
     onSaved: (count: number) => Promise<void>,
 ): Promise<void> {
-    for (let saved = 0; saved < edits.length; saved += MAX_ROWS_PER_SAVE) {
-        const part = edits.slice(saved, saved + MAX_ROWS_PER_SAVE);
-        // A browser's queue holds some thousands, and has room again once they are sent.
-        await saveRecords(part).catch(async () => {
-            await syncNow();
-            await saveRecords(part);
-        });
-        await onSaved(saved + part.length);
+    // Sending waits for the last part, since it would slow the storing.
+    const store = (part: RecordEdit[]): Promise<void> =>
+        saveRecords(part, { sync: false });
+    try {
+        for (let saved = 0; saved < edits.length; saved += MAX_ROWS_PER_SAVE) {
+            const part = edits.slice(saved, saved + MAX_ROWS_PER_SAVE);
+            // A device that is full has room again once its queue is sent.
+            await store(part).catch(async () => {
+                await syncNow();
+                await store(part);
+            });
+            await onSaved(saved + part.length);
+        }
+    } finally {
+        void syncNow();
     }
 }

@@ -33,13 +33,16 @@ function openRecords(): OpenRecords {
  * Validates, stamps and stores up to 2,000 edits: all of them, or none and it
  * rejects. An edit with `deleted: true` removes its row.
  */
-export async function saveRecords(edits: Edit[]): Promise<void> {
+export async function saveRecords(
+    edits: Edit[],
+    { sync = true } = {},
+): Promise<void> {
     try {
         await openRecords().store.save(edits);
     } catch (cause) {
         throw new SaveError(cause);
     }
-    void syncNow();
+    if (sync) void syncNow();
 }
 
 export function saveRecord<Table extends TableName>(
