@@ -128,7 +128,7 @@ export default defineConfig([
         },
     },
     {
-        files: ['**/*.config.js'],
+        files: ['**/*.config.js', 'apps/mobile/bundling/*.js'],
         languageOptions: { globals: { __dirname: 'readonly' } },
     },
     onPhones,

@@ -71,6 +71,7 @@ export const test = base.extend<Fixtures>({
     openApp: async ({ browser, server, devices, causedError }, use) => {
         const crashes: Error[] = [];
         await use(async (person, path = '', device = {}) => {
+            const account = person && (await succeeded(person.get('/account')));
             const localStorage = person
                 ? [
                       {
@@ -79,9 +80,7 @@ export const test = base.extend<Fixtures>({
                       },
                       {
                           name: 'account',
-                          value: JSON.stringify(
-                              await succeeded(person.get('/account')),
-                          ),
+                          value: JSON.stringify(account),
                       },
                   ]
                 : [];
@@ -104,7 +103,7 @@ export const test = base.extend<Fixtures>({
             });
             await page.goto(`/app/${path}`);
             const isApp = await page.locator('script[src*="/_expo/"]').count();
-            if (isApp)
+            if (isApp && account?.profile)
                 await expect
                     .poll(() => hasScreens, { timeout: 60_000 })
                     .toBe(true);

@@ -54,8 +54,8 @@ export function lostConnection({
                 route: 'settings',
                 views: {
                     'sign out': {
-                        by: [press(settings.signOut.action)],
-                        shows: settings.signOut.anyway,
+                        by: [press(account.signOut.action)],
+                        shows: account.signOut.anyway,
                     },
                 },
             },

@@ -4,6 +4,7 @@ import { type Leg } from '../stops';
 
 export function readingsAndTheAccount({
     common,
+    account,
     settings,
     sharing,
     vitals,
@@ -95,7 +96,7 @@ export function readingsAndTheAccount({
                 views: {
                     '': {},
                     'sign out': {
-                        by: [press(settings.signOut.action)],
+                        by: [press(account.signOut.action)],
                         opens: 'confirmSignOut',
                     },
                 },

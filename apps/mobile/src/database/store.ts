@@ -10,12 +10,13 @@ import {
 import { accountStorage, storagePrefix } from './accountStorage';
 import { chunksOfRange, monthAt } from './chunks';
 import type { Edit } from './drafts';
-import { Manifest, MANIFEST_KEY } from './manifest';
+import { Manifest } from './manifest';
 import { identityOf, Outbox, type QueuedChange } from './outbox';
 import type { KeyValueStorage, Platform } from './ports';
 import { Replica } from './replica';
 import { inRange, selectRows } from './selection';
 import { Stamper } from './stamper';
+import { wipeStorage } from './wipeStorage';
 
 /** A save is one stored value, which is rewritten after each batch sent. */
 export const MAX_ROWS_PER_SAVE = 2000;
@@ -133,13 +134,7 @@ export class RecordStore {
 
     wipe(): Promise<void> {
         this.close();
-        return this.locked(async () => {
-            // First, so that a wipe cut short leaves no claim to be complete.
-            await this.storage.removeItem(MANIFEST_KEY);
-            // Together, so that one that fails holds back no other.
-            const keys = await this.storage.getAllKeys();
-            await Promise.all(keys.map(this.storage.removeItem));
-        });
+        return this.locked(() => wipeStorage(this.storage));
     }
 
     /** Runs a task as the only writer, on memory that matches the storage. */

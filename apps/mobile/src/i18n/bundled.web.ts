@@ -1,3 +1,7 @@
-import * as chinese from './zh-TW';
+import * as english from './en/first';
+import * as chinese from './zh-TW/first';
 
-export const BUNDLED = { 'zh-TW': { translation: chinese } };
+export const BUNDLED = {
+    en: { translation: { ...english } },
+    'zh-TW': { translation: { ...chinese } },
+};

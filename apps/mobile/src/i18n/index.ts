@@ -25,8 +25,8 @@ export function currentLanguage(): Language {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-    lng: currentLanguage() in BUNDLED ? currentLanguage() : 'zh-TW',
-    fallbackLng: 'en',
+    lng: currentLanguage(),
+    fallbackLng: ['en', 'zh-TW'],
     initAsync: false,
     resources: { ...BUNDLED },
     interpolation: {
@@ -41,15 +41,33 @@ void i18n.use(initReactI18next).init({
     },
 });
 
-/** A browser fetches English when it is wanted, and stays in Chinese if it cannot. */
-export async function followLanguage(): Promise<void> {
-    if (!i18n.hasResourceBundle(currentLanguage(), 'translation')) {
-        const words = await import('./en').catch(() => null);
-        if (!words) return;
-        i18n.addResourceBundle('en', 'translation', words);
-    }
-    if (i18n.language !== currentLanguage())
-        await i18n.changeLanguage(currentLanguage());
+const ALL_TEXTS = {
+    en: () => import('./en'),
+    'zh-TW': () => import('./zh-TW'),
+};
+let fetchesTexts = false;
+
+async function applyLanguage(): Promise<void> {
+    const language = currentLanguage();
+    if (fetchesTexts)
+        i18n.addResourceBundle(
+            language,
+            'translation',
+            await ALL_TEXTS[language](),
+        );
+    if (language === currentLanguage() && language !== i18n.language)
+        await i18n.changeLanguage(language);
+}
+
+/** For a browser, whose page holds only the first areas. It rejects if they do not arrive. */
+export function fetchAllTexts(): Promise<void> {
+    fetchesTexts = true;
+    return applyLanguage();
+}
+
+/** A browser that cannot fetch the chosen language stays in the one that it has. */
+export function followLanguage(): Promise<void> {
+    return applyLanguage().catch(() => undefined);
 }
 
 usePreferences.subscribe(() => void followLanguage());

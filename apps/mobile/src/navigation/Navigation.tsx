@@ -1,15 +1,13 @@
 import { useKeyboardControl } from '@/device/focus';
 import { navigationRef } from '@/lib/navigationRef';
 import { serverUrl } from '@/lib/serverUrl';
-import { ReminderHost } from '@/screens/reminders/ReminderHost';
 import { useColors } from '@/styles/theme';
 import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
-import { useEffect, useMemo, type ReactNode } from 'react';
-
+import { useMemo, type ReactNode } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { useIsPatient } from './guards';
-import { fetchLaterScreens } from './later';
+import { later } from './later';
 import { RootStack } from './RootStack';
 import { useUndoInPlace } from './useUndoInPlace';
 
@@ -17,6 +15,7 @@ import { useUndoInPlace } from './useUndoInPlace';
 enableScreens();
 
 const Container = createStaticNavigation(RootStack);
+const ReminderHost = later('ReminderHost', () => null);
 
 const linking = {
     prefixes: [createURL('/'), serverUrl],
@@ -26,7 +25,6 @@ const linking = {
 
 export function Navigation(): ReactNode {
     useKeyboardControl();
-    useEffect(fetchLaterScreens, []);
     const { page, primary } = useColors();
     const isPatient = useIsPatient();
     const onStateChange = useUndoInPlace();

@@ -1,4 +1,3 @@
-import { HomeScreen } from '@/screens/home/HomeScreen';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsPatient } from './guards';
 import { later } from './later';
@@ -18,7 +17,7 @@ export const Tabs = createBottomTabNavigator({
         Patient: {
             if: useIsPatient,
             screens: {
-                Home: { screen: HomeScreen, linking: 'home' },
+                Home: { screen: later('HomeScreen'), linking: 'home' },
                 Medications: {
                     screen: later('MedicationsScreen'),
                     linking: 'medications',

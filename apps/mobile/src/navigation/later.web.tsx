@@ -1,42 +1,29 @@
 import { WhenLoaded } from '@/components/state';
 import { Screen } from '@/components/ui';
+import { useFetchedScreen, useScripts } from '@/stores/scripts';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { create } from 'zustand';
 
-type LaterScreens = typeof import('./laterScreens');
-
-// Not a query, since emptying the cache would close an open form.
-const useLaterScreens = create<{ screens?: LaterScreens; failed: boolean }>(
-    () => ({ failed: false }),
-);
-
-export function fetchLaterScreens(): void {
-    useLaterScreens.setState({ failed: false });
-    import('./laterScreens').then(
-        (screens) => useLaterScreens.setState({ screens }),
-        () => useLaterScreens.setState({ failed: true }),
-    );
-}
-
-function Waiting(): ReactNode {
+function Waiting({ name }: { name: string }): ReactNode {
     const { t } = useTranslation();
-    const failed = useLaterScreens((state) => state.failed);
-    useEffect(fetchLaterScreens, []);
+    const { failed, fetch } = useScripts();
+    useEffect(() => fetch(name), [fetch, name]);
     return (
         <Screen title={t('common.appName')}>
             <WhenLoaded
                 status={failed ? 'unavailable' : 'loading'}
-                retry={fetchLaterScreens}
+                retry={() => fetch(name)}
             />
         </Screen>
     );
 }
 
-export function later(name: keyof LaterScreens): ComponentType {
+export function later(
+    name: string,
+    StandIn: ComponentType<{ name: string }> = Waiting,
+): ComponentType {
     return function LaterScreen(props) {
-        const screens = useLaterScreens((state) => state.screens);
-        const Loaded = screens?.[name] as ComponentType | undefined;
-        return Loaded ? <Loaded {...props} /> : <Waiting />;
+        const Loaded = useFetchedScreen(name);
+        return Loaded ? <Loaded {...props} /> : <StandIn name={name} />;
     };
 }

@@ -1,4 +1,4 @@
-// A browser fetches these as one script, once its first screen is drawn.
+// A browser fetches these as one script, once Home is drawn.
 export {
     AddExerciseScreen,
     EditExerciseScreen,
@@ -7,6 +7,7 @@ export { AddMealScreen, EditMealScreen } from '@/screens/diary/MealScreens';
 export { ArticleScreen } from '@/screens/education/ArticleScreen';
 export { EducationScreen } from '@/screens/education/EducationScreen';
 export { HealthLogScreen } from '@/screens/health/HealthLogScreen';
+export { LowerCards } from '@/screens/home/LowerCards';
 export { HotlineScreen } from '@/screens/hotline/HotlineScreen';
 export { ImportScreen } from '@/screens/imports/ImportScreen';
 export { PaperWeekScreen } from '@/screens/imports/PaperWeekScreen';
@@ -38,3 +39,4 @@ export { VisitsScreen } from '@/screens/visits/VisitsScreen';
 export { VitalEntryScreen } from '@/screens/vitals/entry/VitalEntryScreen';
 export { VisitSummaryScreen } from '@/screens/vitals/report/VisitSummaryScreen';
 export { VitalTargetScreen } from '@/screens/vitals/VitalTargetScreen';
+export * from './homeScreens';

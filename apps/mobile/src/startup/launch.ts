@@ -1,11 +1,8 @@
 import { startCrashReports } from '@/device/crashReports';
 import { restoreSession } from '@/features/account/session';
-import { startHealthImport } from './healthImport';
+import { startAfterPage } from './afterPage';
 import { startInviteLinks } from './inviteLinks';
 import { startLock } from './lock';
-import { startPhotoCleanup } from './photoCleanup';
-import { startRecords } from './records';
-import { startReminders } from './reminders';
 import { startWebApp } from './webApp';
 
 /** Starts what runs without a screen, also when the system wakes the app. */
@@ -13,10 +10,7 @@ export function launch(): void {
     void startCrashReports();
     startWebApp();
     startLock();
-    startRecords();
-    startReminders();
-    startPhotoCleanup();
+    startAfterPage();
     startInviteLinks();
-    startHealthImport();
     void restoreSession();
 }

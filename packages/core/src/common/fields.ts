@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isTimeZone } from '../time/zoned';
+import { isTimeZone } from '../time/zoneNames';
 import { LIMITS } from './limits';
 
 // Messages are stable snake_case reasons, which the app translates.

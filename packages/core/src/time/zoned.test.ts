@@ -2,7 +2,8 @@ import { formatInTimeZone } from 'date-fns-tz';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { datesOfMonth, daysBetween, shiftDate, weekdayOf } from './calendar';
-import { fromWallClock, isTimeZone, rangeOfDates, toWallClock } from './zoned';
+import { fromWallClock, rangeOfDates, toWallClock } from './zoned';
+import { isTimeZone } from './zoneNames';
 
 const NEW_YORK = 'America/New_York';
 

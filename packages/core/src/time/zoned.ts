@@ -3,8 +3,6 @@ import { memoize } from '../common/memoize';
 import { dateAt, shiftDate } from './calendar';
 import { DAY, HOUR, MINUTE } from './durations';
 
-export const TAIPEI = 'Asia/Taipei';
-
 export interface WallClock {
     /** `YYYY-MM-DD` */
     date: string;
@@ -16,21 +14,6 @@ export interface WallClock {
 export interface InstantRange {
     from: Date;
     to: Date;
-}
-
-const knownZones = new Set<string>();
-
-export function isTimeZone(name: string): boolean {
-    if (knownZones.has(name)) return true;
-    if (!/^[A-Z][\w+/-]{1,63}$/.test(name)) return false;
-    try {
-        new Intl.DateTimeFormat('en', { timeZone: name }).format(0);
-    } catch {
-        return false;
-    }
-    // Bounded, because Intl accepts a name in any mix of cases.
-    if (knownZones.size < 1000) knownZones.add(name);
-    return true;
 }
 
 function lookUpOffset(ms: number, timeZone: string): number {

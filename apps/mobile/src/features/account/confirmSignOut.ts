@@ -23,24 +23,24 @@ export async function confirmSignOut({
     const isStranded = !isPatient && (await holdsRecordsOf(id));
     const loses = count > 0 || hasPhotos || isUnchecked || isStranded;
     const lines = [
-        count > 0 && t('settings.signOut.unsynced', { count }),
-        isStranded && t('settings.signOut.stranded'),
-        hasPhotos && t('settings.signOut.photos'),
+        count > 0 && t('account.signOut.unsynced', { count }),
+        isStranded && t('account.signOut.stranded'),
+        hasPhotos && t('account.signOut.photos'),
         isUnchecked &&
-            t(`settings.signOut.${expired ? 'unchecked' : 'unreached'}`),
-        isPatient && !isUnchecked && t('settings.signOut.reminders'),
+            t(`account.signOut.${expired ? 'unchecked' : 'unreached'}`),
+        isPatient && !isUnchecked && t('account.signOut.reminders'),
     ];
     return confirm({
         icon: loses ? 'warning' : 'log-out-outline',
         tone: loses ? 'danger' : 'neutral',
         title: profile
-            ? t('settings.signOut.named', { name: profile.displayName })
-            : t('settings.signOut.unnamed'),
+            ? t('account.signOut.named', { name: profile.displayName })
+            : t('account.signOut.unnamed'),
         message: lines.filter(Boolean).join('\n\n'),
         confirmLabel: t(
-            loses ? 'settings.signOut.anyway' : 'settings.signOut.action',
+            loses ? 'account.signOut.anyway' : 'account.signOut.action',
         ),
-        cancelLabel: t('settings.signOut.stay'),
+        cancelLabel: t('account.signOut.stay'),
         destructive: true,
     });
 }

@@ -10,7 +10,7 @@ export {
     saveRecord,
     saveRecords,
 } from './actions';
-export { wipeRecords } from './deviceStore';
 export { SharedRecords, useRecordOwner, type RecordOwner } from './owner';
 export { serverNow, syncNow, useSyncStatus } from './syncing';
 export { useRecords, type RecordsResult } from './useRecords';
+export { wipeRecords } from './wipeRecords';

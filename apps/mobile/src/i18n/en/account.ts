@@ -59,6 +59,26 @@ export const account = {
         keep: 'Keep the records',
         somebodyElse: 'For somebody else',
     },
+    signOut: {
+        action: 'Sign out',
+        named: 'Sign out {{name}}?',
+        unnamed: 'Sign out?',
+        unsynced_one:
+            '1 record has not reached the server, and would be lost for good.',
+        unsynced_other:
+            '{{count}} records have not reached the server, and would be lost for good.',
+        stranded:
+            'The records from your earlier account are only on this device, and would be lost for good. Set up as a patient first to keep them.',
+        photos: 'Your meal and medicine photos are only on this device, and would be lost for good.',
+        reminders:
+            'Reminders stop on this device. Synced records come back when you sign in again.',
+        unchecked:
+            'Reminders stop on this device. This sign-in has ended, so the app cannot check that the server has all of the records here. To be sure, sign in to this account again first.',
+        unreached:
+            'Reminders stop on this device. The server cannot be reached, so the app cannot check that it has all of the records here. To be sure, sign out once you are online.',
+        anyway: 'Delete them and sign out',
+        stay: 'Stay signed in',
+    },
     role: {
         title: 'How will you use the app?',
         help: 'You can do both later.',

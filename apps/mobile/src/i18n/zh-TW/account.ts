@@ -57,6 +57,22 @@ export const account: Translation<typeof english> = {
         keep: '保留紀錄',
         somebodyElse: '別人的帳號',
     },
+    signOut: {
+        action: '登出',
+        named: '要登出「{{name}}」嗎？',
+        unnamed: '要登出嗎？',
+        unsynced_other: '有 {{count}} 筆紀錄還沒上傳，登出後就找不回來了。',
+        stranded:
+            '舊帳號的紀錄只存在這台裝置，登出後就找不回來了。請先完成個人資料設定，紀錄才會上傳。',
+        photos: '餐點和藥品的照片只存在這台裝置，登出後就找不回來了。',
+        reminders: '這台裝置會停止提醒。已同步的紀錄在下次登入後還會在。',
+        unchecked:
+            '這台裝置會停止提醒。登入已失效，無法確認這台裝置上的紀錄都已上傳。為了避免紀錄遺失，請先重新登入這個帳號。',
+        unreached:
+            '這台裝置會停止提醒。目前連不上伺服器，無法確認這台裝置上的紀錄都已上傳。為了避免紀錄遺失，請連上網路後再登出。',
+        anyway: '刪除這些資料並登出',
+        stay: '先不要登出',
+    },
     role: {
         title: '您要怎麼使用？',
         help: '先選一種，之後兩種都能用。',

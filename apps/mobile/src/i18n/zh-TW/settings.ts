@@ -33,22 +33,6 @@ export const settings: Translation<typeof english> = {
         busy: '正在準備檔案…',
         lacks_other: '有 {{count}} 筆紀錄還沒同步，不在檔案裡。',
     },
-    signOut: {
-        action: '登出',
-        named: '要登出「{{name}}」嗎？',
-        unnamed: '要登出嗎？',
-        unsynced_other: '有 {{count}} 筆紀錄還沒上傳，登出後就找不回來了。',
-        stranded:
-            '舊帳號的紀錄只存在這台裝置，登出後就找不回來了。請先完成個人資料設定，紀錄才會上傳。',
-        photos: '餐點和藥品的照片只存在這台裝置，登出後就找不回來了。',
-        reminders: '這台裝置會停止提醒。已同步的紀錄在下次登入後還會在。',
-        unchecked:
-            '這台裝置會停止提醒。登入已失效，無法確認這台裝置上的紀錄都已上傳。為了避免紀錄遺失，請先重新登入這個帳號。',
-        unreached:
-            '這台裝置會停止提醒。目前連不上伺服器，無法確認這台裝置上的紀錄都已上傳。為了避免紀錄遺失，請連上網路後再登出。',
-        anyway: '刪除這些資料並登出',
-        stay: '先不要登出',
-    },
     deletion: {
         title: '刪除帳號',
         final: '刪除後無法復原。',

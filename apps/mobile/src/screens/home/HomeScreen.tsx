@@ -3,24 +3,17 @@ import { Later, Screen } from '@/components/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInAgainNotice } from '../account/SignInAgainNotice';
-import { RecommendedArticles } from '../education/RecommendedArticles';
-import { HotlineBanner } from '../hotline/HotlineBanner';
-import { MeasuringLink } from '../measuring/MeasuringLink';
 import { TodayMeasurements } from '../measuring/TodayMeasurements';
-import { TodayDoses } from '../medications/TodayDoses';
 import { CrossedMarks } from '../medications/doses/CrossedMarks';
-import { PartnersLink } from '../partners/PartnersLink';
+import { TodayDoses } from '../medications/TodayDoses';
 import {
     ReminderNotices,
     ReminderQuestion,
 } from '../reminders/ReminderNotices';
-import { HomeScreenTip } from '../settings/HomeScreenTip';
 import { SharingNotices } from '../sharedByMe/SharingNotices';
 import { SyncNotices, WaitingNotice } from '../sync/SyncNotices';
-import { NextVisit } from '../visits/NextVisit';
-import { VitalTiles } from '../vitals/VitalTiles';
-import { WeatherCard } from '../weather/WeatherCard';
 import { HomeHeader } from './HomeHeader';
+import { LowerCards } from './lowerPart';
 import { NowCard } from './NowCard';
 import { useReturnToTop } from './useReturnToTop';
 
@@ -48,16 +41,7 @@ export function HomeScreen(): ReactNode {
                 <WaitingNotice />
             </SeparateCards>
             <Later>
-                <SeparateCards>
-                    <VitalTiles />
-                    <MeasuringLink />
-                    <NextVisit />
-                    <HomeScreenTip />
-                    <WeatherCard />
-                    <HotlineBanner />
-                    <RecommendedArticles />
-                    <PartnersLink />
-                </SeparateCards>
+                <LowerCards />
             </Later>
         </Screen>
     );

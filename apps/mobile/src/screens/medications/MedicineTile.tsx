@@ -2,10 +2,9 @@ import { outlineOf, type Recognisable } from '@/features/medications/outlines';
 import { usePhoto } from '@/features/photos/photos';
 import { useColors, useTint } from '@/styles/theme';
 import { radius, size } from '@/styles/tokens';
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Photo, Svg } from './tileArt';
 
 interface Props {
     /** With its plan's `id`, a photo on this device stands in for the drawing. */
@@ -29,13 +28,7 @@ export function MedicineTile({ medicine, side = size.tile }: Props): ReactNode {
             style={[styles.tile, tint, { width: side, height: side }]}
         >
             {uri ? (
-                <Image
-                    key={version}
-                    source={{ uri }}
-                    cachePolicy="none"
-                    accessibilityLabel=""
-                    style={StyleSheet.absoluteFill}
-                />
+                <Photo key={version} uri={uri} />
             ) : (
                 <Svg width={drawn} height={drawn} viewBox="0 0 24 24">
                     <Path

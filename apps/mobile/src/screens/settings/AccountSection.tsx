@@ -67,7 +67,7 @@ export function AccountSection(): ReactNode {
             <Button
                 variant="danger"
                 icon="log-out-outline"
-                label={t('settings.signOut.action')}
+                label={t('account.signOut.action')}
                 busy={leave.isPending}
                 onPress={() => leave.mutate()}
             />

@@ -1,0 +1,1 @@
+export { LowerCards } from './LowerCards';

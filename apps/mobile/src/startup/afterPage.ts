@@ -1,0 +1,2 @@
+// A phone has everything in its bundle.
+export { startEngines as startAfterPage } from './engines';
