@@ -1,15 +1,4 @@
 import type { ExpoConfig } from 'expo/config';
-import {
-    AndroidConfig,
-    withAndroidManifest,
-    withAppBuildGradle,
-    withDangerousMod,
-    withEntitlementsPlist,
-    withGradleProperties,
-    withStringsXml,
-    XML,
-    type ConfigPlugin,
-} from 'expo/config-plugins';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -175,6 +164,12 @@ const config: ExpoConfig = {
     web: { name: NAME.en, output: 'single', favicon: './assets/icon.png' },
     experiments: { baseUrl: '/app' },
     plugins: [
+        // First, since Expo applies a file's changes from the last plugin up.
+        './plugins/withRoomForRecords',
+        './plugins/withLibrariesChinese',
+        './plugins/withoutTransfer',
+        ['./plugins/withPolicyAddress', `${server.origin}/privacy`],
+        './plugins/withoutPush',
         // Its scheme is the same in every variant.
         [
             'expo-dev-client',
@@ -224,86 +219,4 @@ const config: ExpoConfig = {
     ],
 };
 
-/** Reminders are local, yet expo-notifications asks for remote push. */
-const withoutPush: ConfigPlugin = (base) =>
-    withEntitlementsPlist(base, (mod) => {
-        delete mod.modResults['aps-environment'];
-        return mod;
-    });
-
-/** Android's AsyncStorage otherwise stops at 6 MB. */
-const withRoomForRecords: ConfigPlugin = (base) =>
-    withGradleProperties(base, (mod) => {
-        AndroidConfig.BuildProperties.updateAndroidBuildProperty(
-            mod.modResults,
-            'AsyncStorage_db_size_in_MB',
-            '256',
-        );
-        return mod;
-    });
-
-/** expo-localization keeps only `b+zh+Hant`, and libraries file their Chinese by region. */
-const withLibrariesChinese: ConfigPlugin = (base) =>
-    withAppBuildGradle(base, (mod) => {
-        mod.modResults.contents =
-            AndroidConfig.CodeMod.appendContentsInsideDeclarationBlock(
-                mod.modResults.contents,
-                'defaultConfig',
-                '    resourceConfigurations += ["zh-rTW", "zh-rHK"]\n    ',
-            );
-        return mod;
-    });
-
-/** From Android 12 on, `allowBackup` no longer stops a copy to a new phone. */
-const withoutTransfer: ConfigPlugin = (base) => {
-    const exclude = ['root', 'file', 'database', 'sharedpref', 'external'].map(
-        (domain) => ({ $: { domain, path: '.' } }),
-    );
-    const withRules = withDangerousMod(base, [
-        'android',
-        async (mod) => {
-            await XML.writeXMLAsync({
-                path: join(
-                    mod.modRequest.platformProjectRoot,
-                    'app/src/main/res/xml/extract_nothing.xml',
-                ),
-                xml: {
-                    'data-extraction-rules': {
-                        'cloud-backup': { exclude },
-                        'device-transfer': { exclude },
-                    },
-                },
-            });
-            return mod;
-        },
-    ]);
-    return withAndroidManifest(withRules, (mod) => {
-        AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$[
-            'android:dataExtractionRules'
-        ] = '@xml/extract_nothing';
-        return mod;
-    });
-};
-
-/** For modules/health-policy. It replaces the Health Connect library's plugin, which only opens the app. */
-const withPolicyAddress: ConfigPlugin = (base) =>
-    withStringsXml(base, (mod) => {
-        mod.modResults = AndroidConfig.Strings.setStringItem(
-            [
-                {
-                    $: { name: 'privacy_policy_url', translatable: 'false' },
-                    _: `${server.origin}/privacy`,
-                },
-            ],
-            mod.modResults,
-        );
-        return mod;
-    });
-
-export default [
-    withRoomForRecords,
-    withLibrariesChinese,
-    withoutTransfer,
-    withPolicyAddress,
-    withoutPush,
-].reduce((base, plugin) => plugin(base), config);
+export default config;
