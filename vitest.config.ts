@@ -8,7 +8,7 @@ export const alias = {
 export default defineConfig({
     resolve: { alias },
     test: {
-        include: ['{packages,apps}/*/src/**/*.test.ts'],
+        include: ['{packages,apps}/*/{src,bundling}/**/*.test.ts'],
         exclude: [...configDefaults.exclude, '**/*.deep.test.ts'],
         testTimeout: 120_000,
         hookTimeout: 120_000,
