@@ -63,7 +63,7 @@ export function asNeededDose(plan: MedPlan, id: string, at: Date): Dose {
 }
 
 /** When each of the plan's taken doses was really taken, in no order. */
-export function takenTimes(
+function takenTimes(
     planId: string,
     recorded: readonly RecordedDose[],
 ): number[] {

@@ -30,7 +30,7 @@ function byWriting(a: PlanRevision, b: PlanRevision): number {
 }
 
 /** The plan fields that `source` sets, and nothing else that it holds. */
-export function givenFields(source: PlanChanges): PlanChanges {
+function givenFields(source: PlanChanges): PlanChanges {
     return Object.fromEntries(
         FIELDS.filter((field) => source[field] !== undefined).map((field) => [
             field,

@@ -19,7 +19,6 @@ export const MEASURING_KINDS = [
     'times',
     'afterMeal',
 ] as const;
-export type MeasuringKind = (typeof MEASURING_KINDS)[number];
 
 const slotSchema = z.object({
     /** On the clock of wherever the patient is. */

@@ -5,24 +5,16 @@ import { DAY } from './durations';
 // UTC methods touch them. A subclass such as date-fns's UTCDate falls back to
 // the device's zone wherever Date is replaced, and is then a day off in America.
 
-const write = (day: Date): string => day.toISOString().split('T')[0]!;
-
 // The same few dates are asked for again and again.
 const REMEMBERED = 10_000;
 const dateOfDay = memoize(
-    (day: number) => write(new Date(day * DAY)),
+    (day: number) => new Date(day * DAY).toISOString().split('T')[0]!,
     REMEMBERED,
 );
 const dayOfDate = memoize(
     (date: string) => Math.floor(Date.parse(date) / DAY),
     REMEMBERED,
 );
-
-function endOfMonth(date: string, monthsOn: number): Date {
-    const day = new Date(date);
-    day.setUTCMonth(day.getUTCMonth() + monthsOn + 1, 0);
-    return day;
-}
 
 function monthOfDate(date: string): number {
     const day = new Date(date);
@@ -42,13 +34,6 @@ export function daysBetween(earlier: string, later: string): number {
     return dayOfDate(later) - dayOfDate(earlier);
 }
 
-/** A shorter month gives its last day. */
-export function shiftMonths(date: string, months: number): string {
-    const day = endOfMonth(date, months);
-    day.setUTCDate(Math.min(day.getUTCDate(), new Date(date).getUTCDate()));
-    return write(day);
-}
-
 /** How often the month turns between them. */
 export function monthsBetween(earlier: string, later: string): number {
     return monthOfDate(later) - monthOfDate(earlier);
@@ -61,7 +46,9 @@ export const weekdayOf = memoize(
 );
 
 export function lengthOfMonth(date: string): number {
-    return endOfMonth(date, 0).getUTCDate();
+    const last = new Date(date);
+    last.setUTCMonth(last.getUTCMonth() + 1, 0);
+    return last.getUTCDate();
 }
 
 /** Every date of the month that holds `date`. */

@@ -24,7 +24,7 @@ export interface Articles extends Load {
  * Every published article, in both languages. The device keeps the whole list,
  * so one answer from the server also removes whatever was withdrawn.
  */
-export function useArticles(): Articles {
+function useArticles(): Articles {
     const query = useQuery({
         queryKey: LIST,
         queryFn: fetchArticles,

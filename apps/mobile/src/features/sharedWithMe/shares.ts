@@ -21,7 +21,7 @@ export interface Share extends Pick<
     previewFor?: string;
 }
 
-export function shareOf(grant: Grant): Share {
+function shareOf(grant: Grant): Share {
     const { id, patientId, patient, mayAlert, alerts, alertChannel } = grant;
     return {
         grantId: id,

@@ -45,7 +45,7 @@ const APART_FROM_MEALS: (MedicineForm | null)[] = [
     'suppository',
 ];
 
-export function mealOf(
+function mealOf(
     values: PlanValues,
     { unit }: Pick<Dosing, 'unit'>,
 ): PlanFields['meal'] {
