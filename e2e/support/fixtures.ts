@@ -4,6 +4,7 @@ import {
     type BrowserContext,
     type BrowserContextOptions,
     type Page,
+    type Request,
 } from '@playwright/test';
 import { fileURLToPath } from 'node:url';
 import {
@@ -97,16 +98,20 @@ export const test = base.extend<Fixtures>({
             await context.clock.install({ time: server.clock.now() });
             const page = await context.newPage();
             // A test may go offline at once, where no service worker holds the screens.
-            let hasScreens = false;
-            page.on('requestfinished', (request) => {
-                hasScreens ||= request.url().includes('/laterScreens-');
-            });
+            const scripts = new Map<string, boolean>();
+            const note = (hasArrived: boolean) => (request: Request) => {
+                if (request.resourceType() === 'script')
+                    scripts.set(request.url(), hasArrived);
+            };
+            page.on('request', note(false)).on('requestfinished', note(true));
+            const hasScreens = () =>
+                [...scripts.keys()].some((url) =>
+                    url.includes('/laterScreens-'),
+                ) && [...scripts.values()].every(Boolean);
             await page.goto(`/app/${path}`);
             const isApp = await page.locator('script[src*="/_expo/"]').count();
             if (isApp && account?.profile)
-                await expect
-                    .poll(() => hasScreens, { timeout: 60_000 })
-                    .toBe(true);
+                await expect.poll(hasScreens, { timeout: 60_000 }).toBe(true);
             return page;
         });
         expect(

@@ -26,7 +26,9 @@ function scriptsOf(imports: Imports): Record<string, string[]> {
     for (const entry of entries) {
         const held = new Set([entry]);
         for (const path of held)
-            for (const { absolutePath, data } of modules.get(path).dependencies.values())
+            for (const { absolutePath, data } of modules
+                .get(path)
+                .dependencies.values())
                 if (data.data.asyncType) entries.add(absolutePath);
                 else if (modules.has(absolutePath)) held.add(absolutePath);
         scripts[entry] = [...held].sort();
@@ -53,9 +55,16 @@ test('what lazy scripts share goes into their parent, and not into the page', ()
 
 test('in any order of lazy imports, what runs has been loaded, and only once', () => {
     const names = ['page', ...'abcdef'];
-    const anImport = fc.constantFrom(...names.slice(1).flatMap((name) => [name, `~${name}`]));
+    const anImport = fc.constantFrom(
+        ...names.slice(1).flatMap((name) => [name, `~${name}`]),
+    );
     const graphs = fc.record(
-        Object.fromEntries(names.map((name) => [name, fc.uniqueArray(anImport, { maxLength: 3 })])),
+        Object.fromEntries(
+            names.map((name) => [
+                name,
+                fc.uniqueArray(anImport, { maxLength: 3 }),
+            ]),
+        ),
     );
     fc.assert(
         fc.property(graphs, fc.array(fc.nat()), (imports, choices) => {

@@ -14,6 +14,8 @@ const UNUSED_ON_THE_WEB = [
     /@react-navigation\/.*\/(Header|HeaderBackButton|BottomTabItem)\.js$/,
     // No list is animated.
     /react-native-web\/.*\/Animated(Flat|Section)List\.js$/,
+    // Only its random ids are used.
+    /expo-crypto\/build\/aes\//,
     // Axios takes XMLHttpRequest wherever there is one.
     /axios\/lib\/adapters\/fetch\.js$/,
 ];

@@ -1,4 +1,8 @@
-import { AndroidConfig, withAppBuildGradle, type ConfigPlugin } from 'expo/config-plugins';
+import {
+    AndroidConfig,
+    withAppBuildGradle,
+    type ConfigPlugin,
+} from 'expo/config-plugins';
 
 /** expo-localization keeps only `b+zh+Hant`, and libraries file their Chinese by region. */
 const withLibrariesChinese: ConfigPlugin = (base) =>

@@ -1,4 +1,8 @@
-import { AndroidConfig, withStringsXml, type ConfigPlugin } from 'expo/config-plugins';
+import {
+    AndroidConfig,
+    withStringsXml,
+    type ConfigPlugin,
+} from 'expo/config-plugins';
 
 /** For modules/health-policy. It replaces the Health Connect library's plugin, which only opens the app. */
 const withPolicyAddress: ConfigPlugin<string> = (base, address) =>

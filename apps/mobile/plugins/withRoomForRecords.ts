@@ -1,4 +1,8 @@
-import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+import {
+    AndroidConfig,
+    withGradleProperties,
+    type ConfigPlugin,
+} from 'expo/config-plugins';
 
 /** Android's AsyncStorage otherwise stops at 6 MB. */
 const withRoomForRecords: ConfigPlugin = (base) =>

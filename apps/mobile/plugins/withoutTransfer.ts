@@ -1,4 +1,10 @@
-import { AndroidConfig, withAndroidManifest, withDangerousMod, XML, type ConfigPlugin } from 'expo/config-plugins';
+import {
+    AndroidConfig,
+    withAndroidManifest,
+    withDangerousMod,
+    XML,
+    type ConfigPlugin,
+} from 'expo/config-plugins';
 import { join } from 'node:path';
 
 /** From Android 12 on, `allowBackup` no longer stops a copy to a new phone. */

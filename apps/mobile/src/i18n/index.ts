@@ -41,27 +41,28 @@ void i18n.use(initReactI18next).init({
     },
 });
 
-const ALL_TEXTS = {
-    en: () => import('./en'),
-    'zh-TW': () => import('./zh-TW'),
+const FOR_HOME = {
+    en: () => import('./en/forHome'),
+    'zh-TW': () => import('./zh-TW/forHome'),
 };
-let fetchesTexts = false;
+/** How much a browser needs beyond the first areas, which its page holds. */
+type Need = 'home' | 'all';
+let needed: Need | undefined;
 
 async function applyLanguage(): Promise<void> {
     const language = currentLanguage();
-    if (fetchesTexts)
-        i18n.addResourceBundle(
-            language,
-            'translation',
-            await ALL_TEXTS[language](),
-        );
+    if (needed) {
+        const { texts, fetchAll } = await FOR_HOME[language]();
+        const fetched = needed === 'all' ? await fetchAll() : texts;
+        i18n.addResourceBundle(language, 'translation', fetched);
+    }
     if (language === currentLanguage() && language !== i18n.language)
         await i18n.changeLanguage(language);
 }
 
-/** For a browser, whose page holds only the first areas. It rejects if they do not arrive. */
-export function fetchAllTexts(): Promise<void> {
-    fetchesTexts = true;
+/** It rejects if they do not arrive. A change of language then fetches as much. */
+export function fetchTexts(need: Need): Promise<void> {
+    needed = need;
     return applyLanguage();
 }
 

@@ -1,4 +1,4 @@
-import { fetchAllTexts } from '@/i18n';
+import { fetchTexts } from '@/i18n';
 import { useScripts } from '@/stores/scripts';
 import { patientIdOf, useSession } from '@/stores/session';
 
@@ -10,7 +10,7 @@ async function startHome(): Promise<HomeScript> {
     try {
         const [script] = await Promise.all([
             import('./homeScript'),
-            fetchAllTexts(),
+            fetchTexts('home'),
         ]);
         script.startEngines();
         useScripts.setState({ screens: script.screens });
@@ -24,7 +24,8 @@ async function startHome(): Promise<HomeScript> {
 async function fetchUpTo(screen = ''): Promise<void> {
     const { screens, fetchLaterScreens } = await (home ??= startHome());
     if (screen in screens) return;
-    useScripts.setState({ screens: await fetchLaterScreens() });
+    const [all] = await Promise.all([fetchLaterScreens(), fetchTexts('all')]);
+    useScripts.setState({ screens: all });
 }
 
 function fetch(screen?: string): void {

@@ -34,7 +34,13 @@ const all = (text: string, pattern: RegExp) =>
 
 beforeAll(async () => {
     copy = await mkdtemp(join(tmpdir(), 'prebuild-'));
-    for (const name of ['app.config.ts', 'package.json', 'assets', 'modules', 'plugins'])
+    for (const name of [
+        'app.config.ts',
+        'package.json',
+        'assets',
+        'modules',
+        'plugins',
+    ])
         await cp(join(app, name), join(copy, name), { recursive: true });
     await symlink(modules, join(copy, 'node_modules'), 'junction');
     await expo(['prebuild', '--no-install'], 'https://example.invalid');
