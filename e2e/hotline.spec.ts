@@ -25,7 +25,7 @@ test.describe('with a toll-free number', () => {
         await field(page, 'Blood oxygen').fill('88');
         await button(page, 'Save').click();
         await expect(page.getByRole('dialog')).toContainText(local);
-        await button(page, 'In Taiwan: call 119').click();
+        await button(page, 'Call 119 (in Taiwan)').click();
         await expect.poll(() => dialled).toEqual(['tel:119']);
     });
 });

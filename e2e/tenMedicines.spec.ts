@@ -131,6 +131,7 @@ async function enterHerBags(page: Page): Promise<number> {
     await tap(/^Strength, look and notes/);
     await tap(/^Form/);
     await choose('Eye drops');
+    await expect(button(page, '1 tablet')).toHaveCount(0);
     await type('Instructions on the bag', 'In each eye');
     await tick('At bedtime');
     await type('Dose each time', '1 drop');

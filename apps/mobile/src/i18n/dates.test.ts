@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { formatDate } from './dates';
+import { formatDate, formatSpan } from './dates';
 
 vi.mock('.', () => ({ i18n: { language: 'zh-TW' } }));
 afterEach(() => void vi.restoreAllMocks());
@@ -19,4 +19,11 @@ test('Chinese dates are Traditional under Hermes', () => {
         },
     );
     expect(formatDate('2027-03-10', 'weekday')).toBe('週三');
+});
+
+test('a span that crosses a new year names both years', () => {
+    const until = (first: string) =>
+        formatSpan({ first, last: '2027-03-10' }, '2027-03-10');
+    expect(until('2026-03-11')).toBe('2026年3月11日 – 2027年3月10日');
+    expect(until('2027-03-04')).toBe('3月4日 – 3月10日');
 });

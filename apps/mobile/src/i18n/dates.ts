@@ -78,15 +78,14 @@ export function formatMoment(
     return `${formatDay(date, toWallClock(now, timeZone).date)} ${time}`;
 }
 
-/** "Mar 4 – Mar 10". A date carries its year unless that is the year of `today`. */
+/** "Mar 4 – Mar 10", with both years unless it all lies in the year of `today`. */
 export function formatSpan({ first, last }: DateSpan, today?: string): string {
-    return [first, last]
-        .map((date) =>
-            formatDate(
-                date,
-                date.slice(0, 4) === today?.slice(0, 4) ? 'short' : 'full',
-            ),
-        )
+    const dates = [first, last];
+    const isThisYear = dates.every(
+        (date) => date.slice(0, 4) === today?.slice(0, 4),
+    );
+    return dates
+        .map((date) => formatDate(date, isThisYear ? 'short' : 'full'))
         .join(' – ');
 }
 

@@ -1,5 +1,5 @@
 import { enterSubmits } from '@/device/focus';
-import { createStyles, useColors } from '@/styles/theme';
+import { createStyles, useColors, useTextScale } from '@/styles/theme';
 import { MAX_TEXT_SCALE, size, space } from '@/styles/tokens';
 import { useTextStyle } from '@/styles/typography';
 import { useId, useState, type ReactNode, type Ref } from 'react';
@@ -34,6 +34,7 @@ export function TextField({
     const colors = useColors();
     const box = useBoxStyles();
     const styles = useStyles();
+    const scale = useTextScale();
     // A line height shifts a single line off centre on iOS.
     const { lineHeight: _, ...face } = useTextStyle(large ? 'number' : 'body');
     const noteId = useId();
@@ -70,7 +71,10 @@ export function TextField({
                     style={[
                         face,
                         styles.input,
-                        input.multiline && styles.multiline,
+                        input.multiline && [
+                            styles.multiline,
+                            { minHeight: size.target * 2 * scale },
+                        ],
                     ]}
                     {...(input.enterKeyHint !== 'search' && enterSubmits)}
                     {...input}
@@ -112,7 +116,7 @@ const useStyles = createStyles((colors) => ({
         outlineStyle: 'solid',
         outlineWidth: 0,
     },
-    multiline: { minHeight: size.target * 2, textAlignVertical: 'top' },
+    multiline: { textAlignVertical: 'top' },
     unit: {
         alignSelf: 'stretch',
         justifyContent: 'center',

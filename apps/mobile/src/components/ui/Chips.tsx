@@ -76,12 +76,14 @@ export function Chips<Value>({
     );
 }
 
+/** The tick has a margin of its own, so its side needs less. */
+const TICK_INSET = space.xs + space.xxs;
+
 const useStyles = createStyles((colors) => ({
     chip: {
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
-        gap: space.xs,
         minHeight: size.target,
         minWidth: size.target,
         maxWidth: '100%',
@@ -93,7 +95,8 @@ const useStyles = createStyles((colors) => ({
     },
     selected: {
         // Makes room for the tick, so that choosing moves no other chip.
-        paddingHorizontal: space.lg - (size.smallIcon + space.xs) / 2,
+        paddingLeft: TICK_INSET,
+        paddingRight: 2 * space.lg - size.smallIcon - TICK_INSET,
         // Solid teal is the main button's.
         backgroundColor: colors.primaryTint,
         borderColor: colors.primary,

@@ -135,6 +135,7 @@ export function ToastHost(): ReactNode {
 const useStyles = createStyles((colors) => ({
     toast: {
         justifyContent: 'flex-end',
+        alignContent: 'center',
         rowGap: space.xs,
         minHeight: size.control,
         marginHorizontal: space.lg,

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Platform, Text, type TextStyle } from 'react-native';
 
-/** "Mar 10", "3月10日" and "週三", as `formatDate` words them. */
+/** "Mar 10", "3月10日週三" and "今天", as `formatDay` words them, and "09:00–12:00". */
 const DATE =
-    /(\b(?:Jan|Feb|Ma[ry]|Apr|Ju[nl]|Aug|Sep|Oct|Nov|Dec) \d\d?\b|\d\d?月\d\d?日|週[一二三四五六日])/;
+    /(\b(?:Jan|Feb|Ma[ry]|Apr|Ju[nl]|Aug|Sep|Oct|Nov|Dec) \d\d?\b|(?:\d\d?月\d\d?日)?週[一二三四五六日]|\d\d?月\d\d?日|[昨今明]天|\d\d:\d\d–\d\d:\d\d)/;
 
 const NO_WRAP = { whiteSpace: 'nowrap' } as TextStyle;
 const WORD_JOINER = '\u2060';

@@ -23,8 +23,8 @@ const SHAPES: Record<PillShape, string> = {
 const DROP = 'M12 2.5c4 5.5 7 8.5 7 12a7 7 0 0 1-14 0c0-3.5 3-6.5 7-12z';
 
 const FORMS: Record<MedicineForm, string> = {
-    tablet: `${SHAPES.round}M7 12h10`,
-    sublingual: `${SHAPES.round}M7 12h10`,
+    tablet: `${SHAPES.round}M12 3v18`,
+    sublingual: `${SHAPES.round}M12 3v18`,
     capsule: SHAPES.capsule,
     powder: 'M5 3h14v18H5zM5 7h14M9 14h6',
     liquid: 'M9 2h6v4l3 3v13H6V9l3-3zM9 5h6M6 14h12',

@@ -59,6 +59,7 @@ export async function allowsDuplicate(
                 name: nameOf(other),
             }),
             confirmLabel: i18n.t('medications.editor.duplicateConfirm'),
+            destructive: true,
         })
     );
 }

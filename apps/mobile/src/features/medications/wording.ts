@@ -23,10 +23,13 @@ export function repeatText({
 }: PlanFields): string {
     if (asNeeded) return i18n.t('medications.repeat.asNeeded');
     if (monthly)
-        return i18n.t('dosing.schedule.monthly', {
-            count: monthly.every,
-            day: monthly.day,
-        });
+        return i18n.t(
+            `dosing.schedule.${monthly.every === 1 ? 'eachMonth' : 'monthly'}`,
+            {
+                count: monthly.every,
+                day: monthly.day,
+            },
+        );
     const limits = [
         ...(everyDays > 1
             ? [i18n.t('medications.everyDays', { days: everyDays })]

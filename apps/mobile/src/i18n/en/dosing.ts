@@ -67,7 +67,7 @@ export const dosing = {
         rest: 'none',
         alternate: 'On alternate days: {{first}}, then {{second}}',
         repeats: 'Starts again every {{days}} days',
-        monthly_one: 'Monthly, on day {{day}}',
+        eachMonth: 'Monthly, on day {{day}}',
         monthly_other: 'Every {{count}} months, on day {{day}}',
         doseCount_one: '{{count}} dose in all',
         doseCount_other: '{{count}} doses in all',

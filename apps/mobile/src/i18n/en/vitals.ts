@@ -257,7 +257,7 @@ export const vitals = {
             'This app is no emergency service. Do not wait for anyone to call you.',
         again: 'Measure again',
         call: 'Call {{emergency}}',
-        callInTaiwan: 'In Taiwan: call {{number}}',
+        callInTaiwan: 'Call {{number}} (in Taiwan)',
         cannotCall:
             'This device cannot make calls. Dial {{emergency}} on a phone.',
         beyondRange:

@@ -54,7 +54,7 @@ export const doses: Translation<typeof english> = {
     early: {
         earlier: '還沒記錄：{{doses}}',
         markEarlier: '記在先前那一次',
-        markComing: '提早記下一次',
+        markComing: '記在還沒到的這次',
     },
     asNeeded: {
         open: '需要時',

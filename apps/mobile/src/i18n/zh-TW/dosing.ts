@@ -57,6 +57,7 @@ export const dosing: Translation<typeof english> = {
         rest: '停藥',
         alternate: '隔天輪流：{{first}}，隔天 {{second}}',
         repeats: '每 {{days}} 天重複一輪',
+        eachMonth: '每月 {{day}} 號',
         monthly_other: '每 {{count}} 個月的 {{day}} 號',
         doseCount_other: '共 {{count}} 次',
         limit: '{{duration}}內最多 {{amount}}',

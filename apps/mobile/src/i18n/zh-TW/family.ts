@@ -47,7 +47,7 @@ export const family: Translation<typeof english> = {
     known: {
         asOf: '截至{{when}}：{{facts}}',
         separator: '；',
-        doses: '今天 {{tally}}',
+        doses: '今天的用藥有 {{tally}}',
         reading: '{{reading}}（{{when}}）',
         visit: '下次回診 {{when}} {{place}}',
         nothing: '分享給您的項目中，沒有最近的紀錄',
@@ -61,7 +61,7 @@ export const family: Translation<typeof english> = {
         invalid: '請輸入完整的電話號碼，例如 0912 345 678，不含分機。',
     },
     settings: {
-        open: '通知與設定',
+        open: '電話與通知',
         alertsOn: '通知已開啟',
         title: '電話與通知',
     },

@@ -12,7 +12,7 @@ export const imports: Translation<typeof english> = {
         title: '照紙本輸入',
         help: '一次輸入一週的紙本紀錄，只要按數字。',
 
-        withPulse: '包含脈搏',
+        withPulse: '包含心跳',
         twice: '每次量兩遍',
         earlier: '上一週',
         later: '下一週',
@@ -22,7 +22,7 @@ export const imports: Translation<typeof english> = {
         boxes: {
             v1: '收縮壓',
             v2: '舒張壓',
-            companion: '脈搏',
+            companion: '心跳',
             only: '{{unit}}',
         },
     },

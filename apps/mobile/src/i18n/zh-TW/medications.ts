@@ -52,8 +52,8 @@ export const medications: Translation<typeof english> = {
         upcoming: '{{doses}}時間未到',
         overdue: '{{doses}}時間到了',
         missed: '{{doses}}漏掉了',
-        taken: '已用 {{doses}}',
-        skipped: '略過 {{doses}}',
+        taken: '{{doses}}已使用',
+        skipped: '{{doses}}已略過',
         held: '{{doses}}暫停中',
         noWord: '{{doses}}尚未回報',
         recorded: '{{doses}}已在新版 App 記錄',
@@ -108,7 +108,7 @@ export const medications: Translation<typeof english> = {
     supply: {
         left: '剩餘 {{left}}',
         about: '大約剩 {{left}}',
-        runsOut: '{{amount}} · 預計 {{day}} 用完',
+        runsOut: '{{amount}} · {{day}}用完',
         ranOut: '如果都有照時間用，{{day}} 就用完了，請重新清點。',
         none: '已經用完',
         low: '藥快用完了',
@@ -183,7 +183,7 @@ export const medications: Translation<typeof english> = {
         adherence: '服藥率',
         period: '期間',
         days: '{{days}} 天',
-        nothingDue: '這段期間沒有應服用的藥。',
+        nothingDue: '這段期間沒有安排用藥。',
     },
     errors: {
         medicine_required: '請選擇藥品，或輸入藥名。',

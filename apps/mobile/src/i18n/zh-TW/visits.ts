@@ -40,7 +40,7 @@ export const visits: Translation<typeof english> = {
     late: {
         title: '提醒時間已經過了',
         message: '{{when}} 已經過了，這個提醒不會響。',
-        shorter: '改在回診{{lead}}提醒',
+        shorter: '改成{{lead}}提醒',
         without: '儲存但不提醒',
         past: '已儲存。回診時間已經過了，所以不會提醒。',
     },

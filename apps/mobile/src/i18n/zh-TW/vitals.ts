@@ -252,7 +252,7 @@ export const vitals: Translation<typeof english> = {
         nobodyWatches: '本 App 不是緊急服務，請不要等別人來聯絡您。',
         again: '再量一次',
         call: '撥打{{emergency}}',
-        callInTaiwan: '人在台灣：撥打 {{number}}',
+        callInTaiwan: '撥打 {{number}}（限台灣）',
         cannotCall: '這台裝置無法撥號，請用電話撥打{{emergency}}。',
         beyondRange:
             '如果機器真的顯示這個數值，請立即就醫；身體不適請撥打{{emergency}}。',

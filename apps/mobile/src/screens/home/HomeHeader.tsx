@@ -24,9 +24,9 @@ export function HomeHeader(): ReactNode {
     const name = useProfile()?.displayName ?? '';
     const { time } = toWallClock(useNow(), deviceTimeZone());
     const scale = useTextScale();
-    const flexBasis = size.target * 2.5 * scale;
     // The header does not scroll, so large text must not make it tall.
     const cramped = useIsCramped();
+    const flexBasis = size.target * (cramped ? 1.5 : 2.5) * scale;
     const share = {
         label: t('home.share'),
         onPress: () => navigation.navigate('Sharing'),

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { RecommendedArticles } from '../education/RecommendedArticles';
 import { HotlineBanner } from '../hotline/HotlineBanner';
 import { MeasuringLink } from '../measuring/MeasuringLink';
+import { BeginStay } from '../medications/stays/BeginStay';
 import { PartnersLink } from '../partners/PartnersLink';
 import { HomeScreenTip } from '../settings/HomeScreenTip';
 import { NextVisit } from '../visits/NextVisit';
@@ -16,6 +17,7 @@ export function LowerCards(): ReactNode {
             <VitalTiles />
             <MeasuringLink />
             <NextVisit />
+            <BeginStay />
             <HomeScreenTip />
             <WeatherCard />
             <HotlineBanner />

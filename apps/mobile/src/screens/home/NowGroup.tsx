@@ -6,11 +6,12 @@ import {
     type ShownDose,
 } from '@/features/medications';
 import { memoByValue } from '@/lib/memoByValue';
-import { size, space } from '@/styles/tokens';
+import { createStyles, useIsCramped, useTextScale } from '@/styles/theme';
+import { LARGE_TEXT_SCALE, size, space } from '@/styles/tokens';
 import { isOpen } from '@medication-reminder/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { DoseRow } from '../medications/doses/DoseRow';
 import { DoseSheet } from '../medications/doses/DoseSheet';
 import { STATE_LOOKS } from '../medications/doses/stateLooks';
@@ -31,6 +32,10 @@ export const NowGroup = memoByValue(function NowGroup({
 }: Props): ReactNode {
     const { t } = useTranslation();
     const [opened, setOpened] = useState<ShownDose[]>();
+    const styles = useStyles();
+    // A button then lies under its medicine, and must not seem to be the next one's.
+    const scale = useTextScale();
+    const isStacked = useIsCramped() || scale > LARGE_TEXT_SCALE;
     const state = leadingState(doses);
     const { tone, icon } = STATE_LOOKS[state];
     return (
@@ -47,13 +52,14 @@ export const NowGroup = memoByValue(function NowGroup({
                 </Text>
             </Inline>
             {doses.map((dose) => (
-                <DoseRow
-                    key={dose.id}
-                    {...look}
-                    dose={dose}
-                    markable={isOpen(dose)}
-                    onOpen={setOpened}
-                />
+                <View key={dose.id} style={isStacked && styles.parted}>
+                    <DoseRow
+                        {...look}
+                        dose={dose}
+                        markable={isOpen(dose)}
+                        onOpen={setOpened}
+                    />
+                </View>
             ))}
             {opened && (
                 <DoseSheet
@@ -65,7 +71,13 @@ export const NowGroup = memoByValue(function NowGroup({
     );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
+    parted: {
+        paddingBottom: space.md,
+        marginBottom: space.sm,
+        borderBottomWidth: size.border,
+        borderColor: colors.border,
+    },
     head: { paddingHorizontal: space.md, flexWrap: 'wrap', rowGap: 0 },
     time: { marginRight: space.xs },
-});
+}));

@@ -46,6 +46,7 @@ const useStyles = createStyles((colors) => ({
         gap: space.sm,
         minHeight: size.target,
         paddingHorizontal: space.md,
+        paddingVertical: space.xs,
         backgroundColor: colors.secondaryTint,
     },
     words: { flex: 1 },

@@ -10,7 +10,6 @@ import { DoseGroups } from './doses/DoseGroups';
 import { PausedMedicines } from './doses/PausedMedicines';
 import { LowSupplies } from './LowSupplies';
 import { NoPlans } from './NoPlans';
-import { BeginStay } from './stays/BeginStay';
 import { Unplanned } from './Unplanned';
 
 /** The rest of the day's medicines, below what Home's hero leads with. */
@@ -38,7 +37,6 @@ export function TodayDoses(): ReactNode {
             <Unplanned medicines={unplanned} />
             <PickUpCards />
             <LowSupplies plans={plans} />
-            {hasPlans && <BeginStay />}
         </Stack>
     );
 }

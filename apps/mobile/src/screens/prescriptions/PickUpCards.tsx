@@ -64,6 +64,7 @@ function Collect({ pickUp }: { pickUp: PickUp }): ReactNode {
             {pickUp.number === pickUp.of && <Text>{t('pickUps.last')}</Text>}
             <Button
                 compact
+                variant="tinted"
                 icon="checkmark"
                 label={t('pickUps.collected')}
                 busy={busy}

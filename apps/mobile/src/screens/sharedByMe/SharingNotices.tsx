@@ -81,6 +81,7 @@ function ViewerNotice({ grantId, ended, ...words }: Props): ReactNode {
                 <Button
                     compact
                     grow
+                    variant="tinted"
                     label={t(ended ? 'common.ok' : 'sharing.notice.known')}
                     busy={acknowledge.isPending}
                     onPress={() => acknowledge.mutate(undefined, { onError })}

@@ -14,17 +14,24 @@ interface Props extends Omit<ConcernWords, 'page'> {
 /** Only what is dangerous is tinted, so that it is seen first. */
 export function ConcernRow({ level, icon, ...row }: Props): ReactNode {
     const tint = useTint(level);
+    const cramped = useIsCramped();
     return (
         <Row
             flush
-            leading={!useIsCramped() && <Icon name={icon} color={level} />}
-            style={[styles.row, level === 'danger' && tint]}
+            leading={!cramped && <Icon name={icon} color={level} />}
+            style={[
+                styles.row,
+                cramped && styles.cramped,
+                level === 'danger' && tint,
+            ]}
             {...row}
         />
     );
 }
 
 const styles = StyleSheet.create({
+    // There the arrow hangs outside the row.
+    cramped: { paddingRight: space.lg },
     row: {
         marginHorizontal: -space.sm,
         paddingHorizontal: space.sm,

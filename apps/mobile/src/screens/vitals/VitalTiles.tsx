@@ -86,7 +86,11 @@ function Tile({ type, wide, reading, loaded }: TileProps): ReactNode {
                 <Text variant="rowTitle" style={styles.name}>
                     {wide ? record : cramped && vitalName(type)}
                 </Text>
-                <Icon name="add-circle" color="primary" size={size.largeIcon} />
+                <Icon
+                    name="add-circle-outline"
+                    color="primary"
+                    size={size.largeIcon}
+                />
             </Inline>
             <Stack gap="xxs">
                 {!wide && !cramped && (

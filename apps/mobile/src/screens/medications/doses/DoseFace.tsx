@@ -32,6 +32,9 @@ export function DoseFace({ dose, large }: Props): ReactNode {
     } = dose;
     const variant = large ? 'headline' : 'panelTitle';
     const bag = bagText(medicine);
+    // She knows a pill by its look, so large text moves the tile and never drops it.
+    const cramped = useIsCramped();
+    const tile = <MedicineTile medicine={{ ...medicine, id: planId }} />;
     const remarks = [
         skipReason && t(`doses.reasons.${skipReason}`),
         movedFrom && t('doses.movedFrom', { when: momentText(movedFrom) }),
@@ -42,12 +45,11 @@ export function DoseFace({ dose, large }: Props): ReactNode {
     ].filter(Boolean);
     return (
         <Inline gap="sm">
-            {!useIsCramped() && (
-                <MedicineTile medicine={{ ...medicine, id: planId }} />
-            )}
+            {!cramped && tile}
             <Stack fill style={styles.lines}>
                 <Text variant={variant}>{name}</Text>
                 <Inline wrap gap="sm" style={styles.lines}>
+                    {cramped && tile}
                     <Text variant={variant}>{takenAmountText(dose)}</Text>
                     {!!bag && <Text variant="detail">{bag}</Text>}
                 </Inline>

@@ -21,6 +21,9 @@ import {
 
 const USUAL_DOSES = ['half', 'one', 'two'] as const;
 
+/** The usual doses are tablets, so they are offered for these forms, or for none. */
+const COUNTED_FORMS = [null, 'tablet', 'capsule', 'sublingual'];
+
 const STEPS: Partial<Record<Pattern, ComponentType>> = {
     alternate: AlternateSteps,
     byWeekday: WeekdaySteps,
@@ -59,25 +62,30 @@ function OneDose(): ReactNode {
                 label={t('medications.editor.dose')}
                 hint={t('medications.editor.doseHint')}
             />
-            {!hasAmountsByTime(values) && (
-                <Inline wrap gap="sm">
-                    {USUAL_DOSES.map((usual) => {
-                        const label = t(`medications.editor.doses.${usual}`);
-                        return (
-                            <Button
-                                key={usual}
-                                compact
-                                variant="tinted"
-                                style={{ flexGrow: 1 }}
-                                label={label}
-                                onPress={() =>
-                                    update(setAmount(values, 0, null, label))
-                                }
-                            />
-                        );
-                    })}
-                </Inline>
-            )}
+            {!hasAmountsByTime(values) &&
+                COUNTED_FORMS.includes(values.form) && (
+                    <Inline wrap gap="sm">
+                        {USUAL_DOSES.map((usual) => {
+                            const label = t(
+                                `medications.editor.doses.${usual}`,
+                            );
+                            return (
+                                <Button
+                                    key={usual}
+                                    compact
+                                    variant="tinted"
+                                    style={{ flexGrow: 1 }}
+                                    label={label}
+                                    onPress={() =>
+                                        update(
+                                            setAmount(values, 0, null, label),
+                                        )
+                                    }
+                                />
+                            );
+                        })}
+                    </Inline>
+                )}
         </>
     );
 }

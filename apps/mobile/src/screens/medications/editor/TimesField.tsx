@@ -80,6 +80,6 @@ export function TimesField(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    preset: { paddingHorizontal: space.xxs },
+    preset: { flexGrow: 1, paddingLeft: space.xxs, paddingRight: space.xxs },
     time: { alignItems: 'flex-end' },
 });

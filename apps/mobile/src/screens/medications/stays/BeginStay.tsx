@@ -1,5 +1,5 @@
 import { Button } from '@/components/ui';
-import { useStays } from '@/features/medications';
+import { usePlans, useStays } from '@/features/medications';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StaySheet } from './StaySheet';
@@ -7,7 +7,8 @@ import { StaySheet } from './StaySheet';
 export function BeginStay(): ReactNode {
     const { t } = useTranslation();
     const [open, setOpen] = useState(false);
-    if (useStays().current) return null;
+    const hasPlans = usePlans().plans.some(({ removed }) => !removed);
+    if (useStays().current || !hasPlans) return null;
     return (
         <>
             <Button
