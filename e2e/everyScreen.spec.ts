@@ -1,15 +1,24 @@
 import type { Page } from '@playwright/test';
-import { readdirSync, readFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 import { expect, taipei, test } from './support/fixtures';
-import { addressOf, meet, settled, wordsFor } from './support/tour';
-import { faultsOn } from './tour/faults';
+import { appSource } from './support/source';
+import {
+    addressOf,
+    meet,
+    setFontSize,
+    settled,
+    wordsFor,
+} from './support/tour';
+import { axeFaults, layoutFaults } from './tour/faults';
 import { itinerary } from './tour/itinerary';
 import { front, isHanging, waitFor } from './tour/steps';
 
+const TIGHTEST = 'en-320-dark-200%';
 const DEVICES = {
     'zh-390': { locale: 'zh-TW' },
-    'en-320-dark-200%': {
+    // It differs from the others in layout alone, so axe would find nothing new.
+    'zh-390-200%': { locale: 'zh-TW', fontSize: 32, layoutOnly: true },
+    [TIGHTEST]: {
         locale: 'en-US',
         viewport: { width: 320, height: 640 },
         colorScheme: 'dark',
@@ -19,7 +28,6 @@ const DEVICES = {
     ...(process.env.SHOTS && {
         'en-390': { locale: 'en-US' },
         'zh-320': { locale: 'zh-TW', viewport: { width: 320, height: 640 } },
-        'zh-390-200%': { locale: 'zh-TW', fontSize: 32 },
         'en-desktop': {
             locale: 'en-US',
             viewport: { width: 1280, height: 800 },
@@ -47,82 +55,90 @@ async function photograph(page: Page, path: string) {
     await page.setViewportSize(size);
 }
 
-test.use({ now: taipei('2027-03-10 18:40'), serverOptions: { samples: true } });
-
-for (const [deviceName, { fontSize, ...device }] of Object.entries<any>(
-    DEVICES,
-)) {
+for (const [
+    deviceName,
+    { fontSize, layoutOnly, ...device },
+] of Object.entries<any>(DEVICES)) {
     const words = wordsFor(device);
-    for (const [legName, leg] of Object.entries(itinerary(words)))
-        test(`the tour of ${legName} is accessible and fits on ${deviceName}`, async ({
-            openApp,
-            server,
-        }) => {
-            test.slow();
-            const person = await meet(server, leg.visitor);
-            const page = await openApp(person, 'privacy', {
-                ...device,
-                ...leg.device,
-                reducedMotion: 'reduce',
+    const walksAll = deviceName === TIGHTEST || !!process.env.SHOTS;
+    const legs = Object.entries(itinerary(words)).filter(
+        ([, { isPlain }]) => walksAll || !isPlain,
+    );
+    for (const [legName, leg] of legs)
+        test.describe(() => {
+            test.use({
+                now: leg.now ?? taipei('2027-03-10 18:40'),
+                serverOptions: { samples: !leg.now },
             });
-            const faults: string[] = [];
-            page.on('console', (message) => {
-                // The browser itself logs each refused call.
-                const isRefusal =
-                    leg.meetsRefusals &&
-                    message.text().startsWith('Failed to load resource');
-                if (message.type() === 'error' && !isRefusal)
-                    faults.push(`${page.url()}: ${message.text()}`);
-            });
-            if (fontSize) {
-                const browser = await page.context().newCDPSession(page);
-                await browser.send('Page.enable');
-                await browser.send('Page.setFontSizes', {
-                    fontSizes: { standard: fontSize },
+            test(`the tour of ${legName} is accessible and fits on ${deviceName}`, async ({
+                openApp,
+                server,
+            }) => {
+                test.slow();
+                const person = await meet(server, leg.visitor);
+                const page = await openApp(person, 'privacy', {
+                    ...device,
+                    ...leg.device,
+                    reducedMotion: 'reduce',
                 });
-            }
+                const faults: string[] = [];
+                page.on('console', (message) => {
+                    // The browser itself logs each refused call.
+                    const isRefusal =
+                        leg.meetsRefusals &&
+                        message.text().startsWith('Failed to load resource');
+                    if (message.type() === 'error' && !isRefusal)
+                        faults.push(`${page.url()}: ${message.text()}`);
+                });
+                if (fontSize) await setFontSize(page, fontSize);
 
-            for (const {
-                route,
-                before = [],
-                views = { '': {} },
-            } of leg.stops) {
-                for (const step of before) await step(page, server);
-                await page.goto(await addressOf(route, person));
-                for (const [name, { by = [], shows, opens }] of Object.entries(
-                    views,
-                )) {
-                    const place = `${route} ${name}`.trim();
-                    await test.step(place, async () => {
-                        for (const step of by) await step(page, server);
-                        if (opens)
-                            await expect(
-                                page.getByRole('dialog'),
-                            ).toBeVisible();
-                        if (shows) await waitFor(shows)(page);
-                        if (!isHanging(page)) await settled(page, words);
-                        expect(page.url()).toContain(
-                            `/app/${route.split(/[:?]/)[0]}`,
+                for (const {
+                    route,
+                    before = [],
+                    views = { '': {} },
+                } of leg.stops) {
+                    for (const step of before) await step(page, server, person);
+                    await page.goto(await addressOf(route, person));
+                    for (const [
+                        name,
+                        { by = [], shows, opens },
+                    ] of Object.entries(views)) {
+                        const place = `${route} ${name}`.trim();
+                        await test.step(place, async () => {
+                            for (const step of by)
+                                await step(page, server, person);
+                            if (opens)
+                                await expect(
+                                    page.getByRole('dialog'),
+                                ).toBeVisible();
+                            if (shows) await waitFor(shows)(page);
+                            if (!isHanging(page)) await settled(page, words);
+                            expect(page.url()).toContain(
+                                `/app/${route.split(/[:?]/)[0]}`,
+                            );
+                            for (const fault of [
+                                ...(layoutOnly ? [] : await axeFaults(page)),
+                                ...(await layoutFaults(page)),
+                            ])
+                                faults.push(`${place}: ${fault}`);
+                        });
+                        const picture = `${legName}-${place}`.replace(
+                            /[^\w-]+/g,
+                            '_',
                         );
-                        for (const fault of await faultsOn(page))
-                            faults.push(`${place}: ${fault}`);
-                    });
-                    const picture = `${legName}-${place}`.replace(
-                        /[^\w-]+/g,
-                        '_',
-                    );
-                    if (process.env.SHOTS)
-                        await photograph(
-                            page,
-                            join(
-                                process.env.SHOTS,
-                                deviceName.replace('%', ''),
-                                `${picture}.png`,
-                            ),
-                        );
+                        if (process.env.SHOTS)
+                            await photograph(
+                                page,
+                                join(
+                                    process.env.SHOTS,
+                                    deviceName.replace('%', ''),
+                                    `${picture}.png`,
+                                ),
+                            );
+                    }
                 }
-            }
-            expect(faults).toEqual([]);
+                expect(faults).toEqual([]);
+            });
         });
 }
 
@@ -131,21 +147,10 @@ const STOPS = Object.values(itinerary(wordsFor({}))).flatMap(
 );
 
 /** Every match in the app's source, with the name of its file. */
-function found(pattern: RegExp) {
-    const folder = new URL('../apps/mobile/src/', import.meta.url);
-    return readdirSync(folder, { recursive: true, encoding: 'utf8' })
-        .filter((file) => /(?<!\.test)\.tsx?$/.test(file))
-        .flatMap((file) =>
-            [
-                ...readFileSync(new URL(file, folder), 'utf8').matchAll(
-                    pattern,
-                ),
-            ].map(([match]) => ({
-                file: basename(file).split('.')[0],
-                match,
-            })),
-        );
-}
+const found = (pattern: RegExp) =>
+    appSource().flatMap(({ file, code }) =>
+        [...code.matchAll(pattern)].map(([match]) => ({ file, match })),
+    );
 
 test('the tour leaves no route out', () => {
     const shapeOf = (route: string) =>

@@ -1,26 +1,17 @@
 import type { BrowserContextOptions, Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import { require as requireTs } from 'tsx/cjs/api';
-import { rowFor } from '../../apps/server/src/records/testing/rows';
 import {
     expect,
     succeeded,
-    taipei,
     TEST_PASSWORD,
     type Person,
     type TestServer,
 } from './fixtures';
-import { seedPlan } from './medications';
-import { seedRows } from './records';
-import { invite, share } from './sharing';
-import { reading } from './vitals';
+import { VISITORS } from './visitors';
 
 export type Visitor =
-    | 'visitor'
-    | 'newcomer'
-    | 'patient'
-    | 'new patient'
-    | 'busy patient'
-    | 'relative';
+    'visitor' | 'newcomer' | 'patient' | 'relative' | keyof typeof VISITORS;
 export type Words = typeof import('../../apps/mobile/src/i18n/en');
 
 // The app is a CommonJS package, which Playwright cannot import from.
@@ -46,44 +37,13 @@ async function signedIn(
     };
 }
 
-/** At 18:40 on 10 March, has what it takes for every notice and question. */
-async function busyPatient(server: TestServer): Promise<Person> {
-    const patient = await server.signUpPatient();
-    const id = await seedPlan(patient, 'Aspirin', {
-        since: '2027-03-08',
-        times: ['08:00', '18:00', '23:00'],
-    });
-    await seedPlan(patient, 'Painkiller', {
-        asNeeded: true,
-        times: [],
-        asNeededLimit: { amount: 2, minutes: 240 },
-    });
-    await seedPlan(patient, 'Calcium', { active: false });
-    await seedRows(patient, 'supplies', [
-        rowFor('supplies', taipei('2027-03-10 07:00'), { id, count: 4 }),
-    ]);
-    await seedRows(patient, 'visits', [
-        rowFor('visits', taipei('2027-03-10 09:00')),
-    ]);
-    await seedRows(patient, 'vitals', [
-        reading('bp', '190/125', '2027-03-10 07:00', { note: 'After stairs' }),
-        reading('bp', '138/84', '2027-03-10 07:10'),
-        reading('weight', '60', '2027-03-09 07:00'),
-    ]);
-    await share(patient, await server.signUpViewer(), ['vitals', 'meds']);
-    await share(await server.signUpPatient(), patient, ['visits']);
-    await invite(patient, ['vitals', 'dietExercise']);
-    return patient;
-}
-
-/** The server must hold the sample family. */
+/** For the patient and the relative, the server must hold the sample family. */
 export async function meet(
     server: TestServer,
     visitor: Visitor,
 ): Promise<SignsIn | null> {
     if (visitor === 'visitor') return null;
-    if (visitor === 'new patient') return server.signUpPatient();
-    if (visitor === 'busy patient') return busyPatient(server);
+    if (visitor in VISITORS) return VISITORS[visitor](server);
     if (visitor === 'newcomer') {
         const account = {
             identifier: 'new@example.com',
@@ -122,6 +82,7 @@ export async function addressOf(
     const [fixed, ...parameters] = route.split('/:');
     const find = {
         article: async () => (await first('/articles')).id,
+        nobody: async () => randomUUID(),
         grant: async () => (await first('/share/grants')).id,
         patient: async () => (await first('/share/grants')).patientId,
         meal: () => entry('/meal-logs'),
@@ -138,4 +99,11 @@ export async function settled(page: Page, words: Words): Promise<void> {
         page.getByText(words.common.loading).filter({ visible: true }),
     ).toHaveCount(0);
     await page.evaluate(() => document.fonts.ready);
+}
+
+/** As the browser's own setting, where 16 is usual. The app reads it as it starts. */
+export async function setFontSize(page: Page, standard: number): Promise<void> {
+    const browser = await page.context().newCDPSession(page);
+    await browser.send('Page.enable');
+    await browser.send('Page.setFontSizes', { fontSizes: { standard } });
 }

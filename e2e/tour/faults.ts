@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** Runs in the page. */
-function layoutFaults(): string[] {
+function findLayoutFaults(): string[] {
     const top =
         [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
     const shown = [...top.querySelectorAll<HTMLElement>('*')].filter(
@@ -20,10 +20,12 @@ function layoutFaults(): string[] {
         !!node &&
         (getComputedStyle(node)[axis] === 'auto' ||
             scrolls(node.parentElement, axis));
+    const wholes =
+        /\d+月\d+日(週.)?|[昨今明]天|\b(Jan|Feb|Mar|Apr|Dec) \d\d?\b|\S+@\S+|[a-z]+|\d+/gi;
     // An e-mail address, or a word of 16 letters, may be wider than any line.
     const brokenWords = (node: HTMLElement) =>
         [...node.childNodes].flatMap((part) =>
-            [...(part.nodeValue ?? '').matchAll(/\S+@\S+|[a-z]+|\d+/gi)]
+            [...(part.nodeValue ?? '').matchAll(wholes)]
                 .filter(({ 0: word, index }) => {
                     if (word.includes('@') || word.length > 15) return false;
                     const range = new Range();
@@ -34,6 +36,21 @@ function layoutFaults(): string[] {
                 })
                 .map(([word]) => `broken word: ${word}`),
         );
+    /** A button, unlike a row, has one centred text. A "·" joins the user's own words. */
+    function holdsSentence(node: HTMLElement) {
+        const [label, second] = node.querySelectorAll<HTMLElement>(
+            '[dir=auto]:not([aria-hidden=true])',
+        );
+        if (!label || second || getComputedStyle(label).textAlign !== 'center')
+            return false;
+        const words = label.innerText.replace(/\d[\d:,. ]*/g, '');
+        return (
+            !words.includes('·') &&
+            (/[,:;?.，：；？。]/.test(words) ||
+                words.match(/[a-z’-]+/gi)?.length > 5 ||
+                words.match(/\p{Script=Han}/gu)?.length > 9)
+        );
+    }
     const faults =
         document.documentElement.scrollWidth > innerWidth
             ? ['the page scrolls sideways']
@@ -73,7 +90,9 @@ function layoutFaults(): string[] {
             )
         )
             faults.push(`not words: ${name(node)}`);
-        if (isText) faults.push(...brokenWords(node));
+        if (node.matches('button, [role=button]') && holdsSentence(node))
+            faults.push(`a sentence on a button: ${name(node)}`);
+        if (node.closest('[dir=auto]')) faults.push(...brokenWords(node));
     }
     return faults;
 }
@@ -90,6 +109,4 @@ export async function axeFaults(page: Page): Promise<string[]> {
     );
 }
 
-export async function faultsOn(page: Page): Promise<string[]> {
-    return [...(await axeFaults(page)), ...(await page.evaluate(layoutFaults))];
-}
+export const layoutFaults = (page: Page) => page.evaluate(findLayoutFaults);

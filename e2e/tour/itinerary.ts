@@ -6,6 +6,7 @@ import { measuring } from './legs/measuring';
 import { newcomer } from './legs/newcomer';
 import { newPatient } from './legs/newPatient';
 import { oldReadings } from './legs/oldReadings';
+import { oneTablet } from './legs/oneTablet';
 import { patient } from './legs/patient';
 import { planShapes } from './legs/planShapes';
 import { prescriptions } from './legs/prescriptions';
@@ -13,6 +14,7 @@ import { readingsAndTheAccount } from './legs/readingsAndTheAccount';
 import { relative } from './legs/relative';
 import { remindersAbroad } from './legs/remindersAbroad';
 import { silentServer } from './legs/silentServer';
+import { atTheClinic, herDaughter, lateMorning } from './legs/tenMedicines';
 import { visitor } from './legs/visitor';
 import type { Leg } from './stops';
 
@@ -23,6 +25,10 @@ export function itinerary(words: Words): Record<string, Leg> {
         'a newcomer': newcomer(words),
         'a new patient': newPatient(words),
         'a patient': patient(words),
+        'one tablet': oneTablet(words),
+        'ten medicines': lateMorning(words),
+        'her week': atTheClinic(words),
+        'her daughter': herDaughter(words),
         'the moment of a dose': atTheDose(words),
         'doses and plans': dosesAndPlans(words),
         'the shapes of plans': planShapes(words),

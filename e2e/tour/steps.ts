@@ -7,10 +7,17 @@ import {
     taipei,
     test,
     text,
+    type Person,
     type TestServer,
 } from '../support/fixtures';
+import { invite } from '../support/sharing';
+import { addressOf, type Words } from '../support/tour';
 
-export type Step = (page: Page, server?: TestServer) => Promise<unknown>;
+export type Step = (
+    page: Page,
+    server?: TestServer,
+    person?: Person,
+) => Promise<unknown>;
 
 /** Matches a text from i18n, whatever is filled in for its `{{names}}`. */
 const patternOf = (template: string) =>
@@ -25,14 +32,21 @@ const patternOf = (template: string) =>
 export const front = (page: Page) =>
     page.getByRole('main').or(page.getByRole('dialog')).last();
 
-/** Presses the first control of that role whose whole name fits. */
+type Role = Parameters<Page['getByRole']>[0];
+
+/** The first control of that role whose whole name fits. */
+export const control = (page: Page, name: string, role: Role = 'button') =>
+    front(page)
+        .getByRole(role, { name: new RegExp(`^${patternOf(name)}$`) })
+        .first();
+
+export const wording = (within: Pick<Page, 'getByText'>, words: string) =>
+    text(within, new RegExp(patternOf(words))).first();
+
 export const press =
-    (name: string, role: Parameters<Page['getByRole']>[0] = 'button'): Step =>
+    (name: string, role?: Role): Step =>
     (page) =>
-        front(page)
-            .getByRole(role, { name: new RegExp(`^${patternOf(name)}$`) })
-            .first()
-            .click();
+        control(page, name, role).click();
 
 /** For a row, whose name goes on with its details. */
 export const open = (start: string): Step => press(`${start}{{rest}}`);
@@ -54,9 +68,7 @@ export const type =
 export const waitFor =
     (words: string): Step =>
     (page) =>
-        expect(
-            text(front(page), new RegExp(patternOf(words))).first(),
-        ).toBeVisible();
+        expect(wording(front(page), words)).toBeVisible();
 
 export const dismiss: Step = async (page) => {
     // A sheet that opens by itself comes a moment after its screen.
@@ -66,6 +78,34 @@ export const dismiss: Step = async (page) => {
     await page.keyboard.press('Escape');
     await expect(open).toHaveCount(before - 1);
 };
+
+export const goTo =
+    (route: string): Step =>
+    async (page, _, person) =>
+        page.goto(await addressOf(route, person));
+
+/** On every clock, to a Taipei time such as `2027-03-10 19:00`. */
+export const passTime =
+    (until: string): Step =>
+    async (page, server) => {
+        const ahead = +taipei(until) - +server.clock.now();
+        server.clock.set(taipei(until));
+        await page.clock.fastForward(ahead);
+        await page.clock.setSystemTime(server.clock.now());
+    };
+
+/** Types a code from another patient. */
+export const typeInvite =
+    (label: string): Step =>
+    async (page, server) => {
+        const { code } = await invite(await server.signUpPatient(), ['meds']);
+        await type(label, code)(page);
+    };
+
+export const paste = ({ scan, common }: Words, code: string): Step[] => [
+    type(scan.paste.label, code),
+    press(common.continue),
+];
 
 /** On the device alone, today. */
 export const setClock =

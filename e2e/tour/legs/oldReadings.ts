@@ -6,13 +6,17 @@ import type { Leg } from '../stops';
 const SHEET =
     '日期,血壓,血糖\n3月1日,128/82,110\n3月2日,80/120,\n平均,128/82,110';
 
-export function oldReadings({ imports }: Words): Leg {
-    const bring: Step = (page) =>
+export const bringSheet =
+    ({ imports }: Words): Step =>
+    (page) =>
         chooseFile(
             front(page).getByRole('button', { name: imports.file.title }),
             '我的紀錄.csv',
             SHEET,
         );
+
+export function oldReadings(words: Words): Leg {
+    const { imports } = words;
     return {
         visitor: 'patient',
         stops: [
@@ -20,7 +24,10 @@ export function oldReadings({ imports }: Words): Leg {
                 route: 'vitals/import',
                 views: {
                     '': {},
-                    question: { by: [bring], shows: imports.questionHelp },
+                    question: {
+                        by: [bringSheet(words)],
+                        shows: imports.questionHelp,
+                    },
                     preview: {
                         by: [press('{{date}}2027{{date}}')],
                         shows: imports.errors.average,

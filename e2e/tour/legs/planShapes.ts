@@ -41,6 +41,14 @@ export function planShapes({
                         ],
                         shows: medications.errors.unit_required,
                     },
+                    ...Object.fromEntries(
+                        (
+                            ['hourly', 'alternate', 'cycle', 'monthly'] as const
+                        ).map((pattern) => [
+                            pattern,
+                            { by: [askWay, way(repeat[pattern])] },
+                        ]),
+                    ),
                     'by weekday, and the look': {
                         by: [
                             askWay,

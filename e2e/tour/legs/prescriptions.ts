@@ -1,19 +1,19 @@
 import { paperText } from '../../../packages/core/src/prescriptions/testing/papers';
 import type { Words } from '../../support/tour';
-import { dismiss, open, press, tick, type, type Step } from '../steps';
+import { dismiss, open, paste, press, tick, type Step } from '../steps';
 import type { Leg } from '../stops';
 
 /** Its last pick-up is open on the day of the tour. */
-const PAPER = paperText(['BC21571100;1;QD;PC;28', 'BC07107421;X1;HS;OU;1'], {
-    refillable: true,
-    date: '1160115',
-});
+export const PAPER = paperText(
+    ['BC21571100;1;QD;PC;28', 'BC07107421;X1;HS;OU;1'],
+    {
+        refillable: true,
+        date: '1160115',
+    },
+);
 
-export function prescriptions({ scan, pickUps, common }: Words): Leg {
-    const paste = (text: string): Step[] => [
-        type(scan.paste.label, text),
-        press(common.continue),
-    ];
+export function prescriptions(words: Words): Leg {
+    const { scan, pickUps, common } = words;
     const saved: Step = (page) =>
         page.getByRole('button', { name: common.undo }).waitFor();
     return {
@@ -24,11 +24,14 @@ export function prescriptions({ scan, pickUps, common }: Words): Leg {
                 views: {
                     '': {},
                     refused: {
-                        by: [press(scan.paste.open), ...paste('{}')],
+                        by: [press(scan.paste.open), ...paste(words, '{}')],
                         opens: 'PasteSheet',
                         shows: scan.problems.electronic.title,
                     },
-                    another: { by: paste(PAPER), shows: scan.another.question },
+                    another: {
+                        by: paste(words, PAPER),
+                        shows: scan.another.question,
+                    },
                     old: {
                         by: [press(scan.another.no)],
                         opens: 'askWhenCollected',

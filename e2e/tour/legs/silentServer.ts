@@ -9,6 +9,7 @@ export function silentServer(words: Words): Leg {
     const { editor } = medications;
     return {
         visitor: 'patient',
+        isPlain: true,
         meetsRefusals: true,
         stops: [
             newDevice(unanswered('home')),
