@@ -171,7 +171,7 @@ test('the tour leaves no sheet or dialog out', () => {
         Object.values(views).flatMap(({ opens }) => opens ?? []),
     );
     expect([...opened, ...phoneOnly].sort()).toEqual(
-        found(/<Sheet\b|\b(ask|confirm)\(/g)
+        found(/<Sheet\b|\b(ask|confirm)[(<]/g)
             .map(({ file }) => file)
             .filter((file) => file !== 'Dialog')
             .sort(),
