@@ -61,7 +61,7 @@ const ROLES: [Role, RegExp][] = [
     ['systolic', /收縮|高壓(?!.*低壓)|\b(sys|sbp)/],
     ['diastolic', /舒張|低壓|\b(dia(stolic)?|dbp)\b/],
     ['bp', /血壓|blood ?pressure|\bbp\b/],
-    ['spo2', /血氧|spo2|oxygen|saturation/],
+    ['spo2', /血氧|spo2|\bo2\b|oxygen|saturation/],
     ['hr', /脈搏|心跳|心率|心律|\b(pul(se)?|heart ?(rate|beat)|hr|bpm)\b/],
     ['glucose', /血糖|葡萄糖|glucose|sugar|\b(bg|glu)\b|mg\/dl|mmol/],
     ['weight', /體重|weight|\b(kgs?|lbs?)\b/],

@@ -413,3 +413,16 @@ test('no cells make it throw, or give a reading that the form would refuse', asy
         { seed: 16, numRuns: 400 },
     );
 });
+
+test.each(['Sp O2 (%)', 'SpO₂', 'O2 sat'])(
+    'a sheet’s column %j is blood oxygen',
+    async (header) => {
+        const sheet = workbook({
+            Log: [
+                ['Date', 'Pulse', header],
+                ['2027-01-05 07:10', 70, 95],
+            ],
+        });
+        expect(await lines(sheet)).toContain('2027-01-05 07:10 spo2 95');
+    },
+);
