@@ -16,6 +16,9 @@ jest.mock('@/lib/timeZone', () => ({ deviceTimeZone: () => 'Asia/Taipei' }));
 jest.mock('@/features/medications/names', () => ({
     useMedicineName: () => () => 'Insulin',
 }));
+jest.mock('@/features/medications/useStays', () => ({
+    useStays: () => ({ stays: [] }),
+}));
 
 jest.useFakeTimers({ now: taipei('03-10 12:00') });
 
