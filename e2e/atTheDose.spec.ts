@@ -151,7 +151,7 @@ test.describe('the sample case', () => {
         const { plans } = await seedSampleCase(patient);
         await travelTo(taipei('2027-01-14 19:30'));
         const page = await openApp(patient, 'home', PHONE);
-        await button(page, /^In hospital\?/).click();
+        await button(page, 'Record a hospital stay').click();
         await field(page, 'Time').fill('05:00');
         await button(page, 'Hold reminders').click();
         await expect(hero(page)).toContainText(
