@@ -195,6 +195,8 @@ test('the app follows the device into Chinese, and the switch outlasts a reload'
 }) => {
     const page = await openApp(null, '', { locale: 'zh-TW' });
     await expect(button(page, '註冊新帳號')).toBeVisible();
+    // The switch does not wait for the texts of later screens.
+    await page.route('**/forHome-*', () => undefined);
     await button(page, 'English').click();
     await expect(button(page, 'Create an account')).toBeVisible();
     await page.reload();

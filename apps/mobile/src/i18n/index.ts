@@ -47,28 +47,30 @@ const FOR_HOME = {
 };
 /** How much a browser needs beyond the first areas, which its page holds. */
 type Need = 'home' | 'all';
-let needed: Need | undefined;
+/** What the screens may now be using. */
+let fetched: Need | undefined;
 
-async function applyLanguage(): Promise<void> {
+async function applyLanguage(need?: Need): Promise<void> {
     const language = currentLanguage();
-    if (needed) {
+    if (need) {
         const { texts, fetchAll } = await FOR_HOME[language]();
-        const fetched = needed === 'all' ? await fetchAll() : texts;
-        i18n.addResourceBundle(language, 'translation', fetched);
+        const words = need === 'all' ? await fetchAll() : texts;
+        i18n.addResourceBundle(language, 'translation', words);
     }
-    if (language === currentLanguage() && language !== i18n.language)
-        await i18n.changeLanguage(language);
+    if (language !== currentLanguage()) return applyLanguage(need);
+    if (language !== i18n.language) await i18n.changeLanguage(language);
 }
 
 /** It rejects if they do not arrive. A change of language then fetches as much. */
-export function fetchTexts(need: Need): Promise<void> {
-    needed = need;
-    return applyLanguage();
+export async function fetchTexts(need: Need): Promise<void> {
+    await applyLanguage(need);
+    fetched = need;
 }
 
 /** A browser that cannot fetch the chosen language stays in the one that it has. */
-export function followLanguage(): Promise<void> {
-    return applyLanguage().catch(() => undefined);
+export async function followLanguage(): Promise<void> {
+    if (currentLanguage() !== i18n.language)
+        await applyLanguage(fetched).catch(() => undefined);
 }
 
 usePreferences.subscribe(() => void followLanguage());
