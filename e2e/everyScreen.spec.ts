@@ -13,12 +13,17 @@ import { axeFaults, layoutFaults } from './tour/faults';
 import { itinerary } from './tour/itinerary';
 import { front, isHanging, waitFor } from './tour/steps';
 
-const TIGHTEST = 'en-320-dark-200%';
+// A device `skips` legs of stock cards and forms, which the tightest one checks. With SHOTS it walks them all.
 const DEVICES = {
-    'zh-390': { locale: 'zh-TW' },
+    'zh-390': { locale: 'zh-TW', skips: /silent server/ },
     // It differs from the others in layout alone, so axe would find nothing new.
-    'zh-390-200%': { locale: 'zh-TW', fontSize: 32, layoutOnly: true },
-    [TIGHTEST]: {
+    'zh-390-200%': {
+        locale: 'zh-TW',
+        fontSize: 32,
+        layoutOnly: true,
+        skips: /visitor|newcomer|new patient|old readings|silent server|lost connection/,
+    },
+    'en-320-dark-200%': {
         locale: 'en-US',
         viewport: { width: 320, height: 640 },
         colorScheme: 'dark',
@@ -57,12 +62,11 @@ async function photograph(page: Page, path: string) {
 
 for (const [
     deviceName,
-    { fontSize, layoutOnly, ...device },
+    { fontSize, layoutOnly, skips, ...device },
 ] of Object.entries<any>(DEVICES)) {
     const words = wordsFor(device);
-    const walksAll = deviceName === TIGHTEST || !!process.env.SHOTS;
     const legs = Object.entries(itinerary(words)).filter(
-        ([, { isPlain }]) => walksAll || !isPlain,
+        ([name]) => process.env.SHOTS || !skips?.test(name),
     );
     for (const [legName, leg] of legs)
         test.describe(() => {

@@ -25,8 +25,6 @@ export interface Leg {
     /** Left out, it is 18:40 on 10 March, and the server holds its samples. */
     now?: Date;
     device?: BrowserContextOptions;
-    /** It shows only stock cards, so the tightest device is enough. */
-    isPlain?: boolean;
     meetsRefusals?: boolean;
     stops: Stop[];
 }

@@ -9,7 +9,6 @@ export function silentServer(words: Words): Leg {
     const { editor } = medications;
     return {
         visitor: 'patient',
-        isPlain: true,
         meetsRefusals: true,
         stops: [
             newDevice(unanswered('home')),
