@@ -176,6 +176,34 @@ test('a snooze survives a reload, a follow-up comes if asked for, and Skip is re
     ).toBeVisible();
 });
 
+test('names that are hidden in one tab stay out of the notifications of another', async ({
+    patient,
+    openApp,
+    travelTo,
+}) => {
+    await seedPlan(patient, 'Aspirin');
+    const showNames = (on: Page) =>
+        on.getByRole('switch', { name: 'Show names in reminders' });
+    const page = await openApp(patient, 'reminders');
+    const notifications = await watchNotifications(page);
+    await expect(
+        text(page, 'Today 08:00 · Time for your medicine'),
+    ).toBeVisible();
+    await showNames(page).click();
+
+    const other = await page.context().newPage();
+    await other.goto('/app/reminders');
+    await expect(showNames(other)).toBeChecked();
+    await showNames(other).click();
+    await expect(showNames(other)).not.toBeChecked();
+    await other.close();
+
+    await travelTo(taipei('2027-03-10 08:00'));
+    await expect
+        .poll(() => notifications)
+        .toEqual(['Time for your medicine: Wed, Mar 10 08:00 · 1 medicine']);
+});
+
 test("the reminder check says how far reminders reach, sends a test and holds this device's switch", async ({
     patient,
     openApp,

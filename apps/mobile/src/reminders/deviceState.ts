@@ -2,7 +2,7 @@ import { actionSchema } from '@/device/reminders/service';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-const KEY = 'reminders';
+export const DEVICE_STATE_KEY = 'reminders';
 
 const waitingActionSchema = actionSchema.extend({ receivedAt: z.string() });
 export type WaitingAction = z.infer<typeof waitingActionSchema>;
@@ -67,7 +67,7 @@ export class DeviceState {
 
     /** Reads storage once, or again after a failure. */
     load(): Promise<void> {
-        this.loading ??= this.storage.getItem(KEY).then(
+        this.loading ??= this.storage.getItem(DEVICE_STATE_KEY).then(
             (text) => this.store.setState(parseSaved(text)),
             (failure: unknown) => {
                 this.loading = undefined;
@@ -77,11 +77,23 @@ export class DeviceState {
         return this.loading;
     }
 
+    /** Takes over what another tab has stored. An action stays with the tab that got it. */
+    async follow(): Promise<void> {
+        await this.load();
+        const stored = parseSaved(await this.storage.getItem(DEVICE_STATE_KEY));
+        const { accountId, waiting } = this.current;
+        if (stored.accountId === accountId)
+            this.store.setState({ ...stored, waiting });
+    }
+
     /** Holds at once. False means that it will not outlast this launch. */
     async update(changes: Partial<Saved>): Promise<boolean> {
         this.store.setState(changes);
         try {
-            await this.storage.setItem(KEY, JSON.stringify(this.current));
+            await this.storage.setItem(
+                DEVICE_STATE_KEY,
+                JSON.stringify(this.current),
+            );
             return true;
         } catch {
             return false;

@@ -2,6 +2,8 @@ import { afterDrawing } from '@/device/frames';
 import { runInBackground } from '@/device/reminders/background';
 import { onRecordsChanged, syncNow } from '@/features/records';
 import { i18n } from '@/i18n';
+import { onOtherTabWriteOf } from '@/lib/otherTabs';
+import { DEVICE_STATE_KEY } from '@/reminders/deviceState';
 import { engine } from '@/stores/reminders';
 import { useSession } from '@/stores/session';
 import { HOUR, TABLES, type TableName } from '@medication-reminder/core';
@@ -39,12 +41,15 @@ async function topUp(): Promise<boolean> {
     return !engine.status.getState().failed;
 }
 
-/** From now on the reminders follow the records, the session and the language. */
+/** From now on the reminders follow the records, the session, the language and other tabs. */
 export function startReminders(): void {
     const rebuild = (): void => void engine.rebuild();
     engine.connect(reminderPorts);
     useSession.subscribe(rebuild);
     i18n.on('languageChanged', rebuild);
+    onOtherTabWriteOf(DEVICE_STATE_KEY, () =>
+        engine.state.follow().then(rebuild),
+    );
     onRecordsChanged((tables) => {
         const sources = tables.filter((table) => SOURCES.includes(table));
         // When only marks or readings have changed, they are drawn first.

@@ -1,8 +1,8 @@
 import { onSessionEnded } from '@/api/client';
 import { accountOf } from '@/api/createApiClient';
-import { onOtherTabWrite } from '@/device/tabs';
 import { tokenStore } from '@/device/tokens';
 import { followLanguage } from '@/i18n';
+import { onOtherTabWriteOf } from '@/lib/otherTabs';
 import { queryClient } from '@/lib/queryClient';
 import { fetchAccount, logout } from '@/services/account';
 import { preferencesLoaded } from '@/stores/preferences';
@@ -173,8 +173,6 @@ export function restoreSession(): Promise<void> {
         // Once only: what follows the session calls the server, and is refused again.
         else if (account && !expired) useSession.setState({ expired: true });
     });
-    onOtherTabWrite((key) => {
-        if (key === ACCOUNT_KEY) void followOtherTab();
-    });
+    onOtherTabWriteOf(ACCOUNT_KEY, followOtherTab);
     return resumeOnceReadable();
 }

@@ -1,3 +1,4 @@
+import { onOtherTabWrite } from '@/device/tabs';
 import { queryClient } from '@/lib/queryClient';
 import { useSession } from '@/stores/session';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -6,8 +7,14 @@ import { useQuery } from '@tanstack/react-query';
 // A relative's own notes, by grant. They never leave her device.
 type CallNumbers = Record<string, string | undefined>;
 
+const PREFIX = 'callNumbers/';
 const keyOf = (accountId = useSession.getState().account?.id): string =>
-    `callNumbers/${accountId}`;
+    `${PREFIX}${accountId}`;
+
+onOtherTabWrite((key) => {
+    if (key.startsWith(PREFIX))
+        void queryClient.invalidateQueries({ queryKey: [key] });
+});
 
 async function readNumbers(key: string): Promise<CallNumbers> {
     return JSON.parse((await AsyncStorage.getItem(key)) ?? '{}');

@@ -1,4 +1,5 @@
 import { discardKept } from '@/lib/keptOffline';
+import { onOtherTabWriteOf } from '@/lib/otherTabs';
 import { queryClient } from '@/lib/queryClient';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
@@ -20,6 +21,7 @@ export const usePlace = create<Chosen>()(
         merge: (stored) => ({ place: null, ...(stored as Chosen) }),
     }),
 );
+onOtherTabWriteOf(KEY, usePlace.persist.rehydrate);
 
 /** Where somebody lives is theirs, so it goes with their account. */
 export async function forgetPlace(): Promise<void> {
