@@ -14,6 +14,8 @@ export type { ReminderInput };
 
 /** Of the capacity, the most that rare doses may take from the week's. */
 const RARE_SHARE = 1 / 8;
+/** The same for notices. On iOS it leaves eight times a day their whole week. */
+const NOTICE_SHARE = 1 / 16;
 
 function ahead(reminders: Reminder[], now: Date): Reminder[] {
     const past = now.toISOString();
@@ -23,6 +25,14 @@ function ahead(reminders: Reminder[], now: Date): Reminder[] {
 /** Each keeps its first place. */
 function distinct(reminders: Reminder[]): Reminder[] {
     return [...new Map(reminders.map((one) => [one.id, one])).values()];
+}
+
+/** The first of each list, then the second of each, so that none crowds out another. */
+function inTurns(lists: Reminder[][]): Reminder[] {
+    return lists
+        .flatMap((list) => list.map((one, turn) => ({ one, turn })))
+        .sort((a, b) => a.turn - b.turn)
+        .map(({ one }) => one);
 }
 
 /** All that wants the room which is left, and how many of the first are essential. */
@@ -36,19 +46,23 @@ function rank(
     const rareByPlan = rareDoseReminders(input);
     const rareUpTo = (most?: number): Reminder[] =>
         distinct(rareByPlan.flatMap((own) => own.slice(0, most))).sort(byTime);
+    const notices = NOTICES.map((source) => ahead(source(input), now));
+    const nextNotices = inTurns(notices)
+        .filter(({ at }) => at <= weekEnd)
+        .slice(0, capacity * NOTICE_SHARE);
 
     const essential = [
         ...rareUpTo(1).slice(0, capacity * RARE_SHARE),
-        ...doses.filter(inWeek),
+        // By time, so that no notice takes the room of an earlier dose.
+        ...[...doses.filter(inWeek), ...nextNotices].sort(byTime),
     ];
     const further = distinct([...rareUpTo(), ...doses]);
     const seconds = followUps
         ? ahead(followUpReminders(input, further), now)
         : [];
-    const notices = NOTICES.flatMap((source) => source(input));
     const ranked = distinct([
         ...essential,
-        ...ahead([...seconds.filter(inWeek), ...notices], now),
+        ...ahead([...seconds.filter(inWeek), ...notices.flat()], now),
         ...further,
         ...seconds,
     ]);
@@ -57,8 +71,9 @@ function rank(
 
 /**
  * At most `capacity` reminders, all after `now`, in time order. Room goes to the
- * `ASSURED`, the renew notice, each rare medicine's next dose, a week of doses, the
- * lapsed notices, that week's follow-ups and the `NOTICES`, and then further doses.
+ * `ASSURED`, the renew notice, each rare medicine's next dose, a week of doses with
+ * its next few `NOTICES`, the lapsed notices, that week's follow-ups and the other
+ * `NOTICES`, and then further doses.
  */
 export function planReminders(input: ReminderInput): Reminder[] {
     const { now, deviceZone } = input;

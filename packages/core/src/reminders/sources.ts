@@ -40,7 +40,7 @@ export const ASSURED: { source: ReminderSource; most?: number }[] = [
     { source: updateReminders },
 ];
 
-/** These come after a week of doses and before further ones, however far off. */
+/** The week's next few rank with its doses, and the rest before further doses. */
 export const NOTICES: ReminderSource[] = [
     (input) => refillReminders(input, input.supplies ?? []),
     (input) => pickUpReminders(input, input.prescriptions ?? []),
