@@ -240,6 +240,34 @@ test('an as-needed dose says when it was last taken, and a low supply is recount
     await expect.poll(() => recordedDoses(patient)).toHaveLength(4);
 });
 
+test('a count of over a year ago still warns, or asks to be made again', async ({
+    patient,
+    openApp,
+}) => {
+    const since = '2026-01-01';
+    const countedAt = taipei(`${since} 00:00`).toISOString();
+    for (const [name, count, fields] of [
+        ['Alpha', 437, {}],
+        ['Long gone', 10, {}],
+        ['Painkiller', 20, { asNeeded: true, times: [] }],
+    ] as const) {
+        const id = await seedPlan(patient, name, { since, ...fields });
+        await seedRows(patient, 'supplies', [
+            { id, count, countedAt, updatedAt: countedAt },
+        ]);
+    }
+    const page = await openApp(patient, 'home');
+    await expect(
+        text(page, 'About 4 left · runs out Sun, Mar 14'),
+    ).toBeVisible();
+
+    await text(page, 'Counted over a year ago').click();
+    await expect(page.getByRole('dialog')).toContainText('Painkiller');
+    await field(page, 'How many you have now').fill('12');
+    await button(page, 'Save').click();
+    await expect(text(page, 'Counted over a year ago')).toHaveCount(0);
+});
+
 test('abroad, a plan that keeps its home zone says so and falls due on the local clock', async ({
     patient,
     openApp,

@@ -1,3 +1,4 @@
+import { startOfMonth } from '@/database/chunks';
 import { readRecords } from '@/features/records';
 import { deviceTimeZone } from '@/lib/timeZone';
 import { ANSWERABLE_FOR } from '@/reminders/actions';
@@ -5,14 +6,18 @@ import type { ReminderRecords } from '@/reminders/ports';
 import { useRecordsState } from '@/stores/records';
 import {
     assemblePlans,
+    countAsOf,
     DANGER_LASTS,
     instantsAround,
     isMeasuring,
     rangeOfMarks,
     spanEnding,
+    supplyMarksFrom,
     toWallClock,
     type InstantRange,
     type MeasuringSource,
+    type MedPlan,
+    type Stay,
     type Supply,
     type VitalReading,
 } from '@medication-reminder/core';
@@ -32,6 +37,26 @@ async function isOnDevice(range: InstantRange): Promise<boolean> {
     if (store?.missing('dose-events', range).length)
         await store.readStored('dose-events', range).catch(() => undefined);
     return store?.missing('dose-events', range).length === 0;
+}
+
+/** The count, carried forward to where the device has every mark since. */
+async function countAtHand(
+    plan: MedPlan,
+    counted: Supply,
+    stays: Stay[],
+    range: InstantRange,
+): Promise<Supply | undefined> {
+    const { keptFrom } =
+        useRecordsState.getState().open?.store.manifest.data ?? {};
+    if (!keptFrom) return undefined;
+    const firstKept = startOfMonth(keptFrom).getTime() + ANSWERABLE_FOR;
+    // A screen may have fetched months that are not kept, so the year is tried first.
+    for (const from of [supplyMarksFrom(new Date()), new Date(firstKept)]) {
+        const supply = countAsOf(plan, counted, from, stays);
+        if (supply === 'usedUp' || supply === 'outdated') break;
+        if (await isOnDevice(sinceCount(supply, range))) return supply;
+    }
+    return undefined;
 }
 
 /** Only those on the device, since no reminder may wait for them. */
@@ -75,8 +100,12 @@ export async function readReminderRecords(
     const marks = rangeOfMarks(plans, range);
     const needed = (await isOnDevice(marks)) ? marks : range;
     const supplies: Supply[] = [];
-    for (const supply of counted.rows)
-        if (await isOnDevice(sinceCount(supply, range))) supplies.push(supply);
+    for (const row of counted.rows) {
+        const plan = plans.find(({ id, removed }) => id === row.id && !removed);
+        const supply =
+            plan && (await countAtHand(plan, row, stays.rows, range));
+        if (supply) supplies.push(supply);
+    }
     const recorded = await readRecords(
         'dose-events',
         supplies.reduce((widest, supply) => sinceCount(supply, widest), needed),

@@ -18,6 +18,7 @@ export * from './listDoses';
 export * from './marking';
 export * from './medicine';
 export { moveChoiceOf, moveTo, type MoveChoice } from './moves';
+export * from './oldCounts';
 export * from './planState';
 export { rangeOfMarks } from './rescheduled';
 export {
@@ -40,7 +41,12 @@ export {
 export * from './schemas';
 export * from './shapes';
 export * from './stays';
-export * from './supply';
+export {
+    REFILL_WARNING,
+    likelyLeft,
+    supplyStatus,
+    type SupplyStatus,
+} from './supply';
 export { planAt } from './timeline';
 export * from './waitingChange';
 export * from './word';

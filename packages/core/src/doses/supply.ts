@@ -29,7 +29,7 @@ export interface SupplyStatus {
 }
 
 /** Rounded, since tenths of a millilitre do not add up exactly in binary. */
-const rounded = (units: number): number => Number(units.toFixed(6));
+export const roundUnits = (units: number): number => Number(units.toFixed(6));
 
 function takenSince(
     plan: MedPlan,
@@ -83,13 +83,15 @@ export function supplyStatus(
 ): SupplyStatus {
     const counted = Date.parse(countedAt);
     const less = (units: number, dose: Dose): number =>
-        rounded(units - unitsOf(plan, dose, unitsPerDose));
+        roundUnits(units - unitsOf(plan, dose, unitsPerDose));
     const left = Math.max(
         0,
         takenSince(plan, recorded, counted, now).reduce(less, count),
     );
     if (plan.asNeeded) {
-        const doses = Math.floor(rounded(left / (plan.amount ?? unitsPerDose)));
+        const doses = Math.floor(
+            roundUnits(left / (plan.amount ?? unitsPerDose)),
+        );
         return { left, runsOutAt: null, low: doses <= FEW_AS_NEEDED_DOSES };
     }
 
@@ -131,5 +133,5 @@ export function likelyLeft(
     })
         .filter(({ status }) => status === 'missed')
         .reduce((sum, { amount }) => sum + (amount ?? unitsPerDose), 0);
-    return Math.max(0, rounded(left - unmarked));
+    return Math.max(0, roundUnits(left - unmarked));
 }

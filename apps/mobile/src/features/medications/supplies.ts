@@ -2,8 +2,10 @@ import { formatDay } from '@/i18n/dates';
 import { useNow } from '@/lib/useNow';
 import {
     CORRECTABLE_DAYS,
+    countAsOf,
     DAY,
     likelyLeft,
+    supplyMarksFrom,
     supplyStatus,
     toWallClock,
     type MedPlan,
@@ -17,33 +19,45 @@ import { useRecordOwner, useRecords, type RecordEdit } from '../records';
 import { amountText } from './amountWords';
 import { useStays } from './useStays';
 
-/** An older count says little, and would have years of doses loaded. */
-const COUNT_LASTS = 366 * DAY;
-
 export interface SupplyLevel
     extends Supply, SupplyStatus, Pick<MedPlan, 'unit'> {
     likelyLeft: number;
 }
 export type SupplyCount = Pick<Supply, 'count' | 'unitsPerDose'>;
 
+export interface PlanCount {
+    plan: MedPlan;
+    supply: Supply;
+}
+
+/** The plans' counts, of which the `outdated` no longer tell what is left. */
+export function useCounts(
+    plans: readonly MedPlan[],
+): Record<'current' | 'outdated', PlanCount[]> {
+    const now = useNow();
+    const { rows } = useRecords('supplies');
+    const { stays } = useStays();
+    return useMemo(() => {
+        const current: PlanCount[] = [];
+        const outdated: PlanCount[] = [];
+        for (const row of rows) {
+            const plan = plans.find(({ id }) => id === row.id);
+            if (!plan || plan.removed) continue;
+            const supply = countAsOf(plan, row, supplyMarksFrom(now), stays);
+            if (supply === 'outdated') outdated.push({ plan, supply: row });
+            else if (supply !== 'usedUp') current.push({ plan, supply });
+        }
+        return { current, outdated };
+    }, [rows, plans, now, stays]);
+}
+
 /** What is left, by plan id. Empty until the doses since the counts are loaded. */
 export function useSupplies(
     plans: readonly MedPlan[],
 ): Map<string, SupplyLevel> {
     const now = useNow();
-    const { rows } = useRecords('supplies');
     const { stays } = useStays();
-    const counts = useMemo(
-        () =>
-            rows.flatMap((supply) => {
-                const plan = plans.find(({ id }) => id === supply.id);
-                const age = now.getTime() - Date.parse(supply.countedAt);
-                return plan && !plan.removed && age < COUNT_LASTS
-                    ? { plan, supply }
-                    : [];
-            }),
-        [rows, plans, now],
-    );
+    const counts = useCounts(plans).current;
     const near = useDaysAround(0, 1);
     const earliest = Math.min(
         near.from.getTime(),

@@ -116,6 +116,8 @@ export const medications = {
         low: 'Running low',
         lowHelp:
             'Arrange a refill, then tap the medicine to enter the new count.',
+        countAgain: 'Please count again, to be warned before it runs out.',
+        outdated: 'Counted over a year ago',
         countHint: 'The new ones and those still left, together.',
         count: 'How many you have now',
         unitsPerDose: 'How many in each dose',

@@ -113,6 +113,8 @@ export const medications: Translation<typeof english> = {
         none: '已經用完',
         low: '藥快用完了',
         lowHelp: '請安排領藥，領到後點一下藥名更新數量。',
+        countAgain: '請重新清點，快用完時才能提醒您。',
+        outdated: '上次清點已超過一年',
         countHint: '新領的和剩下的加在一起。',
         count: '目前剩多少',
         unitsPerDose: '每次用掉多少',

@@ -1,20 +1,16 @@
 import { Notice, Row, RowGroup } from '@/components/ui';
 import {
+    useCounts,
     useMedicineName,
     useSupplies,
     useSupplyText,
-    type SupplyLevel,
+    type PlanCount,
 } from '@/features/medications';
 import { useNow } from '@/lib/useNow';
 import { isInUse, type MedPlan } from '@medication-reminder/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecountSheet } from './RecountSheet';
-
-interface Shortage {
-    name: string;
-    level: SupplyLevel;
-}
 
 /** One notice for all, since medicines collected together run out together. */
 export function LowSupplies({ plans }: { plans: MedPlan[] }): ReactNode {
@@ -23,13 +19,22 @@ export function LowSupplies({ plans }: { plans: MedPlan[] }): ReactNode {
     const nameOf = useMedicineName();
     const supplyText = useSupplyText();
     const levels = useSupplies(plans);
-    const [recounting, setRecounting] = useState<Shortage>();
+    const [recounting, setRecounting] = useState<PlanCount>();
     const shortages = plans.flatMap((plan) => {
-        const level = levels.get(plan.id);
-        return level?.low && isInUse(plan, now)
-            ? { name: nameOf(plan), level }
-            : [];
+        const supply = levels.get(plan.id);
+        return supply?.low && isInUse(plan, now) ? { plan, supply } : [];
     });
+    const outdated = useCounts(plans).outdated.filter(({ plan }) =>
+        isInUse(plan, now),
+    );
+    const rowOf = (count: PlanCount, detail: string): ReactNode => (
+        <Row
+            key={count.plan.id}
+            title={nameOf(count.plan)}
+            detail={detail}
+            onPress={() => setRecounting(count)}
+        />
+    );
     return (
         <>
             {shortages.length > 0 && (
@@ -40,20 +45,29 @@ export function LowSupplies({ plans }: { plans: MedPlan[] }): ReactNode {
                     message={t('medications.supply.lowHelp')}
                 >
                     <RowGroup>
-                        {shortages.map((shortage) => (
-                            <Row
-                                key={shortage.level.id}
-                                title={shortage.name}
-                                detail={supplyText(shortage.level)}
-                                onPress={() => setRecounting(shortage)}
-                            />
-                        ))}
+                        {shortages.map((low) =>
+                            rowOf(low, supplyText(low.supply)),
+                        )}
+                    </RowGroup>
+                </Notice>
+            )}
+            {outdated.length > 0 && (
+                <Notice
+                    tone="warning"
+                    icon="cube"
+                    message={t('medications.supply.countAgain')}
+                >
+                    <RowGroup>
+                        {outdated.map((old) =>
+                            rowOf(old, t('medications.supply.outdated')),
+                        )}
                     </RowGroup>
                 </Notice>
             )}
             {recounting && (
                 <RecountSheet
                     {...recounting}
+                    name={nameOf(recounting.plan)}
                     onClose={() => setRecounting(undefined)}
                 />
             )}

@@ -72,7 +72,8 @@ export function PlanList(): ReactNode {
             {level && open?.sheet === 'count' && (
                 <RecountSheet
                     name={nameOf(shown)}
-                    level={level}
+                    plan={shown}
+                    supply={level}
                     onClose={close}
                 />
             )}

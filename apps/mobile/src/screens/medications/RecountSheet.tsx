@@ -1,6 +1,6 @@
 import { FormTextField } from '@/components/form';
 import { Button, Sheet } from '@/components/ui';
-import { supplyEdit, unitText, type SupplyLevel } from '@/features/medications';
+import { supplyEdit, unitText, type PlanCount } from '@/features/medications';
 import { recountSchema } from '@/features/medications/form/readSupply';
 import { saveAndTell } from '@/features/records/saveAndTell';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -8,15 +8,15 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-interface Props {
+interface Props extends PlanCount {
     name: string;
-    level: SupplyLevel;
     onClose: () => void;
 }
 
 export function RecountSheet({
     name,
-    level: { id, unit, unitsPerDose },
+    plan: { id, unit },
+    supply: { unitsPerDose },
     onClose,
 }: Props): ReactNode {
     const { t } = useTranslation();
