@@ -2,36 +2,67 @@ import { isTableName, type Change } from '@medication-reminder/core';
 import { identityOf, type QueuedChange } from './outbox';
 import type { KeyValueStorage } from './ports';
 
-// The latest delete markers are kept for one purpose: to be sent again, so
-// that a restored backup does not bring their rows back.
+// Delete markers are kept to be sent again, so that a restored backup does not
+// bring their rows back. Full pages are filed away, and never rewritten.
 
-const KEY = 'deletions';
-const MARKERS_KEPT = 1000;
+const OPEN_PAGE = 'deletions';
+const FILED = 'deletions/';
+const PAGE_SIZE = 1000;
+
+async function readPage(
+    storage: KeyValueStorage,
+    key: string,
+): Promise<QueuedChange[]> {
+    return JSON.parse((await storage.getItem(key)) ?? '[]');
+}
+
+async function filedPages(storage: KeyValueStorage): Promise<string[]> {
+    return (await storage.getAllKeys()).filter((key) => key.startsWith(FILED));
+}
+
+/** False if it could not be stored, which must not hold up a sync. */
+async function fileAway(
+    storage: KeyValueStorage,
+    page: QueuedChange[],
+): Promise<boolean> {
+    const key = `${FILED}${(await filedPages(storage)).length}`;
+    return storage.setItem(key, JSON.stringify(page)).then(
+        () => true,
+        () => false,
+    );
+}
+
+function latestOfEach(markers: QueuedChange[]): QueuedChange[] {
+    const oldestFirst = [...markers].sort(
+        (a, b) => Date.parse(a.row.updatedAt) - Date.parse(b.row.updatedAt),
+    );
+    return [
+        ...new Map(oldestFirst.map((one) => [identityOf(one), one])).values(),
+    ];
+}
 
 export async function readDeletions(
     storage: KeyValueStorage,
 ): Promise<QueuedChange[]> {
-    return JSON.parse((await storage.getItem(KEY)) ?? '[]');
+    const keys = [...(await filedPages(storage)), OPEN_PAGE];
+    const pages = await Promise.all(keys.map((key) => readPage(storage, key)));
+    return latestOfEach(pages.flat());
 }
 
 export async function keepDeletions(
     storage: KeyValueStorage,
     changes: Change[],
 ): Promise<void> {
-    const added = changes
-        .filter(({ table, deleted }) => deleted && isTableName(table))
-        .map(({ table, row: { id, updatedAt } }) => ({
-            table,
-            row: { id, updatedAt },
-            deleted: true,
-        }));
+    const added = changes.flatMap(
+        ({ table, deleted, row: { id, updatedAt } }) =>
+            deleted && isTableName(table)
+                ? { table, row: { id, updatedAt }, deleted }
+                : [],
+    );
     if (added.length === 0) return;
-    const oldestFirst = [...(await readDeletions(storage)), ...added].sort(
-        (a, b) => Date.parse(a.row.updatedAt) - Date.parse(b.row.updatedAt),
-    );
-    const latest = new Map(oldestFirst.map((one) => [identityOf(one), one]));
-    const kept = oldestFirst.filter(
-        (one) => latest.get(identityOf(one)) === one,
-    );
-    await storage.setItem(KEY, JSON.stringify(kept.slice(-MARKERS_KEPT)));
+    const earlier = await readPage(storage, OPEN_PAGE);
+    const all = latestOfEach([...earlier, ...added]);
+    const isFiled =
+        all.length > PAGE_SIZE && (await fileAway(storage, earlier));
+    await storage.setItem(OPEN_PAGE, JSON.stringify(isFiled ? added : all));
 }

@@ -10,6 +10,8 @@ const GRACE = DAY;
 
 async function discardOfDeletedMeals(store: RecordStore): Promise<void> {
     const { accountId } = store;
+    const held = await photoStore.list(accountId);
+    if (held.length === 0) return;
     const deleted = (await readDeletions(store.storage))
         .filter(
             ({ table, row }) =>
@@ -17,8 +19,6 @@ async function discardOfDeletedMeals(store: RecordStore): Promise<void> {
                 Date.parse(row.updatedAt) < store.now() - GRACE,
         )
         .map(({ row }) => row.id);
-    if (deleted.length === 0) return;
-    const held = await photoStore.list(accountId);
     const suspects = held.filter((id) => deleted.includes(id));
     if (suspects.length === 0) return;
 

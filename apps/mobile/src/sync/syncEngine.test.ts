@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { rowFor } from '../../../server/src/records/testing/rows';
 import { NO_FAULTS, type Reply } from './testing/device';
 import { at, OFFLINE, setUpHousehold } from './testing/household';
-import { loadBackup, takeBackup } from './testing/serverState';
+import { loadBackup, storedRows, takeBackup } from './testing/serverState';
 
 const { server, patient, newDevice, onServer } = await setUpHousehold();
 const YEAR_2030 = 3 * 365 * DAY;
@@ -193,6 +193,30 @@ test('after a restore a device sends again what the backup lacked, deletes inclu
     await tablet.sync();
     expect(await Promise.all(TABLE_NAMES.map(onServer))).toEqual(before);
     expect(await tablet.read('vitals')).toEqual(await phone.read('vitals'));
+});
+
+test('an undone import of 2,500 readings stays undone through a restore', async () => {
+    const phone = await newDevice();
+    const parts = [2000, 500].map((length) =>
+        Array.from({ length }, () => ({
+            table: 'vitals' as const,
+            row: rowFor('vitals', at(7)),
+        })),
+    );
+    for (const part of parts) await phone.store.save(part);
+    await phone.sync();
+    const backup = await takeBackup(server);
+    server.clock.advance(HOUR);
+    for (const part of parts)
+        await phone.store.save(part.map((one) => ({ ...one, deleted: true })));
+    await phone.sync();
+
+    await loadBackup(server, backup);
+    expect((await storedRows(server, patient().id, 'vitals')).length).toBe(
+        2500,
+    );
+    await phone.device.launch(patient().id).sync();
+    expect((await storedRows(server, patient().id, 'vitals')).length).toBe(0);
 });
 
 test('history that has not arrived is never given as complete', async () => {

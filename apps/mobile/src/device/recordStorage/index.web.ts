@@ -5,7 +5,8 @@ import type { KeyValueStorage } from './types';
 // localStorage is quickest, but holds about five million characters, and some
 // browsers half of that. Months that would crowd out a save are kept in
 // IndexedDB instead, and their keys hold a marker. So are the long saves of an
-// import, which would otherwise have to wait for the server to make room.
+// import, which would otherwise have to wait for the server to make room, and
+// full pages of delete markers.
 
 const ROOM_FOR_MONTHS = 2_000_000;
 const ROOM_FOR_SAVES = 1_000_000;
@@ -16,6 +17,7 @@ const overflow = createStore('records', 'months');
 const monthOf = (key: string): string => /\/(\d{4}-\d\d)$/.exec(key)?.[1] ?? '';
 
 const isSave = (key: string): boolean => key.includes('/outbox/');
+const isFiled = (key: string): boolean => key.includes('/deletions/');
 const isOut = (key: string): boolean => localStorage.getItem(key) === MARKER;
 
 async function moveOut(key: string, value: string): Promise<void> {
@@ -23,6 +25,15 @@ async function moveOut(key: string, value: string): Promise<void> {
     if (localStorage.getItem(key) === null) localStorage.setItem(key, MARKER);
     await set(key, value, overflow);
     localStorage.setItem(key, MARKER);
+}
+
+/** A new value that cannot be stored leaves no key behind. */
+async function moveOutWhole(key: string, value: string): Promise<void> {
+    const isNew = localStorage.getItem(key) === null;
+    await moveOut(key, value).catch((error: unknown) => {
+        if (isNew) localStorage.removeItem(key);
+        throw error;
+    });
 }
 
 /** The oldest months, of those here and this one, that leave the rest room. */
@@ -55,10 +66,7 @@ async function storeSave(key: string, save: string): Promise<void> {
     // One that is here stays here: rewriting it must not come to depend on IndexedDB.
     if (before === null ? hasRoomFor(save) : before !== MARKER)
         return localStorage.setItem(key, save);
-    await moveOut(key, save).catch((error: unknown) => {
-        if (before === null) localStorage.removeItem(key);
-        throw error;
-    });
+    await moveOutWhole(key, save);
 }
 
 export const recordStorage: KeyValueStorage = {
@@ -68,6 +76,7 @@ export const recordStorage: KeyValueStorage = {
     },
     async setItem(key, value) {
         if (isSave(key)) return storeSave(key, value);
+        if (isFiled(key)) return moveOutWhole(key, value);
         if (!monthOf(key)) return localStorage.setItem(key, value);
         const surplus = surplusWith(key, value);
         for (const [name, text] of surplus) await moveOut(name, text);
