@@ -12,6 +12,7 @@ import { authRoutes } from './accounts/authRoutes';
 import { loadKeys } from './accounts/keys';
 import { accountRoutes } from './accounts/routes';
 import { adminRoutes } from './admin/routes';
+import { keepJournal } from './backup/journal';
 import { contentRoutes } from './content/routes';
 import { drugRoutes } from './drugs/routes';
 import { answerError, MAX_BODY_BYTES, notFound } from './http/errors';
@@ -95,6 +96,7 @@ export async function buildServer(
     for (const [name, service] of Object.entries(services))
         app.decorate(name, service);
     await settleSampleContent(app);
+    await keepJournal(app);
 
     app.setValidatorCompiler<z.ZodType>((route) =>
         validatorCompiler({ ...route, schema: z.compile(route.schema) }),

@@ -228,6 +228,7 @@ test('a new database without a log refuses, until the operator accepts that', as
     );
     await resetPassword(replacement, forgetful);
     expect(replacement.logs).toEqual([
+        expect.stringContaining('started'),
         expect.stringContaining('replacedPassword'),
     ]);
 });

@@ -15,9 +15,10 @@ import {
     readKnown,
     replacePasswordsAgain,
 } from './changesSince';
+import { epochOf, gapsSince, type Origin } from './coverage';
 import { dumpLines, loadDump } from './dump';
 import { readLines, writeLines } from './files';
-import { readJournal } from './journal';
+import { readJournal, type Journal } from './journal';
 
 /** Any of these may have been ended after the backup was made. */
 const ENDED_BY_RESTORE = [
@@ -35,15 +36,29 @@ export async function backUp(
 ): Promise<void> {
     if (existsSync(file))
         throw new StartupError(`${file} exists. Give the backup a new name.`);
+    const madeAt = Date.now();
     await db.privileged('operate').snapshot(async (tx) => {
         // A scheduled job that lacks its settings would save a new database.
         if (await isUnused(tx))
             throw new StartupError(
                 'This database is empty, so nothing was saved. Check DATABASE_URL or DATA_DIR.',
             );
-        await writeLines(file, dumpLines(tx));
+        const origin = { epoch: await epochOf(tx), madeAt };
+        await writeLines(file, dumpLines(tx, origin));
     });
     console.log(`Saved ${file}`);
+}
+
+/** Why the logs may not hold every change since the backup, if they may not. */
+function doubtAbout({ places }: Journal, origin?: Origin): string | undefined {
+    if (!origin) return 'the backup is too old to be checked against the logs';
+    const gaps = gapsSince(origin, places, Date.now()).map(
+        ({ from, to }) =>
+            `from ${new Date(from).toISOString()} to ${new Date(to).toISOString()}`,
+    );
+    return gaps.length > 0
+        ? `the logs do not cover the time ${gaps.join(', or ')}`
+        : undefined;
 }
 
 /**
@@ -58,7 +73,7 @@ export async function restore(db: Database, args: string[]): Promise<void> {
             `${LOCK_SCHEMA}; lock table deleted_accounts, passwords`,
         );
         const known = await readKnown(tx);
-        await loadDump(tx, readLines(file, { gzipped: true }));
+        const origin = await loadDump(tx, readLines(file, { gzipped: true }));
         for (const table of ENDED_BY_RESTORE) await tx.orm.delete(table);
         await tx.orm.update(cursorEpoch).set({ epoch: sql`default` });
         const deleted = await deleteAgain(tx, [
@@ -66,9 +81,10 @@ export async function restore(db: Database, args: string[]): Promise<void> {
             ...known.deleted,
         ]);
         const { restored, unknown } = await countAccounts(tx, known);
-        if (unknown > 0 && !journal.isLog && !args.includes(ACCEPT))
+        const doubt = unknown > 0 && doubtAbout(journal, origin);
+        if (doubt && !args.includes(ACCEPT))
             throw new StartupError(
-                `This database knows nothing of ${unknown} of the backup's accounts, so deleted accounts and replaced passwords could come back. Name the server's logs since the backup. If they are lost, or nothing has changed since, add ${ACCEPT}. Nothing was changed.`,
+                `This database knows nothing of ${unknown} of the backup's accounts, and ${doubt}. Deleted accounts and replaced passwords could come back. Name every server's logs since the backup. If they are lost, or no server ran then, add ${ACCEPT}. Nothing was changed.`,
             );
         const locked = await replacePasswordsAgain(tx, known, journal);
         const hidden = await hideAgain(tx, known, journal, {

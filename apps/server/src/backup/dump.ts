@@ -8,6 +8,7 @@ import {
     type AppliedMigration,
 } from '../db/migrate';
 import { StartupError } from '../startupError';
+import type { Origin } from './coverage';
 
 // A dump is lines of text, the same for both engines: a JSON header, then
 // `<table> <JSON array of rows>` as often as needed, then `end`.
@@ -19,6 +20,8 @@ const ROWS_PER_LINE = 2000;
 interface Header {
     format: string;
     migrations: AppliedMigration[];
+    /** Older backups lack it. */
+    origin?: Origin;
 }
 
 /** Each table comes after those that its foreign keys point to. */
@@ -52,10 +55,14 @@ function onOneLine(json: string): string {
 }
 
 /** `tx` must be a snapshot, so that all tables are of one moment. */
-export async function* dumpLines(tx: Queries): AsyncGenerator<string> {
+export async function* dumpLines(
+    tx: Queries,
+    origin: Origin,
+): AsyncGenerator<string> {
     const header: Header = {
         format: FORMAT,
         migrations: await appliedMigrations(tx),
+        origin,
     };
     yield `${JSON.stringify(header)}\n`;
     for (const table of await tablesInOrder(tx)) {
@@ -76,10 +83,16 @@ export async function* dumpLines(tx: Queries): AsyncGenerator<string> {
 const notABackup = (): StartupError =>
     new StartupError('That is not a whole backup. Nothing was changed.');
 
+function readHeader(line = ''): Header {
+    if (!line.startsWith(`{"format":"${FORMAT}"`)) throw notABackup();
+    return JSON.parse(line) as Header;
+}
+
 /** Leaves the empty tables of the release that made the dump. */
-async function rebuildSchema(tx: Queries, headerLine = ''): Promise<string[]> {
-    if (!headerLine.startsWith(`{"format":"${FORMAT}"`)) throw notABackup();
-    const { migrations } = JSON.parse(headerLine) as Header;
+async function rebuildSchema(
+    tx: Queries,
+    { migrations }: Header,
+): Promise<string[]> {
     requireKnown(migrations, 'The backup');
 
     const quoted = (names: string[]): string => `"${names.join('", "')}"`;
@@ -101,8 +114,9 @@ async function rebuildSchema(tx: Queries, headerLine = ''): Promise<string[]> {
 export async function loadDump(
     tx: Queries,
     lines: AsyncIterableIterator<string>,
-): Promise<void> {
-    const tables = await rebuildSchema(tx, (await lines.next()).value);
+): Promise<Origin | undefined> {
+    const header = readHeader((await lines.next()).value);
+    const tables = await rebuildSchema(tx, header);
     // Triggers would take a restored row for an edit, and undo an approval.
     const setTriggers = (state: string): Promise<unknown> =>
         tx.script(
@@ -126,4 +140,5 @@ export async function loadDump(
     if (!ended) throw notABackup();
     await setTriggers('enable');
     await applyMigrations(tx, readMigrations());
+    return header.origin;
 }
