@@ -47,8 +47,8 @@ for (const { name, visitor, route, timezoneId = 'Asia/Taipei', steps } of FLOWS)
 test('the flows leave no main button out', () => {
     // The lock, the iPhone's date sheet, Android's exact alarms, and sharing a PDF.
     const phoneOnly = [
-        'LockPanel',
-        'LockPanel',
+        'LockScreen',
+        'LockScreen',
         'PickerField',
         'ReminderPrimer',
         'ReportSheet',

@@ -309,6 +309,27 @@ test('Back from the password returns to the lock, and never gets past it', async
     expect(currentRoute()).toBe('Lock');
 });
 
+test('over an open screen, Back leaves the password and then the app, and never that screen', async () => {
+    const exit = jest
+        .spyOn(BackHandler, 'exitApp')
+        .mockImplementation(() => {});
+    await open('Settings');
+    act(() => navigationRef.navigate('VitalEntry', { type: 'weight' }));
+    act(() => useSession.setState({ covered: true }));
+    await settle();
+    await press('Use my password');
+    expect(screen.getByLabelText('Password')).toBeTruthy();
+
+    await pressAndroidBack();
+    expect(screen.queryByLabelText('Password')).toBeNull();
+    expect(exit).not.toHaveBeenCalled();
+    await pressAndroidBack();
+    expect(exit).toHaveBeenCalledTimes(1);
+    expect(currentRoute()).toBe('VitalEntry');
+    act(() => useSession.setState({ covered: false }));
+    await settle();
+});
+
 test('Home returns to its top after a long absence, and at a second press on its tab', async () => {
     await open('Home');
     const scrollTo = jest.mocked(ScrollView.prototype.scrollTo);

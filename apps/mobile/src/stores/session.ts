@@ -9,7 +9,7 @@ export interface Session {
     expired: boolean;
     /** Waiting for biometrics. Reminders go on; their actions wait. */
     locked: boolean;
-    /** Locked on a return, over screens that keep what was typed. `locked` then asks for the password. */
+    /** Locked on a return, over screens that keep what was typed. */
     covered: boolean;
 }
 
@@ -24,8 +24,7 @@ export const useSession = create<Session>(() => ({
 /** For `setState`, once the person is known or gone. */
 export const UNLOCKED = { locked: false, covered: false } as const;
 
-export const useIsCovered = (): boolean =>
-    useSession(({ covered, locked }) => covered && !locked);
+export const useIsCovered = (): boolean => useSession(({ covered }) => covered);
 
 export function patientIdOf({ account }: Session): string | undefined {
     return account?.profile?.role === 'patient' ? account.id : undefined;

@@ -84,6 +84,9 @@ async function passTo(
 export async function beginSession(tokens: Tokens): Promise<void> {
     const previous = useSession.getState().account;
     if (previous && previous.id !== accountOf(tokens)) {
+        // Questions may follow, and none shows over a cover.
+        if (useSession.getState().covered)
+            useSession.setState({ locked: true, covered: false });
         const heir = await inheritLostAccount(previous, tokens);
         if (!heir && !(await confirmSignOut(previous))) return revoke(tokens);
         if (heir && heir !== 'deleted')

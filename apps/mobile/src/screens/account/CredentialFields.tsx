@@ -16,7 +16,9 @@ interface Props {
 export function useHeldIdentifier(): string {
     return useSession(
         (session) =>
-            (session.account?.profile?.role === 'patient' || session.locked
+            (session.account?.profile?.role === 'patient' ||
+            session.locked ||
+            session.covered
                 ? session.account?.identifier
                 : '') ?? '',
     );

@@ -85,6 +85,8 @@ api.defaults.adapter = async (config) => {
     const data = {
         '/account': account,
         '/auth/login': tokens,
+        '/auth/request-reset': { challengeId: id },
+        '/auth/reset-password': tokens,
         '/sync': {
             cursor: String(uploaded.length),
             changes: cursor
@@ -117,6 +119,8 @@ async function press(name: string | RegExp, role = 'button') {
     );
     await act(async () => fireEvent.press(control));
 }
+const type = async (label: string | RegExp, text: string) =>
+    fireEvent.changeText(await screen.findByLabelText(label, {}, SLOW), text);
 const prompts = (...errors: (Biometrics.LocalAuthenticationError | null)[]) =>
     errors.forEach((error) =>
         biometrics.authenticateAsync.mockResolvedValueOnce(
@@ -234,6 +238,40 @@ describe('the lock', () => {
         await press('Unlock');
         await press('Yes');
         expect(screen.getByDisplayValue('61')).toBeTruthy();
+    });
+
+    test.each([
+        [
+            'the password',
+            async () => {
+                await type('Password', 'the password');
+                await press('Sign in');
+            },
+        ],
+        [
+            'a new password',
+            async () => {
+                await press('Forgot password');
+                await type('New password', 'another password');
+                await press('Send me a code');
+                await type('One-time code', '123456');
+            },
+        ],
+    ])('keeps a half-typed form when it is opened with %s', async (_, open) => {
+        prompts(null, 'user_cancel');
+        await openApp({ biometrics: true });
+        await screen.findByRole(TAB, { name: 'Home' }, SLOW);
+        act(() => navigationRef.navigate('VitalEntry', { type: 'weight' }));
+        await type('Weight', '61');
+        await returnAfter(5);
+        await press('Use my password');
+        await press('Back');
+        await press('Use my password');
+        expect(screen.getByDisplayValue(account.identifier)).toBeTruthy();
+        expect(screen.queryByDisplayValue('61')).toBeNull();
+
+        await open();
+        await screen.findByDisplayValue('61', {}, SLOW);
     });
 
     test('is not dodged by setting the clock back, and takes the password on a return too', async () => {
