@@ -132,3 +132,22 @@ test('a file too long for the browser’s quick storage is stored offline, and s
         })
         .toEqual([[{ count: 20_000 }]]);
 });
+
+test("a file's dangerous reading is answered if it is recent", async ({
+    openApp,
+    patient,
+}) => {
+    const page = await openApp(patient, 'health');
+    await button(page, 'Bring in old readings').click();
+    await chooseFile(
+        fromFile(page),
+        'meter.csv',
+        'Date,Time,Systolic,Diastolic\n2027-03-09,07:40,210,100\n2027-03-10,07:40,195,100',
+    );
+    await button(page, 'Add 2 readings').click();
+    const advice = page.getByRole('dialog');
+    await expect(advice).toContainText(/195\/100.*contact a doctor now/s);
+    await button(advice, 'OK').click();
+    await expect.poll(() => stored(patient)).toHaveLength(2);
+    await expect(advice).toBeHidden();
+});

@@ -35,7 +35,7 @@ export function readings({ common, measuring, vitals }: Words): Flow {
             twice('LatestCard', record, form.second),
             type(pair.v1, '190/100'),
             twice('VitalEntryForm', common.save, medical.dangerTitle),
-            twice('questions', medical.again, noDialog),
+            twice('advice', medical.again, noDialog),
             type(pair.v1, '135/88'),
             type(form.companion, '172'),
             press(common.save),

@@ -36,7 +36,7 @@ export function readingsAndTheAccount({
                             save,
                         ],
                         shows: vitals.medical.dangerTitle,
-                        opens: 'questions',
+                        opens: 'advice',
                     },
                 },
             },

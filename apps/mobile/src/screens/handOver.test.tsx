@@ -8,7 +8,7 @@ import { shareFile } from '@/device/shareFile';
 import { operatorConfigQuery } from '@/features/catalog/queries';
 import { useHotline } from '@/features/hotline/useHotline';
 import { sendInvite } from '@/features/sharedByMe/passInvite';
-import { answerDanger } from '@/features/vitals/questions';
+import { answerDanger } from '@/features/vitals/advice';
 import { afterEach, describe, expect, test } from '@jest/globals';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import {

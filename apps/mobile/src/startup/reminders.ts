@@ -5,7 +5,7 @@ import { i18n } from '@/i18n';
 import { onOtherTabWriteOf } from '@/lib/otherTabs';
 import { DEVICE_STATE_KEY } from '@/reminders/deviceState';
 import { engine } from '@/stores/reminders';
-import { useSession } from '@/stores/session';
+import { untilSession, useSession } from '@/stores/session';
 import { HOUR, TABLES, type TableName } from '@medication-reminder/core';
 import { AppState } from 'react-native';
 import { reminderPorts } from './reminderPorts';
@@ -21,20 +21,9 @@ const SOURCES: TableName[] = [
     'visits',
 ];
 
-function sessionRestored(): Promise<void> {
-    return new Promise((resolve) => {
-        if (useSession.getState().restored) return resolve();
-        const stop = useSession.subscribe(({ restored }) => {
-            if (!restored) return;
-            stop();
-            resolve();
-        });
-    });
-}
-
 /** The system may cut this short, so what the device knows is scheduled first. */
 async function topUp(): Promise<boolean> {
-    await sessionRestored();
+    await untilSession(({ restored }) => restored);
     await engine.rebuild();
     await syncNow();
     await engine.rebuild();

@@ -26,6 +26,19 @@ export const UNLOCKED = { locked: false, covered: false } as const;
 
 export const useIsCovered = (): boolean => useSession(({ covered }) => covered);
 
+export function untilSession(
+    holds: (session: Session) => boolean,
+): Promise<void> {
+    return new Promise((resolve) => {
+        if (holds(useSession.getState())) return resolve();
+        const stop = useSession.subscribe((session) => {
+            if (!holds(session)) return;
+            stop();
+            resolve();
+        });
+    });
+}
+
 export function patientIdOf({ account }: Session): string | undefined {
     return account?.profile?.role === 'patient' ? account.id : undefined;
 }

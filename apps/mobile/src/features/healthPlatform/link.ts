@@ -1,11 +1,18 @@
 import { healthPlatform } from '@/device/healthPlatform';
 import { deviceTimeZone } from '@/lib/timeZone';
-import { useSession } from '@/stores/session';
-import { DAY, HOUR, readingsFromSamples } from '@medication-reminder/core';
+import { untilSession, useSession } from '@/stores/session';
+import {
+    dangerOf,
+    DAY,
+    HOUR,
+    readingsFromSamples,
+    type VitalReading,
+} from '@medication-reminder/core';
 import { useQuery } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { offerRecords, readRecords, serverNow } from '../records';
 import { setDeviceLinks, useDeviceLinks } from '../settings/deviceLinks';
+import { answerImported } from '../vitals/advice';
 
 /** As far back as Health Connect lets an app read. */
 export const IMPORT_DAYS = 30;
@@ -35,6 +42,20 @@ export function linkedPatient(): string | undefined {
     return useDeviceLinks.getState().healthPlatform ? account?.id : undefined;
 }
 
+/** The ids of dangerous readings. One that was not stored, or was deleted, is read again. */
+const answered = new Set<string>();
+
+async function answerOnce(
+    patientId: string,
+    readings: VitalReading[],
+): Promise<void> {
+    await untilSession(({ locked, covered }) => !locked && !covered);
+    if (linkedPatient() !== patientId) return;
+    const unanswered = readings.filter(({ id }) => !answered.has(id));
+    for (const { id } of unanswered.filter(dangerOf)) answered.add(id);
+    await answerImported(unanswered);
+}
+
 async function importReadings(
     patientId: string,
 ): Promise<Partial<ImportState>> {
@@ -54,6 +75,8 @@ async function importReadings(
         now,
         timeZone: deviceTimeZone(),
     }).filter(({ id }) => !known.has(id));
+    // Storing needs the network, for which advice must not wait.
+    void answerOnce(patientId, fresh);
     if (fresh.length > 0 && linkedPatient() === patientId)
         await offerRecords('vitals', fresh);
     // A type that failed is asked for the same days again.

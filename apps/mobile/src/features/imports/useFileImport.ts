@@ -15,6 +15,7 @@ import {
 } from '@medication-reminder/core';
 import { useState } from 'react';
 import { serverNow } from '../records';
+import { answerImported } from '../vitals/advice';
 import {
     addition,
     ImportError,
@@ -84,6 +85,7 @@ export function useFileImport(): FileImport {
     /** If the device fills up half-way, what was stored is said, and can be undone. */
     async function save(readings: VitalReading[]): Promise<void> {
         await onProgress(0);
+        void answerImported(readings);
         await saveInParts(readings.map(addition), (count) => {
             setStage({
                 at: 'saved',

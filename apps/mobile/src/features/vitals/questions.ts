@@ -1,23 +1,12 @@
 import { ask, confirm } from '@/components/ui';
 import { i18n } from '@/i18n';
-import { formatDate } from '@/i18n/dates';
 import {
-    dangerOf,
     findSlip,
-    isCurrent,
-    measuredAt,
     VITALS,
     withoutStrayDigit,
-    type VitalReading,
     type VitalType,
 } from '@medication-reminder/core';
-import { callEmergency, emergencyChoice } from '../hotline/emergency';
-import { findingText, untilAnswered } from './danger';
 import { withUnit } from './words';
-
-const USUAL_STEPS = ['measureAgain', 'contactDoctor', 'ifUnwell'] as const;
-const LOW_GLUCOSE_STEPS = ['sugarNow', 'sugarAgain', 'cannotSwallow'] as const;
-const EARLIER_STEPS = ['measureNow', 'tellDoctor', 'ifUnwell'] as const;
 
 /** The value to save, or undefined when the person wants to correct it. */
 export async function questionSlip(
@@ -85,49 +74,4 @@ export async function questionPulse(
             },
         ],
     });
-}
-
-/** Says what to do about dangerous readings. True means that another follows. */
-export async function answerDanger(saved: VitalReading[]): Promise<boolean> {
-    const findings = saved.filter(dangerOf).map(findingText);
-    if (findings.length === 0) return false;
-
-    const needsSugar = saved.some(
-        (reading) => reading.type === 'glucose' && dangerOf(reading) === 'low',
-    );
-    const current = isCurrent(saved[0]!, new Date());
-    const { date, time } = measuredAt(saved[0]!);
-    const when = `${formatDate(date)} ${time}`;
-    const stepsNow = needsSugar ? LOW_GLUCOSE_STEPS : USUAL_STEPS;
-    const steps = (current ? stepsNow : EARLIER_STEPS).map(
-        (step, index) => `${index + 1}. ${i18n.t(`vitals.medical.${step}`)}`,
-    );
-    const advise = (): Promise<'again' | 'call' | 'close' | undefined> =>
-        ask({
-            icon: 'warning',
-            tone: 'danger',
-            title: current
-                ? i18n.t('vitals.medical.dangerTitle')
-                : i18n.t('vitals.medical.earlierTitle', { when }),
-            message: [
-                findings.join('\n'),
-                steps.join('\n'),
-                i18n.t('vitals.medical.nobodyWatches'),
-            ].join('\n\n'),
-            choices: [
-                {
-                    label: i18n.t(
-                        current
-                            ? 'vitals.medical.again'
-                            : 'vitals.form.anotherThen',
-                    ),
-                    value: 'again',
-                },
-                emergencyChoice(),
-                { label: i18n.t('common.ok'), value: 'close' },
-            ],
-        });
-    const answer = await untilAnswered(advise);
-    if (answer === 'call') await callEmergency();
-    return answer === 'again';
 }

@@ -8,6 +8,7 @@ import { healthPlatform } from '@/device/healthPlatform';
 import { photoStore } from '@/device/photos/store';
 import type { NotificationCentre } from '@/device/reminders/testing/notificationCentre';
 import { forgetAccount, restoreSession } from '@/features/account/session';
+import { useHealthImport } from '@/features/healthPlatform/link';
 import { navigationRef } from '@/lib/navigationRef';
 import { queryClient } from '@/lib/queryClient';
 import { launch } from '@/startup/launch';
@@ -77,6 +78,7 @@ const tokens = {
     refreshToken: 'refresh',
 };
 let uploaded: { table: string; row: object }[] = [];
+let online = true;
 
 // The browser tests use the real server. Here it only echoes what it is sent.
 api.defaults.adapter = async (config) => {
@@ -99,7 +101,7 @@ api.defaults.adapter = async (config) => {
             serverTime: new Date().toISOString(),
         },
     }[config.url];
-    if (!data) throw new ApiError(0, 'unreachable');
+    if (!data || !online) throw new ApiError(0, 'unreachable');
     return { data, status: 200, statusText: '', headers: {}, config };
 };
 
@@ -153,6 +155,7 @@ async function returnAfter(minutes: number) {
 
 beforeEach(() => {
     uploaded = [];
+    online = true;
     for (const mock of [biometrics.authenticateAsync, platform.read])
         mock.mockReset();
     biometrics.hasHardwareAsync.mockResolvedValue(true);
@@ -348,6 +351,63 @@ test('a health type that fails is told of, and the others are imported', async (
     await press('Settings', TAB);
     await see(/^Some kinds of reading could not be copied/);
     expect(uploaded).toMatchObject([{ table: 'vitals', row: { v1: 61 } }]);
+});
+
+describe('a dangerous reading from the health platform', () => {
+    const glucose = (v1: number, minutesAgo: number) => ({
+        type: 'glucose',
+        unit: 'mg/dL',
+        v1,
+        at: new Date(Date.now() - minutesAgo * 60_000),
+    });
+    const imported = () =>
+        waitFor(
+            () => expect(useHealthImport.getState().outcome).toBe('done'),
+            SLOW,
+        );
+
+    test('is answered once, after unlocking', async () => {
+        prompts('user_cancel', null);
+        platform.read.mockResolvedValue([glucose(52, 10)]);
+        await openApp({ healthPlatform: true, biometrics: true });
+        await imported();
+        expect(screen.queryByText(/52 mg/)).toBeNull();
+
+        await press('Unlock');
+        await see(/52 mg\/dL: Very low.*take 15 g of sugar now/s);
+        await press('OK');
+        await returnAfter(1);
+        await imported();
+        expect(screen.queryByText(/52 mg/)).toBeNull();
+    });
+
+    test('is answered offline too, without saying that it was saved', async () => {
+        await openApp({ healthPlatform: true });
+        await screen.findByRole(TAB, { name: 'Home' }, SLOW);
+        online = false;
+        platform.read.mockResolvedValue([glucose(53, 90)]);
+        await returnAfter(1);
+        await see(/53 mg\/dL: Very low, at .*measure now/s);
+        expect(screen.queryByText(/Saved|sugar/)).toBeNull();
+        await press('OK');
+        await returnAfter(1);
+        expect(screen.queryByText(/53 mg/)).toBeNull();
+    });
+
+    test('gets no first aid once a later reading has followed', async () => {
+        platform.read.mockResolvedValue([glucose(55, 30), glucose(120, 4)]);
+        await openApp({ healthPlatform: true });
+        await see(/55 mg\/dL: Very low.*Tell your doctor/s);
+        await press('OK');
+    });
+
+    test('of yesterday is only marked', async () => {
+        platform.read.mockResolvedValue([glucose(54, 1440), glucose(110, 5)]);
+        await openApp({ healthPlatform: true });
+        await imported();
+        expect(uploaded).toHaveLength(2);
+        expect(screen.queryByText(/needs attention/)).toBeNull();
+    });
 });
 
 test('the health switch stays off when refused, imports when allowed, and stops when off', async () => {

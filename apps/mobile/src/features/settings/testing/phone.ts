@@ -63,6 +63,7 @@ export function createPhone(serverUrl: string) {
             'expo-network': { addNetworkStateListener: () => {} },
             'expo-localization': { getLocales: () => [] },
             '@/components/ui': { confirm: phone.confirm },
+            '@/features/vitals/advice': { answerImported: async () => {} },
             '@/lib/serverUrl': { serverUrl },
             '@/lib/timeZone': { deviceTimeZone: () => 'Asia/Taipei' },
             '@/device/shareFile': { clearSharedFiles: () => {} },
