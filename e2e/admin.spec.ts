@@ -276,6 +276,46 @@ test('a double click saves once, and a colleague’s change or deletion loses no
     );
 });
 
+test('a save keeps the partner hidden, the medicine retired and the article’s date that a colleague set', async ({
+    admin,
+    server,
+}) => {
+    const colleague = await signInAsEditor(server, 'colleague@example.com');
+    for (const [path, label, edited, theirs] of [
+        ['/partner-services', 'Chinese title', 'titleZh', { active: false }],
+        ['/medicines', 'Chinese name', 'nameZh', { active: false }],
+        [
+            '/articles',
+            'Title',
+            'title',
+            { publishedAt: '2027-08-01T00:00:00.000Z' },
+        ],
+    ] as const) {
+        const listed = async () => (await succeeded(colleague.get(path))).items;
+        const [row] = await listed();
+        await admin.goto(`${server.url}/admin/#${path}/${row.id}`);
+        await expect(field(admin, label)).toHaveValue(row[edited]);
+        await field(admin, label).fill('我的修改');
+        await succeeded(
+            colleague.put(`${path}/${row.id}`, { ...row, ...theirs }),
+        );
+        await button(admin, 'Save').click();
+        await expect(
+            text(admin, 'A colleague has saved a newer'),
+        ).toBeVisible();
+        await button(admin, 'Save').click();
+        await expect(button(admin, 'Save')).toBeHidden();
+        expect(await listed()).toContainEqual(
+            expect.objectContaining({
+                id: row.id,
+                [edited]: '我的修改',
+                ...theirs,
+            }),
+        );
+        await admin.reload();
+    }
+});
+
 test.describe('in a Chinese browser with a new production database', () => {
     test.use({ locale: 'zh-TW', serverOptions: { mode: 'production' } });
 

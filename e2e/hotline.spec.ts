@@ -30,6 +30,24 @@ test.describe('with a toll-free number', () => {
     });
 });
 
+test.describe('with a Taipei number', () => {
+    const HOTLINE_NUMBER = '+886 (0)2 0000-0000';
+    test.use({ serverOptions: { env: { HOTLINE_NUMBER } } });
+
+    test('it is not called toll-free, and is dialled without its 0', async ({
+        openApp,
+        patient,
+    }) => {
+        const page = await openApp(patient, 'hotline');
+        const dialled = await watchDialer(page);
+        await expect(text(page, 'at your usual call rate')).toBeVisible();
+        await expect(text(page, /toll-free/i)).toBeHidden();
+        await button(page, 'Call the hotline').click();
+        await button(page, 'Call anyway').click();
+        await expect.poll(() => dialled).toEqual(['tel:+886200000000']);
+    });
+});
+
 test('acceptance check 7: Thursday 12:30 is closed and warns; 14:00 dials at once', async ({
     openApp,
     patient,
