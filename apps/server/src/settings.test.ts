@@ -20,6 +20,12 @@ test('by default the server is local, on loopback, with a hotline that reaches n
     });
 });
 
+test('by default texts have a daily ceiling, and a much lower one abroad', () => {
+    expect(
+        readSettings({ SMS_GATEWAY_URL: 'http://127.0.0.1/relay' }).smsGateway,
+    ).toMatchObject({ perDay: 2000, abroadPerDay: 50 });
+});
+
 test.each(Object.keys(production).filter((name) => name !== 'MODE'))(
     'production names a missing %s',
     (name) => {

@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { root } from '../../../../scripts/lib/run.js';
+import { SAVED } from '../backup/testing/savedDatabases';
 import { rowFor } from '../records/testing/rows';
 import { createTestDatabase, succeeded, TEST_PASSWORD } from '../testing';
 import { bundledCommand, launch, serving } from '../testing/process';
@@ -115,6 +116,18 @@ test('a command names the database that it works on, but not its password', asyn
     const { pathname, host, password } = new URL(env.DATABASE_URL);
     expect(output).toContain(`${pathname.slice(1)} at ${host}`);
     expect(output).not.toContain(password);
+});
+
+test('a restore into a new database without logs fails, until the operator accepts that', async () => {
+    const { env, remove } = await createTestDatabase();
+    onTestFinished(remove);
+    const restore = [...command, 'restore', join(SAVED, '0001_second.gz')];
+    const accept = '--accept-unknown-changes';
+    expect(await launch(restore, env).exited).toEqual({
+        code: 1,
+        output: expect.stringContaining(accept),
+    });
+    expect((await launch([...restore, accept], env).exited).code).toBe(0);
 });
 
 test('a disk that takes no more ends a first start with a plain message, and the next start works', async () => {

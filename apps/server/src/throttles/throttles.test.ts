@@ -71,6 +71,18 @@ test('guesses from many addresses stop at fifty, and one IPv6 line is one addres
     ).toEqual({ 401: 10, 429: 1 });
 });
 
+test('behind a proxy, 300 wrong passwords lock out only their sender, and are logged', async () => {
+    const { identifier } = await server.signUpViewer();
+    const sprayer = from('203.0.113.200');
+    for (let sent = 0; sent < 300; sent += 10)
+        await statusesOf(10, (i) => login(sprayer, `${sent + i}@example.com`));
+    const statusFrom = async (client: Client) =>
+        (await login(client, identifier, TEST_PASSWORD)).status;
+    expect(await statusFrom(sprayer)).toBe(429);
+    expect(await statusFrom(from('203.0.113.201'))).toBe(200);
+    expect(server.logs.join()).toContain('wrong passwords from address');
+});
+
 test('right passwords are not counted', async () => {
     const person = await server.signUpViewer();
     for (let i = 0; i < 12; i++)
