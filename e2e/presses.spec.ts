@@ -1,4 +1,4 @@
-import { button, expect, taipei, test } from './support/fixtures';
+import { button, expect, taipei, test, text } from './support/fixtures';
 import { group, seedPlan } from './support/medications';
 
 test.use({ now: taipei('2027-03-10 08:05') });
@@ -32,4 +32,34 @@ test('a pressed button is busy and keeps its place, and the tick waits until the
 
     await lock.evaluate(({ release }) => release());
     await expect(group(page, '08:00')).toContainText('Skipped');
+});
+
+test('a held button looks pressed, and sliding off it does nothing', async ({
+    patient,
+    openApp,
+}) => {
+    await seedPlan(patient, 'Alpha', { times: ['08:00'] });
+    const page = await openApp(patient, 'home');
+    const taken = button(page, 'Taken: Alpha');
+    await taken.hover();
+    await page.mouse.down();
+    await expect(taken).not.toHaveCSS('transform', 'none');
+
+    await page.mouse.move(0, 0);
+    await page.mouse.up();
+    await expect(taken).toHaveCSS('transform', 'none');
+    await page.reload();
+    await expect(taken).toBeVisible();
+});
+
+test('a page is turned by every press, also before it is drawn', async ({
+    patient,
+    openApp,
+}) => {
+    const page = await openApp(patient, 'health');
+    await button(page, 'Earlier days').evaluate((earlier: HTMLElement) => {
+        earlier.click();
+        queueMicrotask(() => earlier.click());
+    });
+    await expect(text(page, 'Feb 18 – Feb 24')).toBeVisible();
 });

@@ -60,6 +60,7 @@ export function readings({ common, measuring, vitals }: Words): Flow {
             twice('ReportSheet', vitals.report.printOrSave, dialog),
             dismiss,
             choose(types.bp.short),
+            waitFor(vitals.homeWeek.start),
             open(vitals.target.title),
             press(vitals.target.offer),
             twice('VitalTargetScreen', common.save, common.saved),

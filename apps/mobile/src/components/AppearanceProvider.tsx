@@ -12,7 +12,12 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_900Black } from '@expo-google-fonts/inter/900Black';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
-import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import {
+    useDeferredValue,
+    useMemo,
+    type PropsWithChildren,
+    type ReactNode,
+} from 'react';
 import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
 
 export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
@@ -45,7 +50,10 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
         [scheme, systemFont, systemScale, appScale, cramped],
     );
 
+    // Every text follows it, so the switch that changed it shows first.
+    const drawn = useDeferredValue(appearance);
+
     // A browser swaps fonts in as they arrive; a phone would not redraw.
     if (Platform.OS !== 'web' && !fontsLoaded && !fontError) return null;
-    return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
+    return <AppearanceContext value={drawn}>{children}</AppearanceContext>;
 }

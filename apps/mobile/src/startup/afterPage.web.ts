@@ -23,7 +23,7 @@ async function startHome(): Promise<HomeScript> {
 
 async function fetchUpTo(screen = ''): Promise<void> {
     const { screens, fetchLaterScreens } = await (home ??= startHome());
-    if (screen in screens) return;
+    if (screen in screens || useScripts.getState().screens !== screens) return;
     const [all] = await Promise.all([fetchLaterScreens(), fetchTexts('all')]);
     useScripts.setState({ screens: all });
 }

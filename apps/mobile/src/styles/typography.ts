@@ -36,8 +36,15 @@ export function maxScaleOf(variant: TextVariant): number {
     return HEADLINE_SCALES[variant] ?? MAX_TEXT_SCALE;
 }
 
-// A browser draws a registered style far faster than a new object.
-const registered = new Map<string, TextStyle>();
+const registered: Record<string, TextStyle> = {};
+
+/** A browser draws a registered style far faster than a new object. */
+export function registeredStyle(
+    key: string,
+    build: () => TextStyle,
+): TextStyle {
+    return (registered[key] ??= StyleSheet.create({ text: build() }).text);
+}
 
 export function useTextStyle(
     variant: TextVariant,
@@ -48,16 +55,9 @@ export function useTextStyle(
     const room = Math.max(1, maxScale / appearance.systemScale);
     const scale = Math.min(appearance.appScale, room);
     const key = `${variant} ${scale} ${appearance.systemFont}`;
-    let style = registered.get(key);
-    if (!style) {
-        style = StyleSheet.create({
-            text: {
-                ...face(variant, appearance),
-                fontSize: size * scale,
-                lineHeight: line * scale,
-            },
-        }).text;
-        registered.set(key, style);
-    }
-    return style;
+    return registeredStyle(key, () => ({
+        ...face(variant, appearance),
+        fontSize: size * scale,
+        lineHeight: line * scale,
+    }));
 }

@@ -1,7 +1,9 @@
 import { useColors } from '@/styles/theme';
 import { size as sizes, type ColorName } from '@/styles/tokens';
+import { registeredStyle } from '@/styles/typography';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
+import { Text, type TextStyle } from 'react-native';
 import { Capsule } from './Capsule';
 
 export type IconName = keyof typeof Ionicons.glyphMap | 'capsule';
@@ -20,5 +22,23 @@ export function Icon({
 }: Props): ReactNode {
     const ink = useColors()[color];
     if (name === 'capsule') return <Capsule size={size} color={ink} />;
-    return <Ionicons aria-hidden name={name} size={size} color={ink} />;
+    // The library's component searches a browser's style sheets for its font, each time.
+    return (
+        <Text
+            aria-hidden
+            allowFontScaling={false}
+            selectable={false}
+            style={glyphStyle(size, ink)}
+        >
+            {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+        </Text>
+    );
 }
+
+const glyphStyle = (fontSize: number, color: string): TextStyle =>
+    registeredStyle(`icon ${fontSize} ${color}`, () => ({
+        fontFamily: Ionicons.getFontFamily(),
+        fontWeight: 'normal',
+        fontSize,
+        color,
+    }));

@@ -4,7 +4,15 @@ import {
     type ReactNode,
 } from 'react';
 
-/** For what lies below the fold: drawn in the background, after the rest. */
-export function Later({ children }: PropsWithChildren): ReactNode {
-    return useDeferredValue(true, false) && children;
+/** First drawn in the background, so that what is around it answers at once. */
+export function Later({
+    children,
+    meanwhile,
+}: PropsWithChildren<{ meanwhile?: ReactNode }>): ReactNode {
+    return useDeferredValue(true, false) ? children : meanwhile;
+}
+
+/** Every change is drawn in the background too, so it must hold no field. */
+export function AlwaysLater({ children }: PropsWithChildren): ReactNode {
+    return useDeferredValue(children, null);
 }

@@ -3,6 +3,7 @@ import { createStyles } from '@/styles/theme';
 import { size, space, type Space } from '@/styles/tokens';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import {
+    Fragment,
     use,
     useRef,
     useState,
@@ -30,6 +31,8 @@ interface Props extends PropsWithChildren {
     /** False hands all the room, without a gutter, to a list that scrolls by itself. */
     scroll?: boolean;
     gutter?: Space;
+    /** Drawn whole at once: Safari opens its keyboard only during the tap. */
+    opensKeyboard?: boolean;
 }
 
 /** The frame of every screen: safe areas, top bar and scrolling. */
@@ -41,6 +44,7 @@ export function Screen({
     footer,
     scroll = true,
     gutter = 'xl',
+    opensKeyboard,
     children,
 }: Props): ReactNode {
     const styles = useStyles();
@@ -50,8 +54,8 @@ export function Screen({
     const [footerHeight, setFooterHeight] = useState(0);
     const frame = useRef<View>(null);
     useArrival(frame, title);
-    // A tab answers with its title, and then draws the rest.
-    const body = inTabs && !header ? <Later>{children}</Later> : children;
+    // A screen answers with its top bar, and then draws the rest.
+    const Rest = title && !header && !opensKeyboard ? Later : Fragment;
     const sides = { paddingHorizontal: space[gutter] };
     return (
         <View
@@ -69,29 +73,31 @@ export function Screen({
                 (title !== undefined && (
                     <TopBar title={title} root={inTabs} actions={actions} />
                 ))}
-            {scroll ? (
-                <FormScroll
-                    ref={ref}
-                    footerHeight={footer ? footerHeight : 0}
-                    contentContainerStyle={[styles.content, sides]}
-                >
-                    {body}
-                </FormScroll>
-            ) : (
-                <View style={styles.fill}>{body}</View>
-            )}
-            {footer && (
-                <KeyboardStickyView
-                    {...asPart('footer')}
-                    offset={{ opened: tabBarHeight ?? insets.bottom }}
-                    style={[styles.footer, sides]}
-                    onLayout={({ nativeEvent }) =>
-                        setFooterHeight(nativeEvent.layout.height)
-                    }
-                >
-                    {footer}
-                </KeyboardStickyView>
-            )}
+            <Rest>
+                {scroll ? (
+                    <FormScroll
+                        ref={ref}
+                        footerHeight={footer ? footerHeight : 0}
+                        contentContainerStyle={[styles.content, sides]}
+                    >
+                        {children}
+                    </FormScroll>
+                ) : (
+                    <View style={styles.fill}>{children}</View>
+                )}
+                {footer && (
+                    <KeyboardStickyView
+                        {...asPart('footer')}
+                        offset={{ opened: tabBarHeight ?? insets.bottom }}
+                        style={[styles.footer, sides]}
+                        onLayout={({ nativeEvent }) =>
+                            setFooterHeight(nativeEvent.layout.height)
+                        }
+                    >
+                        {footer}
+                    </KeyboardStickyView>
+                )}
+            </Rest>
         </View>
     );
 }

@@ -1,6 +1,7 @@
+import { useChoiceFirst } from '@/lib/useChoiceFirst';
 import { createStyles } from '@/styles/theme';
 import { radius, shadow, size, space, type ColorName } from '@/styles/tokens';
-import { startTransition, useOptimistic, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ChoiceProps } from './Chips';
 import { Text } from './Text';
@@ -30,16 +31,8 @@ export function Segments<Value>({
     deferred,
 }: Props<Value>): ReactNode {
     const styles = useStyles();
-    const [chosen, setChosen] = useOptimistic(value);
-
-    function choose(next: Value): void {
-        if (!deferred) return onChange(next);
-        startTransition(() => {
-            setChosen(next);
-            onChange(next);
-        });
-    }
-
+    const [chosen, chooseFirst] = useChoiceFirst(value, onChange);
+    const choose = deferred ? chooseFirst : onChange;
     return (
         <View
             role="tablist"

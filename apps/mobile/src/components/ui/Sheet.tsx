@@ -2,13 +2,20 @@ import { asPart } from '@/device/focus';
 import { createStyles } from '@/styles/theme';
 import { radius, size, space } from '@/styles/tokens';
 import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import {
+    Fragment,
+    use,
+    useEffect,
+    type PropsWithChildren,
+    type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DialogHost } from './Dialog';
 import { IconButton } from './IconButton';
 import { FormScroll } from './keyboard';
+import { Later } from './Later';
 import { Overlay } from './Overlay';
 import { Inline } from './Stack';
 import { Text } from './Text';
@@ -21,6 +28,8 @@ interface Props extends PropsWithChildren {
     footer?: ReactNode;
     /** Full height, so that a search field stays still as its list shrinks. */
     tall?: boolean;
+    /** As on a `Screen`. */
+    opensKeyboard?: boolean;
 }
 
 /** Open for as long as it is rendered. */
@@ -29,6 +38,7 @@ export function Sheet({
     onClose,
     footer,
     tall,
+    opensKeyboard,
     children,
 }: Props): ReactNode {
     const { t } = useTranslation();
@@ -44,6 +54,7 @@ export function Sheet({
         // Only there does a toast lie over a sheet.
         if (Platform.OS === 'ios') withdrawUndo();
     }, []);
+    const Rest = opensKeyboard ? Fragment : Later;
     return (
         <Overlay label={title} align="flex-end" onClose={onClose}>
             <View
@@ -66,14 +77,20 @@ export function Sheet({
                         onPress={onClose}
                     />
                 </Inline>
-                <FormScroll contentContainerStyle={styles.body}>
-                    {children}
-                </FormScroll>
-                {footer && (
-                    <Inline wrap {...asPart('footer')} style={styles.footer}>
-                        {footer}
-                    </Inline>
-                )}
+                <Rest>
+                    <FormScroll contentContainerStyle={styles.body}>
+                        {children}
+                    </FormScroll>
+                    {footer && (
+                        <Inline
+                            wrap
+                            {...asPart('footer')}
+                            style={styles.footer}
+                        >
+                            {footer}
+                        </Inline>
+                    )}
+                </Rest>
             </View>
             <DialogHost />
         </Overlay>

@@ -9,7 +9,6 @@ interface Props extends ViewProps {
     fill?: boolean;
 }
 
-const FILL = { flex: 1, minWidth: 0 };
 const GAPS = StyleSheet.create(
     Object.fromEntries(
         Object.entries(space).map(([name, gap]) => [
@@ -21,7 +20,7 @@ const GAPS = StyleSheet.create(
 
 /** Children from top to bottom. */
 export function Stack({ gap = 'md', fill, style, ...rest }: Props): ReactNode {
-    return <View style={[GAPS[gap], fill && FILL, style]} {...rest} />;
+    return <View style={[GAPS[gap], fill && styles.fill, style]} {...rest} />;
 }
 
 /** Children side by side. */
@@ -35,5 +34,6 @@ export function Inline({
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+    fill: { flex: 1, minWidth: 0 },
     wrap: { flexWrap: 'wrap' },
 });

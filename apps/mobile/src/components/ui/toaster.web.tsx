@@ -3,6 +3,7 @@ import { asPart } from '@/device/focus';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
+import { Later } from './Later';
 import { Swipe } from './Swipe';
 
 interface Shown {
@@ -33,7 +34,11 @@ export function Toaster({ position, offset }: Props): ReactNode {
     const edge = position === 'top-center' ? 'top' : 'bottom';
     return (
         <View aria-live="polite" style={[styles.place, { [edge]: offset }]}>
-            {shown && <Timed key={shown.id} {...shown} />}
+            {shown && (
+                <Later key={shown.id}>
+                    <Timed {...shown} />
+                </Later>
+            )}
         </View>
     );
 }

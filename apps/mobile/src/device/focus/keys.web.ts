@@ -3,10 +3,11 @@ import { choiceFor, makeGroupsOneStop } from './choices.web';
 import { elementOf } from './page.web';
 import { notePlace, recoverFocus, uncover, visitFloating } from './place.web';
 
-/** The roles that react-native-web does not press with their usual key. */
+const CHOICES = '[role=checkbox], [role=radio], [role=switch], [role=tab]';
+/** A browser presses only its own buttons by key. */
 const PRESSES: Partial<Record<string, string>> = {
-    ' ': '[role=checkbox], [role=radio], [role=switch], [role=tab]',
-    Enter: '[role=link]',
+    ' ': CHOICES,
+    Enter: `${CHOICES}, [role=link]`,
 };
 
 function handleKey(event: KeyboardEvent): void {

@@ -1,9 +1,11 @@
 import { formatDay } from '@/i18n/dates';
+import { sharedMemo } from '@/lib/sharedMemo';
 import { useNow } from '@/lib/useNow';
 import {
     CORRECTABLE_DAYS,
     countAsOf,
     DAY,
+    gatherBy,
     likelyLeft,
     supplyMarksFrom,
     supplyStatus,
@@ -51,6 +53,22 @@ export function useCounts(
     }, [rows, plans, now, stays]);
 }
 
+const levels = sharedMemo<SupplyLevel>();
+
+function levelOf(
+    ...subject: Required<Parameters<typeof supplyStatus>>
+): SupplyLevel {
+    const [plan, supply, recorded, now, stays] = subject;
+    return levels(plan, [supply, now, ...stays, ...recorded], () => {
+        const status = { ...supply, ...supplyStatus(...subject) };
+        return {
+            ...status,
+            likelyLeft: likelyLeft(plan, status, recorded, now, stays),
+            unit: plan.unit,
+        };
+    });
+}
+
 /** What is left, by plan id. Empty until the doses since the counts are loaded. */
 export function useSupplies(
     plans: readonly MedPlan[],
@@ -73,38 +91,15 @@ export function useSupplies(
     );
     // The forecast runs through months of doses, so a mark's tick is drawn first.
     const known = useDeferredValue(latest);
-    return useMemo(
-        () =>
-            new Map(
-                known.counts.map(({ plan, supply }) => {
-                    const status = {
-                        ...supply,
-                        ...supplyStatus(
-                            plan,
-                            supply,
-                            known.recorded,
-                            now,
-                            stays,
-                        ),
-                    };
-                    return [
-                        plan.id,
-                        {
-                            ...status,
-                            likelyLeft: likelyLeft(
-                                plan,
-                                status,
-                                known.recorded,
-                                now,
-                                stays,
-                            ),
-                            unit: plan.unit,
-                        },
-                    ];
-                }),
-            ),
-        [known, now, stays],
-    );
+    return useMemo(() => {
+        const byPlan = gatherBy(known.recorded, ({ planId }) => planId);
+        return new Map(
+            known.counts.map(({ plan, supply }) => [
+                plan.id,
+                levelOf(plan, supply, byPlan.get(plan.id) ?? [], now, stays),
+            ]),
+        );
+    }, [known, now, stays]);
 }
 
 /** Counts the supply as of now. Null stops counting it. */

@@ -9,7 +9,7 @@ import {
     type PlanChanges,
 } from '@medication-reminder/core';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useToday } from '../clock/ownerClock';
 import { keepPhoto, removePhoto } from '../photos/photos';
 import { useRecordOwner, type RecordEdit } from '../records';
@@ -51,7 +51,8 @@ export function usePlanEditor({
     const today = useToday();
     const { id: accountId, timeZone } = useRecordOwner();
     const { plans } = usePlans();
-    const level = useSupplies(plans).get(plan?.id ?? '');
+    const edited = useMemo(() => (plan ? [plan] : []), [plan]);
+    const level = useSupplies(edited).get(plan?.id ?? '');
     const safeEdit = useSafeEdit();
     // Changes count from the plan as it was opened, so that an edit synced in
     // the meantime is not undone. One id means that saving twice adds one plan.

@@ -1,4 +1,5 @@
 import type { Load } from '@/lib/load';
+import { sharedMemo } from '@/lib/sharedMemo';
 import {
     assemblePlans,
     MINUTE,
@@ -14,9 +15,15 @@ export interface Plans extends Load {
     plans: MedPlan[];
 }
 
+// The core remembers what it works out by the plan's identity.
+const plansOf = sharedMemo<MedPlan[]>();
+
 export function usePlans(): Plans {
     const { rows, status, retry } = useRecords('plan-revisions');
-    const plans = useMemo(() => assemblePlans(rows), [rows]);
+    const plans = useMemo(
+        () => plansOf(rows[0] ?? rows, rows, () => assemblePlans(rows)),
+        [rows],
+    );
     return { plans, status, retry };
 }
 

@@ -65,9 +65,8 @@ function useSubscription(): (onChange: () => void) => () => void {
 export function useOwnRecords(
     table: TableName,
     range: InstantRange | undefined,
-    enabled: boolean,
 ): RecordsResult<AnyRow> {
-    const hasRecords = useSession((s) => enabled && Boolean(patientIdOf(s)));
+    const hasRecords = useSession((s) => Boolean(patientIdOf(s)));
     const engine = useRecordsState((state) => state.open?.engine);
     const [select] = useState(createSelector);
     const { rows, complete } = useSyncExternalStore(useSubscription(), () =>

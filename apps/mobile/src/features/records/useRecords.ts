@@ -31,9 +31,9 @@ export function useRecords<Table extends TableName>(
     range?: InstantRange,
 ): RecordsResult<Row<Table>> {
     const owner = useRecordOwner();
-    const { readOnly } = owner;
-    const stable = useStableRange(range);
-    const own = useOwnRecords(table, stable, !readOnly);
-    const shared = useSharedRecords(table, stable, owner);
-    return (readOnly ? shared : own) as RecordsResult<Row<Table>>;
+    // Always the same hook, since no component moves in or out of `SharedRecords`.
+    const useRows = owner.readOnly ? useSharedRecords : useOwnRecords;
+    return useRows(table, useStableRange(range), owner) as RecordsResult<
+        Row<Table>
+    >;
 }

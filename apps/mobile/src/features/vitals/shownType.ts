@@ -13,9 +13,17 @@ export function showType(type: VitalType): void {
 
 /** The vital shown of the record owner. A choice on a shared page stays on that page. */
 export function useOwnersType(): [VitalType, (type: VitalType) => void] {
-    const own = useShownType().type;
-    const shared = useKeptState<VitalType>('vital', 'bp');
-    return useRecordOwner().readOnly ? shared : [own, showType];
+    const { readOnly } = useRecordOwner();
+    const [type, setType] = useKeptState<VitalType>(
+        'vital',
+        readOnly ? 'bp' : useShownType.getState().type,
+    );
+    // Copied into state, since React cannot draw a store's change in the background.
+    useEffect(() => {
+        if (!readOnly)
+            return useShownType.subscribe((shown) => setType(shown.type));
+    }, [readOnly, setType]);
+    return [type, readOnly ? setType : showType];
 }
 
 /** The days of the table that is on screen, if one is. A report opens on them. */

@@ -71,8 +71,8 @@ export function useVitalsTable({
     const { timeZone } = useRecordOwner();
     const now = useNow();
     const today = useToday();
-    const last = shiftDate(today, -days * stepsBack);
-    const span = spanEnding(last, days);
+    const span = spanOf({ days, stepsBack }, today);
+    const { last } = span;
     const records = useRecords('vitals', instantsAround(span));
     const rows = useMemo(
         () =>
@@ -87,4 +87,11 @@ export function useVitalsTable({
         span: { ...span, last: rows[0]?.date ?? last },
         today,
     };
+}
+
+export function spanOf(
+    { days, stepsBack }: Omit<VitalsView, 'type'>,
+    today: string,
+): VitalsTable['span'] {
+    return spanEnding(shiftDate(today, -days * stepsBack), days);
 }

@@ -22,6 +22,7 @@ export function EducationScreen(): ReactNode {
     return (
         <Screen title={t('common.tabs.Education')}>
             <Segments
+                deferred
                 label={t('education.lists')}
                 options={VIEWS.map((value) => ({
                     value,

@@ -2,7 +2,7 @@ import { Segments, Stack } from '@/components/ui';
 import { useRecordOwner } from '@/features/records';
 import { useKeptState } from '@/lib/keptState';
 import { space } from '@/styles/tokens';
-import { type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ExercisePanel } from '../diary/ExercisePanel';
@@ -18,7 +18,9 @@ interface Props {
 }
 
 /** Fills a `<Screen scroll={false}>`: each panel scrolls by itself. */
-export function HealthLog({ segments = SEGMENTS }: Props): ReactNode {
+export const HealthLog = memo(function HealthLog({
+    segments = SEGMENTS,
+}: Props): ReactNode {
     const { t } = useTranslation();
     const { readOnly } = useRecordOwner();
     const [chosen, setChosen] = useKeptState<HealthSegment | undefined>(
@@ -31,6 +33,7 @@ export function HealthLog({ segments = SEGMENTS }: Props): ReactNode {
             {segments.length > 1 && (
                 <View style={styles.segments}>
                     <Segments
+                        deferred
                         // A viewer has a track of shared pages just above.
                         look={readOnly ? 'underline' : 'track'}
                         label={t('common.tabs.Health')}
@@ -48,7 +51,7 @@ export function HealthLog({ segments = SEGMENTS }: Props): ReactNode {
             {shown === 'exercise' && <ExercisePanel />}
         </Stack>
     );
-}
+});
 
 const styles = StyleSheet.create({
     segments: { paddingHorizontal: space.xl },

@@ -58,7 +58,6 @@ export function DoseHistory(): ReactNode {
                 />
             )}
             <DoseCalendar
-                {...page}
                 date={date}
                 today={today}
                 days={days}

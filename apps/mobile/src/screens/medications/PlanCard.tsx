@@ -9,6 +9,7 @@ import { useIsCramped } from '@/styles/theme';
 import { size, space } from '@/styles/tokens';
 import { planState, type MedPlan } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MedicineTile } from './MedicineTile';
@@ -20,10 +21,14 @@ import { ZoneNote } from './ZoneNote';
 interface Props {
     plan: MedPlan;
     level: SupplyLevel | undefined;
-    onPress: () => void;
+    onOpen: (planId: string) => void;
 }
 
-export function PlanCard({ plan, level, onPress }: Props): ReactNode {
+export const PlanCard = memo(function PlanCard({
+    plan,
+    level,
+    onOpen,
+}: Props): ReactNode {
     const { t } = useTranslation();
     const name = useMedicineName()(plan);
     const cramped = useIsCramped();
@@ -32,7 +37,7 @@ export function PlanCard({ plan, level, onPress }: Props): ReactNode {
         <Card aria-label={name} style={styles.card}>
             <Touchable
                 accessibilityHint={t('planList.details')}
-                onPress={onPress}
+                onPress={() => onOpen(plan.id)}
             >
                 <Inline wrap={cramped} style={styles.row}>
                     <MedicineTile medicine={plan} side={size.control} />
@@ -60,7 +65,7 @@ export function PlanCard({ plan, level, onPress }: Props): ReactNode {
             <WaitingChangeNotice plan={plan} style={styles.waiting} />
         </Card>
     );
-}
+});
 
 const styles = StyleSheet.create({
     card: { padding: 0 },

@@ -1,5 +1,5 @@
 import { MessageCard, WhenLoaded } from '@/components/state';
-import { Button, Screen } from '@/components/ui';
+import { Button, Later, Screen } from '@/components/ui';
 import { medicinesQuery } from '@/features/catalog/queries';
 import { useMedicineName, usePlans } from '@/features/medications';
 import {
@@ -38,27 +38,32 @@ export function PlanEditorScreen({ route: { params } }: Props): ReactNode {
     );
     const photo = usePhoto(plan?.id);
     const [added, setAdded] = useState<string[]>([]);
+    const title = t(
+        params?.planId ? 'medications.editor.editTitle' : 'medications.add',
+    );
     if (plan && !isUnderstood(plan))
         return (
-            <Screen title={t('medications.editor.editTitle')}>
+            <Screen title={title}>
                 <UpdateNotice plans={[plan]} />
             </Screen>
         );
-    if (photo.loading)
-        return <Screen title={t('medications.editor.editTitle')} />;
+    if (photo.loading) return <Screen title={title} />;
     if (plan || !params?.planId)
         return (
-            <PlanEditor
-                key={`${plan?.id ?? medicine?.id} ${added.length}`}
-                plan={plan}
-                medicine={added.length > 0 ? undefined : medicine}
-                photo={photo.uri}
-                lastAdded={added.at(-1)}
-                onAdded={(name) => setAdded([...added, name])}
-            />
+            <Later meanwhile={<Screen title={title} />}>
+                <PlanEditor
+                    title={title}
+                    key={`${plan?.id ?? medicine?.id} ${added.length}`}
+                    plan={plan}
+                    medicine={added.length > 0 ? undefined : medicine}
+                    photo={photo.uri}
+                    lastAdded={added.at(-1)}
+                    onAdded={(name) => setAdded([...added, name])}
+                />
+            </Later>
         );
     return (
-        <Screen title={t('medications.editor.editTitle')}>
+        <Screen title={title}>
             <WhenLoaded {...load}>
                 <MessageCard
                     icon="capsule"
@@ -70,12 +75,14 @@ export function PlanEditorScreen({ route: { params } }: Props): ReactNode {
 }
 
 interface EditorProps extends EditorSubject {
+    title: string;
     /** Opens a blank editor for the next bag. */
     onAdded: (name: string) => void;
     lastAdded: string | undefined;
 }
 
 function PlanEditor({
+    title,
     onAdded,
     lastAdded,
     ...subject
@@ -87,9 +94,7 @@ function PlanEditor({
     return (
         <DraftContext value={draft}>
             <Screen
-                title={t(
-                    plan ? 'medications.editor.editTitle' : 'medications.add',
-                )}
+                title={title}
                 footer={
                     <EditorFooter preview={preview} onSave={() => save()} />
                 }

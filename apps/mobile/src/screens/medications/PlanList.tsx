@@ -29,19 +29,20 @@ export function PlanList(): ReactNode {
     const kept = plans.filter(({ removed }) => !removed);
     const ended = kept.filter((plan) => planState(plan, now) === 'ended');
     const nameOf = useMedicineName();
-    const [open, setOpen] = useState<{
-        id: string;
-        sheet: 'details' | 'count';
-    }>();
-    const shown = kept.find(({ id }) => id === open?.id);
+    const [openId, setOpenId] = useState<string>();
+    const [recounting, setRecounting] = useState(false);
+    const shown = kept.find(({ id }) => id === openId);
     const level = shown && levels.get(shown.id);
-    const close = (): void => setOpen(undefined);
+    function close(): void {
+        setOpenId(undefined);
+        setRecounting(false);
+    }
     const card = (plan: MedPlan): ReactNode => (
         <PlanCard
             key={plan.id}
             plan={plan}
             level={levels.get(plan.id)}
-            onPress={() => setOpen({ id: plan.id, sheet: 'details' })}
+            onOpen={setOpenId}
         />
     );
     return (
@@ -61,15 +62,15 @@ export function PlanList(): ReactNode {
                     {[...ended].reverse().map(card)}
                 </Section>
             )}
-            {shown && open?.sheet === 'details' && (
+            {shown && !(level && recounting) && (
                 <PlanSheet
                     plan={shown}
                     level={level}
-                    onRecount={() => setOpen({ id: shown.id, sheet: 'count' })}
+                    onRecount={() => setRecounting(true)}
                     onClose={close}
                 />
             )}
-            {level && open?.sheet === 'count' && (
+            {level && recounting && (
                 <RecountSheet
                     name={nameOf(shown)}
                     plan={shown}

@@ -31,6 +31,7 @@ export function RecountSheet({
     });
     return (
         <Sheet
+            opensKeyboard
             title={name}
             onClose={onClose}
             footer={<Button grow label={t('common.save')} onPress={save} />}

@@ -1,4 +1,4 @@
-import { Section, Stack } from '@/components/ui';
+import { AlwaysLater, Section, Stack } from '@/components/ui';
 import { useChecklist } from '@/features/medications/useChecklist';
 import { useUnplanned } from '@/features/medications/useUnplanned';
 import type { ReactNode } from 'react';
@@ -20,23 +20,25 @@ export function TodayDoses(): ReactNode {
     if (status !== 'ready') return null;
     const hasPlans = plans.some(({ removed }) => !removed);
     return (
-        <Stack>
-            {others.length > 0 && (
-                <Section title={t('medications.today.otherTimes')}>
-                    <DoseGroups
-                        groups={others}
-                        dosesOfDay={today.length}
-                        unfold="toDo"
-                    />
-                </Section>
-            )}
-            {!hasPlans && <ScanRow />}
-            {!hasPlans && unplanned.length === 0 && <NoPlans />}
-            <AsNeededDoses />
-            <PausedMedicines plans={plans} />
-            <Unplanned medicines={unplanned} />
-            <PickUpCards />
-            <LowSupplies plans={plans} />
-        </Stack>
+        <AlwaysLater>
+            <Stack>
+                {others.length > 0 && (
+                    <Section title={t('medications.today.otherTimes')}>
+                        <DoseGroups
+                            groups={others}
+                            dosesOfDay={today.length}
+                            unfold="toDo"
+                        />
+                    </Section>
+                )}
+                {!hasPlans && <ScanRow />}
+                {!hasPlans && unplanned.length === 0 && <NoPlans />}
+                <AsNeededDoses />
+                <PausedMedicines plans={plans} />
+                <Unplanned medicines={unplanned} />
+                <PickUpCards />
+                <LowSupplies plans={plans} />
+            </Stack>
+        </AlwaysLater>
     );
 }

@@ -19,6 +19,7 @@ export function PasteSheet({
     const read = (): void => (paste(text) ? onClose() : setRefused(true));
     return (
         <Sheet
+            opensKeyboard
             title={t('scan.paste.open')}
             onClose={onClose}
             footer={<Button grow label={t('common.continue')} onPress={read} />}

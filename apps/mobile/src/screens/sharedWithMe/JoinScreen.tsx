@@ -40,6 +40,7 @@ function CodeEntry({ code, error, busy, enter, submit }: Joining): ReactNode {
     const { t } = useTranslation();
     return (
         <Screen
+            opensKeyboard
             title={t('family.join.title')}
             footer={
                 <Button

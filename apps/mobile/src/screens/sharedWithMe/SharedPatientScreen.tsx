@@ -87,6 +87,7 @@ function Records({
                 <BreakNotes />
                 {pages.length > 1 && (
                     <Segments
+                        deferred
                         label={t('family.recordsTitle')}
                         options={pages.map((value) => ({
                             value,

@@ -1,7 +1,9 @@
 import { Pager, Segments, Stack, type Option } from '@/components/ui';
 import type { VitalsTable, VitalsView } from '@/features/vitals/useReadings';
+import { spanOf } from '@/features/vitals/useReadings';
 import { i18n } from '@/i18n';
 import { formatSpan } from '@/i18n/dates';
+import { useChoiceFirst } from '@/lib/useChoiceFirst';
 import { TABLE_DAYS, YEAR_DAYS } from '@medication-reminder/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,22 +28,23 @@ interface Props {
 
 export function RangePicker({ table, range, onChange }: Props): ReactNode {
     const { t } = useTranslation();
+    const [chosen, choose] = useChoiceFirst(range, onChange);
+    const span = chosen === range ? table.span : spanOf(chosen, table.today);
     const turn = (by: number): void =>
-        onChange({ ...range, stepsBack: range.stepsBack - by });
+        choose({ ...chosen, stepsBack: chosen.stepsBack - by });
     return (
         <Stack gap="sm">
             <Segments
                 label={t('vitals.range.label')}
                 options={daysOptions()}
-                deferred
-                value={range.days}
-                onChange={(days) => onChange({ days, stepsBack: 0 })}
+                value={chosen.days}
+                onChange={(days) => choose({ days, stepsBack: 0 })}
             />
             <Pager
-                title={formatSpan(table.span, table.today)}
+                title={formatSpan(span, table.today)}
                 earlierLabel={t('vitals.range.earlier')}
                 laterLabel={t('vitals.range.later')}
-                atLatest={range.stepsBack === 0}
+                atLatest={chosen.stepsBack === 0}
                 onTurn={turn}
             />
         </Stack>

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 interface Props {
     value: VitalType;
     onChange: (type: VitalType) => void;
+    deferred?: boolean;
 }
 
 export function TypeTabs(props: Props): ReactNode {

@@ -53,7 +53,7 @@ export function VitalsPanel(): ReactNode {
 
     // With large text the tabs scroll away, or little of the page would show.
     const { large } = useTextRoom();
-    const tabs = <TypeTabs value={type} onChange={showType} />;
+    const tabs = <TypeTabs deferred value={type} onChange={showType} />;
 
     const above = (
         <Stack gap="sm" style={styles.above}>

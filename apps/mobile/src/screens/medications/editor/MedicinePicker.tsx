@@ -37,7 +37,12 @@ export function MedicinePicker({
     const pick = (medicine: PickedMedicine): void =>
         onPick({ ...medicine, strength });
     return (
-        <Sheet tall title={t('medications.editor.choose')} onClose={onClose}>
+        <Sheet
+            opensKeyboard
+            tall
+            title={t('medications.editor.choose')}
+            onClose={onClose}
+        >
             {children}
             <TextField
                 icon="search"

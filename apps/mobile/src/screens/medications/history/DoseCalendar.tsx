@@ -6,6 +6,7 @@ import {
     type ShownDose,
 } from '@/features/medications';
 import { formatDate, formatSpan, formatWeekday } from '@/i18n/dates';
+import { useChoiceFirst } from '@/lib/useChoiceFirst';
 import { createStyles, useColors } from '@/styles/theme';
 import { radius, size, space } from '@/styles/tokens';
 import { datesOfMonth, shiftDate, weekdayOf } from '@medication-reminder/core';
@@ -13,12 +14,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { STATE_LOOKS } from '../doses/stateLooks';
-import { MONTH_WIDTH, type CalendarPage } from './useCalendarPage';
+import { MONTH_WIDTH, useCalendarPage } from './useCalendarPage';
 
 /** Taiwan's calendars start the week on Sunday. */
 const WEEK = [7, 1, 2, 3, 4, 5, 6];
 
-interface Props extends CalendarPage {
+interface Props {
     /** The chosen date. */
     date: string;
     today: string;
@@ -26,14 +27,9 @@ interface Props extends CalendarPage {
     onChoose: (date: string) => void;
 }
 
-export function DoseCalendar({
-    isMonth,
-    dates,
-    date,
-    today,
-    days,
-    onChoose,
-}: Props): ReactNode {
+export function DoseCalendar({ today, days, ...choice }: Props): ReactNode {
+    const [date, onChoose] = useChoiceFirst(choice.date, choice.onChoose);
+    const { isMonth, dates } = useCalendarPage(date, today);
     const { t } = useTranslation();
     const styles = useStyles();
     const [first, last] = [dates[0]!, dates.at(-1)!];
@@ -112,7 +108,8 @@ function MonthHead({ first }: { first: string }): ReactNode {
     );
 }
 
-interface DayProps extends Pick<Props, 'date' | 'isMonth' | 'onChoose'> {
+interface DayProps extends Pick<Props, 'date' | 'onChoose'> {
+    isMonth: boolean;
     doses: ShownDose[] | undefined;
     chosen: boolean;
     disabled: boolean;

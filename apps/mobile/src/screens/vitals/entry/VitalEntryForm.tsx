@@ -1,5 +1,5 @@
 import { confirmLeaving, FormTextField, SaveButton } from '@/components/form';
-import { Button, Notice, Screen } from '@/components/ui';
+import { Button, Later, Notice, Screen } from '@/components/ui';
 import { useVitalForm, type EntryStart } from '@/features/vitals/useVitalForm';
 import { vitalName } from '@/features/vitals/words';
 import {
@@ -43,6 +43,7 @@ export function VitalEntryForm({
 
     return (
         <Screen
+            opensKeyboard
             title={editing ? t('vitals.form.editTitle') : vitalName(type)}
             footer={
                 <>
@@ -72,31 +73,33 @@ export function VitalEntryForm({
                 lastOf={lastOf}
                 onSubmit={submit}
             />
-            <ContextField type={type} form={form} />
-            <MealField
-                form={form}
-                timeZone={timeZone}
-                editing={editing?.reading}
-            />
-            {takesSecond && !inSitting && (
-                <Button
-                    variant="tinted"
-                    icon="add"
-                    label={t('vitals.form.second')}
-                    onPress={() => save('another')}
+            <Later>
+                <ContextField type={type} form={form} />
+                <MealField
+                    form={form}
+                    timeZone={timeZone}
+                    editing={editing?.reading}
                 />
-            )}
-            <WhenField
-                form={form}
-                timeZone={timeZone}
-                editing={editing?.reading}
-            />
-            <FormTextField
-                multiline
-                control={form.control}
-                name="note"
-                label={t('vitals.form.note')}
-            />
+                {takesSecond && !inSitting && (
+                    <Button
+                        variant="tinted"
+                        icon="add"
+                        label={t('vitals.form.second')}
+                        onPress={() => save('another')}
+                    />
+                )}
+                <WhenField
+                    form={form}
+                    timeZone={timeZone}
+                    editing={editing?.reading}
+                />
+                <FormTextField
+                    multiline
+                    control={form.control}
+                    name="note"
+                    label={t('vitals.form.note')}
+                />
+            </Later>
         </Screen>
     );
 }
