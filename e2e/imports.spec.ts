@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { require as requireTs } from 'tsx/cjs/api';
 import { workbook } from '../packages/core/src/imports/testing/workbook';
 import {
     button,
@@ -10,6 +11,12 @@ import {
     type Person,
 } from './support/fixtures';
 import { chooseFile } from './support/imports';
+
+// Playwright takes the app's files for CommonJS, and finds no named exports.
+const { loadBackup, storedRows, takeBackup } = requireTs(
+    '../apps/mobile/src/sync/testing/serverState.ts',
+    import.meta.url,
+);
 
 const stored = async (patient: Person) =>
     (await succeeded(patient.get('/vitals'))).items;
@@ -97,22 +104,27 @@ test('a week of paper is typed with digits alone, and a slip is caught at its li
         ]);
 });
 
-test('a file too long for the browser’s quick storage is stored offline, and sent after a restart', async ({
-    openApp,
-    patient,
-    server,
-}) => {
-    const lines = Array.from({ length: 10_000 }, (_, hours) => {
+/** Each line is two readings: a pressure and its pulse. */
+async function chooseHourlyFile(page: Page, length: number) {
+    const lines = Array.from({ length }, (_, hours) => {
         const at = new Date(Date.UTC(2027, 2, 1, -hours)).toISOString();
         return `${at.slice(0, 10)},${at.slice(11, 16)},128,82,70`;
     });
-    const page = await openApp(patient, 'health');
     await button(page, 'Bring in old readings').click();
     await chooseFile(
         fromFile(page),
         'long.csv',
         ['Date,Time,Systolic,Diastolic,Pulse', ...lines].join('\n'),
     );
+}
+
+test('a file too long for the browser’s quick storage is stored offline, and sent after a restart', async ({
+    openApp,
+    patient,
+    server,
+}) => {
+    const page = await openApp(patient, 'health');
+    await chooseHourlyFile(page, 10_000);
     const add = button(page, /^Add 20,?000 readings/);
     await expect(add).toBeVisible();
     await page.context().setOffline(true);
@@ -131,6 +143,36 @@ test('a file too long for the browser’s quick storage is stored offline, and s
             timeout: 60_000,
         })
         .toEqual([[{ count: 20_000 }]]);
+});
+
+test('a long import that was undone stays undone through a restore', async ({
+    openApp,
+    patient,
+    server,
+}) => {
+    const serverHolds = (count: number) =>
+        expect
+            .poll(
+                async () =>
+                    (await storedRows(server, patient.id, 'vitals')).length,
+                { timeout: 30_000 },
+            )
+            .toBe(count);
+    const page = await openApp(patient, 'health');
+    await chooseHourlyFile(page, 1250);
+    await button(page, /^Add 2,?500 readings/).click();
+    await serverHolds(2500);
+    const backup = await takeBackup(server);
+    await button(page, 'Undo').click();
+    await serverHolds(0);
+    await page.goto('/app/sync');
+    await expect(text(page, 'Everything is uploaded')).toBeVisible();
+
+    await page.goto('about:blank');
+    await loadBackup(server, backup);
+    await serverHolds(2500);
+    await page.goto('/app/home');
+    await serverHolds(0);
 });
 
 test("a file's dangerous reading is answered if it is recent", async ({
