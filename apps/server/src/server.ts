@@ -27,6 +27,8 @@ import { withCeilings } from './messages/ceilings';
 import { recordRoutes } from './records/routes';
 import { settleSampleContent } from './samples/content';
 import { sharingRoutes } from './sharing/routes';
+import { startSlowLane } from './slowLane/lane';
+import { admitOnlyRelayed } from './slowLane/relay';
 import { Throttles } from './throttles/throttles';
 import { weatherRoutes } from './weather/routes';
 
@@ -62,6 +64,10 @@ export interface ServerOptions extends Pick<
     /** The built admin tool, served under /admin. */
     adminRoot?: string;
     logStream?: LogStream;
+    /** Run as the slow lane. Without it, long work takes turns on this thread. */
+    laneProgram?: URL;
+    /** Makes this server the slow lane of the one that holds the key. */
+    laneKey?: string;
 }
 
 function isBuilt(root?: string): root is string {
@@ -107,10 +113,13 @@ export async function buildServer(
         throw notFound();
     });
     logRequests(app);
+    if (options.laneKey) admitOnlyRelayed(app, options.laneKey);
+    const slowLane =
+        options.laneProgram && (await startSlowLane(app, options.laneProgram));
 
     await app.register(async (api) => {
         await describeRoutes(api);
-        await guardRoutes(api);
+        await guardRoutes(api, slowLane);
         for (const routes of ROUTES) await api.register(routes);
     });
     await app.register(phoneLinks);

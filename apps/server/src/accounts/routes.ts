@@ -17,6 +17,9 @@ import { deleteAccount } from './deletion';
 import { exportAccount, exportSchema } from './export';
 import { readAccount, saveProfile } from './profiles';
 
+/** A restore needs their lines of the log, and only the first thread flushes its own at exit. */
+const journalled = { isSlow: () => false };
+
 export const accountRoutes: Routes = async (app) => {
     app.get(
         '/account',
@@ -32,6 +35,7 @@ export const accountRoutes: Routes = async (app) => {
     app.get(
         '/account/export',
         {
+            config: { isSlow: () => true },
             schema: {
                 summary: "Download all of one's own data",
                 response: { 200: exportSchema },
@@ -44,6 +48,7 @@ export const accountRoutes: Routes = async (app) => {
     app.post(
         '/account/password',
         {
+            config: journalled,
             schema: {
                 summary: 'Change the password, and end the other sign-ins',
                 body: changePasswordSchema,
@@ -70,6 +75,7 @@ export const accountRoutes: Routes = async (app) => {
     app.delete(
         '/account',
         {
+            config: journalled,
             schema: {
                 summary: 'Delete the account, its records and its grants',
                 body: deleteAccountSchema,

@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { fileURLToPath } from 'node:url';
 import { startAlerts } from '../alerts/worker';
 import { systemClock } from '../clock';
-import { openDatabase } from '../db/open';
+import { openDatabase, usesPostgres } from '../db/open';
 import { keepHouse } from '../housekeeping';
 import { sendersFor } from '../messages/senders';
 import { loadSampleFamily, type SampleFamily } from '../samples/family';
@@ -15,8 +15,10 @@ const HOUSEKEEPING_INTERVAL = 5 * MINUTE;
 const DRAIN_LIMIT = 20 * SECOND;
 
 /** The bundle is dist/server/main.js, beside dist/web and dist/admin. */
+const BUNDLE = new URL(import.meta.url);
+
 function built(folder: string): string {
-    return fileURLToPath(new URL(`../${folder}`, import.meta.url));
+    return fileURLToPath(new URL(`../${folder}`, BUNDLE));
 }
 
 async function listen(app: FastifyInstance): Promise<string> {
@@ -69,6 +71,8 @@ export async function serve(settings: Settings): Promise<void> {
             settings,
             webRoot: built('web'),
             adminRoot: built('admin'),
+            // The embedded database can be opened by only one thread.
+            laneProgram: usesPostgres(settings) ? BUNDLE : undefined,
         });
         const family =
             settings.mode !== 'production' && (await loadSampleFamily(app));

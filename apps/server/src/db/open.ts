@@ -27,9 +27,13 @@ function postgresEngine(settings: Settings): Engine {
     };
 }
 
+export function usesPostgres({ databaseUrl, mode }: Settings): boolean {
+    return !!databaseUrl && mode !== 'stand-in';
+}
+
 async function engineFor(settings: Settings): Promise<Engine> {
-    const { mode, databaseUrl, dataDir } = settings;
-    if (databaseUrl && mode !== 'stand-in') return postgresEngine(settings);
+    const { mode, dataDir } = settings;
+    if (usesPostgres(settings)) return postgresEngine(settings);
     const { diskEngine, memoryEngine } = await import('./embedded');
     return mode === 'stand-in' ? memoryEngine() : diskEngine(dataDir);
 }

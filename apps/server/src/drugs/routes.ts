@@ -31,6 +31,8 @@ export const drugRoutes: Routes = async (app) => {
     app.post(
         '/drugs/search',
         {
+            // The slow lane would have to build an index of its own.
+            config: { isSlow: () => false },
             schema: {
                 summary:
                     'Products of the national drug table, by name or by code',

@@ -28,6 +28,20 @@ export const forbidden = (): HttpError =>
     new HttpError(403, 'forbidden', 'You may not do this.');
 export const notFound = (): HttpError =>
     new HttpError(404, 'not_found', 'There is nothing at this address.');
+export const abandoned = (): HttpError =>
+    new HttpError(408, 'abandoned', 'The caller has hung up.');
+export const unavailable = (): HttpError =>
+    new HttpError(503, 'unavailable', 'Try again in a moment.', {
+        'retry-after': '2',
+    });
+/** The rest of the body stays unread, so the connection is of no more use. */
+export const bodyTooLarge = (): HttpError =>
+    new HttpError(
+        413,
+        'body_too_large',
+        `The limit is ${MAX_BODY_BYTES} bytes.`,
+        { connection: 'close' },
+    );
 
 const BY_SQL_STATE: Record<string, () => HttpError> = {
     MR001: signedOut,
@@ -55,19 +69,11 @@ function refusalFor(error: FastifyError): HttpError {
     if (error instanceof HttpError) return error;
     if (error.validation) return invalidInput(error);
     const { statusCode = 500 } = error;
-    if (isUnavailable(error))
-        return new HttpError(503, 'unavailable', 'Try again in a moment.', {
-            'retry-after': '2',
-        });
+    if (isUnavailable(error)) return unavailable();
     const fromDatabase = BY_SQL_STATE[sqlStateOf(error) ?? ''];
     if (fromDatabase) return fromDatabase();
 
-    if (statusCode === 413)
-        return new HttpError(
-            413,
-            'body_too_large',
-            `The limit is ${MAX_BODY_BYTES} bytes.`,
-        );
+    if (statusCode === 413) return bodyTooLarge();
     if (statusCode === 415)
         return new HttpError(415, 'not_json', 'Send application/json.');
     if (statusCode === 403 || statusCode === 404) return notFound();

@@ -2,6 +2,7 @@ import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { MINUTE } from '@medication-reminder/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { accessTokenReader } from '../accounts/accessTokens';
+import type { SlowLane } from '../slowLane/lane';
 import { HttpError } from './errors';
 import { parseJsonBodies } from './jsonBodies';
 import { takeTurns } from './turns';
@@ -62,10 +63,13 @@ function warnOfUnnamedProxy(app: FastifyInstance): void {
 }
 
 /** What every API route passes before its handler. */
-export async function guardRoutes(app: FastifyInstance): Promise<void> {
+export async function guardRoutes(
+    app: FastifyInstance,
+    slowLane?: SlowLane,
+): Promise<void> {
     parseJsonBodies(app);
     warnOfUnnamedProxy(app);
     requireSignIn(app);
     await limitRequestRate(app);
-    takeTurns(app);
+    takeTurns(app, slowLane);
 }

@@ -84,3 +84,47 @@ test('an account that never lets up gets about a hundredth of the time', async (
     );
     expect((16 * 10 * 50) / performance.now()).toBeLessThan(0.015);
 });
+
+/** Makes a request that is under way for so long, on a server with a slow lane. */
+async function isRelayed(share: Share, lasting: number) {
+    const { isHeavy, leave } = await share.enter(never, { canBeRelayed: true });
+    await new Promise((done) => setTimeout(done, lasting));
+    leave();
+    return isHeavy;
+}
+
+test('with a slow lane, an import moves there and does not wait for this thread', async () => {
+    const took = await amongOthers(async (share) => {
+        await waitOf(share, 200);
+        for (let batch = 0; batch < 80; batch++)
+            expect(await isRelayed(share, 10)).toBe(true);
+        return performance.now();
+    });
+    expect(took).toBeLessThan(BEARABLE);
+});
+
+test('one hiccup of the database sends nobody to the slow lane, nor does any work alone', async () => {
+    await amongOthers(async (share) => {
+        await isRelayed(share, SECOND);
+        expect(await isRelayed(share, 1)).toBe(false);
+    });
+    const alone = sharesOf(1)('own');
+    const all = Array.from({ length: 100 }, () => isRelayed(alone, 50));
+    await vi.runAllTimersAsync();
+    expect(await Promise.all(all)).not.toContain(true);
+});
+
+test('a heavy account leaves the database at rest for most of the time', async () => {
+    await amongOthers((share) =>
+        Promise.all(Array.from({ length: 400 }, () => isRelayed(share, 10))),
+    );
+    expect((400 * 10) / performance.now()).toBeLessThan(0.3);
+});
+
+test('a long download passes at the pace of a fast link', async () => {
+    await amongOthers(async (share) => {
+        for (let megabytes = 0; megabytes < 36; megabytes++)
+            await share.carry(1e6);
+    });
+    expect(performance.now() / SECOND).toBeCloseTo(3, 0);
+});

@@ -1,5 +1,7 @@
 import { MINUTE, SECOND } from '@medication-reminder/core';
 import { setImmediate, setTimeout } from 'node:timers/promises';
+import { Budget } from './budget';
+import { Spacing } from './spacing';
 
 // One thread serves everybody, so each account has a share of its time. An
 // account that has used its own waits, but only while others are being served.
@@ -21,8 +23,17 @@ const HARMLESS = 1;
  */
 const LONGEST_COUNTED = 500;
 /** A body beyond an ordinary batch is paid for unread, or four would come at once. */
-const ORDINARY_BODY_BYTES = 300_000;
+export const ORDINARY_BODY_BYTES = 300_000;
 const PER_BODY_BYTE = 1 / 20_000;
+/**
+ * For how long it has had requests under way, which takes in the database's work
+ * too. Past this the account is heavy, and its requests are spaced out.
+ */
+const BURST = { size: 200, refill: 0.05, mostOwed: 100 };
+/** So that one hiccup of the database makes nobody heavy. */
+const MOST_OF_BURST = 50;
+/** Bytes to and from the slow lane. 12 MB a second is more than most phones' links carry. */
+const TRAFFIC = { size: 500_000, refill: 12_000, mostOwed: Infinity };
 const OTHERS_PRESENT_FOR = 2 * SECOND;
 
 interface Pool {
@@ -32,38 +43,10 @@ interface Pool {
     lastModest: [accountId: string, at: number][];
 }
 
-/** Time that may be used in one go, and the part of all time that comes back. */
-class Budget {
-    private left = Infinity;
-    private leftAt = performance.now();
-
-    constructor(
-        private readonly terms: typeof ALLOWANCE,
-        private readonly scale: number,
-    ) {}
-
-    get balance(): number {
-        const { size, refill } = this.terms;
-        const now = performance.now();
-        const refilled = this.left + (now - this.leftAt) * refill * this.scale;
-        this.leftAt = now;
-        return (this.left = Math.min(refilled, size * this.scale));
-    }
-
-    /** How long until its debt is paid, if it has one. */
-    get repaidIn(): number {
-        return this.left < 0 ? -this.balance / this.terms.refill : 0;
-    }
-
-    charge(cost: number, { onCredit }: { onCredit: boolean }): void {
-        const before = this.balance;
-        const floor = onCredit ? -this.terms.mostOwed : Math.min(before, 0);
-        this.left = Math.max(before - cost, floor);
-    }
-}
-
 /** A request that has been let in. */
 export interface Turn {
+    /** It belongs in the slow lane, since its account keeps the server busy among others. */
+    isHeavy: boolean;
     /** Ends the stretch if it is long enough, and otherwise costs nothing. */
     pause(): Promise<void> | undefined;
     leave(): void;
@@ -72,6 +55,9 @@ export interface Turn {
 export class Share {
     private readonly allowance: Budget;
     private readonly reserve: Budget;
+    private readonly burst: Budget;
+    private readonly traffic: Budget;
+    private readonly spacing = new Spacing();
     private stretchStart = 0;
     private running = 0;
     private readonly waiting: (() => void)[] = [];
@@ -82,6 +68,8 @@ export class Share {
     ) {
         this.allowance = new Budget(ALLOWANCE, pool.scale);
         this.reserve = new Budget(RESERVE, pool.scale);
+        this.burst = new Budget(BURST, pool.scale);
+        this.traffic = new Budget(TRAFFIC, pool.scale);
     }
 
     get isIdle(): boolean {
@@ -106,9 +94,19 @@ export class Share {
         );
     };
 
+    /** Resolves once so many bytes may be passed on. */
+    readonly carry = async (bytes: number): Promise<void> => {
+        this.traffic.charge(bytes, { onCredit: this.hasCompany() });
+        const wait = this.traffic.repaidIn;
+        if (wait > 0) await setTimeout(wait);
+    };
+
     /** Resolves once the request may start. */
-    async enter(isAbandoned: () => boolean, bodyBytes = 0): Promise<Turn> {
-        const deadline = performance.now() + LONGEST_WAIT;
+    async enter(
+        isAbandoned: () => boolean,
+        { bodyBytes = 0, canBeRelayed = false } = {},
+    ): Promise<Turn> {
+        let deadline = performance.now() + LONGEST_WAIT;
         const owed = (): number => this.waitOwed(deadline);
         const repay = async (): Promise<void> => {
             while (owed() > 0 && !isAbandoned())
@@ -116,14 +114,19 @@ export class Share {
         };
         if (this.running < AT_ONCE) this.running++;
         else await new Promise<void>((resolve) => this.waiting.push(resolve));
+        const isHeavy = canBeRelayed && this.isHeavy();
+        // It will take none of this thread's time, so need not wait for any.
+        if (isHeavy && bodyBytes <= ORDINARY_BODY_BYTES) deadline = 0;
         if (owed() > 0) await repay();
+        const rest = isHeavy ? await this.spacing.next() : undefined;
         const started = performance.now();
-        if (this.allowance.balance > ALLOWANCE.size / 2)
+        if (!isHeavy && this.allowance.balance > ALLOWANCE.size / 2)
             this.notePresence(started);
         this.charge(
             Math.max(0, bodyBytes - ORDINARY_BODY_BYTES) * PER_BODY_BYTE,
         );
         return {
+            isHeavy,
             pause: () => {
                 this.meter();
                 const isShort =
@@ -133,15 +136,18 @@ export class Share {
             },
             leave: () => {
                 const took = performance.now() - started;
-                if (this.hasCompany())
-                    this.reserve.charge(Math.min(took, LONGEST_COUNTED) / 50, {
-                        onCredit: true,
-                    });
+                this.chargeWait(took);
+                rest?.(took);
                 const next = this.waiting.shift();
                 if (next) next();
                 else this.running--;
             },
         };
+    }
+
+    private isHeavy(): boolean {
+        const isInDebt = this.burst.repaidIn > 0 || this.allowance.repaidIn > 0;
+        return isInDebt && this.hasCompany();
     }
 
     private waitOwed(deadline: number): number {
@@ -168,6 +174,13 @@ export class Share {
         return this.pool.lastModest.some(
             ([accountId, at]) => accountId !== this.accountId && at > since,
         );
+    }
+
+    private chargeWait(took: number): void {
+        if (!this.hasCompany()) return;
+        const terms = { onCredit: true };
+        this.reserve.charge(Math.min(took, LONGEST_COUNTED) / 50, terms);
+        this.burst.charge(Math.min(took, MOST_OF_BURST), terms);
     }
 
     /** What is used while nobody else is there makes no debt. */

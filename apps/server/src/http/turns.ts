@@ -1,7 +1,9 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { DEFAULT_REQUESTS_PER_MINUTE } from '../settings';
-import { HttpError, MAX_BODY_BYTES } from './errors';
-import { sharesOf } from './shares';
+import type { SlowLane } from '../slowLane/lane';
+import { relay } from '../slowLane/relay';
+import { abandoned, MAX_BODY_BYTES } from './errors';
+import { ORDINARY_BODY_BYTES, sharesOf } from './shares';
 
 declare module 'fastify' {
     /** None is set on a public route. */
@@ -17,14 +19,24 @@ declare module 'fastify' {
     interface FastifyContextConfig {
         /** Never waits behind the account's other work. */
         urgent?: boolean;
+        /** Whether it goes to the slow lane. If this does not say, a long one or a heavy account's does. */
+        isSlow?(request: FastifyRequest): boolean | undefined;
     }
 }
 
-const abandoned = (): HttpError =>
-    new HttpError(408, 'abandoned', 'The caller has hung up.');
+function statedBytes({ headers }: FastifyRequest): number {
+    return Number(headers['content-length'] ?? 0);
+}
+
+/** One in chunks may be of any length, and one that is too long is refused unread. */
+function hasLongBody(request: FastifyRequest): boolean {
+    if (request.headers['transfer-encoding']) return true;
+    const bytes = statedBytes(request);
+    return bytes > ORDINARY_BODY_BYTES && bytes <= MAX_BODY_BYTES;
+}
 
 /** Gives a signed-in request its turn, and its way to the database. */
-export function takeTurns(app: FastifyInstance): void {
+export function takeTurns(app: FastifyInstance, slowLane?: SlowLane): void {
     const shareOf = sharesOf(
         Math.max(
             1,
@@ -41,26 +53,27 @@ export function takeTurns(app: FastifyInstance): void {
     });
 
     // After the rate limit, and before a body is read into memory.
-    app.addHook('preParsing', async (request, { raw }) => {
+    app.addHook('preParsing', async (request, reply) => {
         if (!request.user) return;
-        const share = shareOf(
-            request.user.id,
-            request.routeOptions.config.urgent,
-        );
+        const { config } = request.routeOptions;
+        const share = shareOf(request.user.id, config.urgent);
         const isAbandoned = (): boolean => request.socket.destroyed;
-        const { leave, pause } = await share.enter(
-            isAbandoned,
-            Math.min(
-                Number(request.headers['content-length'] ?? 0),
-                MAX_BODY_BYTES,
-            ),
-        );
+        const isSlow = config.isSlow?.(request);
+        const { isHeavy, leave, pause } = await share.enter(isAbandoned, {
+            bodyBytes: Math.min(statedBytes(request), MAX_BODY_BYTES),
+            canBeRelayed: slowLane?.isRunning && isSlow !== false,
+        });
         if (isAbandoned()) {
             leave();
             throw abandoned();
         }
+        if (
+            (isSlow ?? (isHeavy || hasLongBody(request))) &&
+            slowLane?.isRunning
+        )
+            return relay(slowLane, reply, share.carry).finally(leave);
         // Hanging up must not make room for more work while this goes on.
-        raw.once('close', () =>
+        reply.raw.once('close', () =>
             Promise.resolve(request.handled).then(leave, leave),
         );
         request.meter = share.meter;

@@ -37,11 +37,15 @@ async function noteLeftOut(request: FastifyRequest): Promise<void> {
     );
 }
 
+/** A plan may have a thousand revisions to work through. */
+const config = { isSlow: () => true };
+
 /** Plans as whole rows. They are stored as `plan-revisions`. */
 export const planRoutes: Routes = async (app) => {
     app.get(
         '/med-plans',
         {
+            config,
             preValidation: tidyQuery,
             schema: {
                 summary: 'List the plans, each assembled from its revisions',
@@ -60,6 +64,7 @@ export const planRoutes: Routes = async (app) => {
     app.put(
         '/med-plans/:id',
         {
+            config,
             preValidation: [noteLeftOut, tidyRow],
             schema: {
                 summary:
@@ -79,6 +84,7 @@ export const planRoutes: Routes = async (app) => {
     app.delete(
         '/med-plans/:id',
         {
+            config,
             schema: {
                 summary: 'Remove a plan; its history stays',
                 ...deleteSchema,

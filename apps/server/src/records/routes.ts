@@ -8,6 +8,7 @@ import {
     type AnyRow,
     type TableName,
 } from '@medication-reminder/core';
+import type { FastifyRequest } from 'fastify';
 import type { Routes } from '../http/routes';
 import { deviceSyncStatement } from '../sharing/devices';
 import { listAllDoses, listedDoseSchema } from './doses';
@@ -36,12 +37,19 @@ import { writeRecords } from './write';
 
 type App = Parameters<Routes>[0];
 
+/** Asked before the query is validated. Stored doses are a list like any other. */
+function derivesDoses({ query }: FastifyRequest): true | undefined {
+    const { recordedOnly } = query as Record<string, unknown>;
+    return recordedOnly === 'true' ? undefined : true;
+}
+
 function listRoute(app: App, table: TableName): void {
     const listed =
         table === 'dose-events' ? listedDoseSchema : definitionOf(table).schema;
     app.get(
         `/${table}`,
         {
+            config: table === 'dose-events' ? { isSlow: derivesDoses } : {},
             preValidation: tidyQuery,
             schema: {
                 summary: `List ${table}, one's own or a sharing patient's`,

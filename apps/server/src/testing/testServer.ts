@@ -25,6 +25,8 @@ export interface TestServerOptions {
     mode?: Settings['mode'];
     webRoot?: string;
     adminRoot?: string;
+    /** A bundle to run as the slow lane, which keeps the system's time. */
+    laneProgram?: URL;
     /** Adds the sample family. Sample content is there outside production. */
     samples?: boolean;
     /** Settings, by their names in the environment. */
@@ -68,7 +70,7 @@ export const PRODUCTION_ENV = {
 export async function startTestServer(
     options: TestServerOptions = {},
 ): Promise<TestServer> {
-    const { mode = 'local', webRoot, adminRoot } = options;
+    const { mode = 'local', webRoot, adminRoot, laneProgram } = options;
     const database = options.database ?? (await createTestDatabase());
     const clock = new TestClock();
     if (options.now) clock.set(options.now);
@@ -111,7 +113,7 @@ export async function startTestServer(
         const logStream = { write: (line: string) => logs.push(line) };
         const built = await buildServer({
             ...{ db, clock, senders, settings },
-            ...{ webRoot, adminRoot, logStream },
+            ...{ webRoot, adminRoot, logStream, laneProgram },
         }).catch(async (error) => {
             await db.close();
             throw error;
