@@ -73,6 +73,8 @@ test('a moved dose that another device has marked is neither listed again nor se
 test.runIf(POSTGRES_URL)(
     'workers that run in the same instant share the alerts',
     async () => {
+        // The file's server holds the other tests' families, whose doses are due too.
+        const server = await serverForTest();
         const twin = await serverForTest({ database: server.database });
         server.clock.freeze(taipei('07:00'));
         const families = [];
