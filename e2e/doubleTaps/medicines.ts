@@ -3,7 +3,6 @@ import type { Words } from '../support/tour';
 import { PAPER } from '../tour/legs/prescriptions';
 import {
     choose,
-    dismiss,
     goTo,
     open,
     passTime,
@@ -78,6 +77,8 @@ export function marks({
 
             choose(common.tabs.Medications),
             choose(medications.views.history),
+            // The list of plans, which has a Beta too, stays a moment longer.
+            waitFor(medications.history.adherence),
             open('Beta'),
             twice('DoseChoices', doses.sheet.justNow, marked.taken),
             press('{{day}}Mar 9{{tally}}', 'radio'),
@@ -166,7 +167,7 @@ export function plans({
             twice('planActions', editor.removeConfirm, plan.wasRemoved),
             press(pillChart.open),
             twice('PillChartSheet', pillChart.print, dialog),
-            dismiss,
+            press(common.close),
             choose(common.tabs.Home),
             open('Calcium'),
             twice('PausedMedicines', doses.paused.remove, editor.removeTitle),
