@@ -6,7 +6,11 @@ export interface Load {
     retry(): void;
 }
 
-/** `unavailable` once the last attempt has failed, also with older data at hand. */
+/**
+ * `unavailable` once the last attempt has failed, also with older data at hand.
+ * Call it where the query is made: a query tells only of what has been read of
+ * it, and a child may be drawn after it has failed.
+ */
 export function loadOf({
     isError,
     isPending,

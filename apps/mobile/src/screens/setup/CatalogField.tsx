@@ -10,28 +10,31 @@ import {
     Text,
 } from '@/components/ui';
 import { otherNameOf } from '@/features/catalog/names';
+import { conditionsQuery, medicinesQuery } from '@/features/catalog/queries';
 import { searchCatalog } from '@/features/catalog/search';
 import { useRetired } from '@/features/catalog/useRetired';
 import { useLanguage } from '@/i18n';
 import { loadOf } from '@/lib/load';
 import { toggled } from '@/lib/toggled';
 import { bagNameOf, nameIn, type Condition } from '@medication-reminder/core';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 interface Props {
     name: 'medicineIds' | 'conditionIds';
-    catalog: UseQueryResult<Condition[]>;
     hint?: string;
 }
 
 /** Picks any number of medicines or conditions, in the enclosing form. */
-export function CatalogField({ name, catalog, hint }: Props): ReactNode {
+export function CatalogField({ name, hint }: Props): ReactNode {
     const { t } = useTranslation();
     const appLanguage = useLanguage();
     const ofMedicines = name === 'medicineIds';
+    const medicines = useQuery({ ...medicinesQuery, enabled: ofMedicines });
+    const conditions = useQuery({ ...conditionsQuery, enabled: !ofMedicines });
+    const catalog = ofMedicines ? medicines : conditions;
     // Medicine bags print the generic name in English.
     const language = ofMedicines ? 'en' : appLanguage;
     const { field } = useController<

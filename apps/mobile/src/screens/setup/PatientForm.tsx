@@ -4,7 +4,6 @@ import { patientFormSchema } from '@/features/account/patientForm';
 import { useProfile } from '@/features/account/useProfile';
 import { useSaveProfile } from '@/features/account/useSaveProfile';
 import {
-    conditionsQuery,
     medicinesQuery,
     operatorConfigQuery,
 } from '@/features/catalog/queries';
@@ -39,7 +38,6 @@ export function PatientForm(): ReactNode {
             eligibilityConfirmed: enrolled || undefined,
         },
     });
-    const conditions = useQuery(conditionsQuery);
     const save = useSaveProfile();
     const leave = useLeaveGuard(form.formState.isDirty);
     const submit = form.handleSubmit((values) =>
@@ -81,7 +79,7 @@ export function PatientForm(): ReactNode {
                     <BirthYearField />
                     <SexField />
                     <MedicinesField />
-                    <CatalogField name="conditionIds" catalog={conditions} />
+                    <CatalogField name="conditionIds" />
                     {!enrolled && (
                         <ConsentField
                             name="eligibilityConfirmed"
@@ -152,5 +150,5 @@ function MedicinesField(): ReactNode {
                   names: listText(names),
               })
             : undefined;
-    return <CatalogField name="medicineIds" catalog={medicines} hint={hint} />;
+    return <CatalogField name="medicineIds" hint={hint} />;
 }

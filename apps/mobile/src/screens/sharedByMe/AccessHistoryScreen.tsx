@@ -32,7 +32,20 @@ export function AccessHistoryScreen(): ReactNode {
                         {t('sharing.history.help')}
                     </Text>
                 }
-                ListFooterComponent={<ListEnd history={history} />}
+                ListFooterComponent={
+                    <WhenLoaded {...loadOf(history)}>
+                        {history.hasNextPage ? (
+                            <LoadingPanel />
+                        ) : (
+                            !history.data?.length && (
+                                <MessageCard
+                                    icon="eye-off"
+                                    title={t('sharing.history.empty')}
+                                />
+                            )
+                        )}
+                    </WhenLoaded>
+                }
             />
         </Screen>
     );
@@ -57,18 +70,6 @@ function Line({ line }: { line: AccessLine }): ReactNode {
             />
         </Card>
     );
-}
-
-function ListEnd({
-    history,
-}: {
-    history: ReturnType<typeof useAccessHistory>;
-}): ReactNode {
-    const { t } = useTranslation();
-    if (!history.isSuccess) return <WhenLoaded {...loadOf(history)} />;
-    if (history.hasNextPage) return <LoadingPanel />;
-    if (history.data.length > 0) return null;
-    return <MessageCard icon="eye-off" title={t('sharing.history.empty')} />;
 }
 
 const styles = StyleSheet.create({
