@@ -10,6 +10,23 @@ const chromium =
         .map((folder) => join(folder, 'chromium'))
         .find(existsSync);
 
+const UNWANTED_FEATURES = [
+    // Pages that Chromium loads for each window, at a second of CPU in all.
+    'WebUIOmniboxPopup',
+    'WebUIOmniboxAimPopup',
+    'SpareRendererForSitePerProcess',
+    // Ours replaces Playwright's list, of which these concern us.
+    'AvoidUnnecessaryBeforeUnloadCheckSync',
+    'DestroyProfileOnBrowserClose',
+    'PaintHolding',
+    'HttpsUpgrades',
+    'MediaRouter',
+    'OptimizationHints',
+    'NetworkTimeServiceQuerying',
+    'AimEnabled',
+    'PreconnectToSearch',
+];
+
 export default defineConfig({
     testDir: 'e2e',
     fullyParallel: true,
@@ -32,7 +49,11 @@ export default defineConfig({
         serviceWorkers: 'block',
         launchOptions: {
             executablePath: chromium,
-            args: ['--disable-gpu', '--disable-quic'],
+            args: [
+                '--disable-gpu',
+                '--disable-quic',
+                `--disable-features=${UNWANTED_FEATURES}`,
+            ],
         },
     },
 });
