@@ -63,3 +63,25 @@ test('a page is turned by every press, also before it is drawn', async ({
     });
     await expect(text(page, 'Feb 18 – Feb 24')).toBeVisible();
 });
+
+test('where only a tap opens the keyboard, the reading form takes the focus within the tap', async ({
+    patient,
+    openApp,
+}) => {
+    const page = await openApp(patient, 'health');
+    await page.addInitScript(() => {
+        const { supports } = CSS;
+        CSS.supports = (...query: [string, string?]) =>
+            query[0] === '-webkit-touch-callout' || supports(...query);
+    });
+    await page.reload();
+    const focused = await button(page, /^Record blood pressure/).evaluate(
+        async (record: HTMLElement) => {
+            record.click();
+            // React draws in microtasks, which are still part of the tap.
+            for (let turn = 0; turn < 10; turn++) await null;
+            return document.activeElement?.tagName;
+        },
+    );
+    expect(focused).toBe('INPUT');
+});

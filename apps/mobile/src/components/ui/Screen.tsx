@@ -1,4 +1,4 @@
-import { asPart, useArrival } from '@/device/focus';
+import { asPart, keyboardNeedsTap, useArrival } from '@/device/focus';
 import { createStyles } from '@/styles/theme';
 import { size, space, type Space } from '@/styles/tokens';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
@@ -31,7 +31,7 @@ interface Props extends PropsWithChildren {
     /** False hands all the room, without a gutter, to a list that scrolls by itself. */
     scroll?: boolean;
     gutter?: Space;
-    /** Drawn whole at once: Safari opens its keyboard only during the tap. */
+    /** Drawn whole at once in Safari, which opens its keyboard only during the tap. */
     opensKeyboard?: boolean;
 }
 
@@ -55,7 +55,10 @@ export function Screen({
     const frame = useRef<View>(null);
     useArrival(frame, title);
     // A screen answers with its top bar, and then draws the rest.
-    const Rest = title && !header && !opensKeyboard ? Later : Fragment;
+    const Rest =
+        title && !header && !(opensKeyboard && keyboardNeedsTap)
+            ? Later
+            : Fragment;
     const sides = { paddingHorizontal: space[gutter] };
     return (
         <View

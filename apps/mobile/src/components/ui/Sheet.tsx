@@ -1,4 +1,4 @@
-import { asPart } from '@/device/focus';
+import { asPart, keyboardNeedsTap } from '@/device/focus';
 import { createStyles } from '@/styles/theme';
 import { radius, size, space } from '@/styles/tokens';
 import { NavigationContext } from '@react-navigation/native';
@@ -54,7 +54,7 @@ export function Sheet({
         // Only there does a toast lie over a sheet.
         if (Platform.OS === 'ios') withdrawUndo();
     }, []);
-    const Rest = opensKeyboard ? Fragment : Later;
+    const Rest = opensKeyboard && keyboardNeedsTap ? Fragment : Later;
     return (
         <Overlay label={title} align="flex-end" onClose={onClose}>
             <View

@@ -19,3 +19,6 @@ export function useArrival(
 ): void {}
 
 export function focusInside(_view: View): void {}
+
+/** Whether a field that takes the focus after the tap would get no keyboard. */
+export const keyboardNeedsTap: boolean = false;
